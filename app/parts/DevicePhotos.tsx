@@ -1,0 +1,3 @@
+export function DevicePhotos(_props: { deviceId: string }) {
+	return null;
+}

@@ -1,0 +1,50 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import { PortalHost } from "@rn-primitives/portal";
+import { useFonts } from "expo-font";
+import { hide as hideSplash } from "expo-splash-screen";
+import { type ReactNode, useEffect } from "react";
+import { StatusBar, StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import Navigator from "@/app/navigator";
+import { ToastContext } from "@/components/ui/Toast";
+import { startHousekeeping } from "@/config/housekeeping";
+import { colors } from "@/constants/theme";
+import { useToast } from "@/stores/toast";
+
+function Toasts({ children }: { children: ReactNode }) {
+	return (
+		<ToastContext value={useToast(({ toast }) => toast)}>
+			{children}
+		</ToastContext>
+	);
+}
+
+export default function Root() {
+	const [hasFonts, fontError] = useFonts({ Inter_400Regular, Inter_700Bold });
+	const isReady = hasFonts || fontError !== null;
+
+	useEffect(() => {
+		if (!isReady) return;
+		hideSplash();
+		return startHousekeeping();
+	}, [isReady]);
+
+	return (
+		<GestureHandlerRootView style={styles.root}>
+			<StatusBar barStyle="light-content" />
+			<SafeAreaProvider>
+				<KeyboardProvider>
+					<Toasts>{isReady && <Navigator />}</Toasts>
+					<PortalHost />
+				</KeyboardProvider>
+			</SafeAreaProvider>
+		</GestureHandlerRootView>
+	);
+}
+
+const styles = StyleSheet.create({
+	root: { flex: 1, backgroundColor: colors.screen },
+});

@@ -1,0 +1,74 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import CircleDashed from "lucide-react-native/icons/circle-dashed";
+import { StyleSheet } from "react-native";
+import { KindIcon } from "@/components/KindIcon";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { ListRow } from "@/components/ui/ListRow";
+import { STATUS_LOOKS } from "@/constants/looks";
+import { colors, space } from "@/constants/theme";
+import type { Device } from "@/domain/device";
+import { STATUS_LABELS } from "@/domain/statuses";
+import { dotted } from "@/utils/text";
+
+type DeviceRowProps = {
+	device: Device;
+	/** Undefined where the device is in no open round. */
+	isChecked?: boolean;
+	caption?: string;
+	onPress: () => void;
+};
+
+export function DeviceRow({
+	device,
+	isChecked,
+	caption,
+	onPress,
+}: DeviceRowProps) {
+	const { color, fill } = STATUS_LOOKS[device.status];
+	const isInRound = isChecked !== undefined;
+	return (
+		<ListRow
+			title={device.name}
+			caption={
+				caption ??
+				(dotted(device.user, device.ip, device.location) || device.qrId)
+			}
+			icon={<KindIcon kind={device.type} />}
+			badge={
+				<AppText
+					variant="caption"
+					color={color}
+					numberOfLines={1}
+					style={[styles.badge, { backgroundColor: fill }]}
+				>
+					{STATUS_LABELS[device.status]}
+				</AppText>
+			}
+			spoken={dotted(
+				device.type,
+				STATUS_LABELS[device.status],
+				isInRound && (isChecked ? "checked" : "not checked"),
+			)}
+			action={
+				isInRound && (
+					<Icon
+						of={isChecked ? CircleCheck : CircleDashed}
+						size="medium"
+						color={isChecked ? colors.good : colors.inputLine}
+					/>
+				)
+			}
+			onPress={onPress}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	badge: {
+		paddingHorizontal: space.small,
+		paddingVertical: 2,
+		borderRadius: 11,
+		overflow: "hidden",
+	},
+});

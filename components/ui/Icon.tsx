@@ -1,0 +1,30 @@
+import type { LucideIcon } from "lucide-react-native";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { colors, iconSize } from "@/constants/theme";
+
+type IconProps = {
+	of: LucideIcon;
+	size?: keyof typeof iconSize;
+	color?: string;
+};
+
+/** Always decoration: the control or text beside it carries the meaning. */
+export const Icon = memo(function Icon({
+	of: Glyph,
+	size = "large",
+	color = colors.text,
+}: IconProps) {
+	return (
+		<Glyph
+			aria-hidden
+			size={iconSize[size]}
+			color={color}
+			style={styles.icon}
+		/>
+	);
+});
+
+const styles = StyleSheet.create({
+	icon: { flexShrink: 0 },
+});

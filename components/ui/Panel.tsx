@@ -1,0 +1,120 @@
+import {
+	Cancel,
+	Content,
+	Description,
+	Overlay,
+	Portal,
+	Root,
+	Title,
+} from "@rn-primitives/alert-dialog";
+import type { ReactNode } from "react";
+import {
+	Platform,
+	Pressable,
+	ScrollView,
+	StyleSheet,
+	type ViewStyle,
+} from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { CONTENT_WIDTH, colors, RADIUS, space } from "@/constants/theme";
+
+type PanelProps = {
+	title: string;
+	message?: string;
+	closeLabel?: string;
+	onClose: () => void;
+	/** The button beside Cancel. */
+	action?: ReactNode;
+	children?: ReactNode;
+};
+
+/** A panel from the bottom, open for as long as it is rendered. Its children lose the screen's context. */
+export function Panel({
+	title,
+	message,
+	closeLabel = "Cancel",
+	onClose,
+	action,
+	children,
+}: PanelProps) {
+	const insets = useSafeAreaInsets();
+	return (
+		<Root open onOpenChange={onClose} style={styles.anchor}>
+			<Portal>
+				<Overlay style={styles.scrim}>
+					<KeyboardAvoidingView
+						behavior="padding"
+						style={[styles.stack, { paddingTop: insets.top }]}
+					>
+						<Pressable
+							accessible={false}
+							tabIndex={-1}
+							onPress={onClose}
+							style={styles.outside}
+						/>
+						<Content
+							style={StyleSheet.flatten([
+								styles.panel,
+								{ paddingBottom: insets.bottom + space.large },
+							])}
+						>
+							<ScrollView
+								contentContainerStyle={styles.content}
+								keyboardShouldPersistTaps="handled"
+							>
+								<Title asChild>
+									<AppText role="heading" variant="title">
+										{title}
+									</AppText>
+								</Title>
+								<Description asChild>
+									<AppText style={message ? undefined : styles.absent}>
+										{message}
+									</AppText>
+								</Description>
+								{children}
+							</ScrollView>
+							<ButtonRow>
+								<Cancel asChild>
+									<Button tone="plain" label={closeLabel} />
+								</Cancel>
+								{action}
+							</ButtonRow>
+						</Content>
+					</KeyboardAvoidingView>
+				</Overlay>
+			</Portal>
+		</Root>
+	);
+}
+
+const styles = StyleSheet.create({
+	anchor: { position: "absolute" },
+	scrim: {
+		position: Platform.select({
+			web: "fixed",
+			default: "absolute",
+		}) as ViewStyle["position"],
+		inset: 0,
+		backgroundColor: colors.scrim,
+	},
+	stack: { flex: 1 },
+	outside: { flexGrow: 1, minHeight: space.large },
+	panel: {
+		flexShrink: 1,
+		width: "100%",
+		maxWidth: CONTENT_WIDTH,
+		alignSelf: "center",
+		gap: space.medium,
+		padding: space.gutter,
+		borderTopLeftRadius: RADIUS,
+		borderTopRightRadius: RADIUS,
+		backgroundColor: colors.panel,
+	},
+	content: { gap: space.medium },
+	absent: { display: "none" },
+});

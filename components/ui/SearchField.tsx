@@ -1,0 +1,70 @@
+import Search from "lucide-react-native/icons/search";
+import X from "lucide-react-native/icons/x";
+import { StyleSheet, TextInput, View } from "react-native";
+import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
+import {
+	colors,
+	RADIUS,
+	space,
+	TOUCH_SIZE,
+	typeScale,
+} from "@/constants/theme";
+
+type SearchFieldProps = {
+	value: string;
+	onChange: (text: string) => void;
+	placeholder: string;
+	autoFocus?: boolean;
+};
+
+export function SearchField({
+	value,
+	onChange,
+	placeholder,
+	autoFocus,
+}: SearchFieldProps) {
+	return (
+		<View style={styles.field}>
+			<Icon of={Search} size="medium" color={colors.muted} />
+			<TextInput
+				role="searchbox"
+				aria-label="Search"
+				value={value}
+				onChangeText={onChange}
+				placeholder={placeholder}
+				placeholderTextColor={colors.muted}
+				selectionColor={colors.link}
+				autoFocus={autoFocus}
+				autoCapitalize="none"
+				autoCorrect={false}
+				enterKeyHint="search"
+				keyboardAppearance="dark"
+				style={styles.input}
+			/>
+			{value !== "" && (
+				<IconButton label="Erase text" icon={X} onPress={() => onChange("")} />
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	field: {
+		flexDirection: "row",
+		alignItems: "center",
+		paddingLeft: space.medium,
+		borderRadius: RADIUS,
+		backgroundColor: colors.panel,
+	},
+	input: {
+		flex: 1,
+		minWidth: 0,
+		minHeight: TOUCH_SIZE,
+		paddingHorizontal: space.small,
+		borderRadius: RADIUS,
+		color: colors.text,
+		fontFamily: typeScale.body.fontFamily,
+		fontSize: typeScale.body.fontSize,
+	},
+});

@@ -1,0 +1,56 @@
+import type { Ref } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { FieldFrame, type FieldFrameProps } from "@/components/ui/FieldFrame";
+import { colors, TOUCH_SIZE, typeScale } from "@/constants/theme";
+
+type TextFieldProps = FieldFrameProps &
+	Omit<TextInputProps, "style"> & {
+		/** Stands after the text, such as "years". */
+		unit?: string;
+		ref?: Ref<TextInput>;
+	};
+
+export function TextField({
+	label,
+	problem,
+	note,
+	below,
+	unit,
+	...input
+}: TextFieldProps) {
+	return (
+		<FieldFrame label={label} problem={problem} note={note} below={below}>
+			<TextInput
+				aria-label={label}
+				aria-invalid={problem !== undefined}
+				autoComplete="off"
+				autoCorrect={false}
+				keyboardAppearance="dark"
+				placeholderTextColor={colors.muted}
+				selectionColor={colors.link}
+				{...input}
+				style={[styles.input, input.multiline && styles.paragraph]}
+			/>
+			{unit ? (
+				<AppText color={colors.muted} style={styles.unit}>
+					{unit}
+				</AppText>
+			) : null}
+		</FieldFrame>
+	);
+}
+
+const styles = StyleSheet.create({
+	input: {
+		flex: 1,
+		minWidth: 0,
+		minHeight: TOUCH_SIZE,
+		padding: 12,
+		color: colors.text,
+		fontFamily: typeScale.body.fontFamily,
+		fontSize: typeScale.body.fontSize,
+	},
+	paragraph: { minHeight: 2 * TOUCH_SIZE, textAlignVertical: "top" },
+	unit: { paddingHorizontal: 12 },
+});

@@ -1,0 +1,5 @@
+import { fetchSkiaFiles } from "@/services/platform/skia";
+
+export function fetchLabelCode(): void {
+	fetchSkiaFiles();
+}

@@ -1,0 +1,19 @@
+import { randomUUID } from "expo-crypto";
+import { initialSettings } from "@/domain/settings";
+import { createLedger } from "@/services/ledger/ledger";
+import { openStoredLedger } from "@/services/ledger/storedLedger";
+import { regionCurrency } from "@/services/platform/region";
+import { openLedgerStorage } from "@/services/platform/storage";
+
+export const storedLedger = openStoredLedger(
+	openLedgerStorage(),
+	initialSettings(regionCurrency()),
+);
+
+/** The one ledger that the app runs on. */
+export const ledger = createLedger({
+	store: storedLedger.store,
+	storedOrder: storedLedger.storedOrder,
+	now: () => new Date(),
+	newId: randomUUID,
+});

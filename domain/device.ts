@@ -1,0 +1,80 @@
+import type { Day, Moment } from "@/domain/days";
+import type { Kind } from "@/domain/kinds";
+import type { Status } from "@/domain/statuses";
+
+/** With the highest price, this keeps every total an exact integer. */
+export const MAX_DEVICES = 50_000;
+
+/** What a user can edit. A blank is always `null`. */
+export type DeviceFields = {
+	qrId: string;
+	type: Kind;
+	name: string;
+	manufacturer: string | null;
+	model: string | null;
+	serial: string | null;
+	os: string | null;
+	ip: string | null;
+	mac: string | null;
+	port: string | null;
+	user: string | null;
+	location: string | null;
+	status: Status;
+	purchaseDate: Day | null;
+	/** In minor units of the ledger's currency. */
+	purchasePrice: number | null;
+	usefulLifeYears: number | null;
+	notes: string | null;
+};
+
+export type Device = DeviceFields & {
+	id: string;
+	createdAt: Moment;
+	updatedAt: Moment;
+	discardedAt: Moment | null;
+};
+
+/** Checked input. A null `qrId` asks for the next free one. */
+export type DeviceInput = Omit<DeviceFields, "qrId"> & { qrId: string | null };
+
+export const BLANK_INPUT: DeviceInput = {
+	qrId: null,
+	type: "PC",
+	name: "",
+	manufacturer: null,
+	model: null,
+	serial: null,
+	os: null,
+	ip: null,
+	mac: null,
+	port: null,
+	user: null,
+	location: null,
+	status: "InOperation",
+	purchaseDate: null,
+	purchasePrice: null,
+	usefulLifeYears: null,
+	notes: null,
+};
+
+export function isActive(device: Device | undefined): boolean {
+	return device !== undefined && device.status !== "Discarded";
+}
+
+/** The start of "Add another like this": what a batch shares, and nothing that identifies one unit. */
+export function anotherLike(device: Device): DeviceInput {
+	return {
+		...BLANK_INPUT,
+		name: device.name.replace(/\d{1,15}(?=\D*$)/, (digits) =>
+			String(Number(digits) + 1).padStart(digits.length, "0"),
+		),
+		type: device.type,
+		manufacturer: device.manufacturer,
+		model: device.model,
+		os: device.os,
+		location: device.location,
+		purchaseDate: device.purchaseDate,
+		purchasePrice: device.purchasePrice,
+		usefulLifeYears: device.usefulLifeYears,
+	};
+}

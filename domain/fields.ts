@@ -1,0 +1,150 @@
+import { formatDay } from "@/domain/days";
+import type { DeviceFields, DeviceInput } from "@/domain/device";
+import type { Kind } from "@/domain/kinds";
+import { type Currency, formatAmount } from "@/domain/money";
+import { MAX_QR_ID_LENGTH } from "@/domain/qrId";
+import { STATUS_LABELS } from "@/domain/statuses";
+import { countOf } from "@/utils/text";
+
+export type FieldKey = keyof DeviceFields;
+
+export type Section =
+	"Identity" | "Network" | "Assignment" | "Purchase" | "Notes";
+
+export type Field = {
+	label: string;
+	section: Section;
+	/** Decides the keyboard and the rule that reads what was typed. */
+	input:
+		| "words"
+		| "code"
+		| "paragraph"
+		| "qrId"
+		| "kind"
+		| "status"
+		| "ip"
+		| "mac"
+		| "day"
+		| "amount"
+		| "years";
+	maxLength?: number;
+	example?: string;
+	/** Offers values that the ledger already holds. */
+	suggests?: true;
+	/** Two devices rarely share it, so a repeat gets a note. */
+	identifies?: true;
+};
+
+/** Every editable field, in the spec's order. The form, Detail, import and export all read this table. */
+export const FIELDS: Record<FieldKey, Field> = {
+	qrId: {
+		label: "QR ID",
+		section: "Identity",
+		input: "qrId",
+		maxLength: MAX_QR_ID_LENGTH,
+	},
+	type: { label: "Type", section: "Identity", input: "kind" },
+	name: { label: "Name", section: "Identity", input: "words", maxLength: 100 },
+	manufacturer: {
+		label: "Manufacturer",
+		section: "Identity",
+		input: "words",
+		suggests: true,
+	},
+	model: {
+		label: "Model",
+		section: "Identity",
+		input: "words",
+		suggests: true,
+	},
+	serial: {
+		label: "Serial number",
+		section: "Identity",
+		input: "code",
+		identifies: true,
+	},
+	os: { label: "OS", section: "Identity", input: "words", suggests: true },
+	ip: {
+		label: "IP address",
+		section: "Network",
+		input: "ip",
+		example: "192.168.1.10",
+		identifies: true,
+	},
+	mac: {
+		label: "MAC address",
+		section: "Network",
+		input: "mac",
+		example: "AA:BB:CC:DD:EE:FF",
+		identifies: true,
+	},
+	port: { label: "Port", section: "Network", input: "words" },
+	user: {
+		label: "User",
+		section: "Assignment",
+		input: "words",
+		suggests: true,
+	},
+	location: {
+		label: "Location",
+		section: "Assignment",
+		input: "words",
+		suggests: true,
+	},
+	status: { label: "Status", section: "Assignment", input: "status" },
+	purchaseDate: { label: "Purchase date", section: "Purchase", input: "day" },
+	purchasePrice: {
+		label: "Purchase price",
+		section: "Purchase",
+		input: "amount",
+	},
+	usefulLifeYears: {
+		label: "Useful life",
+		section: "Purchase",
+		input: "years",
+	},
+	notes: {
+		label: "Notes",
+		section: "Notes",
+		input: "paragraph",
+		maxLength: 10_000,
+	},
+};
+
+export const FIELD_KEYS = Object.keys(FIELDS) as FieldKey[];
+
+export function fieldsIn(section: Section): FieldKey[] {
+	return FIELD_KEYS.filter((key) => FIELDS[key].section === section);
+}
+
+/** What the form asks first for each kind. */
+export const LEADING_FIELDS: Record<Kind, FieldKey[]> = {
+	PC: ["os", "ip", "mac", "user", "location"],
+	Display: ["manufacturer", "model", "port", "user", "location"],
+	Printer: ["manufacturer", "model", "ip", "mac", "location"],
+	Network: ["ip", "mac", "port", "location"],
+	Peripheral: ["manufacturer", "model", "port", "user", "location"],
+	Other: ["manufacturer", "model", "user", "location"],
+};
+
+/** A field's value as the user reads it, or null for a blank. */
+export function showField(
+	device: DeviceInput,
+	key: FieldKey,
+	currency: Currency,
+): string | null {
+	const value = device[key];
+	if (value === null) return null;
+	switch (FIELDS[key].input) {
+		case "status":
+			return STATUS_LABELS[device.status];
+		case "day":
+			return formatDay(String(value));
+		case "amount":
+			return formatAmount(Number(value), currency);
+		case "years":
+			return countOf(Number(value), "year");
+		default:
+			return String(value);
+	}
+}

@@ -1,0 +1,31 @@
+import { create } from "qrcode";
+
+export const QUIET_ZONE_MODULES = 4;
+
+/** Dark modules side by side in one row, in modules from the corner of the quiet zone. */
+export type Run = { x: number; y: number; length: number };
+
+/** `size` includes the quiet zone. */
+export type QrCode = { size: number; runs: Run[] };
+
+/** The ID as plain text, at the highest error level, so that a scuffed label still reads. */
+export function qrCodeOf(qrId: string): QrCode {
+	const { modules } = create(qrId, { errorCorrectionLevel: "H" });
+	const runs: Run[] = [];
+	for (let row = 0; row < modules.size; row++) {
+		let run: Run | undefined;
+		for (let column = 0; column < modules.size; column++) {
+			if (!modules.get(row, column)) run = undefined;
+			else if (run) run.length++;
+			else {
+				run = {
+					x: column + QUIET_ZONE_MODULES,
+					y: row + QUIET_ZONE_MODULES,
+					length: 1,
+				};
+				runs.push(run);
+			}
+		}
+	}
+	return { size: modules.size + 2 * QUIET_ZONE_MODULES, runs };
+}

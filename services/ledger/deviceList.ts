@@ -1,0 +1,174 @@
+import type { Device } from "@/domain/device";
+import { type Kind, perKind } from "@/domain/kinds";
+import {
+	macDigitsOf,
+	matching,
+	narrows,
+	parseQuery,
+	type Query,
+	searchTextOf,
+} from "@/domain/search";
+import type { SortKey } from "@/domain/sort";
+import {
+	type Listed,
+	listed,
+	placeOf,
+	sorted,
+	sortsTheSame,
+} from "@/services/ledger/deviceOrder";
+import type { LedgerStore } from "@/services/ledger/store";
+import type { DeviceOrder, StoredOrder } from "@/services/ledger/storedLedger";
+
+/** `device` is always the current one: an edit that moves nothing leaves the array of rows as it was. */
+export type ListRow = { readonly device: Device };
+
+export type DeviceList = {
+	/** The devices that match, in the list's order. The same array comes back until its rows or order change. */
+	search(text: string, kind?: Kind): readonly ListRow[];
+	/** How many of each kind match. */
+	kindCounts(text: string): Record<Kind, number>;
+	order(): DeviceOrder;
+};
+
+type Found = {
+	query: Query;
+	items: readonly Listed[];
+	byKind?: Record<Kind, Listed[]>;
+	counts?: Record<Kind, number>;
+};
+
+/** Past this share of the list, sorting again beats placing each changed row. */
+const RESORT_SHARE = 1 / 20;
+const REMEMBERED_SEARCHES = 8;
+
+function makeSearchable(item: Listed): Listed {
+	item.searchText = searchTextOf(item.device);
+	item.macDigits = macDigitsOf(item.device);
+	return item;
+}
+
+/** The ledger's devices in the chosen sort, kept in order one edit at a time. */
+export function createDeviceList(
+	store: LedgerStore,
+	chosenSort: () => SortKey,
+	stored?: StoredOrder,
+): DeviceList {
+	let items: Listed[] | undefined;
+	let sortKey = chosenSort();
+	let isSearchable = false;
+	const searches = new Map<string, Found>();
+
+	const isFew = (count: number, among: readonly unknown[]) =>
+		count <= 1 + among.length * RESORT_SHARE;
+
+	if (
+		stored?.sortKey === sortKey &&
+		isFew(stored.unplaced.size, stored.devices)
+	) {
+		const { devices, unplaced } = stored;
+		items = (
+			unplaced.size > 0
+				? devices.filter(({ id }) => !unplaced.has(id))
+				: devices
+		).map(listed);
+		for (const id of unplaced) move(items, undefined, store.get("devices", id));
+	}
+
+	function move(
+		order: Listed[],
+		before: Device | undefined,
+		after: Device | undefined,
+	): void {
+		const place = before ? placeOf(listed(before), order, sortKey) : -1;
+		const old = before && order[place];
+		const fresh =
+			after && (isSearchable ? makeSearchable(listed(after)) : listed(after));
+		if (old && fresh && sortsTheSame(old, fresh, sortKey)) {
+			const matchesTheSame =
+				old.searchText === fresh.searchText &&
+				old.macDigits === fresh.macDigits;
+			if (!matchesTheSame || before.type !== after.type) searches.clear();
+			Object.assign(old, fresh);
+			return;
+		}
+		if (old) order.splice(place, 1);
+		if (fresh) order.splice(placeOf(fresh, order, sortKey), 0, fresh);
+		searches.clear();
+	}
+
+	store.subscribe((changes) => {
+		const edits =
+			changes === "replaced"
+				? undefined
+				: changes.filter((change) => change.table === "devices");
+		if (items && edits && isFew(edits.length, items)) {
+			for (const { before, after } of edits) move(items, before, after);
+		} else {
+			items = undefined;
+			isSearchable = false;
+		}
+	});
+
+	function inOrder(): Listed[] {
+		if (!items || sortKey !== chosenSort()) {
+			sortKey = chosenSort();
+			items = sorted(items ?? store.list("devices").map(listed), sortKey);
+			searches.clear();
+		}
+		return items;
+	}
+
+	function itemsMatching(query: Query, all: Listed[]): Listed[] {
+		// A copy, because `all` is reordered in place.
+		if (query.text === "") return all.slice();
+		if (!isSearchable) all.forEach(makeSearchable);
+		isSearchable = true;
+		let candidates: readonly Listed[] = all;
+		for (const earlier of searches.values()) {
+			if (
+				earlier.items.length < candidates.length &&
+				narrows(query, earlier.query)
+			)
+				candidates = earlier.items;
+		}
+		return matching(candidates, query);
+	}
+
+	function find(text: string): Found {
+		const all = inOrder();
+		let found = searches.get(text);
+		if (!found) {
+			const query = parseQuery(text);
+			found = { query, items: itemsMatching(query, all) };
+		}
+		// Setting it anew makes it the last to be forgotten.
+		searches.delete(text);
+		searches.set(text, found);
+		if (searches.size > REMEMBERED_SEARCHES)
+			searches.delete(searches.keys().next().value as string);
+		return found;
+	}
+
+	function splitByKind(found: Found): Record<Kind, Listed[]> {
+		if (!found.byKind) {
+			const byKind = perKind<Listed[]>(() => []);
+			for (const item of found.items) byKind[item.device.type].push(item);
+			found.byKind = byKind;
+		}
+		return found.byKind;
+	}
+
+	return {
+		search: (text, kind) =>
+			kind ? splitByKind(find(text))[kind] : find(text).items,
+		kindCounts(text) {
+			const found = find(text);
+			found.counts ??= perKind((kind) => splitByKind(found)[kind].length);
+			return found.counts;
+		},
+		order() {
+			const devices = inOrder().map((item) => item.device);
+			return { sortKey, devices };
+		},
+	};
+}

@@ -1,0 +1,72 @@
+import orderBy from "lodash/orderBy";
+import type { Device } from "@/domain/device";
+import type { Searchable } from "@/domain/search";
+import { SORT_ORDERS, type SortKey, tieKeyOf } from "@/domain/sort";
+
+/** A device's place in the list. It outlives edits, and keeps the keys that were built for it. */
+export type Listed = Searchable & {
+	device: Device;
+	tieKey: string | undefined;
+	sortedBy: SortKey | undefined;
+	sortValue: string;
+};
+
+export const listed = (device: Device): Listed => ({
+	device,
+	tieKey: undefined,
+	sortedBy: undefined,
+	sortValue: "",
+	searchText: "",
+	macDigits: "",
+});
+
+function withKeys(item: Listed, sortKey: SortKey): Listed {
+	item.tieKey ??= tieKeyOf(item.device);
+	if (item.sortedBy !== sortKey) {
+		item.sortValue = SORT_ORDERS[sortKey].keyOf(item.device);
+		item.sortedBy = sortKey;
+	}
+	return item;
+}
+
+export function sorted(items: readonly Listed[], sortKey: SortKey): Listed[] {
+	return orderBy(
+		items.map((item) => withKeys(item, sortKey)),
+		[(item) => item.sortValue, (item) => item.tieKey],
+		[SORT_ORDERS[sortKey].direction, "asc"],
+	);
+}
+
+export function sortsTheSame(
+	first: Listed,
+	second: Listed,
+	sortKey: SortKey,
+): boolean {
+	return (
+		withKeys(first, sortKey).sortValue ===
+			withKeys(second, sortKey).sortValue && first.tieKey === second.tieKey
+	);
+}
+
+/** Where `item` is, or belongs, in sorted `items`. Builds keys only for the few that it passes. */
+export function placeOf(
+	item: Listed,
+	items: readonly Listed[],
+	sortKey: SortKey,
+): number {
+	const { sortValue, tieKey = "" } = withKeys(item, sortKey);
+	const ascending = SORT_ORDERS[sortKey].direction === "asc";
+	let low = 0;
+	let high = items.length;
+	while (low < high) {
+		const middle = (low + high) >>> 1;
+		const other = withKeys(items[middle] as Listed, sortKey);
+		const comesBefore =
+			other.sortValue === sortValue
+				? (other.tieKey as string) < tieKey
+				: other.sortValue < sortValue === ascending;
+		if (comesBefore) low = middle + 1;
+		else high = middle;
+	}
+	return low;
+}

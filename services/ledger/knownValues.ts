@@ -1,0 +1,63 @@
+import sortBy from "lodash/sortBy";
+import type { Device } from "@/domain/device";
+import type { FieldKey } from "@/domain/fields";
+import type { Ledger } from "@/services/ledger/ledger";
+import { fold } from "@/utils/text";
+
+type Known = { value: string; folded: string; holders: Device[] };
+
+// Keyed by the store's array of devices, which is replaced whenever a device changes.
+const cache = new WeakMap<readonly Device[], Map<FieldKey, Known[]>>();
+
+/** The distinct values of a field, the most used first. */
+function knownValues(ledger: Ledger, key: FieldKey): Known[] {
+	const devices = ledger.store.list("devices");
+	const byField = cache.get(devices) ?? new Map<FieldKey, Known[]>();
+	cache.set(devices, byField);
+	let known = byField.get(key);
+	if (!known) {
+		const byValue = new Map<string, Known>();
+		for (const device of devices) {
+			const value = device[key];
+			if (typeof value !== "string") continue;
+			if (!byValue.has(value))
+				byValue.set(value, { value, folded: fold(value), holders: [] });
+			byValue.get(value)?.holders.push(device);
+		}
+		known = sortBy(
+			Array.from(byValue.values()),
+			({ holders }) => -holders.length,
+		);
+		byField.set(key, known);
+	}
+	return known;
+}
+
+export function suggestValues(
+	ledger: Ledger,
+	key: FieldKey,
+	typed: string,
+	limit: number,
+): string[] {
+	const wanted = fold(typed.trim());
+	return knownValues(ledger, key)
+		.filter(
+			({ value, folded }) => value !== typed.trim() && folded.includes(wanted),
+		)
+		.slice(0, limit)
+		.map(({ value }) => value);
+}
+
+/** Another device whose field has this value. */
+export function otherHolder(
+	ledger: Ledger,
+	key: FieldKey,
+	value: string,
+	ownId?: string,
+): Device | undefined {
+	const wanted = fold(value);
+	return knownValues(ledger, key)
+		.filter(({ folded }) => folded === wanted)
+		.flatMap(({ holders }) => holders)
+		.find((device) => device.id !== ownId);
+}

@@ -1,0 +1,43 @@
+import { SETTINGS_ID, type Settings } from "@/domain/settings";
+import {
+	createDeviceIndex,
+	type DeviceIndex,
+} from "@/services/ledger/deviceIndex";
+import {
+	createDeviceList,
+	type DeviceList,
+} from "@/services/ledger/deviceList";
+import type { LedgerStore } from "@/services/ledger/store";
+import type { StoredOrder } from "@/services/ledger/storedLedger";
+
+/** What every operation works on: the store, its indexes, a clock and a source of IDs. */
+export type Ledger = {
+	store: LedgerStore;
+	index: DeviceIndex;
+	list: DeviceList;
+	settings(): Settings;
+	now(): Date;
+	newId(): string;
+};
+
+type LedgerParts = Pick<Ledger, "store" | "now" | "newId"> & {
+	storedOrder?: StoredOrder;
+};
+
+export function createLedger({
+	store,
+	now,
+	newId,
+	storedOrder,
+}: LedgerParts): Ledger {
+	// Every way of filling a store includes the settings row.
+	const settings = () => store.get("settings", SETTINGS_ID) as Settings;
+	return {
+		store,
+		index: createDeviceIndex(store),
+		list: createDeviceList(store, () => settings().sortKey, storedOrder),
+		settings,
+		now,
+		newId,
+	};
+}

@@ -1,0 +1,1 @@
+export { shareFile as saveToGallery } from "@/services/platform/share";

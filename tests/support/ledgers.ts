@@ -1,0 +1,87 @@
+import { BLANK_INPUT, type Device, type DeviceInput } from "@/domain/device";
+import { initialSettings } from "@/domain/settings";
+import { addDevice } from "@/services/ledger/devices";
+import type { Instance } from "@/services/ledger/instance";
+import { createLedger, type Ledger } from "@/services/ledger/ledger";
+import { createMemoryStore } from "@/services/ledger/memoryStore";
+import {
+	emptyTables,
+	type LedgerStore,
+	type Tables,
+} from "@/services/ledger/store";
+import {
+	openStoredLedger,
+	type Storage,
+	type StoredOrder,
+} from "@/services/ledger/storedLedger";
+
+export const DOLLARS = { currencySymbol: "$", currencyDecimals: 2 };
+export const SETTINGS = initialSettings(DOLLARS);
+
+export function tablesWith(devices: Device[] = []): Tables {
+	return {
+		...emptyTables({ ...SETTINGS, lastQrSeq: devices.length }),
+		devices,
+	};
+}
+
+let lastId = 0;
+
+/** Its clock starts on 6 January 2027, and moves a second each time that it is read. */
+function ledgerOn(store: LedgerStore, storedOrder?: StoredOrder): Ledger {
+	let seconds = 0;
+	return createLedger({
+		store,
+		storedOrder,
+		now: () => new Date(Date.UTC(2027, 0, 6, 9, 0, seconds++)),
+		newId: () =>
+			`00000000-0000-4000-8000-${String(++lastId).padStart(12, "0")}`,
+	});
+}
+
+export const memoryLedger = (devices: Device[] = []) =>
+	ledgerOn(createMemoryStore(tablesWith(devices)));
+
+export const add = (
+	ledger: Ledger,
+	name: string,
+	fields: Partial<DeviceInput> = {},
+) => addDevice(ledger, { ...BLANK_INPUT, name, ...fields });
+
+export function mapInstance(
+	values = new Map<string, string>(),
+): Instance & { values: Map<string, string> } {
+	return {
+		values,
+		getString: (key) => values.get(key),
+		set: (key, value) => void values.set(key, value),
+		remove: (key) => values.delete(key),
+		getAllKeys: () => [...values.keys()],
+	};
+}
+
+export const mapStorage = (instances = 2) =>
+	({
+		instances: Array.from({ length: instances }, () => mapInstance()),
+		marker: mapInstance(),
+	}) as any;
+
+/** Opens the storage as a launch of the app does. */
+export function launch(storage: Storage) {
+	const stored = openStoredLedger(storage, SETTINGS);
+	const ledger = ledgerOn(stored.store, stored.storedOrder);
+	return { ledger, stored, fold: () => stored.fold(ledger.list.order) };
+}
+
+/** Every table, in an order that does not depend on how it was stored. */
+export function contentsOf({ store }: Pick<Ledger, "store">) {
+	const idOf = (row) => row.id ?? row.deviceId;
+	return Object.fromEntries(
+		Object.keys(tablesWith()).map((table) => [
+			table,
+			[...store.list(table as keyof Tables)].sort((a, b) =>
+				idOf(a) < idOf(b) ? -1 : 1,
+			),
+		]),
+	);
+}

@@ -1,0 +1,48 @@
+import {
+	act,
+	configure,
+	fireEvent,
+	render,
+	screen,
+} from "@testing-library/react-native";
+import Root from "@/app/root";
+import { ledger } from "@/config/ledger";
+import type { Ledger } from "@/services/ledger/ledger";
+import { clearListFilter } from "@/stores/listFilter";
+import { dismissToast } from "@/stores/toast";
+import { tablesWith } from "@/tests/support/ledgers";
+
+// The first screen of a run waits for Babel.
+configure({ asyncUtilTimeout: 20_000 });
+
+afterEach(() => act(dismissToast));
+
+/** Starts the whole app under the phone's preset, on a ledger that `fill` prepares. */
+export async function openApp(fill?: (ledger: Ledger) => void) {
+	ledger.store.replaceAll(tablesWith());
+	clearListFilter();
+	fill?.(ledger);
+	render(<Root />);
+	await screen.findByRole("heading", { name: "Equipment" });
+}
+
+export async function tap(name: string | RegExp, role = "button") {
+	const control = await screen.findByRole(role, { name });
+	await act(async () => fireEvent.press(control));
+}
+
+export async function type(label: string, text: string) {
+	const inputs = await screen.findAllByLabelText(label);
+	await act(async () => fireEvent.changeText(inputs[inputs.length - 1], text));
+}
+
+/** Sends events as the phone's camera does. */
+export async function scan(...events: (string | object)[]) {
+	const { onBarcodeScanned } = (await screen.findByTestId("camera")).props;
+	await act(async () => {
+		for (const event of events)
+			onBarcodeScanned(
+				typeof event === "string" ? { type: "qr", data: event } : event,
+			);
+	});
+}

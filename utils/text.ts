@@ -1,0 +1,48 @@
+import deburr from "lodash/deburr";
+
+const NON_ASCII = /[^ -~]/;
+
+/** Full-width digits and letters as ordinary ones. ASCII skips `normalize`, which is slow on Android. */
+export function narrow(text: string): string {
+	return NON_ASCII.test(text) ? text.normalize("NFKC") : text;
+}
+
+/** Text without its case, accents or width, for comparing. */
+export function fold(text: string): string {
+	if (!NON_ASCII.test(text)) return text.toLowerCase();
+	return deburr(text.normalize("NFKD"))
+		.normalize("NFC")
+		.toLowerCase()
+		.replaceAll("ς", "σ");
+}
+
+const DIGIT_RUN = /0*(\d+)/g;
+// A run's length goes before it, as "0" and one character, so that numbers still sort before letters.
+const withLength = (_run: string, digits: string) =>
+	`0${String.fromCharCode(48 + digits.length)}${digits}`;
+
+/** A key that puts `PC-2` before `PC-10` under plain `<`. */
+export function naturalKey(text: string): string {
+	return fold(text).replace(DIGIT_RUN, withLength);
+}
+
+export function groupDigits(whole: number | string): string {
+	return String(whole).replace(/\B(?=(\d{3})+$)/g, ",");
+}
+
+export function countOf(count: number, one: string, many = `${one}s`): string {
+	return `${groupDigits(count)} ${count === 1 ? one : many}`;
+}
+
+/** Joins the parts of a caption that are present. */
+export function dotted(
+	...parts: (string | null | undefined | false)[]
+): string {
+	return parts.filter(Boolean).join(" · ");
+}
+
+/** Users' text as a file name: letters, digits and hyphens, so never a path. */
+export function fileNameFrom(text: string, extension: string): string {
+	const words = text.match(/[\p{L}\p{M}\p{N}]+/gu) ?? ["untitled"];
+	return `${[...words.join("-")].slice(0, 60).join("")}.${extension}`;
+}
