@@ -3,7 +3,7 @@ import { delimiter, join } from "node:path";
 
 const executablePath = (process.env.PATH ?? "")
 	.split(delimiter)
-	.flatMap((folder) =>
+	.flatMap((folder: string) =>
 		["chromium", "chromium-browser", "google-chrome"].map((name) =>
 			join(folder, name),
 		),
