@@ -1,1 +1,25 @@
-export function fetchSpreadsheetCode(): void {}
+import { shareFile } from "@/services/platform/share";
+import type { OnProgress } from "@/services/spreadsheet/pace";
+import type { OutgoingSheet } from "@/services/spreadsheet/workbook";
+import { fileNameFrom } from "@/utils/text";
+
+const XLSX_TYPE =
+	"application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
+
+export function fetchSpreadsheetCode(): void {
+	__prefetchImport("@/services/spreadsheet/writeXlsx");
+}
+
+/** Writes `sheet` as an .xlsx file and opens the share sheet. */
+export async function shareSheet(
+	fileTitle: string,
+	sheet: OutgoingSheet,
+	onProgress?: OnProgress,
+): Promise<void> {
+	const { writeXlsx } = await import("@/services/spreadsheet/writeXlsx");
+	await shareFile({
+		name: fileNameFrom(fileTitle, "xlsx"),
+		mimeType: XLSX_TYPE,
+		bytes: await writeXlsx(sheet, onProgress),
+	});
+}
