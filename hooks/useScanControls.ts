@@ -1,7 +1,5 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useCameraPermissions } from "expo-camera";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
-import { Linking } from "react-native";
 import type { ScanControls } from "@/components/ScanView";
 import { ledger } from "@/config/ledger";
 import {
@@ -11,6 +9,7 @@ import {
 	type ScanSource,
 } from "@/domain/scan";
 import { createScanGate } from "@/domain/scanGate";
+import { useCameraAccess } from "@/hooks/useCameraAccess";
 import { useJob } from "@/hooks/useJob";
 import { prepareDecoder } from "@/services/platform/decoder";
 import { pickImage } from "@/services/platform/pickImage";
@@ -22,8 +21,7 @@ export function useScanControls(
 	onScan: (scan: Scan, source: ScanSource) => void,
 ): ScanControls {
 	const navigation = useNavigation();
-	const isFocused = useIsFocused();
-	const [permission] = useCameraPermissions({ request: true });
+	const { access, isInFront, openSettings } = useCameraAccess();
 	const [hasDecoder, setHasDecoder] = useState(false);
 	const [gate] = useState(createScanGate);
 	const photoJob = useJob();
@@ -36,7 +34,7 @@ export function useScanControls(
 	}, []);
 
 	const isOn =
-		permission?.granted === true && hasDecoder && isFocused && !photoJob.isBusy;
+		access === "granted" && hasDecoder && isInFront && !photoJob.isBusy;
 	useEffect(() => {
 		if (isOn) gate.resume(Date.now());
 	}, [isOn, gate]);
@@ -45,7 +43,7 @@ export function useScanControls(
 		latestOnScan.current(interpretScan(decoded, ledger.index.byQrId), source);
 
 	return {
-		camera: isOn ? "on" : permission?.status === "denied" ? "denied" : "off",
+		camera: isOn ? "on" : access === "denied" ? "denied" : "off",
 		onFrame(decoded) {
 			// Frames still arrive just after a scan has opened another screen.
 			if (navigation.isFocused() && gate.admits(decoded, Date.now()))
@@ -57,6 +55,6 @@ export function useScanControls(
 				const image = await pickImage();
 				if (image) report((await readCodesIn(image))[0] ?? {}, "photo");
 			}),
-		onOpenSettings: () => Linking.openSettings?.(),
+		onOpenSettings: openSettings,
 	};
 }
