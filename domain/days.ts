@@ -38,19 +38,24 @@ export function firstDayOf(month: Month): Day {
 	return `${yearOf(month)}-${String((month % 12) + 1).padStart(2, "0")}-01`;
 }
 
-const noonOf = (month: Month, dayOfMonth: number) =>
-	new Date(yearOf(month), month % 12, dayOfMonth, 12);
+const dateIn = (month: Month, dayOfMonth: number) =>
+	new Date(yearOf(month), month % 12, dayOfMonth);
 
 export function lastDayOf(month: Month): Day {
-	return localDay(noonOf(month + 1, 0));
+	return localDay(dateIn(month + 1, 0));
+}
+
+/** The local midnight that begins a day. */
+export function startOfDay(day: Day): Moment {
+	return dateIn(monthOf(day), Number(day.slice(8))).toISOString();
 }
 
 export function formatMonth(month: Month): string {
-	return format(noonOf(month, 1), "MMM yyyy");
+	return format(dateIn(month, 1), "MMM yyyy");
 }
 
 export function formatDay(day: Day): string {
-	return format(noonOf(monthOf(day), Number(day.slice(8))), "d MMM yyyy");
+	return format(dateIn(monthOf(day), Number(day.slice(8))), "d MMM yyyy");
 }
 
 export function formatMoment(moment: Moment): string {
