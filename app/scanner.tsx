@@ -1,54 +1,116 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import CircleX from "lucide-react-native/icons/circle-x";
 import { useState } from "react";
+import { AssignCode } from "@/app/parts/AssignCode";
 import type { ScreenProps } from "@/app/routes";
 import { ScanCard } from "@/components/ScanCard";
 import { ScanView } from "@/components/ScanView";
 import { Button } from "@/components/ui/Button";
 import { colors } from "@/constants/theme";
+import type { Device } from "@/domain/device";
 import type { Scan } from "@/domain/scan";
 import { useScanControls } from "@/hooks/useScanControls";
+import { announce } from "@/services/platform/announce";
+
+type Outcome =
+	Exclude<Scan, { kind: "device" }> | { kind: "assigned"; device: Device };
+
+const VERDICTS = {
+	unknown: {
+		icon: CircleQuestionMark,
+		color: colors.link,
+		verdict: "Unknown code",
+	},
+	unusable: {
+		icon: CircleX,
+		color: colors.error,
+		verdict: "Not an equipment code",
+	},
+	assigned: {
+		icon: CircleCheck,
+		color: colors.good,
+		verdict: "Label replaced",
+	},
+};
 
 export default function ScannerScreen({ navigation }: ScreenProps<"Scanner">) {
-	const [scan, setScan] = useState<Scan>();
+	const [outcome, setOutcome] = useState<Outcome>();
+	const [codeToAssign, setCodeToAssign] = useState<string>();
+	const dismiss = () => setOutcome(undefined);
 
-	const controls = useScanControls((scanned) => {
-		setScan(scanned);
-		if (scanned.kind === "device")
-			navigation.navigate("DeviceDetail", { deviceId: scanned.device.id });
-	});
+	function show(next: Outcome) {
+		setOutcome(next);
+		announce(VERDICTS[next.kind].verdict);
+	}
+
+	function open(device: Device) {
+		dismiss();
+		navigation.navigate("DeviceDetail", { deviceId: device.id });
+	}
 
 	function register(qrId: string) {
-		setScan(undefined);
+		dismiss();
 		navigation.navigate("DeviceForm", { qrId });
 	}
 
+	const controls = useScanControls((scan) =>
+		scan.kind === "device" ? open(scan.device) : show(scan),
+	);
+
 	return (
-		<ScanView
-			title="Scan a label"
-			controls={controls}
-			onBack={navigation.goBack}
-		>
-			{scan?.kind === "unknown" && (
-				<ScanCard
-					icon={CircleQuestionMark}
-					color={colors.link}
-					verdict="Unknown code"
-					subject={scan.code}
-				>
-					<Button
-						label="Register new device with this ID"
-						onPress={() => register(scan.code)}
+		<>
+			<ScanView
+				title="Scan a label"
+				controls={controls}
+				onBack={navigation.goBack}
+			>
+				{outcome?.kind === "unknown" && (
+					<ScanCard
+						{...VERDICTS.unknown}
+						subject={outcome.code}
+						onDismiss={dismiss}
+					>
+						<Button
+							label="Register new device with this ID"
+							onPress={() => register(outcome.code)}
+						/>
+						<Button
+							tone="plain"
+							label="Use for an existing device"
+							onPress={() => setCodeToAssign(outcome.code)}
+						/>
+					</ScanCard>
+				)}
+				{outcome?.kind === "unusable" && (
+					<ScanCard
+						{...VERDICTS.unusable}
+						detail="No QR code with an ID in it was found. Try again, or type the ID."
+						onDismiss={dismiss}
 					/>
-				</ScanCard>
-			)}
-			{scan?.kind === "unusable" && (
-				<ScanCard
-					icon={CircleX}
-					color={colors.error}
-					verdict="Not an equipment code"
+				)}
+				{outcome?.kind === "assigned" && (
+					<ScanCard
+						{...VERDICTS.assigned}
+						subject={outcome.device.name}
+						detail={outcome.device.qrId}
+						onDismiss={dismiss}
+					>
+						<Button
+							tone="plain"
+							label="Open device"
+							onPress={() => open(outcome.device)}
+						/>
+					</ScanCard>
+				)}
+			</ScanView>
+			{codeToAssign !== undefined && (
+				<AssignCode
+					code={codeToAssign}
+					onAssigned={(device) => show({ kind: "assigned", device })}
+					onClose={() => setCodeToAssign(undefined)}
 				/>
 			)}
-		</ScanView>
+		</>
 	);
 }

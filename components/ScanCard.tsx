@@ -1,9 +1,11 @@
 import type { LucideIcon } from "lucide-react-native";
+import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
 import { colors, RADIUS, space } from "@/constants/theme";
 
 export type ScanCardProps = {
@@ -15,6 +17,7 @@ export type ScanCardProps = {
 	/** The device's name, or the code. */
 	subject?: string;
 	detail?: string;
+	onDismiss?: () => void;
 	/** Buttons. */
 	children?: ReactNode;
 };
@@ -27,12 +30,13 @@ export function ScanCard({
 	verdict,
 	subject,
 	detail,
+	onDismiss,
 	children,
 }: ScanCardProps) {
 	return (
 		<View style={[styles.card, { backgroundColor: fill, borderColor: color }]}>
 			<View role="status" style={styles.text}>
-				<View style={styles.verdict}>
+				<View style={[styles.verdict, onDismiss && styles.besideDismiss]}>
 					<Icon of={icon} color={color} />
 					<AppText variant="subtitle" color={color}>
 						{verdict}
@@ -46,6 +50,14 @@ export function ScanCard({
 				{detail ? <AppText color={colors.onSelected}>{detail}</AppText> : null}
 			</View>
 			{children ? <ButtonRow>{children}</ButtonRow> : null}
+			{onDismiss && (
+				<IconButton
+					label="Dismiss"
+					icon={X}
+					onPress={onDismiss}
+					style={styles.dismiss}
+				/>
+			)}
 		</View>
 	);
 }
@@ -59,4 +71,6 @@ const styles = StyleSheet.create({
 	},
 	text: { gap: space.hair },
 	verdict: { flexDirection: "row", alignItems: "center", gap: space.small },
+	besideDismiss: { paddingRight: space.huge },
+	dismiss: { position: "absolute", top: space.hair, right: space.hair },
 });

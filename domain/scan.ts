@@ -1,5 +1,6 @@
+import uniqBy from "lodash/uniqBy";
 import type { Device } from "@/domain/device";
-import { isEquipmentCode } from "@/domain/qrId";
+import { isEquipmentCode, qrKey } from "@/domain/qrId";
 
 /** What a decoder reports. Android adds `raw`, and shortens structured payloads in `data`. */
 export type Decoded = { data?: string | null; raw?: string | null };
@@ -30,4 +31,21 @@ export function interpretScan(
 	const device = codes.map(findDevice).find(Boolean);
 	if (device) return { kind: "device", device };
 	return codes[0] ? { kind: "unknown", code: codes[0] } : { kind: "unusable" };
+}
+
+/**
+ * The one scan that a picture of several codes stands for: a device's label comes before
+ * a maker's sticker beside it. `labels` counts the different codes that had as good a claim.
+ */
+export function interpretPicture(scans: Scan[]): {
+	scan: Scan;
+	labels: number;
+} {
+	const known = scans.filter((scan) => scan.kind === "device");
+	const unknown = scans.filter((scan) => scan.kind === "unknown");
+	const best =
+		known.length > 0
+			? uniqBy(known, ({ device }) => device.id)
+			: uniqBy(unknown, ({ code }) => qrKey(code));
+	return { scan: best[0] ?? { kind: "unusable" }, labels: best.length };
 }

@@ -33,3 +33,11 @@ test("a label still in view after a pause does not count again", () => {
 		]),
 	).toEqual([["B", 60_600]]);
 });
+
+test("a label that had left before the pause counts at once after it", () => {
+	const gate = createScanGate();
+	gate.admits({ data: "A" }, 0);
+	gate.forgetPassed(10_000);
+	gate.resume(60_000);
+	expect(gate.admits({ data: "A" }, 60_100)).toBe(true);
+});

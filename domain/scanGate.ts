@@ -8,11 +8,18 @@ const OUT_OF_VIEW_MS = 1500;
 export function createScanGate() {
 	const lastSeen = new Map<string, number>();
 
+	/** Call it when the camera stops, so that `resume` holds back only what was in view then. */
+	function forgetPassed(nowMs: number): void {
+		for (const [key, seenAt] of lastSeen) {
+			if (nowMs - seenAt > OUT_OF_VIEW_MS) lastSeen.delete(key);
+		}
+	}
+
 	return {
+		forgetPassed,
+
 		admits(decoded: Decoded, nowMs: number): boolean {
-			for (const [key, seenAt] of lastSeen) {
-				if (nowMs - seenAt > OUT_OF_VIEW_MS) lastSeen.delete(key);
-			}
+			forgetPassed(nowMs);
 			const key = qrKey(codesIn(decoded)[0] ?? "");
 			const isNew = !lastSeen.has(key);
 			lastSeen.set(key, nowMs);

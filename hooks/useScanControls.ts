@@ -4,6 +4,7 @@ import type { ScanControls } from "@/components/ScanView";
 import { ledger } from "@/config/ledger";
 import {
 	type Decoded,
+	interpretPicture,
 	interpretScan,
 	type Scan,
 	type ScanSource,
@@ -11,50 +12,103 @@ import {
 import { createScanGate } from "@/domain/scanGate";
 import { useCameraAccess } from "@/hooks/useCameraAccess";
 import { useJob } from "@/hooks/useJob";
+import { useLens } from "@/hooks/useLens";
+import { suggestDevices } from "@/services/labels/suggestDevices";
 import { prepareDecoder } from "@/services/platform/decoder";
 import { pickImage } from "@/services/platform/pickImage";
 import { readCodesIn } from "@/services/platform/readImage";
-import { reportFailure } from "@/stores/toast";
+import { useScanHolds } from "@/stores/scanHold";
+import { dismissScreenToast, reportFailure, showToast } from "@/stores/toast";
 
-/** Calls `onScan` once for each label that the camera or a picked photo shows. */
+const interpret = (decoded: Decoded) =>
+	interpretScan(decoded, ledger.index.byQrId);
+
+/** Calls `onScan` once for each label that the camera or a picked photo shows, and for each typed ID. */
 export function useScanControls(
 	onScan: (scan: Scan, source: ScanSource) => void,
 ): ScanControls {
 	const navigation = useNavigation();
 	const { access, isInFront, openSettings } = useCameraAccess();
+	const lens = useLens();
 	const [hasDecoder, setHasDecoder] = useState(false);
+	const [hasFailed, setFailed] = useState(false);
+	const [isTyping, setTyping] = useState(false);
+	const isHeld = useScanHolds((holds) => holds > 0);
 	const [gate] = useState(createScanGate);
 	const photoJob = useJob();
+
+	const isWanted =
+		access === "granted" && hasDecoder && isInFront && !photoJob.isBusy;
+	const isListening = isWanted && !hasFailed && !isTyping && !isHeld;
 	// The browser's camera keeps the first callback that it was given.
-	const latestOnScan = useRef(onScan);
-	latestOnScan.current = onScan;
+	const latest = useRef({ onScan, isListening });
+	latest.current = { onScan, isListening };
 
 	useEffect(() => {
 		prepareDecoder().then(() => setHasDecoder(true), reportFailure);
 	}, []);
 
-	const isOn =
-		access === "granted" && hasDecoder && isInFront && !photoJob.isBusy;
-	useEffect(() => {
-		if (isOn) gate.resume(Date.now());
-	}, [isOn, gate]);
+	// Coming back to the screen, or flipping, gives a camera that failed another try.
+	useEffect(() => setFailed(false), [isInFront, lens.isFront]);
 
-	const report = (decoded: Decoded, source: ScanSource) =>
-		latestOnScan.current(interpretScan(decoded, ledger.index.byQrId), source);
+	useEffect(() => {
+		if (!isListening) return;
+		gate.resume(Date.now());
+		return () => gate.forgetPassed(Date.now());
+	}, [isListening, gate]);
+
+	async function scanPhoto() {
+		dismissScreenToast();
+		const image = await pickImage();
+		if (!image) return;
+		const codes = await readCodesIn(
+			image.uri,
+			(code) => interpret(code).kind === "device",
+		);
+		if (!navigation.isFocused()) return;
+		const { scan, labels } = interpretPicture(codes.map(interpret));
+		latest.current.onScan(scan, "photo");
+		if (labels > 1)
+			showToast(
+				`The picture shows ${labels} labels, and one was used. Crop it to use another.`,
+			);
+	}
+
+	function finishTyping(scan: Scan) {
+		setTyping(false);
+		onScan(scan, "typed");
+	}
 
 	return {
-		camera: isOn ? "on" : access === "denied" ? "denied" : "off",
+		camera:
+			access === "denied"
+				? "denied"
+				: hasFailed
+					? "failed"
+					: isWanted
+						? "on"
+						: "off",
+		lens,
+		isReadingPhoto: photoJob.isBusy,
+		typing: isTyping
+			? {
+					suggest: (typed) => suggestDevices(ledger, typed),
+					onPick: (device) => finishTyping({ kind: "device", device }),
+					onUnknown: (code) => finishTyping({ kind: "unknown", code }),
+					onClose: () => setTyping(false),
+				}
+			: undefined,
 		onFrame(decoded) {
 			// Frames still arrive just after a scan has opened another screen.
-			if (navigation.isFocused() && gate.admits(decoded, Date.now()))
-				report(decoded, "camera");
+			if (!latest.current.isListening || !navigation.isFocused()) return;
+			if (gate.admits(decoded, Date.now()))
+				latest.current.onScan(interpret(decoded), "camera");
 		},
 		onCameraReady: () => gate.resume(Date.now()),
-		onFromPhoto: () =>
-			photoJob.run(async () => {
-				const image = await pickImage();
-				if (image) report((await readCodesIn(image))[0] ?? {}, "photo");
-			}),
+		onCameraError: () => setFailed(true),
+		onRetry: () => setFailed(false),
+		onFromPhoto: () => void photoJob.run(scanPhoto),
+		onTypeId: () => setTyping(true),
 		onOpenSettings: openSettings,
 	};
 }

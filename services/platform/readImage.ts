@@ -1,10 +1,73 @@
 import { scanFromURLAsync } from "expo-camera";
 import type { Decoded } from "@/domain/scan";
 import { prepareDecoder } from "@/services/platform/decoder";
-import type { PickedImage } from "@/services/platform/pickImage";
+import {
+	openPicture,
+	type Picture,
+	type PictureView,
+} from "@/services/platform/picture";
+import { Refusal } from "@/utils/failure";
 
-/** The QR codes in a saved picture. */
-export async function readCodesIn({ uri }: PickedImage): Promise<Decoded[]> {
+const QUICK_SIDE = 1280;
+const TILE_SIDE = 2400;
+/** Nine tiles, each this share of the picture's sides, overlap by a tenth of it. */
+const TILE_SHARE = 0.4;
+const TILE_STARTS = [0.3, 0, 0.6];
+
+/** Decoders miss at one scale what they read at another, so each view is a new chance. */
+function viewsOf({ width, height }: Picture) {
+	const longer = Math.max(width, height);
+	const whole = (scale: number) => ({ x: 0, y: 0, width, height, scale });
+	const quick = Math.min(1, QUICK_SIDE / longer);
+	const tiles = TILE_STARTS.flatMap((top) =>
+		TILE_STARTS.map((left) => ({
+			x: Math.floor(left * width),
+			y: Math.floor(top * height),
+			width: Math.floor(TILE_SHARE * width),
+			height: Math.floor(TILE_SHARE * height),
+			scale: Math.min(2, TILE_SIDE / (TILE_SHARE * longer)),
+		})),
+	);
+	return quick < 1
+		? { first: whole(quick), others: [whole(quick / 2), ...tiles] }
+		: { first: undefined, others: [2, 0.5, 1.5, 0.75, 0.33].map(whole) };
+}
+
+const refuse = (message: string) => (): never => {
+	throw new Refusal(message);
+};
+
+const decode = (uri: string): Promise<Decoded[]> =>
+	scanFromURLAsync(uri, ["qr"]).catch(
+		refuse(
+			"This phone could not search the picture. Scan with the camera, or type the ID.",
+		),
+	);
+
+/**
+ * The QR codes in a saved picture; none is an empty list, and a picture that cannot be opened is a refusal.
+ * A quick look at a large picture is enough only if it finds a code that `isWanted`.
+ */
+export async function readCodesIn(
+	uri: string,
+	isWanted: (code: Decoded) => boolean,
+): Promise<Decoded[]> {
 	await prepareDecoder();
-	return scanFromURLAsync(uri, ["qr"]);
+	const picture = await openPicture(uri).catch(
+		refuse("This picture could not be opened. Choose a JPEG or PNG photo."),
+	);
+	const look = (view: PictureView) => picture.withCopy(view, decode);
+	try {
+		const { first, others } = viewsOf(picture);
+		const codes = first ? await look(first) : [];
+		if (!codes.some(isWanted)) codes.push(...(await decode(uri)));
+		for (const view of others) {
+			if (codes.length > 0) break;
+			if (Math.min(view.width, view.height) * view.scale >= 1)
+				codes.push(...(await look(view)));
+		}
+		return codes;
+	} finally {
+		picture.close();
+	}
 }
