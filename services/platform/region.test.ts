@@ -1,0 +1,15 @@
+import { getLocales } from "expo-localization";
+import { regionCurrency } from "@/services/platform/region";
+
+test.each([
+	["JPY", "¥", "¥", 0],
+	["EUR", "€", "€", 2],
+	["KWD", "KD", "KD", 3],
+	[null, null, "$", 2],
+])(
+	"a region with %s starts the ledger with its symbol and decimals",
+	(currencyCode, symbol, currencySymbol, currencyDecimals) => {
+		getLocales.mockReturnValueOnce([{ currencyCode, currencySymbol: symbol }]);
+		expect(regionCurrency()).toEqual({ currencySymbol, currencyDecimals });
+	},
+);
