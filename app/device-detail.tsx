@@ -5,10 +5,12 @@ import Share2 from "lucide-react-native/icons/share-2";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 import { View } from "react-native";
+import { DeviceInRound } from "@/app/parts/DeviceInRound";
 import { DevicePhotos } from "@/app/parts/DevicePhotos";
 import type { ScreenProps } from "@/app/routes";
+import { DepreciationCard } from "@/components/DepreciationCard";
+import { DeviceFacts } from "@/components/DeviceFacts";
 import { DeviceHeading } from "@/components/DeviceHeading";
-import { DeviceSection } from "@/components/DeviceSection";
 import { QrPreview } from "@/components/QrPreview";
 import { StatusControl } from "@/components/StatusControl";
 import { ActionRow } from "@/components/ui/ActionRow";
@@ -24,6 +26,7 @@ import type { Device } from "@/domain/device";
 import { STATUS_LABELS, type Status } from "@/domain/statuses";
 import { useLabelActions } from "@/hooks/useLabelActions";
 import { useDevice, useSettings } from "@/hooks/useLedger";
+import { useToday } from "@/hooks/useToday";
 import { deleteDevice, setStatus } from "@/services/ledger/devices";
 import { showToast, tryOrReport } from "@/stores/toast";
 import { dotted } from "@/utils/text";
@@ -35,6 +38,7 @@ export default function DeviceDetailScreen({
 	const { deviceId } = route.params;
 	const device = useDevice(deviceId);
 	const settings = useSettings();
+	const today = useToday();
 	const [isDeleting, setDeleting] = useState(false);
 
 	if (!device) {
@@ -76,18 +80,23 @@ export default function DeviceDetailScreen({
 			<ScrollingBody>
 				<DeviceHeading device={device} />
 				<StatusControl status={device.status} onChoose={changeStatus} />
-				<DeviceSection
-					section="Assignment"
+				<DeviceInRound device={device} />
+				{(["Assignment", "Network", "Identity"] as const).map((section) => (
+					<Card key={section} title={section}>
+						<DeviceFacts
+							section={section}
+							device={device}
+							currency={settings}
+						/>
+					</Card>
+				))}
+				<DepreciationCard
 					device={device}
 					currency={settings}
-				/>
-				<DeviceSection section="Network" device={device} currency={settings} />
-				<DeviceSection section="Identity" device={device} currency={settings} />
-				<DeviceSection
-					section="Purchase"
-					title="Purchase and depreciation"
-					device={device}
-					currency={settings}
+					today={today}
+					onEnter={(focus) =>
+						navigation.navigate("DeviceForm", { deviceId, focus })
+					}
 				/>
 				<Card title="Notes">
 					<AppText selectable color={device.notes ? colors.text : colors.muted}>

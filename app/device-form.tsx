@@ -10,11 +10,14 @@ import {
 import { KindPicker } from "@/components/KindPicker";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
+import { Fact } from "@/components/ui/Fact";
 import { FormBody } from "@/components/ui/FormBody";
 import { Screen } from "@/components/ui/Screen";
 import { ledger } from "@/config/ledger";
 import { colors } from "@/constants/theme";
+import { depreciationOn } from "@/domain/depreciation";
 import { anotherLike, BLANK_INPUT, type DeviceInput } from "@/domain/device";
 import {
 	FIELD_KEYS,
@@ -24,6 +27,7 @@ import {
 	LEADING_FIELDS,
 } from "@/domain/fields";
 import type { Kind } from "@/domain/kinds";
+import { formatAmount } from "@/domain/money";
 import { useDeviceForm } from "@/hooks/useDeviceForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useToday } from "@/hooks/useToday";
@@ -35,12 +39,17 @@ type Params = ScreenProps<"DeviceForm">["route"]["params"];
 
 const SUGGESTIONS = 6;
 
-function newDeviceFor({ likeDeviceId = "", qrId }: Params): DeviceInput {
+function newDeviceFor({
+	likeDeviceId = "",
+	qrId,
+	seenInRound,
+}: Params): DeviceInput {
 	const original = ledger.store.get("devices", likeDeviceId);
 	if (original) return anotherLike(original);
 	return {
 		...BLANK_INPUT,
 		qrId: qrId ?? null,
+		location: seenInRound?.foundAt ?? null,
 		usefulLifeYears: ledger.settings().defaultLife[BLANK_INPUT.type],
 	};
 }
@@ -52,7 +61,11 @@ export default function DeviceFormScreen({
 	const [editing] = useState(() =>
 		ledger.store.get("devices", params.deviceId ?? ""),
 	);
-	const form = useDeviceForm(editing ?? newDeviceFor(params), editing);
+	const form = useDeviceForm(
+		editing ?? newDeviceFor(params),
+		editing,
+		params.seenInRound,
+	);
 	const guard = useLeaveGuard(form.isDirty);
 	const today = useToday();
 	const insets = useSafeAreaInsets();
@@ -66,6 +79,7 @@ export default function DeviceFormScreen({
 		if (focus) inputs.current[focus.key]?.focus();
 	}, [focus]);
 
+	const depreciation = depreciationOn(form.preview, today);
 	const kind = form.draft.type as Kind;
 	const leading: FieldKey[] = [
 		"name",
@@ -89,7 +103,7 @@ export default function DeviceFormScreen({
 		if (!device) return;
 		isSaved.current = true;
 		guard.leaveBy(() => {
-			if (editing) navigation.goBack();
+			if (editing || params.seenInRound) navigation.goBack();
 			else if (params.likeDeviceId)
 				navigation.popTo("DeviceDetail", { deviceId: device.id });
 			else navigation.replace("DeviceDetail", { deviceId: device.id });
@@ -134,6 +148,18 @@ export default function DeviceFormScreen({
 					onChoose={(chosen) => form.change("type", chosen)}
 				/>
 				{leading.map(inputFor)}
+				{depreciation && (
+					<Card>
+						<Fact
+							label="Monthly depreciation"
+							value={formatAmount(depreciation.monthly, ledger.settings())}
+						/>
+						<Fact
+							label="Book value today"
+							value={formatAmount(depreciation.bookValue, ledger.settings())}
+						/>
+					</Card>
+				)}
 				{showsAll ? (
 					others.map(inputFor)
 				) : (

@@ -1,4 +1,5 @@
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
+import ChartColumn from "lucide-react-native/icons/chart-column";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import Plus from "lucide-react-native/icons/plus";
@@ -46,6 +47,7 @@ const SORT_OPTIONS = SORT_KEYS.map((value) => ({
 
 const MENU = [
 	{ route: "ImportExport", label: "Import / Export", icon: FileSpreadsheet },
+	{ route: "BookValue", label: "Book value", icon: ChartColumn },
 	{ route: "PrintLabels", label: "Print labels", icon: Tags },
 	{ route: "Settings", label: "Settings", icon: Settings },
 ] as const;

@@ -3,18 +3,23 @@ import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
+import BookValueScreen from "@/app/book-value";
 import DeviceDetailScreen from "@/app/device-detail";
 import DeviceFormScreen from "@/app/device-form";
 import DeviceListScreen from "@/app/device-list";
 import ImportExportScreen from "@/app/import-export";
 import InventoryScreen from "@/app/inventory";
+import PastRoundsScreen from "@/app/past-rounds";
 import PhotoCameraScreen from "@/app/photo-camera";
 import PhotoViewerScreen from "@/app/photo-viewer";
 import PrintLabelsScreen from "@/app/print-labels";
+import RoundResultsScreen from "@/app/round-results";
+import RoundScannerScreen from "@/app/round-scanner";
 import type { StackRoutes, TabRoutes } from "@/app/routes";
 import ScannerScreen from "@/app/scanner";
 import SettingsScreen from "@/app/settings";
 import UnreadableScreen from "@/app/unreadable";
+import ValuedDevicesScreen from "@/app/valued-devices";
 import { TabBar } from "@/components/TabBar";
 import { ScreenFrame } from "@/components/ui/ScreenFrame";
 import { storedLedger } from "@/config/ledger";
@@ -72,6 +77,14 @@ export default function Navigator() {
 						<Stack.Screen name="Scanner" component={ScannerScreen} />
 						<Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
 						<Stack.Screen name="DeviceForm" component={DeviceFormScreen} />
+						<Stack.Screen name="RoundScanner" component={RoundScannerScreen} />
+						<Stack.Screen name="RoundResults" component={RoundResultsScreen} />
+						<Stack.Screen name="PastRounds" component={PastRoundsScreen} />
+						<Stack.Screen name="BookValue" component={BookValueScreen} />
+						<Stack.Screen
+							name="ValuedDevices"
+							component={ValuedDevicesScreen}
+						/>
 						<Stack.Screen name="ImportExport" component={ImportExportScreen} />
 						<Stack.Screen name="PrintLabels" component={PrintLabelsScreen} />
 						<Stack.Screen name="Settings" component={SettingsScreen} />

@@ -4,7 +4,9 @@ import type {
 	NavigatorScreenParams,
 } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { Month } from "@/domain/days";
 import type { FieldKey } from "@/domain/fields";
+import type { Sighting } from "@/services/ledger/checks";
 
 export type TabRoutes = { List: undefined; Inventory: undefined };
 
@@ -20,6 +22,16 @@ export type StackRoutes = {
 		likeDeviceId?: string;
 		/** A new device takes this scanned ID. */
 		qrId?: string;
+		/** How the open round saw that ID. The new device then joins the round checked. */
+		seenInRound?: Sighting;
+	};
+	RoundScanner: undefined;
+	RoundResults: { roundId: string };
+	PastRounds: undefined;
+	BookValue: undefined;
+	ValuedDevices: {
+		list: "ending" | "pastLife" | "incomplete" | "boughtLater";
+		monthEnd: Month | undefined;
 	};
 	ImportExport: undefined;
 	PrintLabels: undefined;

@@ -7,13 +7,10 @@ import {
 } from "@/domain/days";
 import type { DeviceFields } from "@/domain/device";
 
-export const PURCHASE_FIELDS = [
-	"purchasePrice",
-	"purchaseDate",
-	"usefulLifeYears",
-] as const;
-
-export type Purchase = Pick<DeviceFields, (typeof PURCHASE_FIELDS)[number]>;
+export type Purchase = Pick<
+	DeviceFields,
+	"purchasePrice" | "purchaseDate" | "usefulLifeYears"
+>;
 
 /** What stays the same over a device's life. Amounts are in minor units. */
 export type Terms = {

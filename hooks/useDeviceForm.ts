@@ -1,4 +1,5 @@
 import { useForm, useStore } from "@tanstack/react-form";
+import mapValues from "lodash/mapValues";
 import pickBy from "lodash/pickBy";
 import { useState } from "react";
 import { ledger } from "@/config/ledger";
@@ -7,11 +8,16 @@ import { type Draft, draftOf, parseDraft, parseField } from "@/domain/draft";
 import { FIELD_KEYS, FIELDS, type FieldKey } from "@/domain/fields";
 import type { Kind } from "@/domain/kinds";
 import { qrKey } from "@/domain/qrId";
+import { registerInRound, type Sighting } from "@/services/ledger/checks";
 import { addDevice, editDevice, qrIdConflict } from "@/services/ledger/devices";
 import { otherHolder } from "@/services/ledger/knownValues";
 
 /** The form's text, what is wrong with it, and saving it. `editing` is undefined for a new device. */
-export function useDeviceForm(start: DeviceInput, editing: Device | undefined) {
+export function useDeviceForm(
+	start: DeviceInput,
+	editing: Device | undefined,
+	seenInRound?: Sighting,
+) {
 	const [initial] = useState(() => draftOf(start, ledger.settings()));
 	const form = useForm({ defaultValues: initial });
 	const draft = useStore(form.store, (state) => state.values);
@@ -65,6 +71,12 @@ export function useDeviceForm(start: DeviceInput, editing: Device | undefined) {
 
 	return {
 		draft,
+		/** What the form would save so far. A field that does not read is blank. */
+		preview: {
+			...start,
+			...mapValues(problems, () => null),
+			...input,
+		} as DeviceInput,
 		isDirty: Object.keys(changed).length > 0,
 		problems: (hasTriedToSave ? problems : {}) as Partial<Draft>,
 		change,
@@ -74,9 +86,12 @@ export function useDeviceForm(start: DeviceInput, editing: Device | undefined) {
 			setHasTriedToSave(true);
 			return FIELD_KEYS.filter((key) => problems[key] !== undefined);
 		},
-		write: (): Device =>
-			editing
-				? editDevice(ledger, editing.id, input as Partial<DeviceFields>)
-				: addDevice(ledger, input as DeviceInput),
+		write(): Device {
+			if (editing)
+				return editDevice(ledger, editing.id, input as Partial<DeviceFields>);
+			return seenInRound
+				? registerInRound(ledger, input as DeviceInput, seenInRound)
+				: addDevice(ledger, input as DeviceInput);
+		},
 	};
 }

@@ -1,4 +1,5 @@
-import { useSyncExternalStore } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useRef, useSyncExternalStore } from "react";
 import { ledger } from "@/config/ledger";
 import type { Ledger } from "@/services/ledger/ledger";
 
@@ -11,3 +12,20 @@ export const useSettings = () => useLedger(({ settings }) => settings());
 
 export const useDevice = (id: string) =>
 	useLedger(({ store }) => store.get("devices", id));
+
+const NEVER = () => () => {};
+
+/** For what costs a pass over the ledger: a covered screen keeps its last value, and catches up when it is back. */
+export function useLedgerInFront<Value>(
+	select: (ledger: Ledger) => Value,
+): Value {
+	const isInFront = useIsFocused();
+	const last = useRef<{ value: Value }>(undefined);
+	return useSyncExternalStore(
+		isInFront ? ledger.store.subscribe : NEVER,
+		() => {
+			if (isInFront || !last.current) last.current = { value: select(ledger) };
+			return last.current.value;
+		},
+	);
+}

@@ -7,6 +7,8 @@ import { colors, space } from "@/constants/theme";
 type ListRowProps = {
 	title: string;
 	caption: string;
+	/** A further line, which wraps. */
+	detail?: string;
 	icon: ReactNode;
 	/** Stands after the title. */
 	badge?: ReactNode;
@@ -20,13 +22,14 @@ type ListRowProps = {
 export function ListRow({
 	title,
 	caption,
+	detail,
 	icon,
 	badge,
 	spoken,
 	action,
 	onPress,
 }: ListRowProps) {
-	const label = [title, caption, spoken].filter(Boolean).join(", ");
+	const label = [title, caption, detail, spoken].filter(Boolean).join(", ");
 	const content = (
 		<>
 			{icon}
@@ -38,6 +41,11 @@ export function ListRow({
 				<AppText variant="caption" color={colors.muted} numberOfLines={1}>
 					{caption}
 				</AppText>
+				{detail ? (
+					<AppText variant="caption" color={colors.onSelected}>
+						{detail}
+					</AppText>
+				) : null}
 			</View>
 		</>
 	);

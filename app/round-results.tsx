@@ -1,0 +1,162 @@
+import groupBy from "lodash/groupBy";
+import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import type { ScreenProps } from "@/app/routes";
+import { KindIcon } from "@/components/KindIcon";
+import { RoundProgress } from "@/components/RoundProgress";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
+import { GroupedList } from "@/components/ui/GroupedList";
+import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
+import { ListRow } from "@/components/ui/ListRow";
+import { Screen } from "@/components/ui/Screen";
+import { ledger } from "@/config/ledger";
+import { colors, space } from "@/constants/theme";
+import { formatMoment } from "@/domain/days";
+import type { Outcome, ResultRow, Round } from "@/domain/round";
+import {
+	FOUND_ELSEWHERE,
+	isCheckedRow,
+	isFoundElsewhere,
+	OUTCOME_LABELS,
+	outcomeLabel,
+} from "@/domain/roundResults";
+import { useFolds } from "@/hooks/useFolds";
+import { useRoundExport } from "@/hooks/useRound";
+import {
+	deleteFinishedRound,
+	openProgress,
+	resultRows,
+} from "@/services/ledger/rounds";
+import { showToast, tryOrReport } from "@/stores/toast";
+import { dotted, groupDigits } from "@/utils/text";
+
+function sectionsOf(
+	round: Round,
+): { title: string; items: readonly ResultRow[] }[] {
+	const rows = resultRows(ledger, round);
+	const byOutcome = groupBy(rows, (row) => row.outcome);
+	const sections = (Object.keys(OUTCOME_LABELS) as Outcome[]).map(
+		(outcome) => ({
+			title: outcomeLabel(outcome, round.state === "Open"),
+			items: byOutcome[outcome] ?? [],
+		}),
+	);
+	sections.splice(1, 0, {
+		title: FOUND_ELSEWHERE,
+		items: rows.filter((row) => isCheckedRow(row) && isFoundElsewhere(row)),
+	});
+	return sections;
+}
+
+export default function RoundResultsScreen({
+	navigation,
+	route,
+}: ScreenProps<"RoundResults">) {
+	// Nothing on this screen changes a round, so it reads the results once.
+	const [round] = useState(
+		() => ledger.store.get("rounds", route.params.roundId) as Round,
+	);
+	const [sections] = useState(() => sectionsOf(round));
+	const { isOpen, toggle } = useFolds(false);
+	const [isDeleting, setDeleting] = useState(false);
+	const exporting = useRoundExport();
+	const groups = useMemo(
+		() =>
+			sections.map((section) => ({
+				...section,
+				count: groupDigits(section.items.length),
+				isOpen: isOpen(section.title),
+			})),
+		[sections, isOpen],
+	);
+
+	const remove = () =>
+		tryOrReport(() => {
+			deleteFinishedRound(ledger, round.id);
+			navigation.goBack();
+			showToast(`Deleted ${round.name}`);
+		});
+
+	return (
+		<Screen
+			title={round.finishedAt ? "Round results" : "Results so far"}
+			onBack={navigation.goBack}
+			action={
+				round.finishedAt && (
+					<IconButton
+						label="Delete round"
+						icon={Trash2}
+						onPress={() => setDeleting(true)}
+					/>
+				)
+			}
+			footer={
+				<Button
+					label="Export round results"
+					icon={FileSpreadsheet}
+					isBusy={exporting.isBusy}
+					onPress={() => exporting.share(round)}
+				/>
+			}
+		>
+			<GroupedList
+				groups={groups}
+				onToggle={toggle}
+				header={
+					<View style={styles.header}>
+						<RoundProgress
+							name={round.name}
+							progress={round.progress ?? openProgress(ledger)}
+						/>
+						<AppText variant="caption" color={colors.muted}>
+							{dotted(
+								`Started ${formatMoment(round.startedAt)}`,
+								round.finishedAt &&
+									`Finished ${formatMoment(round.finishedAt)}`,
+							)}
+						</AppText>
+					</View>
+				}
+				renderItem={(row) => (
+					<ListRow
+						title={row.name ?? row.qrId}
+						caption={dotted(row.name && row.qrId, row.location, row.user)}
+						detail={dotted(
+							row.foundAt &&
+								(!row.location || isFoundElsewhere(row)) &&
+								`Found in ${row.foundAt}`,
+							row.reason,
+							row.at && formatMoment(row.at),
+						)}
+						icon={
+							row.type ? (
+								<KindIcon kind={row.type} />
+							) : (
+								<Icon of={CircleQuestionMark} color={colors.muted} />
+							)
+						}
+					/>
+				)}
+			/>
+			{isDeleting && (
+				<ConfirmPanel
+					title={`Delete ${round.name}?`}
+					message="Its results are removed for good. Your devices stay as they are."
+					confirmLabel="Delete"
+					onConfirm={remove}
+					onClose={() => setDeleting(false)}
+				/>
+			)}
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: { gap: space.small, paddingBottom: space.small },
+});

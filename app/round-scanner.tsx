@@ -1,0 +1,123 @@
+import MapPin from "lucide-react-native/icons/map-pin";
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { AssignCode } from "@/app/parts/AssignCode";
+import { PlacePicker } from "@/app/parts/PlacePicker";
+import { RoundCard } from "@/app/parts/RoundCard";
+import type { ScreenProps } from "@/app/routes";
+import { formatProgress } from "@/components/RoundProgress";
+import { ScanView } from "@/components/ScanView";
+import { AppText } from "@/components/ui/AppText";
+import { Chip } from "@/components/ui/Chip";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { ledger } from "@/config/ledger";
+import { colors, RADIUS, space } from "@/constants/theme";
+import { useLedger } from "@/hooks/useLedger";
+import { useOpenProgress, useOpenRound } from "@/hooks/useRound";
+import { useRoundScans } from "@/hooks/useRoundScans";
+import { useScanControls } from "@/hooks/useScanControls";
+import { recordScan } from "@/services/ledger/checks";
+import { placeIn, useWhereabouts } from "@/stores/whereabouts";
+
+export default function RoundScannerScreen({
+	navigation,
+}: ScreenProps<"RoundScanner">) {
+	const roundId = useOpenRound()?.id;
+	const progress = useOpenProgress();
+	const place = useWhereabouts((whereabouts) => placeIn(roundId, whereabouts));
+	const [isPickingPlace, setPickingPlace] = useState(false);
+	const [assigning, setAssigning] = useState<string>();
+	const { shown, sighting, record, attempt } = useRoundScans();
+	const controls = useScanControls(record);
+
+	// The form checks the device that it registers. Its card then takes the place of the unknown code's.
+	const registeredId = useLedger(({ index, store }) => {
+		const device =
+			shown?.kind === "unknown" ? index.byQrId(shown.code) : undefined;
+		return device && store.get("checks", device.id)?.deviceId;
+	});
+	// biome-ignore lint/correctness/useExhaustiveDependencies: only a newly registered device matters
+	useEffect(() => {
+		if (registeredId)
+			attempt(() => ({ kind: "checked", deviceId: registeredId }));
+	}, [registeredId]);
+
+	return (
+		<ScanView
+			title="Inventory"
+			controls={controls}
+			onBack={navigation.goBack}
+			status={
+				<View style={styles.status}>
+					<View style={styles.line}>
+						<AppText variant="title" tabular>
+							{formatProgress(progress)}
+						</AppText>
+						<Chip
+							label={place ? `In ${place}` : "Set where you are"}
+							icon={MapPin}
+							iconColor={colors.link}
+							onPress={() => setPickingPlace(true)}
+						/>
+					</View>
+					<ProgressBar
+						label="Devices checked"
+						done={progress.checked}
+						total={progress.total}
+						color={colors.good}
+					/>
+				</View>
+			}
+		>
+			{shown && (
+				<RoundCard
+					shown={shown}
+					sighting={sighting}
+					attempt={attempt}
+					onRegister={(qrId) =>
+						navigation.navigate("DeviceForm", { qrId, seenInRound: sighting })
+					}
+					onAssign={setAssigning}
+				/>
+			)}
+			{isPickingPlace && (
+				<PlacePicker
+					place={place}
+					onChoose={(chosen) =>
+						useWhereabouts.setState({ roundId, place: chosen })
+					}
+					onClose={() => setPickingPlace(false)}
+				/>
+			)}
+			{assigning !== undefined && (
+				<AssignCode
+					code={assigning}
+					onAssigned={(device) => {
+						setAssigning(undefined);
+						attempt(() =>
+							recordScan(ledger, { kind: "device", device }, sighting),
+						);
+					}}
+					onClose={() => setAssigning(undefined)}
+				/>
+			)}
+		</ScanView>
+	);
+}
+
+const styles = StyleSheet.create({
+	status: {
+		gap: space.small,
+		padding: 12,
+		paddingHorizontal: space.medium,
+		borderRadius: RADIUS,
+		backgroundColor: colors.card,
+	},
+	line: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "space-between",
+		columnGap: space.small,
+	},
+});

@@ -1,0 +1,93 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { type ReactElement, useMemo } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { RowList } from "@/components/ui/RowList";
+import { Touchable } from "@/components/ui/Touchable";
+import { colors, space, TOUCH_SIZE } from "@/constants/theme";
+
+export type Group<Item> = {
+	title: string;
+	count: string;
+	items: readonly Item[];
+	isOpen: boolean;
+};
+
+type GroupedListProps<Item> = {
+	groups: readonly Group<Item>[];
+	onToggle: (title: string) => void;
+	renderItem: (item: Item) => ReactElement;
+	/** Scrolls away with the list, so that large text still leaves room for the rows. */
+	header: ReactElement;
+	empty?: ReactElement;
+};
+
+type Line<Item> = { group: Group<Item>; item?: Item };
+
+const typeOf = ({ item }: Line<unknown>) => (item ? "item" : "group");
+
+/** A long list under headings that fold. */
+export function GroupedList<Item extends object>({
+	groups,
+	onToggle,
+	renderItem,
+	header,
+	empty,
+}: GroupedListProps<Item>) {
+	const lines = useMemo(
+		() =>
+			groups.flatMap((group): Line<Item>[] => [
+				{ group },
+				...(group.isOpen ? group.items.map((item) => ({ group, item })) : []),
+			]),
+		[groups],
+	);
+	return (
+		<RowList
+			data={lines}
+			getItemType={typeOf}
+			ListHeaderComponent={header}
+			ListEmptyComponent={empty}
+			renderItem={({ item: { group, item } }) =>
+				item ? (
+					renderItem(item)
+				) : (
+					<Touchable
+						label={`${group.title}, ${group.count}`}
+						aria-expanded={group.isOpen}
+						onPress={() => onToggle(group.title)}
+						style={styles.heading}
+					>
+						<Icon
+							of={group.isOpen ? ChevronDown : ChevronRight}
+							size="medium"
+							color={colors.link}
+						/>
+						<AppText variant="label" numberOfLines={2} style={styles.title}>
+							{group.title}
+						</AppText>
+						<AppText variant="note" color={colors.onSelected} tabular>
+							{group.count}
+						</AppText>
+					</Touchable>
+				)
+			}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	heading: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: space.small,
+		minHeight: TOUCH_SIZE,
+		marginTop: space.small,
+		paddingHorizontal: 12,
+		borderRadius: 12,
+		backgroundColor: colors.card,
+	},
+	title: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { colors } from "@/constants/theme";
+
+type HeadlineProps = { label: string; value: string; caption: string };
+
+/** The one figure that a card is about. */
+export function Headline({ label, value, caption }: HeadlineProps) {
+	return (
+		<View accessible>
+			<AppText variant="note" color={colors.muted}>
+				{label}
+			</AppText>
+			<AppText
+				variant="figure"
+				tabular
+				selectable
+				numberOfLines={2}
+				adjustsFontSizeToFit
+			>
+				{value}
+			</AppText>
+			<AppText variant="note" color={colors.onSelected}>
+				{caption}
+			</AppText>
+		</View>
+	);
+}

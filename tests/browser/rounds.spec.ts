@@ -1,0 +1,177 @@
+import { startRound } from "@/services/ledger/rounds";
+import { expect, test } from "@/tests/support/browserTest";
+import { add } from "@/tests/support/ledgers";
+import { rowsOf } from "@/tests/support/readSheet";
+
+const id = (number: number) => `EQ-${String(number).padStart(6, "0")}`;
+
+function threeAndOneDiscarded(ledger) {
+	for (const name of ["First", "Second", "Third"])
+		add(ledger, name, { location: "Room 1" });
+	add(ledger, "Old", { status: "Discarded", location: "Store" });
+}
+
+test("check 9: two of three scanned, and the third is under Unchecked", async ({
+	app,
+}) => {
+	await app.open([], threeAndOneDiscarded);
+	await app.tab("Inventory").click();
+	await app.tap("Start round");
+	await app.tap("Scan");
+	await app.showCodes(id(1));
+	await expect(app.text("1 / 3")).toBeVisible();
+	await app.showCodes(id(2));
+	await expect(app.text("2 / 3")).toBeVisible();
+	await app.tap("Back");
+	await expect(app.text("2 / 3")).toBeVisible();
+	await expect(app.tab("Unchecked 1")).toHaveAttribute("aria-selected", "true");
+	await expect(app.button("Room 1, 1 of 3 left")).toBeVisible();
+	await expect(app.row("Third")).toBeVisible();
+	await expect(app.row("First")).toBeHidden();
+	await app.tab("List").click();
+	await expect(app.row("First")).toHaveAccessibleName(/· checked$/);
+	await expect(app.row("Third")).toHaveAccessibleName(/not checked$/);
+});
+
+test("a walk past 50 labels, with repeats, strangers and a reload, exports the right rows", async ({
+	app,
+	page,
+}) => {
+	await app.open([], (ledger) => {
+		for (let number = 1; number <= 52; number++)
+			add(ledger, `PC-${number}`, {
+				location: "Floor 1",
+				user: `Desk ${number}`,
+			});
+		add(ledger, "Old", { status: "Discarded" });
+		startRound(ledger, "Spring");
+	});
+	const openScanner = async () => {
+		await app.tab("Inventory").click();
+		await app.tap("Scan");
+	};
+	const show = async (code: string, text: string) => {
+		await app.showCodes(code);
+		await expect(app.text(text)).toBeVisible();
+	};
+	await openScanner();
+	for (let number = 1; number <= 50; number++) {
+		await show(id(number), `${number} / 52`);
+		if (number % 20 === 0) await show(id(number - 19), "Already checked");
+		if (number === 10) await show(id(53), "Discarded, not counted");
+		if (number === 30) await show("STICKER-7", "Unknown code");
+		if (number === 25) {
+			await page.reload();
+			await openScanner();
+		}
+	}
+	await app.tap("Back");
+	await app.tap("Check PC-51 by hand");
+	await app.tap("In repair");
+	await app.tap("Finish round");
+	await expect(app.dialog()).toContainText("1 device is unchecked");
+	await app.dialog().getByRole("button", { name: "Finish round" }).click();
+	await expect(app.text("51 / 52")).toBeVisible();
+
+	const rows = await rowsOf(await app.download("Export round results"));
+	expect(
+		rows.map((row) => [
+			row["QR ID"],
+			row.Name,
+			row.Result,
+			row.Method,
+			row.Reason,
+			row.Time instanceof Date,
+		]),
+	).toEqual([
+		...Array.from({ length: 50 }, (_, index) => [
+			id(index + 1),
+			`PC-${index + 1}`,
+			"Checked",
+			"Scan",
+			null,
+			true,
+		]),
+		[id(51), "PC-51", "Checked", "Manual", "In repair", true],
+		[id(52), "PC-52", "Not found", null, null, false],
+		[id(53), "Old", "Discarded device seen", null, null, true],
+		["STICKER-7", null, "Unknown code seen", null, null, true],
+	]);
+	expect(rows[0]).toMatchObject({
+		Type: "PC",
+		User: "Desk 1",
+		Location: "Floor 1",
+	});
+});
+
+test("two labels in view count once each, and the card holds still", async ({
+	app,
+	page,
+}) => {
+	await app.open([], (ledger) => [
+		threeAndOneDiscarded(ledger),
+		startRound(ledger, ""),
+	]);
+	await app.tab("Inventory").click();
+	await app.tap("Scan");
+	await app.showCodes(id(1), id(2));
+	await expect(app.text("2 / 3")).toBeVisible();
+	const card = page.getByRole("status").filter({ hasText: "Checked" });
+	const shown = await card.innerText();
+	for (let look = 0; look < 12; look++) {
+		await page.waitForTimeout(250);
+		expect(await card.innerText()).toBe(shown);
+	}
+});
+
+test("a device in the wrong room is flagged, and moves with one tap", async ({
+	app,
+}) => {
+	await app.open([], (ledger) => [
+		threeAndOneDiscarded(ledger),
+		startRound(ledger, ""),
+	]);
+	await app.tab("Inventory").click();
+	await app.tap("Scan");
+	await app.tap("Set where you are");
+	await app.fill({ Location: "Room 2" });
+	await app.tap("I am here");
+	await app.showCodes(id(1));
+	await expect(app.text("Checked, but recorded elsewhere")).toBeVisible();
+	await app.tap("Move here");
+	await app.showCodes(id(2));
+	await expect(app.text("2 / 3")).toBeVisible();
+	await app.tap("Back");
+	await app.tap("Results so far");
+	await app.tap("Found elsewhere, 1");
+	await expect(app.text("Second")).toBeVisible();
+	const { index } = await app.storedLedger();
+	expect([1, 2].map((number) => index.byQrId(id(number)).location)).toEqual([
+		"Room 2",
+		"Room 1",
+	]);
+});
+
+test("Detail checks by hand, and shows the last check after the round", async ({
+	app,
+}) => {
+	await app.open([], (ledger) => [
+		threeAndOneDiscarded(ledger),
+		startRound(ledger, "Spring"),
+	]);
+	await app.row("First").click();
+	await expect(app.text("Never")).toBeVisible();
+	await app.tap("Mark checked");
+	await app.dialog().getByRole("button", { name: "Mark checked" }).click();
+	await expect(app.button("Mark unchecked")).toContainText("manual");
+	await app.tap("Back");
+	await app.tab("Inventory").click();
+	await app.tap("Finish round");
+	await app.dialog().getByRole("button", { name: "Finish round" }).click();
+	await app.tap("Back");
+	await expect(app.row("Spring")).toContainText("1 / 3");
+	await app.tab("List").click();
+	await app.row("First").click();
+	await expect(app.text("Last checked")).toBeVisible();
+	await expect(app.text("Never")).toBeHidden();
+});
