@@ -41,7 +41,7 @@ export function RoundRooms({ children, onOpen }: RoundRoomsProps) {
 
 	const devices = useLedgerInFront(({ store }) => store.list("devices"));
 	const checks = useLedgerInFront(({ store }) => store.list("checks"));
-	// biome-ignore lint/correctness/useExhaustiveDependencies: the tables stand for what is read through the ledger
+	// The two tables stand for what is read through the ledger.
 	const rooms = useMemo(
 		() =>
 			roomsOf(

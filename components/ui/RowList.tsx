@@ -17,7 +17,7 @@ const NO_ANCHORING = { disabled: true };
 /** A long list in the screen's gutter. Only rows on screen are mounted, and they are reused, so keep them stateless. */
 export function RowList<Item>({ resetKey, ...props }: RowListProps<Item>) {
 	const list = useRef<FlashListRef<Item>>(null);
-	// biome-ignore lint/correctness/useExhaustiveDependencies: the key is the trigger
+
 	useEffect(() => {
 		list.current?.scrollToOffset({ offset: 0, animated: false });
 	}, [resetKey]);
