@@ -1,12 +1,67 @@
+import Constants from "expo-constants";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import { useState } from "react";
+import { BackupSettings } from "@/app/parts/BackupSettings";
+import {
+	CurrencySettings,
+	LifeSettings,
+	QrSettings,
+} from "@/app/parts/LedgerSettings";
 import type { ScreenProps } from "@/app/routes";
-import { Screen } from "@/components/ui/Screen";
+import { ActionRow } from "@/components/ui/ActionRow";
+import { AppText } from "@/components/ui/AppText";
+import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
+import { Screen, ScrollingBody } from "@/components/ui/Screen";
+import { ledger } from "@/config/ledger";
+import { colors } from "@/constants/theme";
+import { deleteAllData, describeContents } from "@/services/ledger/wholeLedger";
+import { clearListFilter } from "@/stores/listFilter";
+import { showToast, tryOrReport } from "@/stores/toast";
 
 export default function SettingsScreen({
 	navigation,
 }: ScreenProps<"Settings">) {
+	const [isDeleting, setDeleting] = useState(false);
+
+	/** No search, filter or open screen of the old ledger carries over to the new one. */
+	function restart() {
+		clearListFilter();
+		navigation.reset({ routes: [{ name: "Tabs" }] });
+	}
+
+	const deleteAll = () =>
+		tryOrReport(() => {
+			deleteAllData(ledger);
+			restart();
+			showToast("All data deleted");
+		});
+
 	return (
 		<Screen title="Settings" onBack={navigation.goBack}>
-			{null}
+			<ScrollingBody>
+				<BackupSettings onRestored={restart} />
+				<CurrencySettings />
+				<QrSettings />
+				<LifeSettings />
+				<ActionRow
+					label="Delete all data"
+					icon={Trash2}
+					color={colors.error}
+					onPress={() => setDeleting(true)}
+				/>
+				<AppText variant="caption" color={colors.muted}>
+					Version {Constants.expoConfig?.version}
+				</AppText>
+			</ScrollingBody>
+			{isDeleting && (
+				<ConfirmPanel
+					title="Delete all data?"
+					message={`${describeContents(ledger.store.count)} are removed for good. Your settings stay.`}
+					confirmLabel="Delete everything"
+					onConfirm={deleteAll}
+					onClose={() => setDeleting(false)}
+				/>
+			)}
 		</Screen>
 	);
 }

@@ -1,15 +1,19 @@
 import DatabaseZap from "lucide-react-native/icons/database-zap";
+import { RestorePanel } from "@/app/parts/RestorePanel";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { JobPanel } from "@/components/ui/JobPanel";
 import { Screen } from "@/components/ui/Screen";
 import { storedLedger } from "@/config/ledger";
-import { useJob } from "@/hooks/useJob";
+import { useCancellableJob } from "@/hooks/useCancellableJob";
+import { useRestore } from "@/hooks/useRestore";
 import { shareFile } from "@/services/platform/share";
 
 export default function UnreadableScreen() {
-	const { isBusy, run } = useJob();
+	const job = useCancellableJob();
+	const restore = useRestore(job);
 	const shareRawData = () =>
-		run(() =>
+		job.run(() =>
 			shareFile({
 				name: "ledger-raw-data.json",
 				mimeType: "application/json",
@@ -26,10 +30,17 @@ export default function UnreadableScreen() {
 				<Button
 					tone="plain"
 					label="Share raw data"
-					isBusy={isBusy}
+					disabled={job.isBusy}
 					onPress={shareRawData}
 				/>
+				<Button
+					label="Restore a backup"
+					disabled={job.isBusy}
+					onPress={restore.pick}
+				/>
 			</EmptyState>
+			<RestorePanel {...restore} />
+			{job.progress && <JobPanel {...job.progress} onCancel={job.cancel} />}
 		</Screen>
 	);
 }

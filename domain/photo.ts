@@ -1,4 +1,6 @@
+import sortBy from "lodash/sortBy";
 import type { Moment } from "@/domain/days";
+import type { Parsed } from "@/utils/parsed";
 
 export type Photo = {
 	id: string;
@@ -8,3 +10,37 @@ export type Photo = {
 	caption: string | null;
 	takenAt: Moment;
 };
+
+export const PHOTO_FOLDER = "photos";
+
+/** On the longer side, in pixels. A serial plate can still be read at this size. */
+const MAX_PHOTO_SIDE = 1600;
+const MAX_CAPTION_LENGTH = 200;
+
+export const photoPath = (name: string): string =>
+	`${PHOTO_FOLDER}/${name}.jpg`;
+
+type Size = { width: number; height: number };
+
+/** The one side to shrink a picture by, or undefined if it is small enough. */
+export function shrunkSide({ width, height }: Size): Partial<Size> | undefined {
+	if (Math.max(width, height) <= MAX_PHOTO_SIDE) return undefined;
+	return width >= height
+		? { width: MAX_PHOTO_SIDE }
+		: { height: MAX_PHOTO_SIDE };
+}
+
+/** Oldest first. */
+export function photosOf(photos: readonly Photo[], deviceId: string): Photo[] {
+	return sortBy(
+		photos.filter((photo) => photo.deviceId === deviceId),
+		(photo) => photo.takenAt,
+	);
+}
+
+export function parseCaption(typed: string): Parsed<string | null> {
+	const text = typed.trim();
+	return [...text].length > MAX_CAPTION_LENGTH
+		? { problem: `Use at most ${MAX_CAPTION_LENGTH} characters.` }
+		: { value: text || null };
+}

@@ -1,7 +1,9 @@
 import type { Moment } from "@/domain/days";
+import { MAX_LIFE_YEARS, parseField } from "@/domain/draft";
 import type { Kind } from "@/domain/kinds";
 import type { Currency } from "@/domain/money";
 import type { SortKey } from "@/domain/sort";
+import type { Parsed } from "@/utils/parsed";
 
 export const SETTINGS_ID = "settings";
 
@@ -31,4 +33,41 @@ export function initialSettings(currency: Currency): Settings {
 		sortKey: "nameAsc",
 		lastBackupAt: null,
 	};
+}
+
+export const DECIMAL_CHOICES = [0, 1, 2, 3];
+
+const MAX_SYMBOL_LENGTH = 8;
+const MAX_PREFIX_LENGTH = 20;
+const NOT_PLAIN_TEXT = /[\p{Cc}\p{Cs}\ufffd]/u;
+
+function parseShortText(typed: string, maxLength: number): Parsed<string> {
+	const text = typed.trim();
+	if ([...text].length > maxLength)
+		return { problem: `Use at most ${maxLength} characters.` };
+	return NOT_PLAIN_TEXT.test(text)
+		? { problem: "Enter one line of plain text." }
+		: { value: text };
+}
+
+/** A digit in the symbol would read as part of every amount. */
+export function parseCurrencySymbol(typed: string): Parsed<string> {
+	return typed.trim() === "" || /\p{Nd}/u.test(typed)
+		? { problem: "Enter a sign or a code without digits, such as € or CHF." }
+		: parseShortText(typed, MAX_SYMBOL_LENGTH);
+}
+
+/** A blank prefix gives IDs of digits alone. */
+export function parseQrPrefix(typed: string): Parsed<string> {
+	return parseShortText(typed, MAX_PREFIX_LENGTH);
+}
+
+/** The form's rule for a life, except that a default cannot be blank. */
+export function parseDefaultLife(
+	typed: string,
+	currency: Currency,
+): Parsed<number> {
+	const { value, problem = `Enter whole years from 1 to ${MAX_LIFE_YEARS}.` } =
+		parseField("usefulLifeYears", typed, currency);
+	return value ? { value } : { problem };
 }

@@ -1,4 +1,7 @@
-import { launchImageLibraryAsync } from "expo-image-picker";
+import {
+	getPendingResultAsync,
+	launchImageLibraryAsync,
+} from "expo-image-picker";
 
 export type PickedImage = { uri: string; width: number; height: number };
 
@@ -6,4 +9,10 @@ export type PickedImage = { uri: string; width: number; height: number };
 export async function pickImage(): Promise<PickedImage | undefined> {
 	const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" });
 	return assets?.[0];
+}
+
+/** What was picked while Android had closed the app. It answers once. */
+export async function interruptedPick(): Promise<PickedImage | undefined> {
+	const result = await getPendingResultAsync();
+	return result && "assets" in result ? result.assets?.[0] : undefined;
 }

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { confirmSize } from "@/services/platform/confirmSize";
 
 export type OutgoingFile = {
 	name: string;
@@ -22,6 +23,7 @@ export async function writeOutgoingFile({
 }: OutgoingFile): Promise<File> {
 	const file = createOutgoingFile(name);
 	await file.write(bytes);
+	confirmSize(file, bytes.length);
 	return file;
 }
 
@@ -29,6 +31,27 @@ export async function writeOutgoingFile({
 export async function shareFile(outgoing: OutgoingFile): Promise<void> {
 	const { uri } = await writeOutgoingFile(outgoing);
 	await shareAsync(uri, { mimeType: outgoing.mimeType });
+}
+
+/** Writes a file too large for memory, and returns how to share it. A failure leaves nothing behind. */
+export async function streamOutgoingFile<Result>(
+	{ name, mimeType }: Omit<OutgoingFile, "bytes">,
+	fill: (write: (bytes: Uint8Array) => Promise<void>) => Promise<Result>,
+): Promise<{ result: Result; share(): Promise<void> }> {
+	const file = createOutgoingFile(name);
+	let size = 0;
+	try {
+		const handle = file.open();
+		const result = await fill(async (bytes) => {
+			await handle.writeBytes(bytes);
+			size += bytes.length;
+		}).finally(() => handle.close());
+		confirmSize(file, size);
+		return { result, share: () => shareAsync(file.uri, { mimeType }) };
+	} catch (error) {
+		if (file.exists) file.delete();
+		throw error;
+	}
 }
 
 /** For launch: the receiver of a shared file may read it long after the sheet has closed. */

@@ -16,4 +16,17 @@ export async function shareFile({
 	download(name, new Blob([bytes as BlobPart], { type: mimeType }));
 }
 
+export async function streamOutgoingFile<Result>(
+	{ name, mimeType }: Omit<OutgoingFile, "bytes">,
+	fill: (write: (bytes: Uint8Array) => Promise<void>) => Promise<Result>,
+): Promise<{ result: Result; share(): Promise<void> }> {
+	// The browser holds a Blob outside the page's memory.
+	const parts: Blob[] = [];
+	const result = await fill(async (bytes) => {
+		parts.push(new Blob([bytes as BlobPart]));
+	});
+	const file = new Blob(parts, { type: mimeType });
+	return { result, share: async () => download(name, file) };
+}
+
 export function clearOutbox(): void {}

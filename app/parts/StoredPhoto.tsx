@@ -1,0 +1,48 @@
+import ImageOff from "lucide-react-native/icons/image-off";
+import { useState } from "react";
+import { Image, StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { colors, space } from "@/constants/theme";
+import type { Photo } from "@/domain/photo";
+import { usePhotoUri } from "@/hooks/usePhotos";
+
+type StoredPhotoProps = { photo: Photo; fit: "cover" | "contain" };
+
+/** Fills its parent with the photo, or with a placeholder if the file is missing or cannot be shown. */
+export function StoredPhoto({ photo, fit }: StoredPhotoProps) {
+	const uri = usePhotoUri(photo.filePath);
+	const [hasFailed, setFailed] = useState(false);
+
+	if (uri === undefined) return null;
+	if (uri === null || hasFailed) {
+		return (
+			<View style={styles.missing}>
+				<Icon of={ImageOff} color={colors.muted} />
+				<AppText variant="caption" color={colors.muted} centered>
+					Photo missing
+				</AppText>
+			</View>
+		);
+	}
+	return (
+		<Image
+			accessibilityLabel={photo.caption ?? "Photo"}
+			source={{ uri }}
+			resizeMode={fit}
+			resizeMethod="resize"
+			onError={() => setFailed(true)}
+			style={styles.image}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	image: { flex: 1 },
+	missing: {
+		flex: 1,
+		alignItems: "center",
+		justifyContent: "center",
+		gap: space.hair,
+	},
+});

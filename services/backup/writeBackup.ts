@@ -1,0 +1,54 @@
+import type { Moment } from "@/domain/days";
+import {
+	DUMP_NAME,
+	eachWithProgress,
+	entryNameOf,
+	type OnProgress,
+	refuseIfTooLarge,
+} from "@/services/backup/archive";
+import { encodeDump } from "@/services/backup/dump";
+import { createZipWriter } from "@/services/backup/zipWriter";
+import { checkLedger } from "@/services/ledger/checkLedger";
+import type { Ledger } from "@/services/ledger/ledger";
+import type { PhotoFiles } from "@/services/ledger/photoFiles";
+import { tablesOf } from "@/services/ledger/wholeLedger";
+
+/** Streams the archive through `write`. Anything that a restore would refuse is refused before the first byte. */
+export async function writeBackup(
+	ledger: Ledger,
+	files: PhotoFiles,
+	write: (bytes: Uint8Array) => Promise<void>,
+	onProgress: OnProgress,
+): Promise<{ createdAt: Moment; missingPhotos: number }> {
+	const pause = () => onProgress(0, 1);
+	// Past results are parsed on first use, which for all rounds at once would freeze the screen.
+	for (const { id } of ledger.store.list("rounds")) {
+		ledger.store.get("roundResults", id);
+		await pause();
+	}
+	const createdAt = ledger.now().toISOString();
+	const tables = tablesOf(ledger);
+
+	const photos = [];
+	for (const photo of tables.photos) {
+		const size = await files.sizeOf(photo.filePath);
+		const read = () => files.read(photo.filePath);
+		if (size !== undefined)
+			photos.push({ name: entryNameOf(photo), size, read });
+		await pause();
+	}
+	await checkLedger(tables, pause);
+	const dump = await encodeDump({ createdAt, tables }, pause);
+	const entries = [
+		{ name: DUMP_NAME, size: dump.length, read: async () => dump },
+		...photos,
+	];
+	refuseIfTooLarge(entries);
+
+	const zip = createZipWriter(write);
+	await eachWithProgress(entries, onProgress, async ({ name, read }) =>
+		zip.add(name, await read()),
+	);
+	await zip.finish();
+	return { createdAt, missingPhotos: tables.photos.length - photos.length };
+}
