@@ -3,7 +3,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { StoredPhoto } from "@/app/parts/StoredPhoto";
 import type { ScreenProps } from "@/app/routes";
 import { AppText } from "@/components/ui/AppText";
@@ -92,7 +92,7 @@ export default function PhotoViewerScreen({
 				items={photos}
 				index={index}
 				onSwipe={setPlace}
-				renderItem={(item) => <StoredPhoto photo={item} fit="contain" />}
+				renderItem={(item) => <StoredPhoto photo={item} />}
 			/>
 			{panel === "caption" && (
 				<EditPanel
@@ -119,18 +119,18 @@ export default function PhotoViewerScreen({
 
 function Caption({ photo: { caption, takenAt } }: { photo: Photo }) {
 	return (
-		<View style={styles.caption}>
+		<ScrollView tabIndex={0} style={styles.caption}>
 			<AppText centered color={caption ? colors.text : colors.muted}>
 				{caption ?? "No caption"}
 			</AppText>
 			<AppText centered variant="caption" color={colors.muted}>
 				{formatMoment(takenAt)}
 			</AppText>
-		</View>
+		</ScrollView>
 	);
 }
 
 const styles = StyleSheet.create({
 	steps: { flexDirection: "row", alignItems: "center" },
-	caption: { flex: 1 },
+	caption: { flex: 1, maxHeight: 132 },
 });

@@ -45,7 +45,7 @@ export function useCancellableJob() {
 	}
 
 	const run = (work: () => Promise<unknown>) =>
-		job.run(async () => {
+		void job.run(async () => {
 			dismissScreenToast();
 			await work().catch((error) => {
 				if (!(error instanceof Cancelled)) throw error;

@@ -5,6 +5,7 @@ import { RestorePanel } from "@/app/parts/RestorePanel";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { Fact } from "@/components/ui/Fact";
 import { JobPanel } from "@/components/ui/JobPanel";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
@@ -21,17 +22,16 @@ export function BackupSettings({ onRestored }: { onRestored: () => void }) {
 	return (
 		<Card title="Backup">
 			<AppText variant="note" color={colors.muted}>
-				This device holds the only copy of your ledger. Keep a backup somewhere
+				This phone holds the only copy of your ledger. Keep a backup somewhere
 				else.
 			</AppText>
+			<Fact
+				label="Last created"
+				value={lastBackupAt ? formatMoment(lastBackupAt) : "Never"}
+			/>
 			<View>
 				<ActionRow
 					label="Create backup"
-					caption={
-						lastBackupAt
-							? `Last created ${formatMoment(lastBackupAt)}`
-							: "None created yet"
-					}
 					icon={Archive}
 					disabled={job.isBusy}
 					onPress={backUp}

@@ -49,7 +49,7 @@ export function DevicePhotos({ deviceId }: { deviceId: string }) {
 							}
 							style={styles.thumbnail}
 						>
-							<StoredPhoto photo={photo} fit="cover" />
+							<StoredPhoto photo={photo} isThumbnail />
 						</Touchable>
 					)}
 				/>

@@ -23,19 +23,17 @@ import { countOf } from "@/utils/text";
 type SettingRowProps = {
 	label: string;
 	value: string;
-	caption?: string;
 	/** The panel that a tap opens. */
 	editor: (close: () => void) => ReactNode;
 };
 
-function SettingRow({ label, value, caption, editor }: SettingRowProps) {
+function SettingRow({ label, value, editor }: SettingRowProps) {
 	const [isOpen, setOpen] = useState(false);
 	return (
 		<>
 			<ActionRow
 				label={label}
 				aria-label={`${label}, ${value}`}
-				caption={caption}
 				trailing={
 					<AppText variant="strong" style={styles.value}>
 						{value}
@@ -136,10 +134,12 @@ export function QrSettings() {
 	const { qrPrefix } = useSettings();
 	return (
 		<Card title="Labels">
+			<AppText variant="note" color={colors.muted}>
+				The next device gets {upcomingQrId(ledger).qrId}.
+			</AppText>
 			<SettingRow
 				label="QR ID prefix"
 				value={qrPrefix || "None"}
-				caption={`Next: ${upcomingQrId(ledger).qrId}`}
 				editor={(close) => (
 					<EditPanel
 						title="Change the QR ID prefix"

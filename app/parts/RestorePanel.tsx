@@ -8,6 +8,14 @@ import type { useRestore } from "@/hooks/useRestore";
 import { describeContents } from "@/services/ledger/wholeLedger";
 import { countOf } from "@/utils/text";
 
+function whatIsHere(): string {
+	const { count } = ledger.store;
+	if (storedLedger.problem()) return "the data that could not be opened";
+	return count("devices") + count("rounds") > 0
+		? `your settings, ${describeContents(count)}`
+		: "your settings";
+}
+
 /** Asks before a checked backup replaces the ledger. */
 export function RestorePanel({
 	offered,
@@ -17,9 +25,6 @@ export function RestorePanel({
 	if (!offered) return null;
 	const { createdAt, tables, photoEntries } = offered;
 	const missing = tables.photos.length - photoEntries.size;
-	const current = storedLedger.problem()
-		? "the data that could not be opened"
-		: `the ${describeContents(ledger.store.count)} here`;
 	return (
 		<Panel
 			title="Restore this backup?"
@@ -38,7 +43,7 @@ export function RestorePanel({
 					{`${countOf(missing, "photo is", "photos are")} missing from the archive, and will show as missing.`}
 				</AppText>
 			)}
-			<AppText>{`It replaces ${current}, and the settings. This cannot be undone.`}</AppText>
+			<AppText>It replaces {whatIsHere()}. This cannot be undone.</AppText>
 		</Panel>
 	);
 }

@@ -7,10 +7,10 @@ import { colors, space } from "@/constants/theme";
 import type { Photo } from "@/domain/photo";
 import { usePhotoUri } from "@/hooks/usePhotos";
 
-type StoredPhotoProps = { photo: Photo; fit: "cover" | "contain" };
+type StoredPhotoProps = { photo: Photo; isThumbnail?: boolean };
 
 /** Fills its parent with the photo, or with a placeholder if the file is missing or cannot be shown. */
-export function StoredPhoto({ photo, fit }: StoredPhotoProps) {
+export function StoredPhoto({ photo, isThumbnail }: StoredPhotoProps) {
 	const uri = usePhotoUri(photo.filePath);
 	const [hasFailed, setFailed] = useState(false);
 
@@ -19,9 +19,11 @@ export function StoredPhoto({ photo, fit }: StoredPhotoProps) {
 		return (
 			<View style={styles.missing}>
 				<Icon of={ImageOff} color={colors.muted} />
-				<AppText variant="caption" color={colors.muted} centered>
-					Photo missing
-				</AppText>
+				{!isThumbnail && (
+					<AppText color={colors.muted} centered>
+						This photo's file is missing.
+					</AppText>
+				)}
 			</View>
 		);
 	}
@@ -29,7 +31,7 @@ export function StoredPhoto({ photo, fit }: StoredPhotoProps) {
 		<Image
 			accessibilityLabel={photo.caption ?? "Photo"}
 			source={{ uri }}
-			resizeMode={fit}
+			resizeMode={isThumbnail ? "cover" : "contain"}
 			resizeMethod="resize"
 			onError={() => setFailed(true)}
 			style={styles.image}
@@ -43,6 +45,6 @@ const styles = StyleSheet.create({
 		flex: 1,
 		alignItems: "center",
 		justifyContent: "center",
-		gap: space.hair,
+		gap: space.small,
 	},
 });

@@ -8,10 +8,11 @@ import {
 } from "@/services/backup/archive";
 import { encodeDump } from "@/services/backup/dump";
 import { createZipWriter } from "@/services/backup/zipWriter";
-import { checkLedger } from "@/services/ledger/checkLedger";
+import { BrokenLedger, checkLedger } from "@/services/ledger/checkLedger";
 import type { Ledger } from "@/services/ledger/ledger";
 import type { PhotoFiles } from "@/services/ledger/photoFiles";
 import { tablesOf } from "@/services/ledger/wholeLedger";
+import { Refusal } from "@/utils/failure";
 
 /** Streams the archive through `write`. Anything that a restore would refuse is refused before the first byte. */
 export async function writeBackup(
@@ -37,7 +38,11 @@ export async function writeBackup(
 			photos.push({ name: entryNameOf(photo), size, read });
 		await pause();
 	}
-	await checkLedger(tables, pause);
+	await checkLedger(tables, pause).catch((error) => {
+		throw error instanceof BrokenLedger
+			? new Refusal(`The ledger cannot be backed up as it is. ${error.message}`)
+			: error;
+	});
 	const dump = await encodeDump({ createdAt, tables }, pause);
 	const entries = [
 		{ name: DUMP_NAME, size: dump.length, read: async () => dump },

@@ -52,7 +52,7 @@ async function refusalWithoutEnd(source: ZipSource): Promise<Refusal> {
 		numbersIn(await source.read(0, 4)).get32(0) === HEADER.signature;
 	return new Refusal(
 		startsAsZip
-			? "This backup is cut short. Copy it to this device again."
+			? "This backup is cut short. Copy it to this phone again."
 			: "This file is not a backup: it is no zip archive.",
 	);
 }

@@ -1,0 +1,77 @@
+import fc from "fast-check";
+import { BLANK_INPUT } from "@/domain/device";
+import { parseDraft } from "@/domain/draft";
+import { FIELD_KEYS } from "@/domain/fields";
+import { parseQrPrefix } from "@/domain/settings";
+import { checkLedger } from "@/services/ledger/checkLedger";
+import { addDevice } from "@/services/ledger/devices";
+import { updateSettings } from "@/services/ledger/settings";
+import { tablesOf } from "@/services/ledger/wholeLedger";
+import { fillEveryTable, mapFiles } from "@/tests/support/backups";
+import { add, DOLLARS, memoryLedger } from "@/tests/support/ledgers";
+
+const set =
+	(table, changes, place = 0) =>
+	(tables) =>
+		Object.assign(tables[table][place], changes);
+
+test.each<[(tables: any) => unknown, string]>([
+	[(it) => it.settings.pop(), "The settings are missing."],
+	[(it) => delete it.checks, 'The table "checks" is missing.'],
+	[(it) => it.photos.push(null), 'Row 4 of "photos" has an invalid shape.'],
+	[(it) => it.devices.push(it.devices[0]), 'Row 4 of "devices" repeats an ID.'],
+	[set("settings", { defaultLife: { PC: 4 } }), "invalid defaultLife.Display"],
+	[set("settings", { lastQrSeq: 2 ** 53 - 1 }), "invalid lastQrSeq"],
+	[set("settings", { qrPrefix: "A\nB" }), "invalid qrPrefix"],
+	[set("devices", { purchasePrice: 1.5 }), "invalid purchasePrice"],
+	[set("devices", { purchaseDate: "2025-02-30" }), "invalid purchaseDate"],
+	[set("devices", { usefulLifeYears: 0 }), "invalid usefulLifeYears"],
+	[set("devices", { ip: "10.0.0.256" }), "invalid ip"],
+	[set("devices", { updatedAt: "today" }), "invalid updatedAt"],
+	[set("devices", { qrId: "eq-000002" }), "Two devices have the QR ID"],
+	[set("photos", { id: "../up" }), "invalid id"],
+	[set("photos", { deviceId: "gone" }), "A photo belongs to no device."],
+	[set("rounds", { state: "Open" }), "Two rounds are open."],
+	[set("checks", { roundId: "gone" }), "A check belongs to no open round."],
+	[set("devices", { status: "Discarded" }), "no device in use"],
+	[(it) => [it.rounds.pop(), it.checks.pop()], "note belongs to no open round"],
+	[set("rounds", { progress: null }), "A finished round has no results."],
+	[(it) => it.roundResults.pop(), "A finished round has no results."],
+	[(it) => it.rounds.shift(), "results belong to no finished round"],
+])("broken rule %# is named", async (spoil, cause) => {
+	const ledger = memoryLedger();
+	await fillEveryTable(ledger, mapFiles());
+	const tables = JSON.parse(JSON.stringify(tablesOf(ledger)));
+	expect(await checkLedger(tables)).toEqual(tables);
+	spoil(tables);
+	await expect(checkLedger(tables)).rejects.toThrow(cause);
+});
+
+test("whatever the form and Settings accept passes unchanged", async () => {
+	const typed = fc.oneof(
+		fc.string({ unit: "binary" }),
+		fc.ipV4(),
+		fc.ipV6(),
+		fc.nat(60).map(String),
+		fc.constantFrom(
+			"aabb.ccdd.eeff",
+			"000000000000",
+			"1900-01-01",
+			"Discarded",
+		),
+	);
+	const draft = fc.record(
+		Object.fromEntries(FIELD_KEYS.map((key) => [key, typed])),
+	);
+	await fc.assert(
+		fc.asyncProperty(draft, typed, async (fields, prefix) => {
+			const ledger = memoryLedger();
+			const { input } = parseDraft(fields, DOLLARS);
+			addDevice(ledger, { ...BLANK_INPUT, name: "Unnamed", ...input });
+			updateSettings(ledger, { qrPrefix: parseQrPrefix(prefix).value ?? "" });
+			add(ledger, "Numbered");
+			expect(await checkLedger(tablesOf(ledger))).toEqual(tablesOf(ledger));
+		}),
+		{ seed: 7, numRuns: 300 },
+	);
+});
