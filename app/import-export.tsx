@@ -1,12 +1,49 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { ImportMapping } from "@/app/parts/ImportMapping";
+import { ImportPreview, ImportResult } from "@/app/parts/ImportPreview";
+import { SpreadsheetMenu } from "@/app/parts/SpreadsheetMenu";
 import type { ScreenProps } from "@/app/routes";
-import { Screen } from "@/components/ui/Screen";
+import { useSpreadsheets } from "@/hooks/useSpreadsheets";
 
 export default function ImportExportScreen({
 	navigation,
 }: ScreenProps<"ImportExport">) {
-	return (
-		<Screen title="Import / Export" onBack={navigation.goBack}>
-			{null}
-		</Screen>
+	const sheets = useSpreadsheets();
+	const { step, progress, isBusy } = sheets;
+	// Back, a swipe and the hardware button all go one step back.
+	usePreventRemove(
+		step.name === "mapping" || step.name === "preview",
+		sheets.stepBack,
 	);
+	const shared = { progress, isBusy, onBack: navigation.goBack };
+
+	switch (step.name) {
+		case "start":
+			return (
+				<SpreadsheetMenu
+					{...shared}
+					onImport={sheets.pickFile}
+					onExport={sheets.exportDevices}
+				/>
+			);
+		case "mapping":
+			return (
+				<ImportMapping
+					{...shared}
+					opened={step.opened}
+					onChoose={sheets.choose}
+					onPreview={() => sheets.preview(step.opened)}
+				/>
+			);
+		case "preview":
+			return (
+				<ImportPreview
+					{...shared}
+					plan={step.plan}
+					onConfirm={sheets.confirm}
+				/>
+			);
+		case "done":
+			return <ImportResult plan={step.plan} onDone={navigation.goBack} />;
+	}
 }

@@ -1,3 +1,6 @@
+import { ledger } from "@/config/ledger";
+import { localDay } from "@/domain/days";
+import type { Device } from "@/domain/device";
 import { shareFile } from "@/services/platform/share";
 import type { OnProgress } from "@/services/spreadsheet/pace";
 import type { OutgoingSheet } from "@/services/spreadsheet/workbook";
@@ -8,7 +11,11 @@ const XLSX_TYPE =
 
 export function fetchSpreadsheetCode(): void {
 	__prefetchImport("@/services/spreadsheet/writeXlsx");
+	__prefetchImport("@/services/spreadsheet/deviceSheet");
+	__prefetchImport("@/services/spreadsheet/importer");
 }
+
+export const loadImporter = () => import("@/services/spreadsheet/importer");
 
 /** Writes `sheet` as an .xlsx file and opens the share sheet. */
 export async function shareSheet(
@@ -22,4 +29,15 @@ export async function shareSheet(
 		mimeType: XLSX_TYPE,
 		bytes: await writeXlsx(sheet, onProgress),
 	});
+}
+
+export async function shareDevices(
+	devices: readonly Device[],
+	onProgress: OnProgress,
+): Promise<void> {
+	const { deviceSheet } = await import("@/services/spreadsheet/deviceSheet");
+	const today = localDay(ledger.now());
+	const { currencyDecimals } = ledger.settings();
+	const sheet = await deviceSheet(devices, currencyDecimals, today);
+	await shareSheet(`Equipment ${today}`, sheet, onProgress);
 }

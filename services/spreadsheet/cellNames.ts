@@ -5,3 +5,10 @@ export function columnName(column: number): string {
 		? letter
 		: columnName(Math.floor(column / 26) - 1) + letter;
 }
+
+export function columnIndex(name: string): number {
+	let column = 0;
+	for (let index = 0; index < name.length; index++)
+		column = column * 26 + (name.charCodeAt(index) & 31);
+	return column - 1;
+}

@@ -5,7 +5,7 @@ export type OnProgress = (done: number, total: number) => void;
 
 const TURN_MS = 40;
 
-export type Pace = {
+type Pace = {
 	/** Whether the job has held the screen long enough. */
 	isDue(): boolean;
 	rest(): Promise<void>;

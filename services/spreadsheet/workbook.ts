@@ -15,3 +15,46 @@ export type OutgoingSheet = {
 	headings: readonly string[];
 	rows: readonly (readonly OutgoingCell[])[];
 };
+
+export type Cell =
+	| string
+	| number
+	| boolean
+	| { day: Day }
+	/** A number whose format adds zeros or text, as in `004210`. */
+	| { value: number; shown: string }
+	/** Such as `#REF!`. Empty for a formula that was saved without its result. */
+	| { error: string };
+
+/** `number` is the sheet's own, from 1. An empty cell is undefined. */
+export type SheetRow = { number: number; cells: (Cell | undefined)[] };
+
+export type IncomingSheet = {
+	/** Only those that hold data. */
+	rows: SheetRow[];
+	format: "csv" | "xlsx";
+	/** Whether date serials count from 1904, as in old Mac workbooks. */
+	is1904: boolean;
+};
+
+/** A cell as its text, with no spaces around it. */
+export function textOf(cell: Cell | undefined): string {
+	if (typeof cell === "string") return cell.trim();
+	if (cell === undefined) return "";
+	if (typeof cell === "boolean") return cell ? "TRUE" : "FALSE";
+	if (typeof cell === "number") {
+		// A spreadsheet shows 15 digits, which hides the noise in 1299.9899999999998.
+		return String(Number.isInteger(cell) ? cell : Number(cell.toPrecision(15)));
+	}
+	return "day" in cell ? cell.day : "shown" in cell ? cell.shown : cell.error;
+}
+
+/** A cell without its format: a day or an error is its text. */
+export function plainValue(cell: Cell | undefined): string | number | boolean {
+	if (typeof cell !== "object") return cell ?? "";
+	return "value" in cell ? cell.value : textOf(cell);
+}
+
+export function isBlank(cell: Cell | undefined): boolean {
+	return cell === undefined || (typeof cell === "string" && cell.trim() === "");
+}

@@ -33,3 +33,14 @@ test("a tab's name loses what Excel would refuse", async () => {
 		'name="R&amp;D 2027 01  all floors , secon"',
 	);
 });
+
+test("the headings are frozen, and columns fit their text up to a width", async () => {
+	const bytes = await writeXlsx({
+		name: "Devices",
+		headings: ["a", "b", "c"],
+		rows: [["x".repeat(20), "東".repeat(10), "x".repeat(500)]],
+	});
+	const sheet = await partOf(bytes, "xl/worksheets/sheet1.xml");
+	expect(sheet).toMatch(/<pane ySplit="1"[^>]*state="frozen"/);
+	expect(sheet.match(/(?<= width=")\d+/g)).toEqual(["25", "25", "60"]);
+});

@@ -25,8 +25,8 @@ import {
 } from "@/services/spreadsheet/workbookParts";
 import { escapeText } from "@/services/spreadsheet/xmlText";
 
-/** Compressing takes several times as long as the rest, so only a file too large to mail gets it. */
-const MAILABLE_BYTES = 10_000_000;
+/** Compressing takes several times as long as the rest, so only a file too large for a 25 MB mail gets it. */
+const MAILABLE_BYTES = 18_000_000;
 const MAX_COLUMN_WIDTH = 60;
 const WIDE_CHARACTERS = /[\u2e80-\uff60]/g;
 

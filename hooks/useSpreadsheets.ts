@@ -1,0 +1,118 @@
+import { useEffect, useState } from "react";
+import { ledger } from "@/config/ledger";
+import { loadImporter, shareDevices } from "@/config/spreadsheets";
+import type { Device } from "@/domain/device";
+import { useJob } from "@/hooks/useJob";
+import { announce } from "@/services/platform/announce";
+import { pickDocument } from "@/services/platform/pickDocument";
+import type { Choices } from "@/services/spreadsheet/choices";
+import type { OpenImport } from "@/services/spreadsheet/importer";
+import type { OnProgress } from "@/services/spreadsheet/pace";
+import type { ImportPlan } from "@/services/spreadsheet/planImport";
+import { dismissScreenToast, reportFailure } from "@/stores/toast";
+import { letScreenDraw } from "@/utils/letScreenDraw";
+
+type Step =
+	| { name: "start" }
+	| { name: "mapping"; opened: OpenImport }
+	| { name: "preview"; opened: OpenImport; plan: ImportPlan }
+	| { name: "done"; plan: ImportPlan };
+
+export type Progress = { label: string; done: number; total: number };
+
+const amended =
+	(changes: Partial<OpenImport>) =>
+	(step: Step): Step =>
+		step.name === "mapping"
+			? { ...step, opened: { ...step.opened, ...changes } }
+			: step;
+
+/** The steps of an import, and the export beside them. One job runs at a time. */
+export function useSpreadsheets() {
+	const [step, setStep] = useState<Step>({ name: "start" });
+	const [progress, setProgress] = useState<Progress>();
+	const job = useJob();
+	const opened = step.name === "mapping" ? step.opened : undefined;
+
+	function run(work: () => Promise<void>) {
+		dismissScreenToast();
+		return job.run(() => work().finally(() => setProgress(undefined)));
+	}
+
+	function startProgress(label: string): OnProgress {
+		announce(label);
+		setProgress({ label, done: 0, total: 0 });
+		return (done, total) => setProgress({ label, done, total });
+	}
+
+	const isSurveyStale = opened?.survey.mapping !== opened?.choices.mapping;
+	const table = opened?.table;
+	const mapping = opened?.choices.mapping;
+	useEffect(() => {
+		if (!isSurveyStale || !table || !mapping) return;
+		let isWanted = true;
+		loadImporter()
+			.then(({ surveyTable }) => surveyTable(table, mapping))
+			.then(
+				(survey) => isWanted && setStep(amended({ survey })),
+				reportFailure,
+			);
+		return () => {
+			isWanted = false;
+		};
+	}, [isSurveyStale, table, mapping]);
+
+	return {
+		step,
+		progress,
+		isBusy: job.isBusy || isSurveyStale,
+		choose: (choices: Choices) => setStep(amended({ choices })),
+
+		pickFile: () =>
+			run(async () => {
+				const file = await pickDocument();
+				if (!file) return;
+				try {
+					const onProgress = startProgress("Reading the file");
+					const { openImport } = await loadImporter();
+					setStep({
+						name: "mapping",
+						opened: await openImport(file, onProgress),
+					});
+				} finally {
+					file.release();
+				}
+			}),
+
+		preview: (opened: OpenImport) =>
+			run(async () => {
+				const onProgress = startProgress("Checking the rows");
+				const { planImport } = await loadImporter();
+				const plan = await planImport(ledger, opened, onProgress);
+				setStep({ name: "preview", opened, plan });
+			}),
+
+		confirm: (plan: ImportPlan) =>
+			run(async () => {
+				startProgress("Saving");
+				const { applyImport } = await loadImporter();
+				await letScreenDraw();
+				applyImport(ledger, plan);
+				setStep({ name: "done", plan });
+				announce("Import finished");
+			}),
+
+		exportDevices: (devices: readonly Device[]) =>
+			run(() => shareDevices(devices, startProgress("Writing the file"))),
+
+		stepBack() {
+			if (job.isBusy) return;
+			dismissScreenToast();
+			setStep(
+				step.name === "preview"
+					? { name: "mapping", opened: step.opened }
+					: { name: "start" },
+			);
+		},
+	};
+}
