@@ -1,12 +1,201 @@
+import maxBy from "lodash/maxBy";
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
+import Share2 from "lucide-react-native/icons/share-2";
+import Tags from "lucide-react-native/icons/tags";
+import { useMemo } from "react";
+import { ActivityIndicator, Image, StyleSheet, View } from "react-native";
 import type { ScreenProps } from "@/app/routes";
-import { Screen } from "@/components/ui/Screen";
+import { SheetPreview } from "@/components/SheetPreview";
+import { StockPicker } from "@/components/StockPicker";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { IconButton } from "@/components/ui/IconButton";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Screen, ScrollingBody } from "@/components/ui/Screen";
+import { colors, space } from "@/constants/theme";
+import { isTooFine, type Label } from "@/domain/labelLayout";
+import {
+	labelsPerSheet,
+	MAX_LABELS_PER_PDF,
+	type Size,
+	sheetsFor,
+} from "@/domain/labelStock";
+import { SORT_ORDERS } from "@/domain/sort";
+import { useLabelPictures } from "@/hooks/useLabelPictures";
+import { useLabelSheet } from "@/hooks/useLabelSheet";
+import { useSettings } from "@/hooks/useLedger";
+import { useListedDevices } from "@/hooks/useListedDevices";
+import { useListFilter } from "@/stores/listFilter";
+import { countOf, dotted, groupDigits } from "@/utils/text";
+
+const TITLE = "Print labels";
 
 export default function PrintLabelsScreen({
 	navigation,
 }: ScreenProps<"PrintLabels">) {
+	const rows = useListedDevices();
+	const labels = useMemo(() => rows.map(({ device }) => device), [rows]);
+	if (labels.length > 0 && labels.length <= MAX_LABELS_PER_PDF)
+		return <LabelRun labels={labels} onBack={navigation.goBack} />;
+
+	const refusal =
+		labels.length === 0
+			? {
+					title: "No labels to print",
+					message:
+						"Labels are made for the devices that the list shows, and it shows none.",
+				}
+			: {
+					title: "Too many labels at once",
+					message: `One PDF holds up to ${groupDigits(MAX_LABELS_PER_PDF)} labels, and the list shows ${groupDigits(labels.length)}. Search or filter it, and print it in parts.`,
+				};
 	return (
-		<Screen title="Print labels" onBack={navigation.goBack}>
-			{null}
+		<Screen title={TITLE} onBack={navigation.goBack}>
+			<EmptyState icon={Tags} {...refusal}>
+				<Button label="Back to the list" onPress={navigation.goBack} />
+			</EmptyState>
 		</Screen>
 	);
 }
+
+type LabelRunProps = { labels: readonly Label[]; onBack: () => void };
+
+function LabelRun({ labels, onBack }: LabelRunProps) {
+	const sheet = useLabelSheet(labels);
+	const { stock, skipped, skip, done } = sheet;
+	const isBusy = done !== undefined;
+	const pictures = useLabelPictures(labels, stock, isBusy);
+	const { query, kind } = useListFilter();
+	const { sortKey } = useSettings();
+	const hasFineCodes = useMemo(() => {
+		const longest = maxBy(labels, ({ qrId }) => qrId.length);
+		return longest !== undefined && isTooFine(longest.qrId, stock.label);
+	}, [labels, stock]);
+
+	const footer = isBusy ? (
+		<>
+			<AppText variant="note" centered tabular>
+				{`${groupDigits(done)} of ${countOf(labels.length, "label")}`}
+			</AppText>
+			<ProgressBar label="Making the PDF" done={done} total={labels.length} />
+			<Button tone="plain" label="Cancel" onPress={sheet.cancel} />
+		</>
+	) : (
+		<>
+			<AppText variant="caption" centered color={colors.muted}>
+				{`Print on ${stock.paper.name} at 100%, not “fit to page”.`}
+			</AppText>
+			<Button label="Share PDF" icon={Share2} onPress={sheet.share} />
+		</>
+	);
+
+	return (
+		<Screen title={TITLE} onBack={onBack} footer={footer}>
+			<ScrollingBody>
+				<View style={styles.section}>
+					<FirstLabel label={labels[0]} size={stock.label} uri={pictures[0]} />
+					<AppText role="heading" variant="subtitle" centered>
+						{`${countOf(labels.length, "label")} on ${countOf(sheetsFor(stock, labels.length, skipped), "sheet")}`}
+					</AppText>
+					<AppText variant="note" centered color={colors.muted}>
+						{dotted(
+							kind ?? "All kinds",
+							query.trim() && `Matching “${query.trim()}”`,
+							`Sorted by ${SORT_ORDERS[sortKey].label}`,
+						)}
+					</AppText>
+					{hasFineCodes && (
+						<AppText
+							role="status"
+							variant="note"
+							centered
+							color={colors.caution}
+						>
+							Some IDs are so long that their codes come out very fine on this
+							stock. Choose a larger one, or scan a test print first.
+						</AppText>
+					)}
+				</View>
+				<StockPicker
+					value={sheet.stockKey}
+					disabled={isBusy}
+					onChoose={sheet.chooseStock}
+				/>
+				<View style={styles.section}>
+					<View style={styles.start}>
+						<View style={styles.startText}>
+							<AppText aria-live="polite" variant="strong">
+								{`Start at label ${skipped + 1}`}
+							</AppText>
+							<AppText variant="caption" color={colors.muted}>
+								Or tap the first free label below.
+							</AppText>
+						</View>
+						<IconButton
+							label="Start earlier"
+							icon={Minus}
+							fill={colors.panel}
+							disabled={isBusy || skipped === 0}
+							onPress={() => skip(skipped - 1)}
+						/>
+						<IconButton
+							label="Start later"
+							icon={Plus}
+							fill={colors.panel}
+							disabled={isBusy || skipped === labelsPerSheet(stock) - 1}
+							onPress={() => skip(skipped + 1)}
+						/>
+					</View>
+					<SheetPreview
+						stock={stock}
+						skipped={skipped}
+						pictures={pictures}
+						disabled={isBusy}
+						onSkip={skip}
+					/>
+				</View>
+			</ScrollingBody>
+		</Screen>
+	);
+}
+
+type FirstLabelProps = { label?: Label; size: Size; uri?: string };
+
+function FirstLabel({ label, size, uri }: FirstLabelProps) {
+	return (
+		<View
+			accessible
+			role="img"
+			aria-label={`The first label, for ${label?.name}`}
+			aria-busy={!uri}
+			style={[styles.firstLabel, { aspectRatio: size.width / size.height }]}
+		>
+			{uri ? (
+				<Image
+					source={{ uri }}
+					resizeMode="contain"
+					style={StyleSheet.absoluteFill}
+				/>
+			) : (
+				<ActivityIndicator aria-hidden color={colors.primary} />
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	section: { gap: space.small },
+	firstLabel: {
+		height: 100,
+		alignSelf: "center",
+		justifyContent: "center",
+		marginBottom: space.small,
+		borderRadius: space.small,
+		overflow: "hidden",
+		backgroundColor: colors.paper,
+	},
+	start: { flexDirection: "row", alignItems: "center", gap: space.small },
+	startText: { flex: 1 },
+});

@@ -1,6 +1,6 @@
 import { create } from "qrcode";
 
-export const QUIET_ZONE_MODULES = 4;
+const QUIET_ZONE_MODULES = 4;
 
 /** Dark modules side by side in one row, in modules from the corner of the quiet zone. */
 export type Run = { x: number; y: number; length: number };
@@ -8,9 +8,16 @@ export type Run = { x: number; y: number; length: number };
 /** `size` includes the quiet zone. */
 export type QrCode = { size: number; runs: Run[] };
 
-/** The ID as plain text, at the highest error level, so that a scuffed label still reads. */
+/** Past this version, finer modules cost a small label more than error correction gives it. */
+const LARGEST_STURDY_VERSION = 3;
+
+/** The ID as plain text. An ID of usual length gets the highest error level, so that a scuffed label still reads. */
 export function qrCodeOf(qrId: string): QrCode {
-	const { modules } = create(qrId, { errorCorrectionLevel: "H" });
+	const sturdy = create(qrId, { errorCorrectionLevel: "H" });
+	const { modules } =
+		sturdy.version <= LARGEST_STURDY_VERSION
+			? sturdy
+			: create(qrId, { errorCorrectionLevel: "M" });
 	const runs: Run[] = [];
 	for (let row = 0; row < modules.size; row++) {
 		let run: Run | undefined;

@@ -1,70 +1,88 @@
+import type { SkCanvas } from "@shopify/react-native-skia";
+import {
+	type Label,
+	type LabelLayout,
+	labelLayout,
+	SINGLE_LABEL,
+} from "@/domain/labelLayout";
+import type { Size } from "@/domain/labelStock";
 import { qrCodeOf } from "@/domain/qrCode";
+import type { Lettering } from "@/services/labels/sheet";
+import {
+	type Drawing,
+	greyPng,
+	greyPngUri,
+} from "@/services/platform/greyCanvas";
+import { loadTypesetter } from "@/services/platform/labelText";
 import { loadSkia } from "@/services/platform/skia";
 
-const WIDTH = 1200;
-const HEIGHT = 580;
+const SINGLE_LABEL_PIXELS = 1200;
+
+async function labelDrawing(
+	label: Label,
+	size: Size,
+	width: number,
+): Promise<Drawing> {
+	const [Skia, typeset] = await Promise.all([loadSkia(), loadTypesetter()]);
+	const pixelsPerMm = width / size.width;
+	const pixels = (mm: number) => Math.round(mm * pixelsPerMm);
+	const layout = labelLayout(size);
+
+	function drawCode(canvas: SkCanvas) {
+		const code = qrCodeOf(label.qrId);
+		const side = pixels(layout.code.width);
+		// Whole pixels to a module keep every edge sharp.
+		const module = Math.max(1, Math.floor(side / code.size));
+		const slack = (side - module * code.size) >> 1;
+		const ink = Skia.Paint();
+		canvas.save();
+		canvas.translate(
+			pixels(layout.code.x) + slack,
+			pixels(layout.code.y) + slack,
+		);
+		canvas.scale(module, module);
+		for (const { x, y, length } of code.runs)
+			canvas.drawRect({ x, y, width: length, height: 1 }, ink);
+		canvas.restore();
+		ink.dispose();
+	}
+
+	return {
+		width,
+		height: pixels(size.height),
+		draw(canvas) {
+			drawCode(canvas);
+			const text = typeset(label, layout);
+			const scale = (text.box.width * pixelsPerMm) / text.width;
+			canvas.translate(pixels(text.box.x), pixels(text.box.y));
+			canvas.scale(scale, scale);
+			text.draw(canvas);
+		},
+	};
+}
 
 /** A device's label as a PNG: the code, the name and the ID, black on white. */
-export async function drawLabel({
-	name,
-	qrId,
-}: {
-	name: string;
-	qrId: string;
-}): Promise<Uint8Array> {
-	const {
-		skia: { Skia },
-		fontUris,
-	} = await loadSkia();
-	const fonts = Skia.TypefaceFontProvider.Make();
-	for (const uri of fontUris) {
-		const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(
-			await Skia.Data.fromURI(uri),
-		);
-		if (typeface) fonts.registerFont(typeface, uri);
-	}
-	const surface = Skia.Surface.Make(WIDTH, HEIGHT);
-	if (!surface)
-		throw new Error("there is not enough memory to draw the label.");
-	const canvas = surface.getCanvas();
-	canvas.clear(Skia.Color("white"));
+export async function drawLabel(label: Label): Promise<Uint8Array> {
+	return greyPng(
+		await loadSkia(),
+		await labelDrawing(label, SINGLE_LABEL, SINGLE_LABEL_PIXELS),
+	);
+}
 
-	const code = qrCodeOf(qrId);
-	const module = Math.floor(HEIGHT / code.size);
-	const ink = Skia.Paint();
-	for (const { x, y, length } of code.runs) {
-		canvas.drawRect(
-			Skia.XYWHRect(x * module, y * module, length * module, module),
-			ink,
-		);
-	}
+/** The address of a picture, `width` pixels wide, of a label as a sheet prints it. */
+export async function previewLabel(
+	label: Label,
+	size: Size,
+	width: number,
+): Promise<string> {
+	return greyPngUri(await loadSkia(), await labelDrawing(label, size, width));
+}
 
-	const paragraphs = [
-		{ text: name, fontSize: 76, maxLines: 3 },
-		{ text: qrId, fontSize: 56, maxLines: 2 },
-	].map(({ text, fontSize, maxLines }) => {
-		const paragraph = Skia.ParagraphBuilder.Make(
-			{ maxLines, ellipsis: "…" },
-			fonts,
-		)
-			.pushStyle({
-				color: Skia.Color("black"),
-				fontFamilies: fontUris,
-				fontSize,
-			})
-			.addText(text)
-			.build();
-		paragraph.layout(WIDTH - HEIGHT - 48);
-		return paragraph;
-	});
-	let top =
-		paragraphs.reduce(
-			(free, paragraph) => free - paragraph.getHeight(),
-			HEIGHT,
-		) / 2;
-	for (const paragraph of paragraphs) {
-		paragraph.paint(canvas, HEIGHT, top);
-		top += paragraph.getHeight();
-	}
-	return surface.makeImageSnapshot().encodeToBytes();
+/** Gives the function that draws a label's text alone, for a sheet. */
+export async function loadLetterer() {
+	const [Skia, typeset] = await Promise.all([loadSkia(), loadTypesetter()]);
+	return (label: Label, layout: LabelLayout): Lettering => {
+		const text = typeset(label, layout);
+		return { box: text.box, png: greyPng(Skia, text) };
+	};
 }

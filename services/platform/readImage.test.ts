@@ -1,9 +1,11 @@
 import { scanFromURLAsync } from "expo-camera";
+import { withFullContrast } from "@/services/platform/contrast";
 import { readCodesIn } from "@/services/platform/readImage";
 
 // Like the library: a context renders later, objects need releasing, and each save is a new cache file.
 const mockPhone = { unreleased: 0, copies: new Map<string, any>() };
 
+jest.mock("@/services/platform/contrast");
 jest.mock("expo-image-manipulator", () => {
 	const { File, Paths } = require("expo-file-system");
 	const shared = (object) => {
@@ -86,6 +88,14 @@ test.each([
 			at >= start && at + 300 <= start + length;
 		return holds(x, originX, width) && holds(y, originY, height) ? [LABEL] : [];
 	});
+	expect(await read()).toEqual([LABEL]);
+});
+
+test("a dark photo is read once its contrast is raised", async () => {
+	jest.mocked(withFullContrast).mockResolvedValueOnce("relit");
+	(scanFromURLAsync as jest.Mock).mockImplementation(async (uri) =>
+		uri === "relit" ? [LABEL] : [],
+	);
 	expect(await read()).toEqual([LABEL]);
 });
 

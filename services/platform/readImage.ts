@@ -1,5 +1,6 @@
 import { scanFromURLAsync } from "expo-camera";
 import type { Decoded } from "@/domain/scan";
+import { withFullContrast } from "@/services/platform/contrast";
 import { prepareDecoder } from "@/services/platform/decoder";
 import {
 	openPicture,
@@ -19,18 +20,23 @@ function viewsOf({ width, height }: Picture) {
 	const longer = Math.max(width, height);
 	const whole = (scale: number) => ({ x: 0, y: 0, width, height, scale });
 	const quick = Math.min(1, QUICK_SIDE / longer);
-	const tiles = TILE_STARTS.flatMap((top) =>
-		TILE_STARTS.map((left) => ({
-			x: Math.floor(left * width),
-			y: Math.floor(top * height),
-			width: Math.floor(TILE_SHARE * width),
-			height: Math.floor(TILE_SHARE * height),
-			scale: Math.min(2, TILE_SIDE / (TILE_SHARE * longer)),
-		})),
-	);
+	const tiles = (scale: number) =>
+		TILE_STARTS.flatMap((top) =>
+			TILE_STARTS.map((left) => ({
+				x: Math.floor(left * width),
+				y: Math.floor(top * height),
+				width: Math.floor(TILE_SHARE * width),
+				height: Math.floor(TILE_SHARE * height),
+				scale: Math.min(scale, TILE_SIDE / (TILE_SHARE * longer)),
+			})),
+		);
 	return quick < 1
-		? { first: whole(quick), others: [whole(quick / 2), ...tiles] }
-		: { first: undefined, others: [2, 0.5, 1.5, 0.75, 0.33].map(whole) };
+		? {
+				first: whole(quick),
+				rescaled: [whole(quick / 2), ...tiles(2)],
+				relit: [whole(quick), ...tiles(1)],
+			}
+		: { rescaled: [2, 0.5, 1.5, 0.75, 0.33].map(whole), relit: [whole(1)] };
 }
 
 const refuse = (message: string) => (): never => {
@@ -44,6 +50,11 @@ const decode = (uri: string): Promise<Decoded[]> =>
 		),
 	);
 
+async function decodeRelit(uri: string): Promise<Decoded[]> {
+	const relit = await withFullContrast(uri);
+	return relit ? decode(relit) : [];
+}
+
 /**
  * The QR codes in a saved picture; none is an empty list, and a picture that cannot be opened is a refusal.
  * A quick look at a large picture is enough only if it finds a code that `isWanted`.
@@ -56,17 +67,24 @@ export async function readCodesIn(
 	const picture = await openPicture(uri).catch(
 		refuse("This picture could not be opened. Choose a JPEG or PNG photo."),
 	);
-	const look = (view: PictureView) => picture.withCopy(view, decode);
-	try {
-		const { first, others } = viewsOf(picture);
-		const codes = first ? await look(first) : [];
-		if (!codes.some(isWanted)) codes.push(...(await decode(uri)));
-		for (const view of others) {
-			if (codes.length > 0) break;
-			if (Math.min(view.width, view.height) * view.scale >= 1)
-				codes.push(...(await look(view)));
+	async function firstFind(views: PictureView[], read: typeof decode) {
+		for (const view of views) {
+			if (Math.min(view.width, view.height) * view.scale < 1) continue;
+			const codes = await picture.withCopy(view, read);
+			if (codes.length > 0) return codes;
 		}
-		return codes;
+		return undefined;
+	}
+	try {
+		const { first, rescaled, relit } = viewsOf(picture);
+		const codes = (first && (await firstFind([first], decode))) ?? [];
+		if (!codes.some(isWanted)) codes.push(...(await decode(uri)));
+		if (codes.length > 0) return codes;
+		return (
+			(await firstFind(rescaled, decode)) ??
+			(await firstFind(relit, decodeRelit)) ??
+			[]
+		);
 	} finally {
 		picture.close();
 	}

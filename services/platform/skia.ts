@@ -1,15 +1,22 @@
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
-import once from "lodash/once";
+import type { ImageInfo, SkCanvas } from "@shopify/react-native-skia";
 import { Image } from "react-native";
 
-export type SkiaModule = typeof import("@shopify/react-native-skia");
+export type SkiaApi = typeof import("@shopify/react-native-skia").Skia;
 
-/** Skia and the files of the label's fonts. A phone falls back to its own fonts for other scripts. */
-export const loadSkia = once(
-	async (): Promise<{ skia: SkiaModule; fontUris: string[] }> => ({
-		skia: await import("@shopify/react-native-skia"),
-		fontUris: [Image.resolveAssetSource(Inter_700Bold).uri],
-	}),
-);
+export async function loadSkia(): Promise<SkiaApi> {
+	return (await import("@shopify/react-native-skia")).Skia;
+}
+
+/**
+ * The label's font. In a release build its address is a raw resource on Android and a file of the
+ * app on iOS, and Skia opens both. For other scripts Skia falls back to the phone's own fonts.
+ */
+export async function loadFontUris(): Promise<string[]> {
+	return [Image.resolveAssetSource(Inter_700Bold).uri];
+}
+
+export const readGrey = (canvas: SkCanvas, info: ImageInfo) =>
+	canvas.readPixels(0, 0, info) as Uint8Array | null;
 
 export function fetchSkiaFiles(): void {}

@@ -38,7 +38,7 @@ const pick = (app: BrowserApp, buffer: Buffer) =>
 
 async function expectToOpen(app: BrowserApp, picture: Buffer, why: string) {
 	await pick(app, picture);
-	await expect(app.heading("Sales-01"), why).toBeVisible({ timeout: 60_000 });
+	await expect(app.heading("Sales-01"), why).toBeVisible({ timeout: 40_000 });
 	await app.tap("Back");
 }
 
@@ -77,6 +77,8 @@ test("a label a twentieth of the width of a 12-megapixel photo reads, also turne
 		upright: photo(0, "+2900+600", "-blur 0x0.5"),
 		turned: photo(37, "+1500+1130", "-blur 0x0.8"),
 		dim: photo(110, "+300+2500", "-blur 0x0.7 +level 2%,14%"),
+		"nearly black": photo(15, "+3500+2000", "-blur 0x0.7 +level 1%,7%"),
+		"washed out": photo(250, "+2000+300", "-blur 0x0.7 +level 88%,96%"),
 	}))
 		await expectToOpen(app, picture, why);
 });

@@ -1,0 +1,118 @@
+import range from "lodash/range";
+import { memo, useDeferredValue } from "react";
+import { Image, Pressable, StyleSheet, View } from "react-native";
+import { colors, space } from "@/constants/theme";
+import { cellAt, labelsPerSheet, type Stock } from "@/domain/labelStock";
+
+type SheetPreviewProps = {
+	stock: Stock;
+	skipped: number;
+	/** Of the labels in order, as far as they have been drawn. */
+	pictures: string[];
+	disabled: boolean;
+	onSkip: (places: number) => void;
+};
+
+/** The first sheet to scale. A tap on a place starts there; screen readers and keys use the stepper instead. */
+export const SheetPreview = memo(function SheetPreview({
+	stock,
+	skipped,
+	pictures,
+	disabled,
+	onSkip,
+}: SheetPreviewProps) {
+	const { width, height } = stock.paper;
+	// The places follow once the screen is up, so that it opens at once.
+	const places = useDeferredValue(labelsPerSheet(stock), 0);
+	return (
+		<View
+			accessible
+			role="img"
+			aria-label={`The first sheet, starting at label ${skipped + 1}`}
+			style={[
+				styles.paper,
+				{ aspectRatio: width / height },
+				disabled && styles.inert,
+			]}
+		>
+			{range(Math.min(places, labelsPerSheet(stock))).map((place) => (
+				<Place
+					key={place}
+					stock={stock}
+					place={place}
+					isUsed={place < skipped}
+					uri={pictures[place - skipped]}
+					onPress={onSkip}
+				/>
+			))}
+		</View>
+	);
+});
+
+type PlaceProps = {
+	stock: Stock;
+	place: number;
+	isUsed: boolean;
+	uri: string | undefined;
+	onPress: (place: number) => void;
+};
+
+const percent = (part: number, whole: number) =>
+	`${(100 * part) / whole}%` as const;
+
+const Place = memo(function Place({
+	stock,
+	place,
+	isUsed,
+	uri,
+	onPress,
+}: PlaceProps) {
+	const { paper } = stock;
+	const cell = cellAt(stock, place);
+	const position = {
+		left: percent(cell.x, paper.width),
+		top: percent(cell.y, paper.height),
+		width: percent(cell.width, paper.width),
+		height: percent(cell.height, paper.height),
+	};
+	return (
+		<Pressable
+			accessible={false}
+			tabIndex={-1}
+			onPress={() => onPress(place)}
+			style={({ pressed }) => [
+				styles.place,
+				position,
+				(isUsed || pressed) && styles.used,
+			]}
+		>
+			{uri && (
+				<Image
+					source={{ uri }}
+					fadeDuration={0}
+					resizeMode="contain"
+					style={styles.picture}
+				/>
+			)}
+		</Pressable>
+	);
+});
+
+const styles = StyleSheet.create({
+	paper: {
+		width: "100%",
+		maxWidth: 480,
+		alignSelf: "center",
+		borderRadius: space.small,
+		backgroundColor: colors.paper,
+	},
+	inert: { pointerEvents: "none" },
+	place: {
+		position: "absolute",
+		borderWidth: 1,
+		borderRadius: 3,
+		borderColor: colors.onSelected,
+	},
+	used: { backgroundColor: colors.onSelected, borderColor: colors.paper },
+	picture: { flex: 1 },
+});

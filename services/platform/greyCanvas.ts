@@ -1,0 +1,57 @@
+import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
+import { readGrey, type SkiaApi } from "@/services/platform/skia";
+
+/** What `draw` puts on white, in pixels. */
+export type Drawing = {
+	width: number;
+	height: number;
+	draw(canvas: SkCanvas): void;
+};
+
+// Skia's `ColorType.Gray_8` and `AlphaType.Opaque`. Importing them would start Skia at launch.
+const GREY = { colorType: 14, alphaType: 1 };
+
+function allocated<Thing>(thing: Thing | null): Thing {
+	if (!thing) throw new Error("there is not enough memory to draw.");
+	return thing;
+}
+
+/** One byte of grey for each pixel. */
+export function greyPixels(
+	Skia: SkiaApi,
+	{ width, height, draw }: Drawing,
+): Uint8Array {
+	const surface = allocated(Skia.Surface.Make(width, height));
+	try {
+		const canvas = surface.getCanvas();
+		canvas.clear(Skia.Color("white"));
+		draw(canvas);
+		return allocated(readGrey(canvas, { width, height, ...GREY }));
+	} finally {
+		surface.dispose();
+	}
+}
+
+function encoded<Result>(
+	Skia: SkiaApi,
+	drawing: Drawing,
+	encode: (image: SkImage) => Result,
+): Result {
+	const { width, height } = drawing;
+	const pixels = Skia.Data.fromBytes(greyPixels(Skia, drawing));
+	const image = allocated(
+		Skia.Image.MakeImage({ width, height, ...GREY }, pixels, width),
+	);
+	try {
+		return encode(image);
+	} finally {
+		image.dispose();
+		pixels.dispose();
+	}
+}
+
+export const greyPng = (Skia: SkiaApi, drawing: Drawing) =>
+	encoded(Skia, drawing, (image) => image.encodeToBytes());
+
+export const greyPngUri = (Skia: SkiaApi, drawing: Drawing) =>
+	`data:image/png;base64,${encoded(Skia, drawing, (image) => image.encodeToBase64())}`;

@@ -1,0 +1,65 @@
+/** @jest-environment @shopify/react-native-skia/jestEnv.js */
+import "@/tests/support/phoneSkia";
+import { PDFDocument } from "@cantoo/pdf-lib";
+import { screen, waitFor } from "@testing-library/react-native";
+import { File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { add, tablesWith } from "@/tests/support/ledgers";
+import { openApp, tap } from "@/tests/support/phoneApp";
+import { seededDevices } from "@/tests/support/seededDevices";
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+const share = jest.mocked(shareAsync);
+
+async function openPrint(fill) {
+	share.mockReset();
+	await openApp(fill);
+	await tap("More");
+	await tap("Print labels");
+}
+
+const withDevices = (count: number) => (ledger) =>
+	ledger.store.replaceAll(tablesWith(seededDevices(count)));
+
+test("a start position spills onto a second A4 sheet, which reaches the share sheet", async () => {
+	await openPrint(withDevices(21));
+	expect(screen.getByText("21 labels on 1 sheet")).toBeOnTheScreen();
+	await tap("Start later");
+	expect(screen.getByText("21 labels on 2 sheets")).toBeOnTheScreen();
+	await tap("Share PDF");
+	await waitFor(() => expect(share).toHaveBeenCalled());
+	const [uri, options] = share.mock.calls[0];
+	expect(uri).toMatch(/labels-Avery-L7160\.pdf$/);
+	expect(options).toEqual({ mimeType: "application/pdf" });
+	const pdf = await PDFDocument.load(
+		new Uint8Array(await new File(uri).bytes()),
+	);
+	const a4 = { width: expect.closeTo(595.28), height: expect.closeTo(841.89) };
+	expect(pdf.getPages().map((page) => page.getSize())).toEqual([a4, a4]);
+});
+
+test("a share that fails is shown, and can be tried again", async () => {
+	await openPrint(withDevices(1));
+	share.mockRejectedValue(new Error("No space left on device"));
+	await tap("Share PDF");
+	expect(await screen.findByText(/No space left/)).toBeOnTheScreen();
+	expect(
+		await screen.findByRole("button", { name: "Share PDF" }),
+	).toBeEnabled();
+});
+
+test("a long ID is pointed out only on stock too small for it", async () => {
+	await openPrint((ledger) =>
+		add(ledger, "NAS", { qrId: "https://it.example/hardware/42" }),
+	);
+	expect(screen.queryByText(/very fine/)).toBeNull();
+	await tap(/^Avery L7651/, "radio");
+	expect(screen.getByText(/very fine/)).toBeOnTheScreen();
+});
+
+test("an empty list has nothing to print, and a way back", async () => {
+	await openPrint(withDevices(0));
+	expect(screen.getByText("No labels to print")).toBeOnTheScreen();
+	await tap("Back to the list");
+	expect(screen.getByRole("heading", { name: "Equipment" })).toBeOnTheScreen();
+});
