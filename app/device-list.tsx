@@ -5,13 +5,12 @@ import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import Plus from "lucide-react-native/icons/plus";
 import QrCode from "lucide-react-native/icons/qr-code";
 import ScanLine from "lucide-react-native/icons/scan-line";
-import SearchX from "lucide-react-native/icons/search-x";
 import Settings from "lucide-react-native/icons/settings";
 import Tags from "lucide-react-native/icons/tags";
-import { memo, useCallback, useState } from "react";
+import { useCallback, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { DeviceRows } from "@/app/parts/DeviceRows";
 import type { TabProps } from "@/app/routes";
-import { DeviceRow } from "@/components/DeviceRow";
 import { KindFilter } from "@/components/KindFilter";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Button } from "@/components/ui/Button";
@@ -20,24 +19,14 @@ import { ChoicePanel } from "@/components/ui/ChoicePanel";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { Panel } from "@/components/ui/Panel";
-import { RowList } from "@/components/ui/RowList";
 import { Screen } from "@/components/ui/Screen";
 import { SearchField } from "@/components/ui/SearchField";
 import { ledger } from "@/config/ledger";
 import { colors, space } from "@/constants/theme";
-import { isActive } from "@/domain/device";
 import { SORT_KEYS, SORT_ORDERS } from "@/domain/sort";
-import { useDevice, useLedger } from "@/hooks/useLedger";
-import { useListedDevices } from "@/hooks/useListedDevices";
-import type { ListRow } from "@/services/ledger/deviceList";
-import { openRound } from "@/services/ledger/roundMembership";
+import { useLedger, useLedgerInFront } from "@/hooks/useLedger";
 import { updateSettings } from "@/services/ledger/settings";
-import {
-	clearListFilter,
-	filterByKind,
-	typeSearch,
-	useListFilter,
-} from "@/stores/listFilter";
+import { filterByKind, typeSearch, useListFilter } from "@/stores/listFilter";
 import { tryOrReport } from "@/stores/toast";
 
 const SORT_OPTIONS = SORT_KEYS.map((value) => ({
@@ -106,7 +95,7 @@ export default function DeviceListScreen({ navigation }: TabProps<"List">) {
 				<>
 					<SearchAndSort />
 					<Kinds />
-					<Rows onOpen={open} />
+					<DeviceRows onOpen={open} />
 				</>
 			)}
 			{isMenuOpen && (
@@ -172,64 +161,9 @@ function SearchAndSort() {
 function Kinds() {
 	const query = useListFilter((filter) => filter.query);
 	const kind = useListFilter((filter) => filter.kind);
-	const counts = useLedger(({ list }) => list.kindCounts(query));
+	const counts = useLedgerInFront(({ list }) => list.kindCounts(query));
 	return <KindFilter counts={counts} kind={kind} onChoose={filterByKind} />;
 }
-
-type OpenProps = { onOpen: (deviceId: string) => void };
-
-const keyOf = ({ device }: ListRow) => device.id;
-
-const Rows = memo(function Rows({ onOpen }: OpenProps) {
-	const rows = useListedDevices();
-	const filterKey = useListFilter(({ query, kind }) => `${kind} ${query}`);
-	const sortKey = useLedger(({ settings }) => settings().sortKey);
-	const renderRow = useCallback(
-		({ item }: { item: ListRow }) => (
-			<Row deviceId={item.device.id} onOpen={onOpen} />
-		),
-		[onOpen],
-	);
-	if (rows.length === 0) {
-		return (
-			<EmptyState
-				icon={SearchX}
-				title="No matches"
-				message="No device fits this search and type."
-			>
-				<Button tone="plain" label="Clear" onPress={clearListFilter} />
-			</EmptyState>
-		);
-	}
-	return (
-		<RowList
-			data={rows}
-			keyExtractor={keyOf}
-			renderItem={renderRow}
-			resetKey={sortKey + filterKey}
-		/>
-	);
-});
-
-/** Each row follows its own device, so that an edit redraws one row. */
-const Row = memo(function Row({
-	deviceId,
-	onOpen,
-}: OpenProps & { deviceId: string }) {
-	const device = useDevice(deviceId);
-	const isChecked = useLedger(({ store }) =>
-		openRound(ledger) && isActive(device)
-			? store.get("checks", deviceId) !== undefined
-			: undefined,
-	);
-	return device ? (
-		<DeviceRow
-			device={device}
-			isChecked={isChecked}
-			onPress={() => onOpen(deviceId)}
-		/>
-	) : null;
-});
 
 const styles = StyleSheet.create({
 	tools: {

@@ -1,4 +1,5 @@
 import sum from "lodash/sum";
+import { memo } from "react";
 import { Chip, ChipStrip } from "@/components/ui/Chip";
 import { KIND_LOOKS } from "@/constants/looks";
 import { KINDS, type Kind } from "@/domain/kinds";
@@ -18,23 +19,39 @@ export function KindFilter({
 }: KindFilterProps) {
 	return (
 		<ChipStrip label="Type filter" isInset>
-			<Chip
-				label="All"
-				count={groupDigits(sum(Object.values(counts)))}
-				isChosen={!chosen}
-				onPress={() => onChoose(undefined)}
-			/>
-			{KINDS.map((kind) => (
-				<Chip
-					key={kind}
-					label={kind}
-					icon={KIND_LOOKS[kind].icon}
-					iconColor={KIND_LOOKS[kind].color}
-					count={groupDigits(counts[kind])}
+			{[undefined, ...KINDS].map((kind) => (
+				<KindChip
+					key={kind ?? "All"}
+					kind={kind}
+					count={kind ? counts[kind] : sum(Object.values(counts))}
 					isChosen={kind === chosen}
-					onPress={() => onChoose(kind)}
+					onChoose={onChoose}
 				/>
 			))}
 		</ChipStrip>
 	);
 }
+
+type KindChipProps = Omit<KindFilterProps, "counts"> & {
+	count: number;
+	isChosen: boolean;
+};
+
+const KindChip = memo(function KindChip({
+	kind,
+	count,
+	isChosen,
+	onChoose,
+}: KindChipProps) {
+	const look = kind && KIND_LOOKS[kind];
+	return (
+		<Chip
+			label={kind ?? "All"}
+			icon={look?.icon}
+			iconColor={look?.color}
+			count={groupDigits(count)}
+			isChosen={isChosen}
+			onPress={() => onChoose(kind)}
+		/>
+	);
+});

@@ -5,6 +5,7 @@ import { ledger, storedLedger } from "@/config/ledger";
 import { fetchOnDemandCode } from "@/config/onDemand";
 import { startPhotoCare } from "@/config/photos";
 import { clearOutbox } from "@/services/platform/share";
+import { afterPaint } from "@/utils/afterPaint";
 
 const QUIET_MS = 3000;
 
@@ -14,7 +15,7 @@ const fold = () => attempt(storedLedger.fold, ledger.list.order);
 /** Starts the work that waits for the first screen and for quiet moments. Returns how to stop it. */
 export function startHousekeeping(): () => void {
 	attempt(clearOutbox);
-	fetchOnDemandCode();
+	const cancelFetch = afterPaint(fetchOnDemandCode);
 	const stopPhotoCare = startPhotoCare();
 
 	const foldWhenQuiet = debounce(
@@ -28,6 +29,7 @@ export function startHousekeeping(): () => void {
 	foldWhenQuiet();
 
 	return () => {
+		cancelFetch();
 		foldWhenQuiet.cancel();
 		unsubscribe();
 		stopPhotoCare();

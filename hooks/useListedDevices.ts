@@ -1,4 +1,4 @@
-import { useLedger } from "@/hooks/useLedger";
+import { useLedgerInFront } from "@/hooks/useLedger";
 import type { ListRow } from "@/services/ledger/deviceList";
 import { useListFilter } from "@/stores/listFilter";
 
@@ -6,5 +6,5 @@ import { useListFilter } from "@/stores/listFilter";
 export function useListedDevices(): readonly ListRow[] {
 	const query = useListFilter((filter) => filter.query);
 	const kind = useListFilter((filter) => filter.kind);
-	return useLedger(({ list }) => list.search(query, kind));
+	return useLedgerInFront(({ list }) => list.search(query, kind));
 }

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { colors, space } from "@/constants/theme";
@@ -5,7 +6,7 @@ import { colors, space } from "@/constants/theme";
 type FactProps = { label: string; value: string | null };
 
 /** A label and its value on one line, or on two where they do not fit. */
-export function Fact({ label, value }: FactProps) {
+export const Fact = memo(function Fact({ label, value }: FactProps) {
 	return (
 		<View accessible style={styles.fact}>
 			<AppText variant="note" color={colors.muted}>
@@ -16,7 +17,7 @@ export function Fact({ label, value }: FactProps) {
 			</AppText>
 		</View>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	fact: {

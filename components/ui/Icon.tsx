@@ -15,14 +15,7 @@ export const Icon = memo(function Icon({
 	size = "large",
 	color = colors.text,
 }: IconProps) {
-	return (
-		<Glyph
-			aria-hidden
-			size={iconSize[size]}
-			color={color}
-			style={styles.icon}
-		/>
-	);
+	return <Glyph size={iconSize[size]} color={color} style={styles.icon} />;
 });
 
 const styles = StyleSheet.create({

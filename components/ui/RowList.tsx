@@ -3,7 +3,7 @@ import {
 	type FlashListProps,
 	type FlashListRef,
 } from "@shopify/flash-list";
-import { useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "@/constants/theme";
 
@@ -13,24 +13,31 @@ type RowListProps<Item> = FlashListProps<Item> & {
 };
 
 const NO_ANCHORING = { disabled: true };
+// A screenful in the first pass, and few rows beyond it: each one is redrawn by every search and sort.
+const FIRST_PASS = { initialDrawBatchSize: 10 };
+const DRAW_DISTANCE = 80;
 
-/** A long list in the screen's gutter. Only rows on screen are mounted, and they are reused, so keep them stateless. */
-export function RowList<Item>({ resetKey, ...props }: RowListProps<Item>) {
+function List<Item>({ resetKey, ...props }: RowListProps<Item>) {
 	const list = useRef<FlashListRef<Item>>(null);
-
 	useEffect(() => {
-		list.current?.scrollToOffset({ offset: 0, animated: false });
+		if (list.current?.getAbsoluteLastScrollOffset())
+			list.current.scrollToOffset({ offset: 0, animated: false });
 	}, [resetKey]);
 	return (
 		<FlashList
 			ref={list}
 			maintainVisibleContentPosition={NO_ANCHORING}
+			overrideProps={FIRST_PASS}
+			drawDistance={DRAW_DISTANCE}
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={styles.content}
 			{...props}
 		/>
 	);
 }
+
+/** A long list in the screen's gutter. Only rows on screen are mounted, and they are reused, so keep them stateless. */
+export const RowList = memo(List) as typeof List;
 
 const styles = StyleSheet.create({
 	content: { paddingHorizontal: space.gutter, paddingBottom: space.medium },

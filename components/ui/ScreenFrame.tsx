@@ -23,5 +23,7 @@ export function ScreenFrame({ children }: ScreenFrameProps) {
 const styles = StyleSheet.create({
 	frame: { flex: 1 },
 	// In a browser, a covered list has to keep its size, or FlashList loses its place and mounts every row.
-	covered: (Platform.OS === "web" ? { visibility: "hidden" } : {}) as ViewStyle,
+	covered: (Platform.OS === "web"
+		? { contentVisibility: "hidden" }
+		: {}) as ViewStyle,
 });
