@@ -17,16 +17,18 @@ import { colors } from "@/constants/theme";
 import { deleteAllData, describeContents } from "@/services/ledger/wholeLedger";
 import { clearListFilter } from "@/stores/listFilter";
 import { showToast, tryOrReport } from "@/stores/toast";
+import { useWhereabouts } from "@/stores/whereabouts";
 
 export default function SettingsScreen({
 	navigation,
 }: ScreenProps<"Settings">) {
 	const [isDeleting, setDeleting] = useState(false);
 
-	/** No search, filter or open screen of the old ledger carries over to the new one. */
+	/** No search, filter or place of the old ledger carries over to the new one. */
 	function restart() {
 		clearListFilter();
-		navigation.reset({ routes: [{ name: "Tabs" }] });
+		useWhereabouts.setState(useWhereabouts.getInitialState(), true);
+		navigation.popTo("Tabs", { screen: "List" });
 	}
 
 	const deleteAll = () =>

@@ -10,6 +10,7 @@ import {
 	pickDocument,
 } from "@/services/platform/pickDocument";
 import { showToast } from "@/stores/toast";
+import { letScreenDraw } from "@/utils/letScreenDraw";
 
 /** Picks an archive, checks it, and offers it until the user confirms or declines. */
 export function useRestore(
@@ -48,7 +49,10 @@ export function useRestore(
 			await withProgress("Restoring", async (onProgress) => {
 				const { restoreBackup } = await loadBackupReader();
 				await restoreBackup(ledger, photoFiles, backup, onProgress);
+				// The switch, closing the panel and leaving the screen each redraw much, so each gets its own frame.
+				await letScreenDraw();
 			}).finally(dropPicked);
+			await letScreenDraw();
 			onRestored?.();
 			showToast(`Restored ${describeContents(ledger.store.count)}`);
 		});

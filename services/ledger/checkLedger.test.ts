@@ -3,12 +3,23 @@ import { BLANK_INPUT } from "@/domain/device";
 import { parseDraft } from "@/domain/draft";
 import { FIELD_KEYS } from "@/domain/fields";
 import { parseQrPrefix } from "@/domain/settings";
+import { STATUSES } from "@/domain/statuses";
 import { checkLedger } from "@/services/ledger/checkLedger";
-import { addDevice } from "@/services/ledger/devices";
+import {
+	byHand,
+	byScan,
+	checkDevice,
+	recordScan,
+} from "@/services/ledger/checks";
+import { addDevice, deleteDevice, setStatus } from "@/services/ledger/devices";
+import { addPhoto } from "@/services/ledger/photos";
+import { finishRound, startRound } from "@/services/ledger/rounds";
 import { updateSettings } from "@/services/ledger/settings";
 import { tablesOf } from "@/services/ledger/wholeLedger";
 import { fillEveryTable, mapFiles } from "@/tests/support/backups";
 import { add, DOLLARS, memoryLedger } from "@/tests/support/ledgers";
+import { seededDevices, seededRandom } from "@/tests/support/seededDevices";
+import { Refusal } from "@/utils/failure";
 
 const set =
 	(table, changes, place = 0) =>
@@ -74,4 +85,30 @@ test("whatever the form and Settings accept passes unchanged", async () => {
 		}),
 		{ seed: 7, numRuns: 300 },
 	);
+});
+
+test("whatever rounds, statuses, photos and deletes leave behind passes", async () => {
+	const ledger = memoryLedger(seededDevices(6));
+	const { pick } = seededRandom(7);
+	const actions = [
+		() => startRound(ledger, ""),
+		() => pick([true, false, false]) && finishRound(ledger),
+		() => recordScan(ledger, { kind: "unknown", code: "a@b/c" }, byScan(null)),
+		(device) => recordScan(ledger, { kind: "device", device }, byScan("Hall")),
+		({ id }) => checkDevice(ledger, id, byHand("")),
+		({ id }) => setStatus(ledger, id, pick(STATUSES)),
+		({ id }) => setStatus(ledger, id, pick(STATUSES))?.(),
+		({ id }) => addPhoto(ledger, mapFiles(), id, new Uint8Array(1)),
+		({ id }) => [deleteDevice(ledger, id), add(ledger, "Replacement")],
+	];
+	for (let step = 0; step < 500; step++) {
+		try {
+			await pick(actions)(pick(ledger.store.list("devices")));
+		} catch (error) {
+			if (!(error instanceof Refusal)) throw error;
+		}
+		await checkLedger(tablesOf(ledger));
+	}
+	expect(await checkLedger(tablesOf(ledger))).toEqual(tablesOf(ledger));
+	expect(ledger.store.count("roundResults")).toBeGreaterThan(5);
 });
