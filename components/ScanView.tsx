@@ -66,7 +66,7 @@ export function ScanView({
 					) : (
 						<NoCamera controls={controls} isBrief={hasCard} />
 					)}
-					<Band style={styles.aboveButtons}>
+					<Band>
 						{children}
 						{hasLens && !hasCard && (
 							<AppText aria-live="polite" variant="note" centered>
@@ -80,7 +80,12 @@ export function ScanView({
 				</ScrollView>
 				<ToastSlot />
 			</View>
-			<Band style={{ paddingBottom: insets.bottom + space.medium }}>
+			<Band
+				style={{
+					paddingTop: space.small,
+					paddingBottom: insets.bottom + space.medium,
+				}}
+			>
 				<ButtonRow>
 					<Button
 						tone="plain"
@@ -150,7 +155,7 @@ function NoCamera({ controls, isBrief }: NoCameraProps) {
 	return (
 		<View style={styles.noCamera}>
 			{isBrief ? (
-				<View style={[styles.column, styles.gutter, styles.aboveButtons]}>
+				<View style={[styles.column, styles.gutter, styles.aboveCard]}>
 					<AppText centered>{words.title}</AppText>
 					<ButtonRow>{buttons}</ButtonRow>
 				</View>
@@ -175,7 +180,7 @@ const styles = StyleSheet.create({
 		gap: space.small,
 	},
 	gutter: { paddingHorizontal: space.medium },
-	aboveButtons: { paddingBottom: space.small },
+	aboveCard: { paddingVertical: space.small },
 	noCamera: { flexGrow: 1, justifyContent: "center" },
 	wayIn: { paddingHorizontal: space.small },
 });

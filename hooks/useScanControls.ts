@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import attempt from "lodash/attempt";
 import { useEffect, useRef, useState } from "react";
 import type { ScanControls } from "@/components/ScanView";
 import { ledger } from "@/config/ledger";
@@ -14,6 +15,7 @@ import { useCameraAccess } from "@/hooks/useCameraAccess";
 import { useJob } from "@/hooks/useJob";
 import { useLens } from "@/hooks/useLens";
 import { suggestDevices } from "@/services/labels/suggestDevices";
+import { dropCachedImage } from "@/services/platform/cachedImage";
 import { prepareDecoder } from "@/services/platform/decoder";
 import { pickImage } from "@/services/platform/pickImage";
 import { readCodesIn } from "@/services/platform/readImage";
@@ -64,7 +66,7 @@ export function useScanControls(
 		const codes = await readCodesIn(
 			image.uri,
 			(code) => interpret(code).kind === "device",
-		);
+		).finally(() => attempt(dropCachedImage, image.uri));
 		if (!navigation.isFocused()) return;
 		const { scan, labels } = interpretPicture(codes.map(interpret));
 		latest.current.onScan(scan, "photo");

@@ -1,5 +1,5 @@
-import { File } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
+import { dropCachedImage } from "@/services/platform/cachedImage";
 
 /** A rectangle of a picture, in its pixels, and how much to enlarge it. */
 export type PictureView = {
@@ -46,7 +46,7 @@ export async function openPicture(uri: string): Promise<Picture> {
 			const copy = await part
 				.saveAsync({ compress: 0.95 })
 				.finally(() => part.release());
-			return use(copy.uri).finally(() => new File(copy.uri).delete());
+			return use(copy.uri).finally(() => dropCachedImage(copy.uri));
 		},
 		close: () => whole.release(),
 	};

@@ -6,6 +6,7 @@ import { pickImage } from "@/services/platform/pickImage";
 import { readCodesIn } from "@/services/platform/readImage";
 import { preferences } from "@/services/platform/storage";
 import { Camera, phoneCamera, setAppState } from "@/tests/support/fakeCamera";
+import { cachedPicture } from "@/tests/support/fakePictures";
 import { add } from "@/tests/support/ledgers";
 import { openApp, scan, tap, type } from "@/tests/support/phoneApp";
 
@@ -171,7 +172,7 @@ test("a typed ID that nothing matches can be registered", async () => {
 	expect(screen.getByLabelText("QR ID")).toHaveDisplayValue("OLD-77");
 });
 
-test("From photo stops the camera, is silent on cancel, and prefers a device's label", async () => {
+test("From photo stops the camera, is silent on cancel, prefers a device's label, and keeps no copy", async () => {
 	let choose;
 	jest.mocked(pickImage).mockImplementation(
 		() =>
@@ -195,6 +196,8 @@ test("From photo stops the camera, is silent on cancel, and prefers a device's l
 	await fromPhoto(undefined);
 	expect(camera()).toBeOnTheScreen();
 	expect(screen.queryByText("Not an equipment code")).toBeNull();
-	await fromPhoto({ uri: "file:///photo.heic" });
+	const copy = cachedPicture("4000x3000");
+	await fromPhoto({ uri: copy.uri });
+	expect(copy.exists).toBe(false);
 	expect(heading("Sales-02")).toBeOnTheScreen();
 });
