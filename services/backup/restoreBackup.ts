@@ -54,9 +54,7 @@ export async function checkBackup(
 	const byName = new Map(entries.map((entry) => [entry.name, entry]));
 	if (byName.size < entries.length) throw damaged("It lists a file twice.");
 
-	await verifyEntry(source, dumpEntry);
-	await pause();
-	const dump = await decodeDump(await readEntry(source, dumpEntry), pause);
+	const dump = await decodeDump(await verifyEntry(source, dumpEntry), pause);
 	await eachWithProgress(
 		entries.filter((entry) => entry !== dumpEntry),
 		onProgress,

@@ -26,10 +26,12 @@ type Streamable = JSZip.JSZipObject & {
 const altered = ({ name }: ZipEntry) =>
 	damaged(`${name} in it has been altered.`);
 
-/** A zip of this entry alone, since jszip loads the whole of what it is given. */
+const isStored = ({ record }: ZipEntry) =>
+	numbersIn(record).get16(RECORD.method) === STORE;
+
+/** The entry's header and data, as they lie in the archive. */
 async function cutOut(source: ZipSource, entry: ZipEntry): Promise<Uint8Array> {
-	const record = new Uint8Array(entry.record);
-	const fields = numbersIn(record);
+	const fields = numbersIn(entry.record);
 	if (fields.get16(RECORD.flags) & ENCRYPTED_FLAG) {
 		throw new Refusal(
 			"This archive has a password. Unpack it, and zip it again without one.",
@@ -52,48 +54,60 @@ async function cutOut(source: ZipSource, entry: ZipEntry): Promise<Uint8Array> {
 	// No checksum covers a name, but the zip spells it twice.
 	if (nameFrom(bytes.subarray(HEADER.length, extraAt)) !== entry.name)
 		throw altered(entry);
+	return bytes;
+}
 
-	fields.set32(RECORD.size, entry.size);
-	fields.set32(RECORD.storedSize, entry.storedSize);
-	fields.set32(RECORD.offset, 0);
-	return joinBytes([bytes, directoryOf([record], length)]);
+/** A zip of this entry alone, since jszip loads the whole of what it is given. */
+function zipOf(entry: ZipEntry, bytes: Uint8Array): Uint8Array {
+	const record = new Uint8Array(entry.record);
+	const { set32 } = numbersIn(record);
+	set32(RECORD.size, entry.size);
+	set32(RECORD.storedSize, entry.storedSize);
+	set32(RECORD.offset, 0);
+	return joinBytes([bytes, directoryOf([record], bytes.length)]);
 }
 
 /** Counts while it inflates, because the declared size may lie. */
-async function unpack(
-	zip: Uint8Array,
-	size: number,
-	onChunk: (chunk: Uint8Array, offset: number) => void,
-): Promise<void> {
+async function inflate(zip: Uint8Array, size: number): Promise<Uint8Array> {
 	const [file] = Object.values((await JSZip.loadAsync(zip)).files);
 	const stream = (file as Streamable).internalStream("uint8array");
+	const content = new Uint8Array(size);
 	let offset = 0;
-	await new Promise<void>((resolve, reject) => {
+	return new Promise((resolve, reject) => {
 		stream
 			.on("data", (chunk) => {
-				if (offset + chunk.length <= size) onChunk(chunk, offset);
+				if (offset + chunk.length <= size) content.set(chunk, offset);
 				else reject(stream.pause());
 				offset += chunk.length;
 			})
 			.on("error", reject)
-			.on("end", () => (offset === size ? resolve() : reject()))
+			.on("end", () => (offset === size ? resolve(content) : reject()))
 			.resume();
 	});
 }
 
-/** Throws unless the entry has the size and the checksum that the directory gives. */
+async function contentOf(
+	entry: ZipEntry,
+	bytes: Uint8Array,
+): Promise<Uint8Array> {
+	if (isStored(entry)) return bytes.subarray(bytes.length - entry.storedSize);
+	return inflate(zipOf(entry, bytes), entry.size).catch(() => {
+		throw altered(entry);
+	});
+}
+
+/** The entry's content. Throws unless it has the size and the checksum that the directory gives. */
 export async function verifyEntry(
 	source: ZipSource,
 	entry: ZipEntry,
-): Promise<void> {
-	const zip = await cutOut(source, entry);
-	try {
-		// First, since jszip's own check would inflate without a limit.
-		await unpack(zip, entry.size, () => {});
-		await JSZip.loadAsync(zip, { checkCRC32: true });
-	} catch {
+): Promise<Uint8Array> {
+	const bytes = await cutOut(source, entry);
+	// First, since jszip's own check would inflate without a limit.
+	const content = await contentOf(entry, bytes);
+	await JSZip.loadAsync(zipOf(entry, bytes), { checkCRC32: true }).catch(() => {
 		throw altered(entry);
-	}
+	});
+	return content;
 }
 
 /** The content of an entry that has been verified. */
@@ -101,10 +115,5 @@ export async function readEntry(
 	source: ZipSource,
 	entry: ZipEntry,
 ): Promise<Uint8Array> {
-	const zip = await cutOut(source, entry);
-	const content = new Uint8Array(entry.size);
-	await unpack(zip, entry.size, (chunk, at) => content.set(chunk, at)).catch(
-		() => Promise.reject(altered(entry)),
-	);
-	return content;
+	return contentOf(entry, await cutOut(source, entry));
 }

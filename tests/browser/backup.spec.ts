@@ -262,3 +262,27 @@ test("the viewer opens on the tapped photo, swipes, and keeps a caption", async 
 	await app.row("Sales-01").click();
 	expect(await shownWidth(app, "Photo 1 · Serial plate")).toBe(200);
 });
+
+test("backup and restore work once the network is gone", async ({
+	app,
+	page,
+}) => {
+	await app.open([], withTwo);
+	// Not "networkidle", which can pass before the first paint starts these fetches.
+	await expect
+		.poll(() =>
+			page.evaluate(() =>
+				["writeBackup", "restoreBackup", "canvaskit", "NotoSans"].filter(
+					(file) =>
+						!performance
+							.getEntriesByType("resource")
+							.some(({ name }) => name.includes(file)),
+				),
+			),
+		)
+		.toEqual([]);
+	await page.context().setOffline(true);
+	await app.menu("Settings");
+	await restore(app, (await app.download("Create backup")).path);
+	await expect(app.row("Sales-02")).toBeVisible();
+});
