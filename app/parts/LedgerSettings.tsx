@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { ActionRow } from "@/components/ui/ActionRow";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { ChoicePanel } from "@/components/ui/ChoicePanel";
 import { EditPanel } from "@/components/ui/EditPanel";
+import { Touchable } from "@/components/ui/Touchable";
 import { ledger } from "@/config/ledger";
-import { colors } from "@/constants/theme";
+import { colors, space, TOUCH_SIZE } from "@/constants/theme";
 import { KINDS } from "@/domain/kinds";
 import {
 	DECIMAL_CHOICES,
@@ -31,16 +31,14 @@ function SettingRow({ label, value, editor }: SettingRowProps) {
 	const [isOpen, setOpen] = useState(false);
 	return (
 		<>
-			<ActionRow
-				label={label}
-				aria-label={`${label}, ${value}`}
-				trailing={
-					<AppText variant="strong" style={styles.value}>
-						{value}
-					</AppText>
-				}
+			<Touchable
+				label={`${label}, ${value}`}
 				onPress={() => setOpen(true)}
-			/>
+				style={styles.row}
+			>
+				<AppText>{label}</AppText>
+				<AppText variant="strong">{value}</AppText>
+			</Touchable>
 			{isOpen && editor(() => setOpen(false))}
 		</>
 	);
@@ -158,5 +156,13 @@ export function QrSettings() {
 }
 
 const styles = StyleSheet.create({
-	value: { maxWidth: "50%" },
+	row: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignContent: "center",
+		justifyContent: "space-between",
+		columnGap: space.medium,
+		minHeight: TOUCH_SIZE,
+		paddingVertical: space.small,
+	},
 });
