@@ -1,6 +1,6 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { ImportMapping } from "@/app/parts/ImportMapping";
-import { ImportPreview, ImportResult } from "@/app/parts/ImportPreview";
+import { ImportPreview } from "@/app/parts/ImportPreview";
 import { SpreadsheetMenu } from "@/app/parts/SpreadsheetMenu";
 import type { ScreenProps } from "@/app/routes";
 import { useSpreadsheets } from "@/hooks/useSpreadsheets";
@@ -9,13 +9,13 @@ export default function ImportExportScreen({
 	navigation,
 }: ScreenProps<"ImportExport">) {
 	const sheets = useSpreadsheets();
-	const { step, progress, isBusy } = sheets;
+	const { step, isBusy } = sheets;
 	// Back, a swipe and the hardware button all go one step back.
 	usePreventRemove(
 		step.name === "mapping" || step.name === "preview",
 		sheets.stepBack,
 	);
-	const shared = { progress, isBusy, onBack: navigation.goBack };
+	const shared = { isBusy, onBack: navigation.goBack };
 
 	switch (step.name) {
 		case "start":
@@ -35,15 +35,14 @@ export default function ImportExportScreen({
 					onPreview={() => sheets.preview(step.opened)}
 				/>
 			);
-		case "preview":
+		default:
 			return (
 				<ImportPreview
 					{...shared}
 					plan={step.plan}
+					isApplied={step.name === "done"}
 					onConfirm={sheets.confirm}
 				/>
 			);
-		case "done":
-			return <ImportResult plan={step.plan} onDone={navigation.goBack} />;
 	}
 }

@@ -7,8 +7,8 @@ import { announce } from "@/services/platform/announce";
 import { pickDocument } from "@/services/platform/pickDocument";
 import type { Choices } from "@/services/spreadsheet/choices";
 import type { OpenImport } from "@/services/spreadsheet/importer";
-import type { OnProgress } from "@/services/spreadsheet/pace";
 import type { ImportPlan } from "@/services/spreadsheet/planImport";
+import { endProgress, startProgress } from "@/stores/spreadsheetProgress";
 import { dismissScreenToast, reportFailure } from "@/stores/toast";
 import { letScreenDraw } from "@/utils/letScreenDraw";
 
@@ -17,8 +17,6 @@ type Step =
 	| { name: "mapping"; opened: OpenImport }
 	| { name: "preview"; opened: OpenImport; plan: ImportPlan }
 	| { name: "done"; plan: ImportPlan };
-
-export type Progress = { label: string; done: number; total: number };
 
 const amended =
 	(changes: Partial<OpenImport>) =>
@@ -30,19 +28,12 @@ const amended =
 /** The steps of an import, and the export beside them. One job runs at a time. */
 export function useSpreadsheets() {
 	const [step, setStep] = useState<Step>({ name: "start" });
-	const [progress, setProgress] = useState<Progress>();
 	const job = useJob();
 	const opened = step.name === "mapping" ? step.opened : undefined;
 
 	function run(work: () => Promise<void>) {
 		dismissScreenToast();
-		return job.run(() => work().finally(() => setProgress(undefined)));
-	}
-
-	function startProgress(label: string): OnProgress {
-		announce(label);
-		setProgress({ label, done: 0, total: 0 });
-		return (done, total) => setProgress({ label, done, total });
+		return job.run(() => work().finally(endProgress));
 	}
 
 	const isSurveyStale = opened?.survey.mapping !== opened?.choices.mapping;
@@ -64,7 +55,6 @@ export function useSpreadsheets() {
 
 	return {
 		step,
-		progress,
 		isBusy: job.isBusy || isSurveyStale,
 		choose: (choices: Choices) => setStep(amended({ choices })),
 
@@ -75,10 +65,9 @@ export function useSpreadsheets() {
 				try {
 					const onProgress = startProgress("Reading the file");
 					const { openImport } = await loadImporter();
-					setStep({
-						name: "mapping",
-						opened: await openImport(file, onProgress),
-					});
+					const opened = await openImport(file, onProgress);
+					await letScreenDraw();
+					setStep({ name: "mapping", opened });
 				} finally {
 					file.release();
 				}
@@ -89,6 +78,7 @@ export function useSpreadsheets() {
 				const onProgress = startProgress("Checking the rows");
 				const { planImport } = await loadImporter();
 				const plan = await planImport(ledger, opened, onProgress);
+				await letScreenDraw();
 				setStep({ name: "preview", opened, plan });
 			}),
 
@@ -98,6 +88,8 @@ export function useSpreadsheets() {
 				const { applyImport } = await loadImporter();
 				await letScreenDraw();
 				applyImport(ledger, plan);
+				// The list under this screen redraws first, in a turn of its own.
+				await letScreenDraw();
 				setStep({ name: "done", plan });
 				announce("Import finished");
 			}),

@@ -4,7 +4,6 @@ import { SpreadsheetStep, type StepProps } from "@/app/parts/SpreadsheetStep";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { QuestionCard } from "@/components/ui/QuestionCard";
-import { Screen } from "@/components/ui/Screen";
 import { colors } from "@/constants/theme";
 import { withoutRepeats } from "@/services/spreadsheet/planCounts";
 import type { ImportPlan } from "@/services/spreadsheet/planImport";
@@ -25,11 +24,14 @@ function Note({ children }: { children: string }) {
 
 type ImportPreviewProps = StepProps & {
 	plan: ImportPlan;
+	isApplied: boolean;
 	onConfirm: (plan: ImportPlan) => void;
 };
 
+/** What an import will do and, once it is applied, what it did. */
 export function ImportPreview({
 	plan: whole,
+	isApplied,
 	isBusy,
 	onConfirm,
 	...step
@@ -40,28 +42,28 @@ export function ImportPreview({
 	const plan = answer === "skip" ? lean : whole;
 	const isUnanswered = repeats > 0 && !answer;
 	const hasWork = plan.additions.length + plan.updates.length > 0;
+	const obstacle = isUnanswered
+		? "Answer above to confirm"
+		: !hasWork && "Nothing to import";
+	const footer = isApplied ? (
+		<Button label="Done" onPress={step.onBack} />
+	) : (
+		<Button
+			label={obstacle || "Confirm"}
+			disabled={Boolean(obstacle)}
+			isBusy={isBusy}
+			onPress={() => onConfirm(plan)}
+		/>
+	);
 
 	return (
 		<SpreadsheetStep
-			title="Preview"
+			title={isApplied ? "Import finished" : "Preview"}
 			{...step}
-			footer={
-				<Button
-					label={
-						isUnanswered
-							? "Answer above to confirm"
-							: hasWork
-								? "Confirm"
-								: "Nothing to import"
-					}
-					disabled={isUnanswered || !hasWork}
-					isBusy={isBusy}
-					onPress={() => onConfirm(plan)}
-				/>
-			}
+			footer={footer}
 		>
 			<ImportRows plan={plan}>
-				{repeats > 0 && (
+				{repeats > 0 && !isApplied && (
 					<QuestionCard
 						text={`${countOf(repeats, "row has no QR ID and repeats a device", "rows have no QR ID and repeat devices")} already in the ledger.`}
 						options={REPEAT_ANSWERS}
@@ -69,32 +71,14 @@ export function ImportPreview({
 						onChoose={setAnswer}
 					/>
 				)}
-				{plan.skipped > 0 && <Note>Skipped rows would change nothing.</Note>}
-				{plan.errors.length > 0 && (
-					<Note>Rows with an error will be left out.</Note>
-				)}
-			</ImportRows>
-		</SpreadsheetStep>
-	);
-}
-
-type ImportResultProps = { plan: ImportPlan; onDone: () => void };
-
-export function ImportResult({ plan, onDone }: ImportResultProps) {
-	return (
-		<Screen
-			title="Import finished"
-			onBack={onDone}
-			footer={<Button label="Done" onPress={onDone} />}
-		>
-			<ImportRows plan={plan}>
+				{plan.skipped > 0 && <Note>Skipped rows change nothing.</Note>}
 				{plan.errors.length > 0 && (
 					<Note>
-						Rows with an error were left out. Mend them in the file, then import
+						Rows with an error are left out. Mend them in the file, and import
 						it again.
 					</Note>
 				)}
 			</ImportRows>
-		</Screen>
+		</SpreadsheetStep>
 	);
 }

@@ -3,7 +3,7 @@ import { letScreenDraw } from "@/utils/letScreenDraw";
 
 export type OnProgress = (done: number, total: number) => void;
 
-const TURN_MS = 40;
+const TURN_MS = 30;
 
 type Pace = {
 	/** Whether the job has held the screen long enough. */

@@ -37,9 +37,12 @@ export type IncomingSheet = {
 	is1904: boolean;
 };
 
+/** Excel's own limit. It is past every field's, so text that is cut here is refused anyway. */
+const MAX_TEXT_LENGTH = 32_767;
+
 /** A cell as its text, with no spaces around it. */
 export function textOf(cell: Cell | undefined): string {
-	if (typeof cell === "string") return cell.trim();
+	if (typeof cell === "string") return cell.slice(0, MAX_TEXT_LENGTH).trim();
 	if (cell === undefined) return "";
 	if (typeof cell === "boolean") return cell ? "TRUE" : "FALSE";
 	if (typeof cell === "number") {
