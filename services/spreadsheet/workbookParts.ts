@@ -10,9 +10,8 @@ export const SHEET_PATH = "xl/worksheets/sheet1.xml";
 export const STRINGS_PATH = "xl/sharedStrings.xml";
 
 /** Positions in the list of cell formats. An amount's is `amount` plus its decimals. */
-export const STYLE = { text: 1, heading: 2, day: 3, moment: 4, amount: 5 };
+export const STYLE = { heading: 1, day: 2, moment: 3, amount: 4 };
 
-const TEXT_FORMAT = 49;
 const FIRST_OWN_FORMAT = 164;
 const OWN_FORMATS = [
 	"yyyy\\-mm\\-dd",
@@ -51,9 +50,7 @@ const STYLES = [
 	]),
 	list("cellXfs", [
 		cellFormat(0),
-		// The Text format keeps leading zeros, and "=…" as text, after the cell is edited too.
-		cellFormat(TEXT_FORMAT),
-		cellFormat(TEXT_FORMAT, 1),
+		cellFormat(0, 1),
 		...OWN_FORMATS.map((_code, index) => cellFormat(FIRST_OWN_FORMAT + index)),
 	]),
 	list("cellStyles", ['<cellStyle name="Normal" xfId="0" builtinId="0"/>']),

@@ -46,7 +46,7 @@ function createSheetWriter(headings: readonly string[]) {
 		if (width > (widths[column] as number)) widths[column] = width;
 	}
 
-	function textCell(text: string, column: number, style: number): string {
+	function textCell(text: string, column: number): string {
 		let id = stringIds.get(text);
 		if (id === undefined) {
 			id = stringIds.size;
@@ -56,13 +56,14 @@ function createSheetWriter(headings: readonly string[]) {
 		}
 		if (text.length * 2 > (widths[column] as number))
 			widen(column, widthOf(text));
-		return `" s="${style}" t="s"><v>${id}</v></c>`;
+		return rowNumber > 1
+			? `" t="s"><v>${id}</v></c>`
+			: `" s="${STYLE.heading}" t="s"><v>${id}</v></c>`;
 	}
 
 	/** A cell's XML, from just after its name. */
 	function cellEnd(cell: NonNullable<OutgoingCell>, column: number): string {
-		if (typeof cell === "string")
-			return textCell(cell, column, rowNumber > 1 ? STYLE.text : STYLE.heading);
+		if (typeof cell === "string") return textCell(cell, column);
 		if (typeof cell === "number") {
 			widen(column, String(cell).length);
 			return `"><v>${cell}</v></c>`;

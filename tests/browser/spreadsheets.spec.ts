@@ -88,6 +88,7 @@ test("a messy file is matched, asked about, previewed and applied", async ({
 	await checkAccess();
 	await app.tap("Confirm");
 	await expect(app.heading("Import finished")).toBeVisible();
+	await app.tab("Errors").click();
 	await expect(app.text("Row 6")).toBeVisible();
 	await expect(app.text(/^Purchase date “tbd”/)).toBeVisible();
 	await checkAccess();
