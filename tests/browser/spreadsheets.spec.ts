@@ -131,8 +131,16 @@ test("with the network cut, an export imported over itself changes nothing", asy
 	app,
 	page,
 }) => {
-	await app.open(seededDevices(400));
-	await page.waitForLoadState("networkidle");
+	// "networkidle" can come before the app starts to fetch its later code.
+	const loading = new Set();
+	page.on("request", (request) => loading.add(request));
+	page.on("requestfinished", (request) => loading.delete(request));
+	page.on("requestfailed", (request) => loading.delete(request));
+	await Promise.all([
+		page.waitForResponse(/\/importer-/),
+		app.open(seededDevices(400)),
+	]);
+	await expect.poll(() => loading.size).toBe(0);
 	await page.context().setOffline(true);
 	await app.menu("Import / Export");
 	const { name, bytes } = await app.download("Export all devices");
