@@ -37,7 +37,9 @@ function SettingRow({ label, value, editor }: SettingRowProps) {
 				style={styles.row}
 			>
 				<AppText>{label}</AppText>
-				<AppText variant="strong">{value}</AppText>
+				<AppText variant="strong" style={styles.value}>
+					{value}
+				</AppText>
 			</Touchable>
 			{isOpen && editor(() => setOpen(false))}
 		</>
@@ -156,6 +158,7 @@ export function QrSettings() {
 }
 
 const styles = StyleSheet.create({
+	value: { maxWidth: "100%" },
 	row: {
 		flexDirection: "row",
 		flexWrap: "wrap",
