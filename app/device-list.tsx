@@ -81,7 +81,7 @@ export default function DeviceListScreen({ navigation }: TabProps<"List">) {
 				<EmptyState
 					icon={QrCode}
 					title="No equipment yet"
-					message="Add your first device, or import the spreadsheet that you keep today."
+					message="Add your first device, or import the spreadsheet that you keep today. Moving from another phone? Restore your backup in Settings."
 				>
 					<Button label="Add" icon={Plus} onPress={add} />
 					<Button

@@ -6,6 +6,9 @@ import type { Device } from "@/domain/device";
 
 type DeviceHeadingProps = { device: Device };
 
+/** Past this, a name at full size would push the status control below the fold. */
+const LONG_NAME = 40;
+
 export function DeviceHeading({ device }: DeviceHeadingProps) {
 	return (
 		<View style={styles.heading}>
@@ -13,7 +16,11 @@ export function DeviceHeading({ device }: DeviceHeadingProps) {
 				<KindIcon kind={device.type} />
 			</View>
 			<View style={styles.text}>
-				<AppText role="heading" variant="title" selectable>
+				<AppText
+					role="heading"
+					variant={device.name.length > LONG_NAME ? "strong" : "title"}
+					selectable
+				>
 					{device.name}
 				</AppText>
 				<AppText color={colors.muted} selectable>

@@ -1,12 +1,10 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleDashed from "lucide-react-native/icons/circle-dashed";
-import { StyleSheet } from "react-native";
 import { KindIcon } from "@/components/KindIcon";
-import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { STATUS_LOOKS } from "@/constants/looks";
-import { colors, space } from "@/constants/theme";
+import { colors } from "@/constants/theme";
 import type { Device } from "@/domain/device";
 import { STATUS_LABELS } from "@/domain/statuses";
 import { dotted } from "@/utils/text";
@@ -25,7 +23,6 @@ export function DeviceRow({
 	caption,
 	onPress,
 }: DeviceRowProps) {
-	const { color, fill } = STATUS_LOOKS[device.status];
 	const isInRound = isChecked !== undefined;
 	return (
 		<ListRow
@@ -35,19 +32,12 @@ export function DeviceRow({
 				(dotted(device.user, device.ip, device.location) || device.qrId)
 			}
 			icon={<KindIcon kind={device.type} />}
-			badge={
-				<AppText
-					variant="caption"
-					color={color}
-					numberOfLines={1}
-					style={[styles.badge, { backgroundColor: fill }]}
-				>
-					{STATUS_LABELS[device.status]}
-				</AppText>
-			}
+			badge={{
+				text: STATUS_LABELS[device.status],
+				...STATUS_LOOKS[device.status],
+			}}
 			spoken={dotted(
 				device.type,
-				STATUS_LABELS[device.status],
 				isInRound && (isChecked ? "checked" : "not checked"),
 			)}
 			action={
@@ -63,12 +53,3 @@ export function DeviceRow({
 		/>
 	);
 }
-
-const styles = StyleSheet.create({
-	badge: {
-		paddingHorizontal: space.small,
-		paddingVertical: 2,
-		borderRadius: 11,
-		overflow: "hidden",
-	},
-});

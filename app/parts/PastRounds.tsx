@@ -28,11 +28,14 @@ export function PastRounds({ onOpen }: PastRoundsProps) {
 					caption={`Finished ${finishedAt && formatMoment(finishedAt)}`}
 					icon={<Icon of={ClipboardCheck} color={colors.muted} />}
 					badge={
-						<AppText variant="label" tabular>
-							{progress && formatProgress(progress)}
-						</AppText>
+						progress
+							? {
+									text: formatProgress(progress),
+									color: colors.text,
+									fill: colors.selected,
+								}
+							: undefined
 					}
-					spoken={`${progress?.checked} of ${progress?.total} checked`}
 					onPress={() => onOpen(id)}
 				/>
 			))}

@@ -1,3 +1,4 @@
+import truncate from "lodash/truncate";
 import Archive from "lucide-react-native/icons/archive";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import CircleCheck from "lucide-react-native/icons/circle-check";
@@ -83,6 +84,10 @@ const LOOKS: Record<
 	},
 };
 
+/** Keeps the card from growing over the camera. */
+const brief = (text: string | null | undefined) =>
+	truncate(text ?? "", { length: 40, omission: "…" });
+
 /** What the last scan of a round did, and what can be done about it. */
 export function RoundCard({
 	shown,
@@ -107,8 +112,10 @@ export function RoundCard({
 		shown.kind === "repeat" && check && formatMoment(check.checkedAt),
 		(shown.kind === "unknown" || shown.kind === "discarded") &&
 			"Noted in the results",
-		device?.user,
-		isElsewhere ? `Recorded in ${device.location}` : device?.location,
+		brief(device?.user),
+		isElsewhere
+			? `Recorded in ${brief(device.location)}`
+			: brief(device?.location),
 	);
 	const spoken = dotted(look.verdict, subject, detail);
 	// biome-ignore lint/correctness/useExhaustiveDependencies: each scan is spoken once, even if it reads like the last

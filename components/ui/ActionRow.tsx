@@ -24,8 +24,7 @@ export function ActionRow({
 }: ActionRowProps) {
 	return (
 		<Touchable
-			label={label}
-			accessibilityHint={caption}
+			label={caption ? `${label}, ${caption}` : label}
 			{...rest}
 			style={styles.row}
 		>

@@ -34,7 +34,7 @@ export function AppText({
 
 const styles = StyleSheet.create({
 	...typeScale,
-	text: { color: colors.text, flexShrink: 1 },
+	text: { color: colors.text, flexShrink: 1, minWidth: 0, maxWidth: "100%" },
 	tabular: { fontVariant: ["tabular-nums"] },
 	centered: { textAlign: "center" },
 });

@@ -42,6 +42,7 @@ export function Chip({
 			</AppText>
 			{count !== undefined && (
 				<AppText
+					style={styles.count}
 					variant="note"
 					color={isChosen ? colors.text : colors.onSelected}
 				>
@@ -81,7 +82,7 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		gap: 6,
 		minHeight: 44,
-		maxWidth: 280,
+		maxWidth: 250,
 		paddingHorizontal: 14,
 		borderRadius: RADIUS,
 		borderWidth: 1,
@@ -89,6 +90,7 @@ const styles = StyleSheet.create({
 		backgroundColor: colors.card,
 	},
 	chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
+	count: { flexShrink: 0 },
 	strip: { flexGrow: 0, flexShrink: 0 },
 	chips: { gap: space.small },
 	inset: { paddingHorizontal: space.gutter },

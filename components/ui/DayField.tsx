@@ -34,8 +34,7 @@ export function DayField({
 	return (
 		<FieldFrame {...frame}>
 			<Touchable
-				label={frame.label}
-				accessibilityValue={{ text: shown }}
+				label={`${frame.label}, ${shown}`}
 				onPress={openPicker}
 				style={styles.button}
 			>

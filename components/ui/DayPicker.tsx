@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
 	weekday: { flex: 1 },
 	day: {
 		width: "100%",
-		height: 44,
+		minHeight: 44,
 		alignItems: "center",
 		justifyContent: "center",
 		borderRadius: RADIUS,

@@ -68,7 +68,12 @@ export function GroupedList<Item extends object>({
 						<AppText variant="label" numberOfLines={2} style={styles.title}>
 							{group.title}
 						</AppText>
-						<AppText variant="note" color={colors.onSelected} tabular>
+						<AppText
+							style={styles.count}
+							variant="note"
+							color={colors.onSelected}
+							tabular
+						>
 							{group.count}
 						</AppText>
 					</Touchable>
@@ -90,4 +95,5 @@ const styles = StyleSheet.create({
 		backgroundColor: colors.card,
 	},
 	title: { flex: 1 },
+	count: { flexShrink: 0, maxWidth: "50%" },
 });

@@ -12,11 +12,9 @@ export function Headline({ label, value, caption }: HeadlineProps) {
 				{label}
 			</AppText>
 			<AppText
-				variant="figure"
+				variant={value.length > 11 ? "title" : "figure"}
 				tabular
 				selectable
-				numberOfLines={2}
-				adjustsFontSizeToFit
 			>
 				{value}
 			</AppText>

@@ -11,8 +11,8 @@ type ListRowProps = {
 	detail?: string;
 	icon: ReactNode;
 	/** Stands after the title. */
-	badge?: ReactNode;
-	/** What the icon and the badge say, for a screen reader. */
+	badge?: { text: string; color: string; fill: string };
+	/** What the icons say, for a screen reader. */
 	spoken?: string;
 	/** A control of its own at the end of the row. */
 	action?: ReactNode;
@@ -29,14 +29,25 @@ export function ListRow({
 	action,
 	onPress,
 }: ListRowProps) {
-	const label = [title, caption, detail, spoken].filter(Boolean).join(", ");
+	const label = [title, badge?.text, caption, detail, spoken]
+		.filter(Boolean)
+		.join(", ");
 	const content = (
 		<>
 			{icon}
 			<View style={styles.text}>
 				<View style={styles.titleLine}>
 					<AppText numberOfLines={1}>{title}</AppText>
-					{badge}
+					{badge && (
+						<AppText
+							variant="caption"
+							color={badge.color}
+							numberOfLines={1}
+							style={[styles.badge, { backgroundColor: badge.fill }]}
+						>
+							{badge.text}
+						</AppText>
+					)}
 				</View>
 				<AppText variant="caption" color={colors.muted} numberOfLines={1}>
 					{caption}
@@ -81,6 +92,12 @@ const styles = StyleSheet.create({
 		paddingVertical: 12,
 	},
 	text: { flex: 1 },
+	badge: {
+		paddingHorizontal: space.small,
+		paddingVertical: 2,
+		borderRadius: 11,
+		overflow: "hidden",
+	},
 	titleLine: {
 		flexDirection: "row",
 		flexWrap: "wrap",

@@ -63,11 +63,12 @@ export function Panel({
 							])}
 						>
 							<ScrollView
+								focusable
 								contentContainerStyle={styles.content}
 								keyboardShouldPersistTaps="handled"
 							>
 								<Title asChild>
-									<AppText role="heading" variant="title">
+									<AppText role="heading" variant="title" numberOfLines={4}>
 										{title}
 									</AppText>
 								</Title>

@@ -1,5 +1,6 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
+import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
@@ -24,8 +25,9 @@ export function SearchField({
 	placeholder,
 	autoFocus,
 }: SearchFieldProps) {
+	const [isFocused, setFocused] = useState(false);
 	return (
-		<View style={styles.field}>
+		<View style={[styles.field, isFocused && styles.focused]}>
 			<Icon of={Search} size="medium" color={colors.muted} />
 			<TextInput
 				role="searchbox"
@@ -36,6 +38,8 @@ export function SearchField({
 				placeholderTextColor={colors.muted}
 				selectionColor={colors.link}
 				autoFocus={autoFocus}
+				onFocus={() => setFocused(true)}
+				onBlur={() => setFocused(false)}
 				autoCapitalize="none"
 				autoCorrect={false}
 				enterKeyHint="search"
@@ -57,12 +61,18 @@ const styles = StyleSheet.create({
 		borderRadius: RADIUS,
 		backgroundColor: colors.panel,
 	},
+	focused: {
+		outlineStyle: "solid",
+		outlineWidth: 1,
+		outlineColor: colors.link,
+	},
 	input: {
 		flex: 1,
 		minWidth: 0,
 		minHeight: TOUCH_SIZE,
 		paddingHorizontal: space.small,
-		borderRadius: RADIUS,
+		outlineStyle: "solid",
+		outlineWidth: 0,
 		color: colors.text,
 		fontFamily: typeScale.body.fontFamily,
 		fontSize: typeScale.body.fontSize,

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		gap: 2,
 		minHeight: 44,
-		padding: space.hair,
+		paddingHorizontal: 2,
 		paddingVertical: space.small,
 		borderRadius: RADIUS - space.hair,
 	},

@@ -28,7 +28,11 @@ function Toast({ message, isFailure, action }: ToastProps) {
 			style={[styles.toast, isFailure && styles.failure]}
 		>
 			{isFailure && <Icon of={CircleAlert} size="medium" />}
-			<AppText variant="note" style={styles.message}>
+			<AppText
+				variant="note"
+				numberOfLines={isFailure ? undefined : 4}
+				style={styles.message}
+			>
 				{message}
 			</AppText>
 			{action && (
