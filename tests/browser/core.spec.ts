@@ -177,7 +177,7 @@ test("the sort is remembered, and a long list keeps its place under Detail", asy
 	await app.radio("IP address").click();
 	await page.reload();
 	const rows = page.getByRole("button", {
-		name: /(Operation|Maintenance|Discarded)$/,
+		name: /(Operation|Maintenance|Discarded),/,
 	});
 	await expect(rows.first()).toContainText("10.0.0.");
 	await rows.first().hover();

@@ -201,12 +201,9 @@ test("a long job shows its progress and can be cancelled", async ({
 
 test("the first sheet is made with the network already cut", async ({
 	app,
-	page,
-	context,
 }) => {
 	await app.open(seededDevices(3));
-	await page.waitForLoadState("networkidle");
-	await context.setOffline(true);
+	await app.goOffline();
 	const { cells } = await sharedSheet(app, "L7651");
 	expect(codesIn(cells.slice(0, 3))).toHaveLength(3);
 });
