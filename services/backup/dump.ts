@@ -3,12 +3,12 @@ import { z } from "zod";
 import type { Moment } from "@/domain/days";
 import { DUMP_NAME } from "@/services/backup/archive";
 import { damaged } from "@/services/backup/zipDirectory";
-import { joinBytes } from "@/services/backup/zipLayout";
 import { BrokenLedger, checkLedger } from "@/services/ledger/checkLedger";
 import { FORMAT_VERSION } from "@/services/ledger/format";
 import { moment } from "@/services/ledger/rowSchemas";
 import type { Tables } from "@/services/ledger/store";
 import { Refusal } from "@/utils/failure";
+import { joinBytes } from "@/utils/joinBytes";
 
 export type Dump = { createdAt: Moment; tables: Tables };
 

@@ -1,4 +1,5 @@
 import sumBy from "lodash/sumBy";
+import { joinBytes } from "@/utils/joinBytes";
 
 // A zip is its entries, then a directory with one record for each, then an end record.
 // These are the places of the fields that joining or splitting zips needs, from the start of each part.
@@ -15,6 +16,7 @@ export const RECORD = {
 	length: 46,
 	flags: 8,
 	method: 10,
+	checksum: 16,
 	storedSize: 20,
 	size: 24,
 	nameLength: 28,
@@ -44,16 +46,6 @@ export function numbersIn(bytes: Uint8Array) {
 		set16: (at: number, value: number) => view.setUint16(at, value, true),
 		set32: (at: number, value: number) => view.setUint32(at, value, true),
 	};
-}
-
-export function joinBytes(parts: readonly Uint8Array[]): Uint8Array {
-	const joined = new Uint8Array(sumBy(parts, ({ length }) => length));
-	let offset = 0;
-	for (const part of parts) {
-		joined.set(part, offset);
-		offset += part.length;
-	}
-	return joined;
 }
 
 /** What follows the last entry, which ends at `offset`. */

@@ -1,3 +1,4 @@
+import { buf as crc32 } from "crc-32";
 import JSZip from "jszip";
 import {
 	damaged,
@@ -9,11 +10,11 @@ import {
 import {
 	directoryOf,
 	HEADER,
-	joinBytes,
 	numbersIn,
 	RECORD,
 } from "@/services/backup/zipLayout";
 import { Refusal } from "@/utils/failure";
+import { joinBytes } from "@/utils/joinBytes";
 
 const ENCRYPTED_FLAG = 1;
 const [STORE, DEFLATE] = [0, 8];
@@ -101,16 +102,14 @@ export async function verifyEntry(
 	source: ZipSource,
 	entry: ZipEntry,
 ): Promise<Uint8Array> {
-	const bytes = await cutOut(source, entry);
-	// First, since jszip's own check would inflate without a limit.
-	const content = await contentOf(entry, bytes);
-	await JSZip.loadAsync(zipOf(entry, bytes), { checkCRC32: true }).catch(() => {
+	const content = await readEntry(source, entry);
+	const checksum = numbersIn(entry.record).get32(RECORD.checksum);
+	if (content.length !== entry.size || crc32(content) >>> 0 !== checksum)
 		throw altered(entry);
-	});
 	return content;
 }
 
-/** The content of an entry that has been verified. */
+/** The entry's content, unchecked. */
 export async function readEntry(
 	source: ZipSource,
 	entry: ZipEntry,

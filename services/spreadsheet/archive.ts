@@ -1,3 +1,4 @@
+import { buf as crc32 } from "crc-32";
 import JSZip, { type JSZipObject, type JSZipStreamHelper } from "jszip";
 import {
 	damaged,
@@ -10,7 +11,7 @@ import { inPieces, type XmlSink } from "@/services/spreadsheet/xmlScan";
 
 /** What jszip's types leave out. An empty entry declares nothing. */
 type Entry = JSZipObject & {
-	_data?: { uncompressedSize?: number };
+	_data?: { uncompressedSize?: number; crc32?: number };
 	internalStream(type: "uint8array"): JSZipStreamHelper<Uint8Array>;
 };
 
@@ -52,6 +53,7 @@ export async function openArchive(bytes: Uint8Array): Promise<Archive> {
 			const entry = entries.get(keyOf(path));
 			if (!entry) throw damaged();
 			const end = done + declaredSize(entry);
+			let checksum = 0;
 			const decoder = new TextDecoder("utf-8", { fatal: true });
 			await drainPaced(
 				entry.internalStream("uint8array"),
@@ -62,10 +64,13 @@ export async function openArchive(bytes: Uint8Array): Promise<Archive> {
 							`It holds more than it declares, so it is damaged or over the limit of ${MAX_UNPACKED_MB} MB once unpacked. Save it again as .xlsx.`,
 						);
 					}
+					checksum = crc32(chunk, checksum);
 					sink.write(decoder.decode(chunk, { stream: true }));
 				},
 				() => onProgress?.(done, total),
 			);
+			// jszip's own check would unpack every part first, with no limit.
+			if (checksum !== (entry._data?.crc32 ?? 0)) throw damaged();
 			sink.end();
 		}
 	}

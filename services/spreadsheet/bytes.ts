@@ -1,14 +1,4 @@
-export function joinBytes(chunks: readonly Uint8Array[]): Uint8Array {
-	const whole = new Uint8Array(
-		chunks.reduce((size, chunk) => size + chunk.length, 0),
-	);
-	let offset = 0;
-	for (const chunk of chunks) {
-		whole.set(chunk, offset);
-		offset += chunk.length;
-	}
-	return whole;
-}
+import { joinBytes } from "@/utils/joinBytes";
 
 const BATCH = 64;
 

@@ -24,6 +24,15 @@ function declaring(size: number, archive: Uint8Array): Uint8Array {
 }
 
 describe("workbooks", () => {
+	test("one altered digit is refused, not imported", async () => {
+		const bytes = Buffer.from(
+			await writeXlsx({ name: "Sheet", headings: ["price"], rows: [[123456]] }),
+		);
+		expect(await cellsOf(new Uint8Array(bytes))).toMatchObject({ A2: 123456 });
+		bytes.write("9", bytes.indexOf("123456"));
+		await expect(cellsOf(new Uint8Array(bytes))).rejects.toThrow(/damaged/);
+	});
+
 	test("attributes may come in any order and either quotes", async () => {
 		const rows = `<row spans="1:3" r='7'><c t='str' r='C7'><f>A1</f><v>a &amp; b</v></c><c s="0"/><c><v>2</v></c></row>`;
 		expect(await cellsOf(await workbook(rows))).toEqual({ C7: "a & b", E7: 2 });

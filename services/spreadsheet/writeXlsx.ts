@@ -1,5 +1,5 @@
 import JSZip from "jszip";
-import { createByteWriter, joinBytes } from "@/services/spreadsheet/bytes";
+import { createByteWriter } from "@/services/spreadsheet/bytes";
 import { columnName } from "@/services/spreadsheet/cellNames";
 import {
 	FIRST_SERIAL_DAY,
@@ -24,6 +24,7 @@ import {
 	XML_START,
 } from "@/services/spreadsheet/workbookParts";
 import { escapeText } from "@/services/spreadsheet/xmlText";
+import { joinBytes } from "@/utils/joinBytes";
 
 /** Compressing takes several times as long as the rest, so only a file too large for a 25 MB mail gets it. */
 const MAILABLE_BYTES = 18_000_000;
