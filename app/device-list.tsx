@@ -28,6 +28,7 @@ import { useLedger, useLedgerInFront } from "@/hooks/useLedger";
 import { updateSettings } from "@/services/ledger/settings";
 import { filterByKind, typeSearch, useListFilter } from "@/stores/listFilter";
 import { tryOrReport } from "@/stores/toast";
+import { afterPaint } from "@/utils/afterPaint";
 
 const SORT_OPTIONS = SORT_KEYS.map((value) => ({
 	value,
@@ -42,7 +43,7 @@ const MENU = [
 ] as const;
 
 export default function DeviceListScreen({ navigation }: TabProps<"List">) {
-	const isEmpty = useLedger(({ store }) => store.count("devices") === 0);
+	const isEmpty = useLedgerInFront(({ store }) => store.count("devices") === 0);
 	const [isMenuOpen, setMenuOpen] = useState(false);
 	const add = () => navigation.navigate("DeviceForm", {});
 	const open = useCallback(
@@ -123,6 +124,8 @@ export default function DeviceListScreen({ navigation }: TabProps<"List">) {
 	);
 }
 
+const prepareList = () => afterPaint(ledger.list.prepare);
+
 function SearchAndSort() {
 	const typed = useListFilter((filter) => filter.typed);
 	const sortKey = useLedger(({ settings }) => settings().sortKey);
@@ -133,6 +136,7 @@ function SearchAndSort() {
 				<SearchField
 					value={typed}
 					onChange={typeSearch}
+					onFocus={prepareList}
 					placeholder="Name, user, IP, MAC…"
 				/>
 			</View>
@@ -141,7 +145,10 @@ function SearchAndSort() {
 				accessibilityHint={SORT_ORDERS[sortKey].label}
 				icon={ArrowUpDown}
 				fill={colors.panel}
-				onPress={() => setChoosing(true)}
+				onPress={() => {
+					setChoosing(true);
+					prepareList();
+				}}
 			/>
 			{isChoosing && (
 				<ChoicePanel

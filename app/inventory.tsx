@@ -21,8 +21,9 @@ import { colors } from "@/constants/theme";
 import { formatDay } from "@/domain/days";
 import type { Round } from "@/domain/round";
 import { useLedger, useLedgerInFront } from "@/hooks/useLedger";
-import { useOpenRound, useRoundExport } from "@/hooks/useRound";
+import { useRoundExport } from "@/hooks/useRound";
 import { useToday } from "@/hooks/useToday";
+import { openRound } from "@/services/ledger/roundMembership";
 import {
 	finishRound,
 	openProgress,
@@ -34,7 +35,7 @@ import { countOf } from "@/utils/text";
 type Navigation = Pick<TabProps<"Inventory">, "navigation">;
 
 export default function InventoryScreen({ navigation }: TabProps<"Inventory">) {
-	const round = useOpenRound();
+	const round = useLedgerInFront(openRound);
 	return round ? (
 		<OpenRound round={round} navigation={navigation} />
 	) : (

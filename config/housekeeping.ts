@@ -19,7 +19,8 @@ export function startHousekeeping(): () => void {
 	const stopPhotoCare = startPhotoCare();
 
 	const foldWhenQuiet = debounce(
-		() => storedLedger.journalIsLong() && fold(),
+		() =>
+			storedLedger.journalIsLong() ? fold() : attempt(storedLedger.repair),
 		QUIET_MS,
 	);
 	const unsubscribe = ledger.store.subscribe(foldWhenQuiet);

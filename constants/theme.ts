@@ -38,7 +38,7 @@ export const CONTENT_WIDTH = 720;
 
 export const iconSize = { large: 24, medium: 18, small: 16 } as const;
 
-export const fonts = {
+const fonts = {
 	regular: "Inter_400Regular",
 	bold: "Inter_700Bold",
 } as const;

@@ -7,7 +7,7 @@ import {
 } from "@/domain/days";
 import type { DeviceFields } from "@/domain/device";
 
-export type Purchase = Pick<
+type Purchase = Pick<
 	DeviceFields,
 	"purchasePrice" | "purchaseDate" | "usefulLifeYears"
 >;
@@ -100,7 +100,7 @@ export function valueAtEndOf(terms: Terms, month: Month): number {
 	return bookValueOn(terms, firstDayOf(month + 1));
 }
 
-export type ScheduleYear = {
+type ScheduleYear = {
 	year: number;
 	opening: number;
 	expense: number;

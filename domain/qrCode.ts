@@ -3,10 +3,10 @@ import { create } from "qrcode";
 const QUIET_ZONE_MODULES = 4;
 
 /** Dark modules side by side in one row, in modules from the corner of the quiet zone. */
-export type Run = { x: number; y: number; length: number };
+type Run = { x: number; y: number; length: number };
 
 /** `size` includes the quiet zone. */
-export type QrCode = { size: number; runs: Run[] };
+type QrCode = { size: number; runs: Run[] };
 
 /** Past this version, finer modules cost a small label more than error correction gives it. */
 const LARGEST_STURDY_VERSION = 3;

@@ -4,7 +4,7 @@ import { textSortKey } from "@/domain/sort";
 import { fold } from "@/utils/text";
 
 /** The round's devices that are recorded at one location. */
-export type Room = {
+type Room = {
 	location: string | null;
 	checked: Device[];
 	unchecked: Device[];

@@ -17,7 +17,7 @@ export const SORT_KEYS = [
 
 export type SortKey = (typeof SORT_KEYS)[number];
 
-export type SortOrder = {
+type SortOrder = {
 	label: string;
 	direction: "asc" | "desc";
 	/** Compared with plain `<`. Blanks get the key that comes last. */

@@ -70,7 +70,7 @@ export function wasDiscardedBy(
 	return discardedAt !== null && discardedAt < date.endsAt;
 }
 
-export type Valuation = {
+type Valuation = {
 	all: Totals;
 	/** Without the devices that had been discarded by then. */
 	byKind: Record<Kind, Totals>;

@@ -2,12 +2,9 @@ import { useEffect, useRef, useState } from "react";
 import { useJob } from "@/hooks/useJob";
 import type { OnProgress } from "@/services/backup/archive";
 import { dismissScreenToast } from "@/stores/toast";
-import { letScreenDraw } from "@/utils/letScreenDraw";
+import { createPace } from "@/utils/pace";
 
 type JobProgress = { title: string; done: number; total: number };
-
-/** A pause costs a frame on a phone, so a job works this long between two. */
-const WORK_MS = 50;
 
 class Cancelled extends Error {}
 
@@ -27,17 +24,17 @@ export function useCancellableJob() {
 		work: (onProgress: OnProgress) => Promise<Result>,
 	): Promise<Result> {
 		isCancelled.current = false;
-		let drawnAt = 0;
+		const pace = createPace();
 		async function onProgress(done: number, total: number) {
-			if (performance.now() - drawnAt > WORK_MS) {
+			if (pace.isDue()) {
 				setProgress({ title, done, total });
-				await letScreenDraw();
-				drawnAt = performance.now();
+				await pace.rest();
 			}
 			if (isCancelled.current) throw new Cancelled();
 		}
 		try {
-			await onProgress(0, 1);
+			setProgress({ title, done: 0, total: 1 });
+			await pace.rest();
 			return await work(onProgress);
 		} finally {
 			setProgress(undefined);

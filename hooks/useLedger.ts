@@ -15,7 +15,10 @@ export const useDevice = (id: string) =>
 
 const NEVER = () => () => {};
 
-/** For what costs a pass over the ledger: a covered screen keeps its last value, and catches up when it is back. */
+/**
+ * A covered screen keeps its last value, and catches up when it is back in front. For what costs a pass
+ * over the ledger, and for whatever mounts or fills a list: a covered one cannot measure its rows.
+ */
 export function useLedgerInFront<Value>(
 	select: (ledger: Ledger) => Value,
 ): Value {

@@ -49,7 +49,9 @@ export function useRestore(
 			await withProgress("Restoring", async (onProgress) => {
 				const { restoreBackup } = await loadBackupReader();
 				await restoreBackup(ledger, photoFiles, backup, onProgress);
-				// The switch, closing the panel and leaving the screen each redraw much, so each gets its own frame.
+				// The switch, the sort, closing the panel and leaving the screen each take a while, so each gets its own frame.
+				await letScreenDraw();
+				ledger.list.order();
 				await letScreenDraw();
 			}).finally(dropPicked);
 			await letScreenDraw();

@@ -88,7 +88,9 @@ export function useSpreadsheets() {
 				const { applyImport } = await loadImporter();
 				await letScreenDraw();
 				applyImport(ledger, plan);
-				// The list under this screen redraws first, in a turn of its own.
+				// Sorted now, in a turn of its own, the list is ready for the way back.
+				await letScreenDraw();
+				ledger.list.order();
 				await letScreenDraw();
 				setStep({ name: "done", plan });
 				announce("Import finished");

@@ -1,3 +1,4 @@
+import { Keyboard } from "react-native";
 import { create } from "zustand";
 import { announce } from "@/services/platform/announce";
 import { describeFailure } from "@/utils/failure";
@@ -43,6 +44,8 @@ export function showToast(message: string, undo?: () => void): void {
 }
 
 export function reportFailure(error: unknown): void {
+	// It would hide the message.
+	Keyboard.dismiss();
 	show({
 		message: describeFailure(error),
 		isFailure: true,

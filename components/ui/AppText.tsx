@@ -1,3 +1,4 @@
+import memoize from "lodash/memoize";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { colors, typeScale } from "@/constants/theme";
 
@@ -8,6 +9,11 @@ type AppTextProps = TextProps & {
 	/** For amounts and counts. Not for names: it also widens Inter's hyphen. */
 	tabular?: boolean;
 };
+
+// A registered style costs less to apply than a new object, and there are few colours.
+const tint = memoize(
+	(color: string) => StyleSheet.create({ tint: { color } }).tint,
+);
 
 export function AppText({
 	variant = "body",
@@ -23,7 +29,7 @@ export function AppText({
 			style={[
 				styles.text,
 				styles[variant],
-				color !== undefined && { color },
+				color !== undefined && tint(color),
 				centered && styles.centered,
 				tabular && styles.tabular,
 				style,

@@ -8,7 +8,7 @@ import { RowList } from "@/components/ui/RowList";
 import { Touchable } from "@/components/ui/Touchable";
 import { colors, space, TOUCH_SIZE } from "@/constants/theme";
 
-export type Group<Item> = {
+type Group<Item> = {
 	title: string;
 	count: string;
 	items: readonly Item[];

@@ -1,6 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
 import { memo } from "react";
-import { StyleSheet } from "react-native";
 import { colors, iconSize } from "@/constants/theme";
 
 type IconProps = {
@@ -15,9 +14,5 @@ export const Icon = memo(function Icon({
 	size = "large",
 	color = colors.text,
 }: IconProps) {
-	return <Glyph size={iconSize[size]} color={color} style={styles.icon} />;
-});
-
-const styles = StyleSheet.create({
-	icon: { flexShrink: 0 },
+	return <Glyph size={iconSize[size]} color={color} />;
 });

@@ -32,77 +32,84 @@ export function ListRow({
 	const label = [title, badge?.text, caption, detail, spoken]
 		.filter(Boolean)
 		.join(", ");
+	const style = [styles.main, action ? styles.fill : styles.ruled];
+	// A list redraws a screenful of these on every keystroke, so there is no view that layout can do without.
 	const content = (
 		<>
 			{icon}
 			<View style={styles.text}>
-				<View style={styles.titleLine}>
-					<AppText numberOfLines={1}>{title}</AppText>
-					{badge && (
-						<AppText
-							variant="caption"
-							color={badge.color}
-							numberOfLines={1}
-							style={[styles.badge, { backgroundColor: badge.fill }]}
-						>
-							{badge.text}
-						</AppText>
-					)}
-				</View>
-				<AppText variant="caption" color={colors.muted} numberOfLines={1}>
+				<AppText numberOfLines={1}>{title}</AppText>
+				{badge && (
+					<AppText
+						variant="caption"
+						color={badge.color}
+						numberOfLines={1}
+						style={[styles.badge, { backgroundColor: badge.fill }]}
+					>
+						{badge.text}
+					</AppText>
+				)}
+				<AppText
+					variant="caption"
+					color={colors.muted}
+					numberOfLines={1}
+					style={styles.ownLine}
+				>
 					{caption}
 				</AppText>
 				{detail ? (
-					<AppText variant="caption" color={colors.onSelected}>
+					<AppText
+						variant="caption"
+						color={colors.onSelected}
+						style={styles.ownLine}
+					>
 						{detail}
 					</AppText>
 				) : null}
 			</View>
 		</>
 	);
+	const main = onPress ? (
+		<Touchable label={label} onPress={onPress} style={style}>
+			{content}
+		</Touchable>
+	) : (
+		<View accessible style={style}>
+			{content}
+		</View>
+	);
+	if (!action) return main;
 	return (
-		<View style={styles.row}>
-			{onPress ? (
-				<Touchable label={label} onPress={onPress} style={styles.main}>
-					{content}
-				</Touchable>
-			) : (
-				<View accessible style={styles.main}>
-					{content}
-				</View>
-			)}
+		<View style={[styles.withAction, styles.ruled]}>
+			{main}
 			{action}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	row: {
-		flexDirection: "row",
-		alignItems: "center",
-		gap: space.small,
-		borderBottomWidth: 1,
-		borderBottomColor: colors.panel,
-	},
 	main: {
-		flex: 1,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: space.medium,
 		paddingVertical: 12,
 	},
-	text: { flex: 1 },
-	badge: {
-		paddingHorizontal: space.small,
-		paddingVertical: 2,
-		borderRadius: 11,
-		overflow: "hidden",
-	},
-	titleLine: {
+	ruled: { borderBottomWidth: 1, borderBottomColor: colors.panel },
+	withAction: { flexDirection: "row", alignItems: "center", gap: space.small },
+	fill: { flex: 1 },
+	text: {
+		flex: 1,
 		flexDirection: "row",
 		flexWrap: "wrap",
 		alignItems: "center",
 		justifyContent: "space-between",
 		columnGap: space.small,
+	},
+	ownLine: { width: "100%" },
+	badge: {
+		paddingHorizontal: space.small,
+		paddingVertical: 2,
+		borderRadius: 11,
+		overflow: "hidden",
 	},
 });

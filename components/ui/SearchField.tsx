@@ -17,6 +17,7 @@ type SearchFieldProps = {
 	onChange: (text: string) => void;
 	placeholder: string;
 	autoFocus?: boolean;
+	onFocus?: () => void;
 };
 
 export function SearchField({
@@ -24,6 +25,7 @@ export function SearchField({
 	onChange,
 	placeholder,
 	autoFocus,
+	onFocus,
 }: SearchFieldProps) {
 	const [isFocused, setFocused] = useState(false);
 	return (
@@ -38,7 +40,10 @@ export function SearchField({
 				placeholderTextColor={colors.muted}
 				selectionColor={colors.link}
 				autoFocus={autoFocus}
-				onFocus={() => setFocused(true)}
+				onFocus={() => {
+					setFocused(true);
+					onFocus?.();
+				}}
 				onBlur={() => setFocused(false)}
 				autoCapitalize="none"
 				autoCorrect={false}

@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { colors, RADIUS, space, TOUCH_SIZE } from "@/constants/theme";
 
-export type ToastProps = {
+type ToastProps = {
 	message: string;
 	isFailure?: boolean;
 	action?: { label: string; onPress: () => void };

@@ -14,6 +14,7 @@ import {
 import { qrCodeOf } from "@/domain/qrCode";
 import { readGreyPng } from "@/services/labels/greyPng";
 import { letScreenDraw } from "@/utils/letScreenDraw";
+import { createPace } from "@/utils/pace";
 
 /** A label's name and ID as a greyscale PNG, and where on the label it goes. */
 export type Lettering = { png: Uint8Array; box: Box };
@@ -28,7 +29,6 @@ export type SheetJob = {
 };
 
 const POINTS_PER_MM = 72 / 25.4;
-const WORK_BETWEEN_DRAWS_MS = 40;
 
 const matrix = (...values: number[]) =>
 	`${values.map((value) => round(value, 5)).join(" ")} cm`;
@@ -73,7 +73,7 @@ export async function writeSheets(
 	const perSheet = labelsPerSheet(stock);
 	const pageWidth = stock.paper.width * POINTS_PER_MM;
 	const pageHeight = stock.paper.height * POINTS_PER_MM;
-	let drewAt = 0;
+	const pace = createPace();
 
 	for (let done = 0; done < labels.length; ) {
 		const page = pdf.addPage([pageWidth, pageHeight]).node;
@@ -83,11 +83,10 @@ export async function writeSheets(
 		];
 		let place = done === 0 ? skipped : 0;
 		for (const label of labels.slice(done, done + perSheet - place)) {
-			if (Date.now() - drewAt > WORK_BETWEEN_DRAWS_MS) {
+			if (done === 0 || pace.isDue()) {
 				onProgress(done);
-				await letScreenDraw();
+				await pace.rest();
 				if (isCancelled()) return undefined;
-				drewAt = Date.now();
 			}
 			const cell = cellAt(stock, place++);
 			const { png, box } = letter(label, layout);

@@ -101,6 +101,7 @@ test("after any edits, folds and launches, the list equals one built afresh", ()
 			"fold",
 			"launch",
 			"many",
+			"prepare",
 		),
 		index: fc.nat(),
 		text: texts,
@@ -139,6 +140,7 @@ test("after any edits, folds and launches, the list equals one built afresh", ()
 						delete: () => deleteDevice(ledger, id),
 						sort: () => updateSettings(ledger, { sortKey }),
 						fold: app.fold,
+						prepare: ledger.list.prepare,
 						launch: () => (app = launch(storage)),
 						many: () =>
 							ledger.store.transaction(() =>

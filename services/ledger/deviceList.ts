@@ -15,6 +15,7 @@ import {
 	placeOf,
 	sorted,
 	sortsTheSame,
+	withKeys,
 } from "@/services/ledger/deviceOrder";
 import type { LedgerStore } from "@/services/ledger/store";
 import type { DeviceOrder, StoredOrder } from "@/services/ledger/storedLedger";
@@ -28,6 +29,8 @@ export type DeviceList = {
 	/** How many of each kind match. */
 	kindCounts(text: string): Record<Kind, number>;
 	order(): DeviceOrder;
+	/** Builds the keys that the first search or change of sort would, while the user is still reaching for it. */
+	prepare(): void;
 };
 
 type Found = {
@@ -118,11 +121,15 @@ export function createDeviceList(
 		return items;
 	}
 
+	function ensureSearchable(all: Listed[]): void {
+		if (!isSearchable) all.forEach(makeSearchable);
+		isSearchable = true;
+	}
+
 	function itemsMatching(query: Query, all: Listed[]): Listed[] {
 		// A copy, because `all` is reordered in place.
 		if (query.text === "") return all.slice();
-		if (!isSearchable) all.forEach(makeSearchable);
-		isSearchable = true;
+		ensureSearchable(all);
 		let candidates: readonly Listed[] = all;
 		for (const earlier of searches.values()) {
 			if (
@@ -165,6 +172,10 @@ export function createDeviceList(
 			const found = find(text);
 			found.counts ??= perKind((kind) => splitByKind(found)[kind].length);
 			return found.counts;
+		},
+		prepare() {
+			ensureSearchable(inOrder());
+			for (const item of inOrder()) withKeys(item, sortKey);
 		},
 		order() {
 			const devices = inOrder().map((item) => item.device);

@@ -20,7 +20,7 @@ export const listed = (device: Device): Listed => ({
 	macDigits: "",
 });
 
-function withKeys(item: Listed, sortKey: SortKey): Listed {
+export function withKeys(item: Listed, sortKey: SortKey): Listed {
 	item.tieKey ??= tieKeyOf(item.device);
 	if (item.sortedBy !== sortKey) {
 		item.sortValue = SORT_ORDERS[sortKey].keyOf(item.device);

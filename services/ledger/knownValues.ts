@@ -4,7 +4,7 @@ import type { FieldKey } from "@/domain/fields";
 import type { Ledger } from "@/services/ledger/ledger";
 import { fold } from "@/utils/text";
 
-type Known = { value: string; folded: string; holders: Device[] };
+type Known = { value: string; folded: string; uses: number };
 
 // Keyed by the store's array of devices, which is replaced whenever a device changes.
 const cache = new WeakMap<readonly Device[], Map<FieldKey, Known[]>>();
@@ -20,14 +20,11 @@ function knownValues(ledger: Ledger, key: FieldKey): Known[] {
 		for (const device of devices) {
 			const value = device[key];
 			if (typeof value !== "string") continue;
-			if (!byValue.has(value))
-				byValue.set(value, { value, folded: fold(value), holders: [] });
-			byValue.get(value)?.holders.push(device);
+			const seen = byValue.get(value);
+			if (seen) seen.uses++;
+			else byValue.set(value, { value, folded: fold(value), uses: 1 });
 		}
-		known = sortBy(
-			Array.from(byValue.values()),
-			({ holders }) => -holders.length,
-		);
+		known = sortBy(Array.from(byValue.values()), ({ uses }) => -uses);
 		byField.set(key, known);
 	}
 	return known;
@@ -48,16 +45,21 @@ export function suggestValues(
 		.map(({ value }) => value);
 }
 
-/** Another device whose field has this value. */
+/** Another device whose field has this value, in any letter case. */
 export function otherHolder(
 	ledger: Ledger,
 	key: FieldKey,
 	value: string,
 	ownId?: string,
 ): Device | undefined {
-	const wanted = fold(value);
-	return knownValues(ledger, key)
-		.filter(({ folded }) => folded === wanted)
-		.flatMap(({ holders }) => holders)
-		.find((device) => device.id !== ownId);
+	const wanted = value.toLowerCase();
+	return ledger.store.list("devices").find((device) => {
+		const own = device[key];
+		return (
+			typeof own === "string" &&
+			own.length === value.length &&
+			own.toLowerCase() === wanted &&
+			device.id !== ownId
+		);
+	});
 }

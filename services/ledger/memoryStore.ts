@@ -21,7 +21,9 @@ export type RowMaps = Record<Table, RowMap>;
 
 export function rowMapOf(rows: readonly Row[]): Map<string, Row> {
 	const map = new Map<string, Row>();
-	for (const row of rows) map.set(idOf(row), row);
+	rows.forEach((row) => {
+		map.set(idOf(row), row);
+	});
 	return map;
 }
 
@@ -34,7 +36,7 @@ export function rowMapsOf(tables: Tables): RowMaps {
 }
 
 /** Where the rows are kept between launches. If either call throws, memory stays as it was. */
-export type Keeper = {
+type Keeper = {
 	commit(changes: readonly Change[]): void;
 	replaceAll(tables: Tables): RowMaps;
 };

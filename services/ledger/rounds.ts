@@ -7,7 +7,7 @@ import type { Ledger } from "@/services/ledger/ledger";
 import { openRound } from "@/services/ledger/roundMembership";
 import { Refusal } from "@/utils/failure";
 
-export function defaultRoundName(ledger: Ledger): string {
+function defaultRoundName(ledger: Ledger): string {
 	return formatDay(localDay(ledger.now()));
 }
 

@@ -175,9 +175,9 @@ test("a damaged table loads from the other instance, and is repaired", () => {
 	const { storage, contents } = filledStorage();
 	const [first, second] = storage.instances;
 	first.set(keyLike(first, "devices@"), "[[1]]");
-	const { ledger, fold } = launch(storage);
+	const { ledger, stored } = launch(storage);
 	expect(contentsOf(ledger)).toEqual(contents);
-	fold();
+	stored.repair();
 	expect(first.values).toEqual(second.values);
 });
 
@@ -208,6 +208,7 @@ test.each([
 		expect(stored.problem()).toMatch(problem);
 		expect(() => add(ledger, "New")).toThrow(problem);
 		fold();
+		stored.repair();
 		expect(stored.rawData()).toBe(raw);
 
 		ledger.store.replaceAll(tablesWith(DEVICES));

@@ -44,13 +44,15 @@ export type DeviceOrder = { sortKey: SortKey; devices: readonly Device[] };
 
 export type StoredOrder = DeviceOrder & { unplaced: ReadonlySet<string> };
 
-export type StoredLedger = {
+type StoredLedger = {
 	store: LedgerStore;
 	storedOrder: StoredOrder | undefined;
 	/** Why the stored data cannot be read. Until `replaceAll`, the store is then empty and takes no write. */
 	problem(): string | undefined;
 	/** Every key and value as it is stored, for rescue by hand. */
 	rawData(): string;
+	/** Compares the two instances and mends a stale one. The first write would otherwise have to. */
+	repair(): void;
 	journalIsLong(): boolean;
 	/** Rewrites the tables that the journal touched, and drops the journal. */
 	fold(order: () => DeviceOrder): void;
@@ -180,7 +182,6 @@ export function openStoredLedger(
 	);
 
 	function fold(order: () => DeviceOrder): void {
-		mirror.repairSuspects();
 		if (!head || journal.characters === 0) return;
 		const { sortKey, devices } = order();
 		if (sortKey !== head.sortKey) journal.touchedParts.add("devices");
@@ -234,6 +235,7 @@ export function openStoredLedger(
 		journalIsLong: () =>
 			journal.characters >
 			Math.max(SHORT_JOURNAL_CHARACTERS, tableCharacters * JOURNAL_SHARE),
+		repair: mirror.repairSuspects,
 		fold,
 	};
 }

@@ -3,7 +3,7 @@ import {
 	launchImageLibraryAsync,
 } from "expo-image-picker";
 
-export type PickedImage = { uri: string; width: number; height: number };
+type PickedImage = { uri: string; width: number; height: number };
 
 /** The system's picker needs no permission. Undefined means that the user cancelled. */
 export async function pickImage(): Promise<PickedImage | undefined> {

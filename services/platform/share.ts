@@ -11,7 +11,7 @@ export type OutgoingFile = {
 const outbox = () => new Directory(Paths.cache, "outbox");
 
 /** An empty file to be shared, in place of any earlier one of that name. */
-export function createOutgoingFile(name: string): File {
+function createOutgoingFile(name: string): File {
 	const file = new File(outbox(), name);
 	file.create({ intermediates: true, overwrite: true });
 	return file;

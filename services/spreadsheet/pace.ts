@@ -1,26 +1,7 @@
 import type { JSZipStreamHelper } from "jszip";
-import { letScreenDraw } from "@/utils/letScreenDraw";
+import { createPace } from "@/utils/pace";
 
 export type OnProgress = (done: number, total: number) => void;
-
-const TURN_MS = 30;
-
-type Pace = {
-	/** Whether the job has held the screen long enough. */
-	isDue(): boolean;
-	rest(): Promise<void>;
-};
-
-export function createPace(): Pace {
-	let turnStart = performance.now();
-	return {
-		isDue: () => performance.now() - turnStart > TURN_MS,
-		async rest() {
-			await letScreenDraw();
-			turnStart = performance.now();
-		},
-	};
-}
 
 /** `forEach` for long lists: the screen draws between turns. */
 export async function eachPaced<Item>(

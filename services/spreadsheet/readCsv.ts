@@ -8,12 +8,13 @@ import {
 	tooManyColumns,
 	unreadable,
 } from "@/services/spreadsheet/limits";
-import { createPace, type OnProgress } from "@/services/spreadsheet/pace";
+import type { OnProgress } from "@/services/spreadsheet/pace";
 import {
 	type IncomingSheet,
 	isBlank,
 	type SheetRow,
 } from "@/services/spreadsheet/workbook";
+import { createPace } from "@/utils/pace";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const BATCH_LENGTH = 65_536;

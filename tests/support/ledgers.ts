@@ -16,7 +16,7 @@ import {
 } from "@/services/ledger/storedLedger";
 
 export const DOLLARS = { currencySymbol: "$", currencyDecimals: 2 };
-export const SETTINGS = initialSettings(DOLLARS);
+const SETTINGS = initialSettings(DOLLARS);
 
 export function tablesWith(devices: Device[] = []): Tables {
 	return {
