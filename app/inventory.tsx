@@ -119,7 +119,9 @@ function OpenRound({ round, navigation }: Navigation & { round: Round }) {
 			}
 		>
 			<RoundRooms onOpen={openDevice}>
-				<RoundProgress name={round.name} progress={{ checked, total }} />
+				<RoundProgress progress={{ checked, total }}>
+					{round.name}
+				</RoundProgress>
 				<ChipCloud>
 					<Chip label="Results so far" onPress={showResults} />
 					{hasPastRounds && (

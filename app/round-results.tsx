@@ -110,10 +110,9 @@ export default function RoundResultsScreen({
 				onToggle={toggle}
 				header={
 					<View style={styles.header}>
-						<RoundProgress
-							name={round.name}
-							progress={round.progress ?? openProgress(ledger)}
-						/>
+						<RoundProgress progress={round.progress ?? openProgress(ledger)}>
+							{round.name}
+						</RoundProgress>
 						<AppText variant="caption" color={colors.muted}>
 							{dotted(
 								`Started ${formatMoment(round.startedAt)}`,

@@ -5,11 +5,9 @@ import { AssignCode } from "@/app/parts/AssignCode";
 import { PlacePicker } from "@/app/parts/PlacePicker";
 import { RoundCard } from "@/app/parts/RoundCard";
 import type { ScreenProps } from "@/app/routes";
-import { formatProgress } from "@/components/RoundProgress";
+import { RoundProgress } from "@/components/RoundProgress";
 import { ScanView } from "@/components/ScanView";
-import { AppText } from "@/components/ui/AppText";
 import { Chip } from "@/components/ui/Chip";
-import { ProgressBar } from "@/components/ui/ProgressBar";
 import { ledger } from "@/config/ledger";
 import { colors, RADIUS, space } from "@/constants/theme";
 import { useLedger } from "@/hooks/useLedger";
@@ -49,23 +47,14 @@ export default function RoundScannerScreen({
 			onBack={navigation.goBack}
 			status={
 				<View style={styles.status}>
-					<View style={styles.line}>
-						<AppText variant="title" tabular>
-							{formatProgress(progress)}
-						</AppText>
+					<RoundProgress progress={progress}>
 						<Chip
 							label={place ? `In ${place}` : "Set where you are"}
 							icon={MapPin}
 							iconColor={colors.link}
 							onPress={() => setPickingPlace(true)}
 						/>
-					</View>
-					<ProgressBar
-						label="Devices checked"
-						done={progress.checked}
-						total={progress.total}
-						color={colors.good}
-					/>
+					</RoundProgress>
 				</View>
 			}
 		>
@@ -107,17 +96,9 @@ export default function RoundScannerScreen({
 
 const styles = StyleSheet.create({
 	status: {
-		gap: space.small,
 		padding: 12,
 		paddingHorizontal: space.medium,
 		borderRadius: RADIUS,
 		backgroundColor: colors.card,
-	},
-	line: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		alignItems: "center",
-		justifyContent: "space-between",
-		columnGap: space.small,
 	},
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { ProgressBar } from "@/components/ui/ProgressBar";
@@ -5,18 +6,26 @@ import { colors, space } from "@/constants/theme";
 import type { Progress } from "@/domain/round";
 import { groupDigits } from "@/utils/text";
 
-type RoundProgressProps = { name: string; progress: Progress };
+type RoundProgressProps = {
+	progress: Progress;
+	/** The round's name, or a control in its place. */
+	children: ReactNode;
+};
 
 export const formatProgress = ({ checked, total }: Progress) =>
 	`${groupDigits(checked)} / ${groupDigits(total)}`;
 
-export function RoundProgress({ name, progress }: RoundProgressProps) {
+export function RoundProgress({ progress, children }: RoundProgressProps) {
 	return (
 		<View style={styles.progress}>
 			<View style={styles.line}>
-				<AppText variant="strong" numberOfLines={2}>
-					{name}
-				</AppText>
+				{typeof children === "string" ? (
+					<AppText variant="strong" numberOfLines={2}>
+						{children}
+					</AppText>
+				) : (
+					children
+				)}
 				<AppText variant="title" tabular>
 					{formatProgress(progress)}
 				</AppText>
@@ -36,7 +45,7 @@ const styles = StyleSheet.create({
 	line: {
 		flexDirection: "row",
 		flexWrap: "wrap",
-		alignItems: "baseline",
+		alignItems: "center",
 		justifyContent: "space-between",
 		columnGap: space.medium,
 	},

@@ -66,12 +66,22 @@ export function ValueChart({ depreciation, currency }: ValueChartProps) {
 						fill={colors.text}
 					/>
 				</Svg>
+				<AppText
+					variant="caption"
+					maxFontSizeMultiplier={1.4}
+					style={[
+						styles.legend,
+						monthsElapsed > months / 2 ? styles.lowerLeft : styles.upperRight,
+					]}
+				>
+					● Today
+				</AppText>
 			</View>
 			<View style={styles.axis}>
 				<AppText variant="caption" color={colors.muted}>
 					{from}
 				</AppText>
-				<AppText variant="caption">● Today</AppText>
+
 				<AppText variant="caption" color={colors.muted}>
 					{to}
 				</AppText>
@@ -82,6 +92,10 @@ export function ValueChart({ depreciation, currency }: ValueChartProps) {
 
 const styles = StyleSheet.create({
 	plot: { aspectRatio: WIDTH / HEIGHT },
+	// In a corner that neither the line nor the mark crosses.
+	legend: { position: "absolute" },
+	lowerLeft: { left: space.medium, bottom: space.small },
+	upperRight: { right: space.small, top: 0 },
 	axis: {
 		flexDirection: "row",
 		justifyContent: "space-between",
