@@ -15,6 +15,7 @@ import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { Fact } from "@/components/ui/Fact";
 import { FormBody } from "@/components/ui/FormBody";
 import { Screen } from "@/components/ui/Screen";
+import { useAfterPaint } from "@/components/ui/useAfterPaint";
 import { ledger } from "@/config/ledger";
 import { colors } from "@/constants/theme";
 import { depreciationOn } from "@/domain/depreciation";
@@ -38,6 +39,7 @@ import { tryOrReport } from "@/stores/toast";
 type Params = ScreenProps<"DeviceForm">["route"]["params"];
 
 const SUGGESTIONS = 6;
+const FIELDS_IN_VIEW = 6;
 
 function newDeviceFor({
 	likeDeviceId = "",
@@ -72,6 +74,8 @@ export default function DeviceFormScreen({
 	const [showsAll, setShowsAll] = useState(false);
 	const [focus, setFocus] = useState(params.focus && { key: params.focus });
 	const inputs = useRef<Partial<Record<FieldKey, Focusable | null>>>({});
+	// What is below the fold comes a frame later, unless the form opens there.
+	const isSettled = useAfterPaint(true) || params.focus !== undefined;
 	const isSaved = useRef(false);
 
 	// After the render, because the field may have been folded away until now.
@@ -147,7 +151,7 @@ export default function DeviceFormScreen({
 					kind={kind}
 					onChoose={(chosen) => form.change("type", chosen)}
 				/>
-				{leading.map(inputFor)}
+				{leading.slice(0, isSettled ? undefined : FIELDS_IN_VIEW).map(inputFor)}
 				{depreciation && (
 					<Card>
 						<Fact

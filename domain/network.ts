@@ -39,8 +39,8 @@ export function normaliseIp(text: string): string | undefined {
 
 /** Orders stored addresses by number, IPv4 first. */
 export function ipKey(ip: string): string {
-	const octets = octetsOf(ip);
-	return octets ? `4${hexOf(octets)}` : `6${expandIpv6(ip)}`;
+	if (ip.includes(":")) return `6${expandIpv6(ip)}`;
+	return `4${String.fromCharCode(...ip.split(".").map(Number))}`;
 }
 
 const MAC =

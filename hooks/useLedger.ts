@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useRef, useSyncExternalStore } from "react";
+import { useEffect, useRef, useSyncExternalStore } from "react";
 import { ledger } from "@/config/ledger";
 import type { Ledger } from "@/services/ledger/ledger";
 
@@ -15,20 +15,18 @@ export const useDevice = (id: string) =>
 
 const NEVER = () => () => {};
 
-/**
- * A covered screen keeps its last value, and catches up when it is back in front. For what costs a pass
- * over the ledger, and for whatever mounts or fills a list: a covered one cannot measure its rows.
- */
+/** For what costs a pass over the ledger: a covered screen keeps its last value, and catches up when it is back. */
 export function useLedgerInFront<Value>(
 	select: (ledger: Ledger) => Value,
 ): Value {
 	const isInFront = useIsFocused();
-	const last = useRef<{ value: Value }>(undefined);
-	return useSyncExternalStore(
+	const shown = useRef<{ value: Value }>(undefined);
+	const value = useSyncExternalStore(
 		isInFront ? ledger.store.subscribe : NEVER,
-		() => {
-			if (isInFront || !last.current) last.current = { value: select(ledger) };
-			return last.current.value;
-		},
+		() => (isInFront || !shown.current ? select(ledger) : shown.current.value),
 	);
+	useEffect(() => {
+		shown.current = { value };
+	}, [value]);
+	return value;
 }

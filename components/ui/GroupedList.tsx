@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { RowList } from "@/components/ui/RowList";
 import { Touchable } from "@/components/ui/Touchable";
+import { useAfterPaint } from "@/components/ui/useAfterPaint";
 import { colors, space, TOUCH_SIZE } from "@/constants/theme";
 
 type Group<Item> = {
@@ -26,6 +27,23 @@ type GroupedListProps<Item> = {
 
 type Line<Item> = { group: Group<Item>; item?: Item };
 
+const FIRST_LINES = 8;
+
+function linesOf<Item>(
+	groups: readonly Group<Item>[],
+	limit: number,
+): Line<Item>[] {
+	const lines: Line<Item>[] = [];
+	for (const group of groups) {
+		if (lines.length >= limit) break;
+		lines.push({ group });
+		if (group.isOpen)
+			for (const item of group.items.slice(0, limit - lines.length))
+				lines.push({ group, item });
+	}
+	return lines;
+}
+
 const typeOf = ({ item }: Line<unknown>) => (item ? "item" : "group");
 
 /** A long list under headings that fold. */
@@ -36,14 +54,9 @@ export function GroupedList<Item extends object>({
 	header,
 	empty,
 }: GroupedListProps<Item>) {
-	const lines = useMemo(
-		() =>
-			groups.flatMap((group): Line<Item>[] => [
-				{ group },
-				...(group.isOpen ? group.items.map((item) => ({ group, item })) : []),
-			]),
-		[groups],
-	);
+	// The first frame has a screenful: FlashList lays out every line that it is given, several times over.
+	const limit = useAfterPaint(true) ? Infinity : FIRST_LINES;
+	const lines = useMemo(() => linesOf(groups, limit), [groups, limit]);
 	return (
 		<RowList
 			data={lines}

@@ -3,8 +3,9 @@ import {
 	type FlashListProps,
 	type FlashListRef,
 } from "@shopify/flash-list";
-import { memo, useEffect, useRef } from "react";
+import { memo, use, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
+import { IsCovered } from "@/components/ui/ScreenFrame";
 import { space } from "@/constants/theme";
 
 type RowListProps<Item> = FlashListProps<Item> & {
@@ -36,8 +37,17 @@ function List<Item>({ resetKey, ...props }: RowListProps<Item>) {
 	);
 }
 
-/** A long list in the screen's gutter. Only rows on screen are mounted, and they are reused, so keep them stateless. */
-export const RowList = memo(List) as typeof List;
+const SteadyList = memo(List) as typeof List;
+
+/**
+ * A long list in the screen's gutter. Only rows on screen are mounted, and they are reused, so keep them stateless.
+ * While covered it stays as it was, because it could not measure new rows and would draw them all.
+ */
+export function RowList<Item>(props: RowListProps<Item>) {
+	const shown = useRef<RowListProps<Item>>(undefined);
+	if (!use(IsCovered)) shown.current = props;
+	return shown.current && <SteadyList {...shown.current} />;
+}
 
 const styles = StyleSheet.create({
 	content: { paddingHorizontal: space.gutter, paddingBottom: space.medium },

@@ -1,9 +1,12 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { createContext, type ReactNode } from "react";
 import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import { CrashBoundary } from "@/components/ui/CrashBoundary";
 
 type ScreenFrameProps = { children: ReactNode };
+
+/** Whether another screen is in front of this one. */
+export const IsCovered = createContext(false);
 
 /** What the navigators put around every screen. */
 export function ScreenFrame({ children }: ScreenFrameProps) {
@@ -14,7 +17,7 @@ export function ScreenFrame({ children }: ScreenFrameProps) {
 			<CrashBoundary
 				onBack={navigation.canGoBack() ? navigation.goBack : undefined}
 			>
-				{children}
+				<IsCovered value={isCovered}>{children}</IsCovered>
 			</CrashBoundary>
 		</View>
 	);

@@ -92,7 +92,7 @@ export function browserApp(page: Page) {
 
 		/** Opens the app, on a ledger that the app's own store wrote beforehand if one is asked for. */
 		async open(devices?: Device[], fill?: (ledger: Ledger) => void) {
-			await page.addInitScript(CAMERA);
+			if (page.url() === "about:blank") await page.addInitScript(CAMERA);
 			if (devices) {
 				const storage = mapStorage(1);
 				const { ledger, fold } = launch(storage);
