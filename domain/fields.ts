@@ -35,7 +35,7 @@ export type Field = {
 	identifies?: true;
 };
 
-/** Every editable field, in the spec's order. The form, Detail, import and export all read this table. */
+/** Every editable field, in the order of an export's columns. The form, Detail, import and export all read this table. */
 export const FIELDS: Record<FieldKey, Field> = {
 	qrId: {
 		label: "QR ID",

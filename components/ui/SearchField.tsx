@@ -4,6 +4,7 @@ import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
+import { useOwnText } from "@/components/ui/useOwnText";
 import {
 	colors,
 	RADIUS,
@@ -27,6 +28,7 @@ export function SearchField({
 	autoFocus,
 	onFocus,
 }: SearchFieldProps) {
+	const text = useOwnText(value, onChange);
 	const [isFocused, setFocused] = useState(false);
 	return (
 		<View style={[styles.field, isFocused && styles.focused]}>
@@ -34,8 +36,7 @@ export function SearchField({
 			<TextInput
 				role="searchbox"
 				aria-label="Search"
-				value={value}
-				onChangeText={onChange}
+				{...text}
 				placeholder={placeholder}
 				placeholderTextColor={colors.muted}
 				selectionColor={colors.link}
@@ -52,7 +53,11 @@ export function SearchField({
 				style={styles.input}
 			/>
 			{value !== "" && (
-				<IconButton label="Erase text" icon={X} onPress={() => onChange("")} />
+				<IconButton
+					label="Erase text"
+					icon={X}
+					onPress={() => text.onChangeText("")}
+				/>
 			)}
 		</View>
 	);

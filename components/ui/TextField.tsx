@@ -2,6 +2,7 @@ import type { Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { FieldFrame, type FieldFrameProps } from "@/components/ui/FieldFrame";
+import { useOwnText } from "@/components/ui/useOwnText";
 import { colors, TOUCH_SIZE, typeScale } from "@/constants/theme";
 
 type TextFieldProps = FieldFrameProps &
@@ -19,6 +20,7 @@ export function TextField({
 	unit,
 	...input
 }: TextFieldProps) {
+	const text = useOwnText(input.value, input.onChangeText);
 	return (
 		<FieldFrame label={label} problem={problem} note={note} below={below}>
 			<TextInput
@@ -30,6 +32,7 @@ export function TextField({
 				placeholderTextColor={colors.muted}
 				selectionColor={colors.link}
 				{...input}
+				{...text}
 				style={[styles.input, input.multiline && styles.paragraph]}
 			/>
 			{unit ? (

@@ -27,7 +27,7 @@ const exportOf = async (ledger) =>
 		),
 	);
 
-test("an export has the spec's headers, and the book value", async () => {
+test("an export has a heading for each field, and the book value", async () => {
 	const ledger = memoryLedger();
 	add(ledger, "=2+3", {
 		notes: "-spare",

@@ -9,7 +9,7 @@ import type {
 	OutgoingSheet,
 } from "@/services/spreadsheet/workbook";
 
-/** One row for each device: its fields in the spec's order, then its book value on `today`. */
+/** One row for each device: its fields, then its book value on `today`. */
 export async function deviceSheet(
 	devices: readonly Device[],
 	decimals: number,

@@ -1,6 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { render, screen } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { ScreenFrame } from "@/components/ui/ScreenFrame";
 import { ledger } from "@/config/ledger";
@@ -97,3 +98,23 @@ test("a screen that crashes offers a way on", async () => {
 	expect(screen.getByText("Mended")).toBeOnTheScreen();
 	logged.mockRestore();
 });
+
+if (Platform.OS === "android") {
+	test("the hardware back button closes a panel, asks about changes, and goes back", async () => {
+		const back = () =>
+			act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+		await openApp(withTwo);
+		await tap("Add");
+		await type("Name", "Unsaved");
+		await back();
+		expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+		await back();
+		expect(screen.queryByText("Discard your changes?")).toBeNull();
+		expect(screen.getByLabelText("Name")).toHaveDisplayValue("Unsaved");
+		await type("Name", "");
+		await back();
+		expect(
+			screen.getByRole("heading", { name: "Equipment" }),
+		).toBeOnTheScreen();
+	});
+}
