@@ -9,7 +9,7 @@ import { Screen } from "@/components/ui/Screen";
 import { formatMonth } from "@/domain/days";
 import { termsOf } from "@/domain/depreciation";
 import type { Device } from "@/domain/device";
-import { FIELDS, fieldsIn } from "@/domain/fields";
+import { FIELDS, missingPurchaseFields } from "@/domain/fields";
 import { type Currency, formatAmount } from "@/domain/money";
 import { tieKeyOf } from "@/domain/sort";
 import { useSettings } from "@/hooks/useLedger";
@@ -31,7 +31,7 @@ function captionOf(device: Device, currency: Currency): string {
 			formatAmount(terms.price, currency),
 		);
 	}
-	const missing = fieldsIn("Purchase").filter((key) => device[key] === null);
+	const missing = missingPurchaseFields(device);
 	return `No ${missing.map((key) => FIELDS[key].label.toLowerCase()).join(", ")}`;
 }
 
@@ -54,7 +54,7 @@ export default function ValuedDevicesScreen({
 	);
 
 	function open(device: Device) {
-		const focus = fieldsIn("Purchase").find((key) => device[key] === null);
+		const [focus] = missingPurchaseFields(device);
 		if (focus)
 			navigation.navigate("DeviceForm", { deviceId: device.id, focus });
 		else navigation.navigate("DeviceDetail", { deviceId: device.id });

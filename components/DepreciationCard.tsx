@@ -19,7 +19,7 @@ import {
 	isAtFloor,
 } from "@/domain/depreciation";
 import type { Device } from "@/domain/device";
-import { type FieldKey, fieldsIn } from "@/domain/fields";
+import { type FieldKey, missingPurchaseFields } from "@/domain/fields";
 import { type Currency, formatAmount } from "@/domain/money";
 import { countOf } from "@/utils/text";
 
@@ -47,7 +47,7 @@ export function DepreciationCard({
 	onEnter,
 }: DepreciationCardProps) {
 	const depreciation = depreciationOn(device, today);
-	const firstMissing = fieldsIn("Purchase").find((key) => device[key] === null);
+	const [firstMissing] = missingPurchaseFields(device);
 	return (
 		<Card title="Purchase and depreciation">
 			{depreciation && (

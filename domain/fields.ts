@@ -117,6 +117,11 @@ export function fieldsIn(section: Section): FieldKey[] {
 	return FIELD_KEYS.filter((key) => FIELDS[key].section === section);
 }
 
+/** What a device still needs for a book value, in the form's order. */
+export function missingPurchaseFields(device: DeviceFields): FieldKey[] {
+	return fieldsIn("Purchase").filter((key) => device[key] === null);
+}
+
 /** What the form asks first for each kind. */
 export const LEADING_FIELDS: Record<Kind, FieldKey[]> = {
 	PC: ["os", "ip", "mac", "user", "location"],

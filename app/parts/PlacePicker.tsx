@@ -6,8 +6,8 @@ import { Panel } from "@/components/ui/Panel";
 import { TextField } from "@/components/ui/TextField";
 import { ledger } from "@/config/ledger";
 import { parseField } from "@/domain/draft";
-import { roomsOf } from "@/domain/rooms";
 import { isSamePlace } from "@/domain/roundResults";
+import { openRooms } from "@/services/ledger/rounds";
 import { useScanHold } from "@/stores/scanHold";
 import { fold } from "@/utils/text";
 
@@ -22,12 +22,7 @@ const SHOWN_ROOMS = 24;
 export function PlacePicker({ place, onChoose, onClose }: PlacePickerProps) {
 	useScanHold();
 	const [typed, setTyped] = useState("");
-	const [rooms] = useState(() =>
-		roomsOf(
-			ledger.list.search(""),
-			(id) => ledger.store.get("checks", id) !== undefined,
-		),
-	);
+	const [rooms] = useState(() => openRooms(ledger));
 	const { value, problem } = parseField("location", typed, ledger.settings());
 	const offered = rooms.filter(
 		({ location }) =>

@@ -17,11 +17,11 @@ import { ledger } from "@/config/ledger";
 import { colors, space } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
 import type { Device } from "@/domain/device";
-import { roomsOf } from "@/domain/rooms";
 import type { Check } from "@/domain/round";
 import { isFoundElsewhere } from "@/domain/roundResults";
 import { useFolds } from "@/hooks/useFolds";
 import { useLedgerInFront } from "@/hooks/useLedger";
+import { openRooms } from "@/services/ledger/rounds";
 import { dotted, groupDigits } from "@/utils/text";
 
 type Side = "unchecked" | "checked";
@@ -43,11 +43,7 @@ export function RoundRooms({ children, onOpen }: RoundRoomsProps) {
 	const checks = useLedgerInFront(({ store }) => store.list("checks"));
 	// The two tables stand for what is read through the ledger.
 	const rooms = useMemo(
-		() =>
-			roomsOf(
-				ledger.list.search(query),
-				(id) => ledger.store.get("checks", id) !== undefined,
-			),
+		() => openRooms(ledger, query),
 		[query, devices, checks],
 	);
 	const groups = useMemo(

@@ -1,6 +1,7 @@
 import sortBy from "lodash/sortBy";
 import { formatDay, localDay, type Moment } from "@/domain/days";
 
+import { roomsOf } from "@/domain/rooms";
 import type { Progress, ResultRow, Round } from "@/domain/round";
 import { isCheckedRow, resultRowsOf } from "@/domain/roundResults";
 import type { Ledger } from "@/services/ledger/ledger";
@@ -34,6 +35,14 @@ export function startRound(ledger: Ledger, name: string): Round {
 
 export function openProgress({ store, index }: Ledger): Progress {
 	return { checked: store.count("checks"), total: index.activeCount() };
+}
+
+/** The open round's devices that match a search, room by room. */
+export function openRooms({ store, list }: Ledger, query = "") {
+	return roomsOf(
+		list.search(query),
+		(id) => store.get("checks", id) !== undefined,
+	);
 }
 
 /** A finished round's frozen rows, or the open round's as they stand. */
