@@ -76,6 +76,16 @@ if (Platform.OS === "android") {
 		);
 	});
 } else {
+	test("the app adopts scenes, without which Xcode 27's build crashes at launch", () => {
+		expect(generated("ITInventory/Info.plist")).toContain(
+			"UIApplicationSceneManifest",
+		);
+		// The manifest alone gives a black screen: the scene must start React Native.
+		const delegate = generated("ITInventory/AppDelegate.swift");
+		expect(delegate).toContain("ExpoReactNativeFactoryProvider");
+		expect(delegate).not.toContain("UIWindow(frame:");
+	});
+
 	test("each permission has its own sentence, and there is no microphone key and no updates", () => {
 		const reasons = [
 			...generated("ITInventory/Info.plist").matchAll(
