@@ -2,12 +2,13 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useEffect, useRef, useState } from "react";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import type { ScreenProps } from "@/app/routes";
 import {
 	DeviceFieldInput,
 	type Focusable,
-} from "@/components/DeviceFieldInput";
-import { KindPicker } from "@/components/KindPicker";
+} from "@/components/device/DeviceFieldInput";
+import { KindPicker } from "@/components/device/KindPicker";
+import { useDeviceForm } from "@/components/device/useDeviceForm";
+import { useLeaveGuard } from "@/components/device/useLeaveGuard";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -17,6 +18,7 @@ import { FormBody } from "@/components/ui/FormBody";
 import { Screen } from "@/components/ui/Screen";
 import { useAfterPaint } from "@/components/ui/useAfterPaint";
 import { ledger } from "@/config/ledger";
+import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import { depreciationOn } from "@/domain/depreciation";
 import { anotherLike, BLANK_INPUT, type DeviceInput } from "@/domain/device";
@@ -29,8 +31,6 @@ import {
 } from "@/domain/fields";
 import type { Kind } from "@/domain/kinds";
 import { formatAmount } from "@/domain/money";
-import { useDeviceForm } from "@/hooks/useDeviceForm";
-import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useToday } from "@/hooks/useToday";
 import { upcomingQrId } from "@/services/ledger/devices";
 import { suggestValues } from "@/services/ledger/knownValues";

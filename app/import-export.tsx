@@ -1,9 +1,9 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { ImportMapping } from "@/app/parts/ImportMapping";
-import { ImportPreview } from "@/app/parts/ImportPreview";
-import { SpreadsheetMenu } from "@/app/parts/SpreadsheetMenu";
-import type { ScreenProps } from "@/app/routes";
-import { useSpreadsheets } from "@/hooks/useSpreadsheets";
+import { ImportMapping } from "@/components/import/ImportMapping";
+import { ImportPreview } from "@/components/import/ImportPreview";
+import { SpreadsheetMenu } from "@/components/import/SpreadsheetMenu";
+import { useSpreadsheets } from "@/components/import/useSpreadsheets";
+import type { ScreenProps } from "@/constants/routes";
 
 export default function ImportExportScreen({
 	navigation,

@@ -1,10 +1,10 @@
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import { useCallback, useState } from "react";
-import { PastRounds } from "@/app/parts/PastRounds";
-import { RoundRooms } from "@/app/parts/RoundRooms";
-import type { TabProps } from "@/app/routes";
-import { RoundProgress } from "@/components/RoundProgress";
+import { PastRounds } from "@/components/round/PastRounds";
+import { RoundProgress } from "@/components/round/RoundProgress";
+import { RoundRooms } from "@/components/round/RoundRooms";
+import { useRoundExport } from "@/components/round/useRound";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
@@ -17,11 +17,11 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { TextField } from "@/components/ui/TextField";
 import { ledger } from "@/config/ledger";
+import type { TabProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import { formatDay } from "@/domain/days";
 import type { Round } from "@/domain/round";
 import { useLedger, useLedgerInFront } from "@/hooks/useLedger";
-import { useRoundExport } from "@/hooks/useRound";
 import { useToday } from "@/hooks/useToday";
 import { openRound } from "@/services/ledger/roundMembership";
 import {

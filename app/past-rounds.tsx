@@ -1,6 +1,6 @@
-import { PastRounds } from "@/app/parts/PastRounds";
-import type { ScreenProps } from "@/app/routes";
+import { PastRounds } from "@/components/round/PastRounds";
 import { Screen, ScrollingBody } from "@/components/ui/Screen";
+import type { ScreenProps } from "@/constants/routes";
 
 export default function PastRoundsScreen({
 	navigation,

@@ -5,15 +5,17 @@ import Share2 from "lucide-react-native/icons/share-2";
 import Tags from "lucide-react-native/icons/tags";
 import { useMemo } from "react";
 import { ActivityIndicator, Image, StyleSheet, View } from "react-native";
-import type { ScreenProps } from "@/app/routes";
-import { SheetPreview } from "@/components/SheetPreview";
-import { StockPicker } from "@/components/StockPicker";
+import { SheetPreview } from "@/components/labels/SheetPreview";
+import { StockPicker } from "@/components/labels/StockPicker";
+import { useLabelPictures } from "@/components/labels/useLabelPictures";
+import { useLabelSheet } from "@/components/labels/useLabelSheet";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Screen, ScrollingBody } from "@/components/ui/Screen";
+import type { ScreenProps } from "@/constants/routes";
 import { colors, space } from "@/constants/theme";
 import { isTooFine, type Label } from "@/domain/labelLayout";
 import {
@@ -23,8 +25,6 @@ import {
 	sheetsFor,
 } from "@/domain/labelStock";
 import { SORT_ORDERS } from "@/domain/sort";
-import { useLabelPictures } from "@/hooks/useLabelPictures";
-import { useLabelSheet } from "@/hooks/useLabelSheet";
 import { useSettings } from "@/hooks/useLedger";
 import { useListedDevices } from "@/hooks/useListedDevices";
 import { useListFilter } from "@/stores/listFilter";

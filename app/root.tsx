@@ -8,9 +8,9 @@ import { StatusBar, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { startHousekeeping } from "@/app/housekeeping";
 import Navigator from "@/app/navigator";
 import { ToastContext } from "@/components/ui/Toast";
-import { startHousekeeping } from "@/config/housekeeping";
 import { colors } from "@/constants/theme";
 import { useToast } from "@/stores/toast";
 

@@ -4,9 +4,10 @@ import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import type { ScreenProps } from "@/app/routes";
-import { KindIcon } from "@/components/KindIcon";
-import { RoundProgress } from "@/components/RoundProgress";
+import { KindIcon } from "@/components/device/KindIcon";
+import { RoundProgress } from "@/components/round/RoundProgress";
+import { useOpenGroups } from "@/components/round/useOpenGroups";
+import { useRoundExport } from "@/components/round/useRound";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
@@ -16,6 +17,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { ledger } from "@/config/ledger";
+import type { ScreenProps } from "@/constants/routes";
 import { colors, space } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
 import type { Outcome, ResultRow, Round } from "@/domain/round";
@@ -26,8 +28,6 @@ import {
 	OUTCOME_LABELS,
 	outcomeLabel,
 } from "@/domain/roundResults";
-import { useFolds } from "@/hooks/useFolds";
-import { useRoundExport } from "@/hooks/useRound";
 import {
 	deleteFinishedRound,
 	openProgress,
@@ -63,7 +63,7 @@ export default function RoundResultsScreen({
 		() => ledger.store.get("rounds", route.params.roundId) as Round,
 	);
 	const [sections] = useState(() => sectionsOf(round));
-	const { isOpen, toggle } = useFolds(false);
+	const { isOpen, toggle } = useOpenGroups(false);
 	const [isDeleting, setDeleting] = useState(false);
 	const exporting = useRoundExport();
 	const groups = useMemo(

@@ -1,19 +1,19 @@
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { AssignCode } from "@/app/parts/AssignCode";
-import { PlacePicker } from "@/app/parts/PlacePicker";
-import { RoundCard } from "@/app/parts/RoundCard";
-import type { ScreenProps } from "@/app/routes";
-import { RoundProgress } from "@/components/RoundProgress";
-import { ScanView } from "@/components/ScanView";
+import { PlacePicker } from "@/components/round/PlacePicker";
+import { RoundCard } from "@/components/round/RoundCard";
+import { RoundProgress } from "@/components/round/RoundProgress";
+import { useOpenProgress, useOpenRound } from "@/components/round/useRound";
+import { useRoundScans } from "@/components/round/useRoundScans";
+import { AssignCode } from "@/components/scan/AssignCode";
+import { ScanView } from "@/components/scan/ScanView";
+import { useScanControls } from "@/components/scan/useScanControls";
 import { Chip } from "@/components/ui/Chip";
 import { ledger } from "@/config/ledger";
+import type { ScreenProps } from "@/constants/routes";
 import { colors, RADIUS, space } from "@/constants/theme";
 import { useLedger } from "@/hooks/useLedger";
-import { useOpenProgress, useOpenRound } from "@/hooks/useRound";
-import { useRoundScans } from "@/hooks/useRoundScans";
-import { useScanControls } from "@/hooks/useScanControls";
 import { recordScan } from "@/services/ledger/checks";
 import { placeIn, useWhereabouts } from "@/stores/whereabouts";
 

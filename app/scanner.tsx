@@ -2,15 +2,15 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import CircleX from "lucide-react-native/icons/circle-x";
 import { useState } from "react";
-import { AssignCode } from "@/app/parts/AssignCode";
-import type { ScreenProps } from "@/app/routes";
-import { ScanCard } from "@/components/ScanCard";
-import { ScanView } from "@/components/ScanView";
+import { AssignCode } from "@/components/scan/AssignCode";
+import { ScanCard } from "@/components/scan/ScanCard";
+import { ScanView } from "@/components/scan/ScanView";
+import { useScanControls } from "@/components/scan/useScanControls";
 import { Button } from "@/components/ui/Button";
+import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import type { Device } from "@/domain/device";
 import type { Scan } from "@/domain/scan";
-import { useScanControls } from "@/hooks/useScanControls";
 import { announce } from "@/services/platform/announce";
 
 type Outcome =

@@ -1,18 +1,18 @@
 import Constants from "expo-constants";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
-import { BackupSettings } from "@/app/parts/BackupSettings";
+import { BackupSettings } from "@/components/backup/BackupSettings";
 import {
 	CurrencySettings,
 	LifeSettings,
 	QrSettings,
-} from "@/app/parts/LedgerSettings";
-import type { ScreenProps } from "@/app/routes";
+} from "@/components/settings/LedgerSettings";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { AppText } from "@/components/ui/AppText";
 import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { Screen, ScrollingBody } from "@/components/ui/Screen";
 import { ledger } from "@/config/ledger";
+import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import { deleteAllData, describeContents } from "@/services/ledger/wholeLedger";
 import { clearListFilter } from "@/stores/listFilter";

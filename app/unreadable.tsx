@@ -1,12 +1,12 @@
 import DatabaseZap from "lucide-react-native/icons/database-zap";
-import { RestorePanel } from "@/app/parts/RestorePanel";
+import { RestorePanel } from "@/components/backup/RestorePanel";
+import { useRestore } from "@/components/backup/useRestore";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { JobPanel } from "@/components/ui/JobPanel";
 import { Screen } from "@/components/ui/Screen";
 import { storedLedger } from "@/config/ledger";
 import { useCancellableJob } from "@/hooks/useCancellableJob";
-import { useRestore } from "@/hooks/useRestore";
 import { shareFile } from "@/services/platform/share";
 
 export default function UnreadableScreen() {

@@ -1,11 +1,12 @@
 import sortBy from "lodash/sortBy";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useMemo } from "react";
-import type { ScreenProps } from "@/app/routes";
-import { DeviceRow } from "@/components/DeviceRow";
+import { DeviceRow } from "@/components/device/DeviceRow";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { RowList } from "@/components/ui/RowList";
 import { Screen } from "@/components/ui/Screen";
+import { useValuation } from "@/components/value/useValuation";
+import type { ScreenProps } from "@/constants/routes";
 import { formatMonth } from "@/domain/days";
 import { termsOf } from "@/domain/depreciation";
 import type { Device } from "@/domain/device";
@@ -13,7 +14,6 @@ import { FIELDS, missingPurchaseFields } from "@/domain/fields";
 import { type Currency, formatAmount } from "@/domain/money";
 import { tieKeyOf } from "@/domain/sort";
 import { useSettings } from "@/hooks/useLedger";
-import { useValuation } from "@/hooks/useValuation";
 import { dotted } from "@/utils/text";
 
 const TITLES = {

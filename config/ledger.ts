@@ -1,9 +1,9 @@
 import { randomUUID } from "expo-crypto";
 import { initialSettings } from "@/domain/settings";
 import { createLedger } from "@/services/ledger/ledger";
-import { openStoredLedger } from "@/services/ledger/storedLedger";
 import { regionCurrency } from "@/services/platform/region";
 import { openLedgerStorage } from "@/services/platform/storage";
+import { openStoredLedger } from "@/services/storage/storedLedger";
 
 export const storedLedger = openStoredLedger(
 	openLedgerStorage(),

@@ -1,11 +1,9 @@
-import type { Settings } from "@/domain/settings";
-
 export const MAX_QR_ID_LENGTH = 256;
 
 /** An ID further ahead than this is a stray, and must not burn the numbers before it. */
 const MAX_COUNTER_JUMP = 10_000;
 
-type Counter = Pick<Settings, "qrPrefix" | "lastQrSeq">;
+type Counter = { qrPrefix: string; lastQrSeq: number };
 
 /** The one key by which QR IDs are compared. */
 export function qrKey(text: string): string {

@@ -1,7 +1,7 @@
 import sortBy from "lodash/sortBy";
 import { type Device, isActive } from "@/domain/device";
 import { textSortKey } from "@/domain/sort";
-import { fold } from "@/utils/text";
+import { looseKey } from "@/utils/text";
 
 /** The round's devices that are recorded at one location. */
 type Room = {
@@ -22,7 +22,7 @@ export function roomsOf(
 		const { location } = device;
 		let room = bySpelling.get(location);
 		if (!room) {
-			const place = location && fold(location);
+			const place = location && looseKey(location);
 			room = byPlace.get(place) ?? { location, checked: [], unchecked: [] };
 			byPlace.set(place, room);
 			bySpelling.set(location, room);

@@ -25,6 +25,9 @@ export type Check = {
 	foundAt: string | null;
 };
 
+/** How a device came to be checked. */
+export type Sighting = Pick<Check, "method" | "reason" | "foundAt">;
+
 export const OUTCOMES = [
 	"Scanned",
 	"Manual",

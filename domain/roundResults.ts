@@ -6,13 +6,13 @@ import {
 	type RoundNote,
 	resultRowOf,
 } from "@/domain/round";
-import { fold } from "@/utils/text";
+import { looseKey } from "@/utils/text";
 
 export const DEFAULT_REASON = "manual";
 export const USUAL_REASONS = ["Label missing", "With remote user", "In repair"];
 
 export function isSamePlace(first: string, second: string): boolean {
-	return fold(first) === fold(second);
+	return looseKey(first) === looseKey(second);
 }
 
 export function isFoundElsewhere({

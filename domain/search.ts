@@ -1,5 +1,5 @@
 import type { Device } from "@/domain/device";
-import { fold } from "@/utils/text";
+import { looseKey } from "@/utils/text";
 
 /** Nobody can type it, so a match never spans two fields. */
 const BETWEEN_FIELDS = "\u001f";
@@ -17,7 +17,7 @@ export function searchTextOf({
 	qrId,
 }: Device): string {
 	return [name, user, ip, model, location, serial, qrId]
-		.map((text) => (text === null ? "" : fold(text)))
+		.map((text) => (text === null ? "" : looseKey(text)))
 		.join(BETWEEN_FIELDS);
 }
 
@@ -33,7 +33,7 @@ const MAC_PART =
 	/^[0-9a-f:\- ]+$|^(?=.*[0-9a-f]{4})[0-9a-f]{0,4}(?:\.[0-9a-f]{0,4}){1,2}$/;
 
 export function parseQuery(typed: string): Query {
-	const text = fold(typed).replaceAll(BETWEEN_FIELDS, " ").trim();
+	const text = looseKey(typed).replaceAll(BETWEEN_FIELDS, " ").trim();
 	return {
 		text,
 		macDigits: MAC_PART.test(text) ? text.replace(/[:\-. ]/g, "") : "",

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { useJob } from "@/hooks/useJob";
-import type { OnProgress } from "@/services/backup/archive";
+import type { OnProgress } from "@/services/backup/backupLayout";
 import { dismissScreenToast } from "@/stores/toast";
 import { createPace } from "@/utils/pace";
 

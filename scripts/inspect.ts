@@ -5,20 +5,20 @@ import { basename, resolve } from "node:path";
 import pick from "lodash/pick";
 import { FIELD_KEYS } from "@/domain/fields";
 import { initialSettings } from "@/domain/settings";
-import { createLedger } from "@/services/ledger/ledger";
-import { createMemoryStore } from "@/services/ledger/memoryStore";
-import { emptyTables } from "@/services/ledger/store";
-import { columnName } from "@/services/spreadsheet/cellNames";
+import { columnAt } from "@/services/import/headedSheet";
 import {
 	applyImport,
 	openImport,
 	planImport,
-} from "@/services/spreadsheet/importer";
-import { countsOf } from "@/services/spreadsheet/planCounts";
-import { type IncomingFile, readSheet } from "@/services/spreadsheet/readSheet";
-import type { Survey } from "@/services/spreadsheet/survey";
-import { columnAt } from "@/services/spreadsheet/table";
-import { plainValue } from "@/services/spreadsheet/workbook";
+} from "@/services/import/importer";
+import { countsOf } from "@/services/import/planCounts";
+import { type IncomingFile, readSheet } from "@/services/import/readSheet";
+import type { Survey } from "@/services/import/survey";
+import { createLedger } from "@/services/ledger/ledger";
+import { createMemoryStore } from "@/services/storage/memoryStore";
+import { emptyTables } from "@/services/storage/store";
+import { columnName } from "@/services/xlsx/cellNames";
+import { plainValue } from "@/services/xlsx/workbook";
 import { describeFailure, Refusal } from "@/utils/failure";
 
 async function cellsOf(file: IncomingFile) {

@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { announce } from "@/services/platform/announce";
-import type { OnProgress } from "@/services/spreadsheet/pace";
+import type { OnProgress } from "@/services/zip/drainPaced";
 
 type Progress = { label: string; done: number; total: number };
 

@@ -8,7 +8,7 @@ export function narrow(text: string): string {
 }
 
 /** Text without its case, accents or width, for comparing. */
-export function fold(text: string): string {
+export function looseKey(text: string): string {
 	if (!NON_ASCII.test(text)) return text.toLowerCase();
 	return deburr(text.normalize("NFKD"))
 		.normalize("NFC")
@@ -23,7 +23,7 @@ const withLength = (_run: string, digits: string) =>
 
 /** A key that puts `PC-2` before `PC-10` under plain `<`. */
 export function naturalKey(text: string): string {
-	return fold(text).replace(DIGIT_RUN, withLength);
+	return looseKey(text).replace(DIGIT_RUN, withLength);
 }
 
 export function groupDigits(whole: number | string): string {

@@ -1,8 +1,8 @@
 import JSZip from "jszip";
 import { checkBackup } from "@/services/backup/restoreBackup";
 import { writeBackup } from "@/services/backup/writeBackup";
-import { RECORD } from "@/services/backup/zipLayout";
 import { updateSettings } from "@/services/ledger/settings";
+import { RECORD } from "@/services/zip/zipLayout";
 import {
 	backupOf,
 	fillEveryTable,

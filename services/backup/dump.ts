@@ -1,12 +1,12 @@
 import chunk from "lodash/chunk";
 import { z } from "zod";
 import type { Moment } from "@/domain/days";
-import { DUMP_NAME } from "@/services/backup/archive";
-import { damaged } from "@/services/backup/zipDirectory";
+import { DUMP_NAME } from "@/services/backup/backupLayout";
 import { BrokenLedger, checkLedger } from "@/services/ledger/checkLedger";
-import { FORMAT_VERSION } from "@/services/ledger/format";
-import { moment } from "@/services/ledger/rowSchemas";
-import type { Tables } from "@/services/ledger/store";
+import { FORMAT_VERSION } from "@/services/storage/format";
+import { moment } from "@/services/storage/rowSchemas";
+import type { Tables } from "@/services/storage/store";
+import { damaged } from "@/services/zip/zipDirectory";
 import { Refusal } from "@/utils/failure";
 import { joinBytes } from "@/utils/joinBytes";
 

@@ -6,20 +6,20 @@ import {
 	type OnProgress,
 	refuseIfOverLimit,
 	refuseIfTooLarge,
-} from "@/services/backup/archive";
+} from "@/services/backup/backupLayout";
 import { type Dump, decodeDump } from "@/services/backup/dump";
-import {
-	damaged,
-	readDirectory,
-	type ZipEntry,
-	type ZipSource,
-} from "@/services/backup/zipDirectory";
-import { readEntry, verifyEntry } from "@/services/backup/zipReader";
 import type { Ledger } from "@/services/ledger/ledger";
 import {
 	type PhotoFiles,
 	removeUnusedFiles,
 } from "@/services/ledger/photoFiles";
+import {
+	damaged,
+	readDirectory,
+	type ZipEntry,
+	type ZipSource,
+} from "@/services/zip/zipDirectory";
+import { readEntry, verifyEntry } from "@/services/zip/zipReader";
 import { Refusal } from "@/utils/failure";
 
 /** An archive that has passed every check. */

@@ -5,13 +5,13 @@ import {
 	entryNameOf,
 	type OnProgress,
 	refuseIfTooLarge,
-} from "@/services/backup/archive";
+} from "@/services/backup/backupLayout";
 import { encodeDump } from "@/services/backup/dump";
-import { createZipWriter } from "@/services/backup/zipWriter";
 import { BrokenLedger, checkLedger } from "@/services/ledger/checkLedger";
 import type { Ledger } from "@/services/ledger/ledger";
 import type { PhotoFiles } from "@/services/ledger/photoFiles";
 import { tablesOf } from "@/services/ledger/wholeLedger";
+import { createZipWriter } from "@/services/zip/zipWriter";
 import { Refusal } from "@/utils/failure";
 
 /** Streams the archive through `write`. Anything that a restore would refuse is refused before the first byte. */

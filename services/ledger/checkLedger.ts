@@ -2,13 +2,13 @@ import { z } from "zod";
 import { isActive, MAX_DEVICES } from "@/domain/device";
 import { qrKey } from "@/domain/qrId";
 import type { Check } from "@/domain/round";
-import { ROW_SCHEMAS } from "@/services/ledger/rowSchemas";
+import { ROW_SCHEMAS } from "@/services/storage/rowSchemas";
 import {
 	idOf,
 	type Rows,
 	type Table,
 	type Tables,
-} from "@/services/ledger/store";
+} from "@/services/storage/store";
 import { Refusal } from "@/utils/failure";
 import { groupDigits } from "@/utils/text";
 

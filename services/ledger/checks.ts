@@ -1,6 +1,6 @@
 import { type Device, type DeviceInput, isActive } from "@/domain/device";
 import { qrKey } from "@/domain/qrId";
-import { type Check, type ResultRow, resultRowOf } from "@/domain/round";
+import { type ResultRow, resultRowOf, type Sighting } from "@/domain/round";
 import { DEFAULT_REASON } from "@/domain/roundResults";
 import type { Scan } from "@/domain/scan";
 import {
@@ -13,9 +13,6 @@ import { noteId } from "@/services/ledger/roundMembership";
 import { requireOpenRound } from "@/services/ledger/rounds";
 import { Refusal } from "@/utils/failure";
 import { dotted } from "@/utils/text";
-
-/** How a device came to be checked. */
-export type Sighting = Pick<Check, "method" | "reason" | "foundAt">;
 
 export const byHand = (
 	reason: string,

@@ -1,6 +1,6 @@
 import { type Device, isActive } from "@/domain/device";
 import { qrKey } from "@/domain/qrId";
-import type { LedgerStore } from "@/services/ledger/store";
+import type { LedgerStore } from "@/services/storage/store";
 
 export type DeviceIndex = {
 	byQrId(qrId: string): Device | undefined;

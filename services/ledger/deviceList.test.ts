@@ -88,7 +88,7 @@ test("a status tap leaves the array of rows as it was", () => {
 	expect(rows[3].device.status).toBe("Discarded");
 });
 
-test("after any edits, folds and launches, the list equals one built afresh", () => {
+test("after any edits, compactions and launches, the list equals one built afresh", () => {
 	const texts = fc.constantFrom("a", "Sales-2", "sales-10", "ab", "Room 1");
 	const action = fc.record({
 		does: fc.constantFrom(
@@ -98,7 +98,7 @@ test("after any edits, folds and launches, the list equals one built afresh", ()
 			"status",
 			"delete",
 			"sort",
-			"fold",
+			"compact",
 			"launch",
 			"many",
 			"prepare",
@@ -139,7 +139,7 @@ test("after any edits, folds and launches, the list equals one built afresh", ()
 						status: () => setStatus(ledger, id, "UnderMaintenance"),
 						delete: () => deleteDevice(ledger, id),
 						sort: () => updateSettings(ledger, { sortKey }),
-						fold: app.fold,
+						compact: app.compact,
 						prepare: ledger.list.prepare,
 						launch: () => (app = launch(storage)),
 						many: () =>

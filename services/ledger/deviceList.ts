@@ -17,8 +17,8 @@ import {
 	sortsTheSame,
 	withKeys,
 } from "@/services/ledger/deviceOrder";
-import type { LedgerStore } from "@/services/ledger/store";
-import type { DeviceOrder, StoredOrder } from "@/services/ledger/storedLedger";
+import type { LedgerStore } from "@/services/storage/store";
+import type { DeviceOrder, StoredOrder } from "@/services/storage/storedLedger";
 
 /** `device` is always the current one: an edit that moves nothing leaves the array of rows as it was. */
 export type ListRow = { readonly device: Device };

@@ -2,9 +2,9 @@ import sortBy from "lodash/sortBy";
 import type { Device } from "@/domain/device";
 import type { FieldKey } from "@/domain/fields";
 import type { Ledger } from "@/services/ledger/ledger";
-import { fold } from "@/utils/text";
+import { looseKey } from "@/utils/text";
 
-type Known = { value: string; folded: string; uses: number };
+type Known = { value: string; loose: string; uses: number };
 
 // Keyed by the store's array of devices, which is replaced whenever a device changes.
 const cache = new WeakMap<readonly Device[], Map<FieldKey, Known[]>>();
@@ -22,7 +22,7 @@ function knownValues(ledger: Ledger, key: FieldKey): Known[] {
 			if (typeof value !== "string") continue;
 			const seen = byValue.get(value);
 			if (seen) seen.uses++;
-			else byValue.set(value, { value, folded: fold(value), uses: 1 });
+			else byValue.set(value, { value, loose: looseKey(value), uses: 1 });
 		}
 		known = sortBy(Array.from(byValue.values()), ({ uses }) => -uses);
 		byField.set(key, known);
@@ -36,10 +36,10 @@ export function suggestValues(
 	typed: string,
 	limit: number,
 ): string[] {
-	const wanted = fold(typed.trim());
+	const wanted = looseKey(typed.trim());
 	return knownValues(ledger, key)
 		.filter(
-			({ value, folded }) => value !== typed.trim() && folded.includes(wanted),
+			({ value, loose }) => value !== typed.trim() && loose.includes(wanted),
 		)
 		.slice(0, limit)
 		.map(({ value }) => value);

@@ -7,8 +7,8 @@ import {
 	createDeviceList,
 	type DeviceList,
 } from "@/services/ledger/deviceList";
-import type { LedgerStore } from "@/services/ledger/store";
-import type { StoredOrder } from "@/services/ledger/storedLedger";
+import type { LedgerStore } from "@/services/storage/store";
+import type { StoredOrder } from "@/services/storage/storedLedger";
 
 /** What every operation works on: the store, its indexes, a clock and a source of IDs. */
 export type Ledger = {

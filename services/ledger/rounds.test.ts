@@ -205,7 +205,7 @@ test("the counts always agree with a simple model, and a finished round never ch
 		"rename",
 		"finish",
 		"relaunch",
-		"fold",
+		"compact",
 	];
 	fc.assert(
 		fc.property(
@@ -249,7 +249,7 @@ test("the counts always agree with a simple model, and a finished round never ch
 						setStatus(ledger, id, "Discarded")?.();
 					else if (kind === "rename")
 						editDevice(ledger, id, { name: `D${pick}` });
-					else if (kind === "fold") app.fold();
+					else if (kind === "compact") app.compact();
 					else if (kind === "relaunch") app = launch(storage);
 					else if (kind === "finish") {
 						const before = JSON.stringify(

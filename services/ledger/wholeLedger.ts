@@ -1,5 +1,5 @@
 import type { Ledger } from "@/services/ledger/ledger";
-import { emptyTables, type Tables } from "@/services/ledger/store";
+import { emptyTables, type Tables } from "@/services/storage/store";
 import { countOf } from "@/utils/text";
 
 export function tablesOf({ store }: Pick<Ledger, "store">): Tables {

@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 import { createMMKV } from "react-native-mmkv";
-import type { Storage } from "@/services/ledger/storedLedger";
+import type { Storage } from "@/services/storage/storedLedger";
 
 export function openLedgerStorage(): Storage {
 	const first = createMMKV({ id: "ledger-a" });

@@ -7,7 +7,7 @@ import {
 	type ValuationDate,
 	wasDiscardedBy,
 } from "@/domain/valuation";
-import type { OutgoingSheet } from "@/services/spreadsheet/workbook";
+import type { OutgoingSheet } from "@/services/xlsx/workbook";
 
 /** A row for each device owned at the date. One that cannot be valued is there too, and says why. */
 export function bookValueSheet(

@@ -5,7 +5,7 @@ import {
 	isFoundElsewhere,
 	outcomeLabel,
 } from "@/domain/roundResults";
-import type { OutgoingSheet } from "@/services/spreadsheet/workbook";
+import type { OutgoingSheet } from "@/services/xlsx/workbook";
 
 function resultOf(row: ResultRow, round: Round): string {
 	if (!isCheckedRow(row))

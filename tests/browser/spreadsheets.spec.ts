@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { readFileSync, writeFileSync } from "node:fs";
-import { writeXlsx } from "@/services/spreadsheet/writeXlsx";
+import { writeXlsx } from "@/services/xlsx/writeXlsx";
 import { expect, test } from "@/tests/support/browserTest";
 import { add } from "@/tests/support/ledgers";
 import { messyCsv } from "@/tests/support/messyLedger";

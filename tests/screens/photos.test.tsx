@@ -4,8 +4,12 @@ import {
 	launchImageLibraryAsync,
 } from "expo-image-picker";
 import { View } from "react-native";
+import {
+	keepPhoto,
+	pickPhotoFor,
+	startPhotoCare,
+} from "@/components/photo/photoCare";
 import { ledger } from "@/config/ledger";
-import { keepPhoto, pickPhotoFor, startPhotoCare } from "@/config/photos";
 import { photoFiles } from "@/services/platform/photoFiles";
 import { phoneCamera } from "@/tests/support/fakeCamera";
 import { cachedPicture } from "@/tests/support/fakePictures";

@@ -95,11 +95,11 @@ export function browserApp(page: Page) {
 			if (page.url() === "about:blank") await page.addInitScript(CAMERA);
 			if (devices) {
 				const storage = mapStorage(1);
-				const { ledger, fold } = launch(storage);
+				const { ledger, compact } = launch(storage);
 				ledger.store.replaceAll(tablesWith(devices));
 				updateSettings(ledger, {});
 				fill?.(ledger);
-				fold();
+				compact();
 				await page.goto("/metadata.json");
 				await page.evaluate(
 					([prefix, entries]) => {

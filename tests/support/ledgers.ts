@@ -1,19 +1,19 @@
 import { BLANK_INPUT, type Device, type DeviceInput } from "@/domain/device";
 import { initialSettings } from "@/domain/settings";
 import { addDevice } from "@/services/ledger/devices";
-import type { Instance } from "@/services/ledger/instance";
 import { createLedger, type Ledger } from "@/services/ledger/ledger";
-import { createMemoryStore } from "@/services/ledger/memoryStore";
+import type { Instance } from "@/services/storage/instance";
+import { createMemoryStore } from "@/services/storage/memoryStore";
 import {
 	emptyTables,
 	type LedgerStore,
 	type Tables,
-} from "@/services/ledger/store";
+} from "@/services/storage/store";
 import {
 	openStoredLedger,
 	type Storage,
 	type StoredOrder,
-} from "@/services/ledger/storedLedger";
+} from "@/services/storage/storedLedger";
 
 export const DOLLARS = { currencySymbol: "$", currencyDecimals: 2 };
 const SETTINGS = initialSettings(DOLLARS);
@@ -70,7 +70,7 @@ export const mapStorage = (instances = 2) =>
 export function launch(storage: Storage) {
 	const stored = openStoredLedger(storage, SETTINGS);
 	const ledger = ledgerOn(stored.store, stored.storedOrder);
-	return { ledger, stored, fold: () => stored.fold(ledger.list.order) };
+	return { ledger, stored, compact: () => stored.compact(ledger.list.order) };
 }
 
 /** Every table, in an order that does not depend on how it was stored. */

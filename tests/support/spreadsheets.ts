@@ -1,17 +1,17 @@
 import { existsSync, readFileSync } from "node:fs";
 import { resolve } from "node:path";
 import JSZip from "jszip";
-import { columnName } from "@/services/spreadsheet/cellNames";
-import type { Choices } from "@/services/spreadsheet/choices";
+import type { Choices } from "@/services/import/choices";
 import {
 	applyImport,
 	openImport,
 	planImport,
-	surveyTable,
-} from "@/services/spreadsheet/importer";
-import { countsOf } from "@/services/spreadsheet/planCounts";
-import { readSheet } from "@/services/spreadsheet/readSheet";
-import { plainValue } from "@/services/spreadsheet/workbook";
+	surveySheet,
+} from "@/services/import/importer";
+import { countsOf } from "@/services/import/planCounts";
+import { readSheet } from "@/services/import/readSheet";
+import { columnName } from "@/services/xlsx/cellNames";
+import { plainValue } from "@/services/xlsx/workbook";
 import { memoryLedger } from "@/tests/support/ledgers";
 
 export function fileOf(content: string | Uint8Array, name?: string) {
@@ -32,7 +32,7 @@ export async function importFile(
 ) {
 	const opened = await openImport(fileOf(content));
 	const choices = { ...opened.choices, ...choose(opened) };
-	const survey = await surveyTable(opened.table, choices.mapping);
+	const survey = await surveySheet(opened.table, choices.mapping);
 	const plan = await planImport(ledger, { ...opened, choices, survey });
 	const added = applyImport(ledger, plan);
 	return { ...opened, survey, plan, added, counts: countsOf(plan) };

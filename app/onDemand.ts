@@ -1,0 +1,15 @@
+import { fetchBackupCode } from "@/components/backup/backupCode";
+import { fetchLabelCode } from "@/components/labels/labelCode";
+import { fetchSpreadsheetCode } from "@/hooks/shareSheet";
+import { prepareDecoder } from "@/services/platform/decoder";
+
+/**
+ * Heavy code sits behind `import()`, and runs when first used. The browser build fetches each such file
+ * here, once the first screen is up, so that it then works offline. Every `import()` needs its line.
+ */
+export function fetchOnDemandCode(): void {
+	void prepareDecoder();
+	fetchLabelCode();
+	fetchSpreadsheetCode();
+	fetchBackupCode();
+}

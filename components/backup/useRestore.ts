@@ -1,0 +1,68 @@
+import { useEffect, useRef, useState } from "react";
+import { loadBackupReader } from "@/components/backup/backupCode";
+import { ledger } from "@/config/ledger";
+import type { CancellableJob } from "@/hooks/useCancellableJob";
+import type { CheckedBackup } from "@/services/backup/restoreBackup";
+import { describeContents } from "@/services/ledger/wholeLedger";
+import { photoFiles } from "@/services/platform/photoFiles";
+import {
+	type PickedDocument,
+	pickDocument,
+} from "@/services/platform/pickDocument";
+import { showToast } from "@/stores/toast";
+import { letScreenDraw } from "@/utils/letScreenDraw";
+
+/** Picks an archive, checks it, and offers it until the user confirms or declines. */
+export function useRestore(
+	{ run, withProgress }: CancellableJob,
+	onRestored?: () => void,
+) {
+	const [offered, setOffered] = useState<CheckedBackup>();
+	// The picker's copy may be 2 GB, so it goes as soon as it is of no more use.
+	const picked = useRef<PickedDocument>(undefined);
+	const [dropPicked] = useState(() => () => {
+		picked.current?.release();
+		picked.current = undefined;
+	});
+	useEffect(() => dropPicked, [dropPicked]);
+
+	const pick = () =>
+		run(async () => {
+			const source = await pickDocument();
+			if (!source) return;
+			picked.current = source;
+			try {
+				setOffered(
+					await withProgress("Checking the backup", async (onProgress) =>
+						(await loadBackupReader()).checkBackup(source, onProgress),
+					),
+				);
+			} catch (error) {
+				dropPicked();
+				throw error;
+			}
+		});
+
+	const confirm = (backup: CheckedBackup) =>
+		run(async () => {
+			setOffered(undefined);
+			await withProgress("Restoring", async (onProgress) => {
+				const { restoreBackup } = await loadBackupReader();
+				await restoreBackup(ledger, photoFiles, backup, onProgress);
+				// The switch, the sort, closing the panel and leaving the screen each take a while, so each gets its own frame.
+				await letScreenDraw();
+				ledger.list.order();
+				await letScreenDraw();
+			}).finally(dropPicked);
+			await letScreenDraw();
+			onRestored?.();
+			showToast(`Restored ${describeContents(ledger.store.count)}`);
+		});
+
+	function decline() {
+		setOffered(undefined);
+		dropPicked();
+	}
+
+	return { pick, offered, confirm, decline };
+}

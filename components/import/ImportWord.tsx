@@ -1,0 +1,75 @@
+import { AssignmentRow } from "@/components/ui/AssignmentRow";
+import { ChoicePanel } from "@/components/ui/ChoicePanel";
+import { colors } from "@/constants/theme";
+import { KINDS } from "@/domain/kinds";
+import { STATUS_LABELS, STATUSES } from "@/domain/statuses";
+import type { Choices } from "@/services/import/choices";
+import type { UnknownWord } from "@/services/import/survey";
+import { excerpt } from "@/services/import/words";
+import { countOf, dotted } from "@/utils/text";
+
+type WordRowProps = {
+	word: UnknownWord;
+	choices: Choices;
+	onPress: () => void;
+};
+
+export function WordRow({ word, choices, onPress }: WordRowProps) {
+	const isKind = word.field === "type";
+	const status = choices.statuses.get(word.key);
+	const meaning = isKind
+		? choices.kinds.get(word.key)
+		: status && STATUS_LABELS[status];
+	return (
+		<AssignmentRow
+			label={excerpt(word.text)}
+			caption={dotted(isKind ? "Type" : "Status", countOf(word.rows, "row"))}
+			value={meaning ?? (isKind ? "Other, kept in notes" : "Choose a status")}
+			valueColor={
+				meaning ? colors.link : isKind ? colors.muted : colors.caution
+			}
+			onPress={onPress}
+		/>
+	);
+}
+
+type WordPanelProps = {
+	word: UnknownWord;
+	choices: Choices;
+	onChoose: (choices: Choices) => void;
+	onClose: () => void;
+};
+
+export function WordPanel({
+	word: { field, key, text },
+	choices,
+	onChoose,
+	onClose,
+}: WordPanelProps) {
+	const { kinds, statuses } = choices;
+	const title = `Which ${field} is “${excerpt(text)}”?`;
+	return field === "type" ? (
+		<ChoicePanel
+			title={title}
+			options={KINDS.map((value) => ({ value, label: value }))}
+			value={kinds.get(key)}
+			onChoose={(kind) =>
+				onChoose({ ...choices, kinds: new Map(kinds).set(key, kind) })
+			}
+			onClose={onClose}
+		/>
+	) : (
+		<ChoicePanel
+			title={title}
+			options={STATUSES.map((value) => ({
+				value,
+				label: STATUS_LABELS[value],
+			}))}
+			value={statuses.get(key)}
+			onChoose={(status) =>
+				onChoose({ ...choices, statuses: new Map(statuses).set(key, status) })
+			}
+			onClose={onClose}
+		/>
+	);
+}

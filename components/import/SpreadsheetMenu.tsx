@@ -1,0 +1,83 @@
+import FileUp from "lucide-react-native/icons/file-up";
+import ListFilter from "lucide-react-native/icons/list-filter";
+import Share from "lucide-react-native/icons/share";
+import {
+	SpreadsheetStep,
+	type StepProps,
+} from "@/components/import/SpreadsheetStep";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { ScrollingBody } from "@/components/ui/Screen";
+import { colors } from "@/constants/theme";
+import type { Device } from "@/domain/device";
+import { useLedger } from "@/hooks/useLedger";
+import { useListedDevices } from "@/hooks/useListedDevices";
+import type { ListRow } from "@/services/ledger/deviceList";
+import { useListFilter } from "@/stores/listFilter";
+import { countOf, dotted, groupDigits } from "@/utils/text";
+
+type SpreadsheetMenuProps = StepProps & {
+	onImport: () => void;
+	onExport: (devices: Device[]) => void;
+};
+
+export function SpreadsheetMenu({
+	isBusy,
+	onImport,
+	onExport,
+	...step
+}: SpreadsheetMenuProps) {
+	const all = useLedger(({ list }) => list.search(""));
+	const listed = useListedDevices();
+	const query = useListFilter((filter) => filter.query.trim());
+	const kind = useListFilter((filter) => filter.kind);
+	const filter = dotted(kind, query && `“${query}”`);
+	const exportRows = (rows: readonly ListRow[]) =>
+		onExport(rows.map(({ device }) => device));
+
+	return (
+		<SpreadsheetStep title="Import / Export" {...step}>
+			<ScrollingBody>
+				<Card title="Import">
+					<AppText color={colors.muted}>
+						Add or update devices from an .xlsx or CSV file. You see what will
+						change before anything is saved.
+					</AppText>
+					<Button
+						label="Choose a file"
+						icon={FileUp}
+						disabled={isBusy}
+						onPress={onImport}
+					/>
+				</Card>
+				<Card title="Export">
+					<AppText color={colors.muted}>
+						{all.length > 0
+							? "Share an .xlsx file with every field and today's book value."
+							: "Add or import devices, and you can export them here."}
+					</AppText>
+					<Button
+						tone="plain"
+						label="Export all devices"
+						icon={Share}
+						disabled={isBusy || all.length === 0}
+						onPress={() => exportRows(all)}
+					/>
+					<Button
+						tone="plain"
+						label="Export the filtered list"
+						icon={ListFilter}
+						disabled={isBusy || !filter || listed.length === 0}
+						onPress={() => exportRows(listed)}
+					/>
+					<AppText variant="note" color={colors.muted} centered>
+						{filter
+							? `${filter}: ${groupDigits(listed.length)} of ${countOf(all.length, "device")}`
+							: "The list has no search or filter now."}
+					</AppText>
+				</Card>
+			</ScrollingBody>
+		</SpreadsheetStep>
+	);
+}

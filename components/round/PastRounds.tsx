@@ -1,0 +1,44 @@
+import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
+import { View } from "react-native";
+import { formatProgress } from "@/components/round/RoundProgress";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { ListRow } from "@/components/ui/ListRow";
+import { colors } from "@/constants/theme";
+import { formatMoment } from "@/domain/days";
+import { useLedger } from "@/hooks/useLedger";
+import { finishedRounds } from "@/services/ledger/rounds";
+
+type PastRoundsProps = { onOpen: (roundId: string) => void };
+
+export function PastRounds({ onOpen }: PastRoundsProps) {
+	const rounds = finishedRounds(useLedger(({ store }) => store.list("rounds")));
+	if (rounds.length === 0)
+		return (
+			<AppText color={colors.muted}>
+				Finished rounds are kept here, with their results.
+			</AppText>
+		);
+	return (
+		<View>
+			{rounds.map(({ id, name, finishedAt, progress }) => (
+				<ListRow
+					key={id}
+					title={name}
+					caption={`Finished ${finishedAt && formatMoment(finishedAt)}`}
+					icon={<Icon of={ClipboardCheck} color={colors.muted} />}
+					badge={
+						progress
+							? {
+									text: formatProgress(progress),
+									color: colors.text,
+									fill: colors.selected,
+								}
+							: undefined
+					}
+					onPress={() => onOpen(id)}
+				/>
+			))}
+		</View>
+	);
+}

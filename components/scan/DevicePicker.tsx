@@ -1,0 +1,81 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { DeviceRow } from "@/components/device/DeviceRow";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Panel } from "@/components/ui/Panel";
+import { SearchField } from "@/components/ui/SearchField";
+import { colors, RADIUS, space } from "@/constants/theme";
+import type { Device } from "@/domain/device";
+import { isEquipmentCode } from "@/domain/qrId";
+import { dotted, groupDigits } from "@/utils/text";
+
+export type DevicePickerProps = {
+	suggest: (typed: string) => { devices: Device[]; more: number };
+	onPick: (device: Device) => void;
+	/** Given, text that matches nothing can be taken as an ID. */
+	onUnknown?: (code: string) => void;
+	onClose: () => void;
+};
+
+/** Finds one device as its ID, name or serial is typed. */
+export function DevicePicker({
+	title,
+	suggest,
+	onPick,
+	onUnknown,
+	onClose,
+}: DevicePickerProps & { title: string }) {
+	const [typed, setTyped] = useState("");
+	const { devices, more } = suggest(typed);
+	const code = typed.trim();
+	const summary =
+		devices.length === 0
+			? code
+				? "No device matches. Try part of its ID, name or serial."
+				: "No equipment yet."
+			: more > 0 && `${groupDigits(more)} more. Type to narrow them down.`;
+	return (
+		<Panel title={title} onClose={onClose}>
+			<View style={styles.field}>
+				<SearchField
+					autoFocus
+					value={typed}
+					onChange={setTyped}
+					placeholder="ID, name or serial"
+				/>
+			</View>
+			<View style={styles.results}>
+				<View>
+					{devices.map((device) => (
+						<DeviceRow
+							key={device.id}
+							device={device}
+							caption={dotted(device.qrId, device.serial, device.location)}
+							onPress={() => onPick(device)}
+						/>
+					))}
+				</View>
+				<AppText aria-live="polite" variant="note" color={colors.onSelected}>
+					{summary}
+				</AppText>
+				{onUnknown && devices.length === 0 && isEquipmentCode(code) && (
+					<Button
+						label="Continue with this ID"
+						onPress={() => onUnknown(code)}
+					/>
+				)}
+			</View>
+		</Panel>
+	);
+}
+
+const styles = StyleSheet.create({
+	field: {
+		borderRadius: RADIUS,
+		borderWidth: 1,
+		borderColor: colors.inputLine,
+	},
+	// As tall as a full list, so that the field stays put while the matches change.
+	results: { minHeight: 850, gap: space.medium },
+});

@@ -1,0 +1,49 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type {
+	CompositeScreenProps,
+	NavigatorScreenParams,
+} from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { Month } from "@/domain/days";
+import type { FieldKey } from "@/domain/fields";
+import type { Sighting } from "@/domain/round";
+
+export type TabRoutes = { List: undefined; Inventory: undefined };
+
+export type StackRoutes = {
+	Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+	Scanner: undefined;
+	DeviceDetail: { deviceId: string };
+	DeviceForm: {
+		/** The device to edit. Without it, the form adds one. */
+		deviceId?: string;
+		focus?: FieldKey;
+		/** A new device starts as another like this one. */
+		likeDeviceId?: string;
+		/** A new device takes this scanned ID. */
+		qrId?: string;
+		/** How the open round saw that ID. The new device then joins the round checked. */
+		seenInRound?: Sighting;
+	};
+	RoundScanner: undefined;
+	RoundResults: { roundId: string };
+	PastRounds: undefined;
+	BookValue: undefined;
+	ValuedDevices: {
+		list: "ending" | "pastLife" | "incomplete" | "boughtLater";
+		monthEnd: Month | undefined;
+	};
+	ImportExport: undefined;
+	PrintLabels: undefined;
+	Settings: undefined;
+	PhotoCamera: { deviceId: string };
+	PhotoViewer: { deviceId: string; photoId: string };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+	NativeStackScreenProps<StackRoutes, Name>;
+
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+	BottomTabScreenProps<TabRoutes, Name>,
+	NativeStackScreenProps<StackRoutes>
+>;

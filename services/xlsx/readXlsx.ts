@@ -1,0 +1,91 @@
+import { damaged, unreadable } from "@/services/xlsx/limits";
+import { numberFormatsIn } from "@/services/xlsx/numberFormats";
+import { scanCells, scanStrings } from "@/services/xlsx/scanCells";
+import type { IncomingSheet, SheetRow } from "@/services/xlsx/workbook";
+import { openXlsxPackage, type XlsxPackage } from "@/services/xlsx/xlsxPackage";
+import { elementsIn, type XmlSink } from "@/services/xlsx/xmlScan";
+import type { OnProgress } from "@/services/zip/drainPaced";
+import { Refusal } from "@/utils/failure";
+
+type Link = { id: string | undefined; type: string | undefined; path: string };
+
+function resolvePath(folder: string, target: string): string {
+	const steps: string[] = [];
+	for (const step of (target[0] === "/" ? target : folder + target).split(
+		"/",
+	)) {
+		if (step === "..") steps.pop();
+		else if (step !== "" && step !== ".") steps.push(step);
+	}
+	return steps.join("/");
+}
+
+/** The parts that a part links to. No part has a fixed name, so each is found this way. */
+async function linksOf(xlsx: XlsxPackage, path: string): Promise<Link[]> {
+	const folder = path.slice(0, path.lastIndexOf("/") + 1);
+	const xml = await xlsx.text(
+		`${folder}_rels/${path.slice(folder.length)}.rels`,
+	);
+	return elementsIn(xml, "Relationship").map(({ Id, Type, Target = "" }) => ({
+		id: Id,
+		type: Type?.split("/").pop(),
+		path: resolvePath(folder, Target),
+	}));
+}
+
+const pathOf = (links: Link[], type: string) =>
+	links.find((link) => link.type === type)?.path;
+
+function notAWorkbook(xlsx: XlsxPackage): Refusal {
+	const what = xlsx.has("content.xml")
+		? "an OpenDocument file (.ods)"
+		: "not an .xlsx workbook";
+	return unreadable(`It is ${what}. Save it as .xlsx or as CSV UTF-8.`);
+}
+
+async function readFirstSheet(
+	xlsx: XlsxPackage,
+	onProgress?: OnProgress,
+): Promise<IncomingSheet> {
+	const path =
+		pathOf(await linksOf(xlsx, ""), "officeDocument") ?? "xl/workbook.xml";
+	const workbook = path.endsWith(".bin") ? "" : await xlsx.text(path);
+	const tabs = elementsIn(workbook, "sheet");
+	if (tabs.length === 0) throw notAWorkbook(xlsx);
+
+	const links = await linksOf(xlsx, path);
+	const linkById = new Map(links.map((link) => [link.id, link]));
+	const sheet = tabs
+		.filter(({ state = "visible" }) => state === "visible")
+		.map(({ id }) => linkById.get(id))
+		.find((link) => !link || link.type === "worksheet");
+	if (!sheet) throw unreadable("It has no visible sheet of cells.");
+
+	const dateSystem = elementsIn(workbook, "workbookPr")[0]?.date1904;
+	const is1904 = dateSystem === "1" || dateSystem === "true";
+	const styles = await xlsx.text(pathOf(links, "styles"));
+
+	const rows: SheetRow[] = [];
+	const strings: string[] = [];
+	const parts: [string, XmlSink][] = [
+		[sheet.path, scanCells(rows, strings, numberFormatsIn(styles, is1904))],
+	];
+	const stringsPath = pathOf(links, "sharedStrings");
+	if (stringsPath && xlsx.has(stringsPath))
+		parts.unshift([stringsPath, scanStrings(strings)]);
+	await xlsx.stream(parts, onProgress);
+	return { rows, format: "xlsx", is1904 };
+}
+
+/** The first visible worksheet. */
+export async function readXlsx(
+	bytes: Uint8Array,
+	onProgress?: OnProgress,
+): Promise<IncomingSheet> {
+	try {
+		return await readFirstSheet(await openXlsxPackage(bytes), onProgress);
+	} catch (error) {
+		// jszip and the decoder each have their own words for a broken file.
+		throw error instanceof Refusal ? error : damaged();
+	}
+}

@@ -1,0 +1,98 @@
+import { escapeText } from "@/services/xlsx/xmlText";
+
+export const XML_START =
+	'<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
+const SCHEMAS = "http://schemas.openxmlformats.org";
+export const MAIN_NAMESPACE = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
+const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
+
+export const SHEET_PATH = "xl/worksheets/sheet1.xml";
+export const STRINGS_PATH = "xl/sharedStrings.xml";
+
+/** Positions in the list of cell formats. An amount's is `amount` plus its decimals. */
+export const STYLE = { heading: 1, day: 2, moment: 3, amount: 4 };
+
+const FIRST_OWN_FORMAT = 164;
+const OWN_FORMATS = [
+	"yyyy\\-mm\\-dd",
+	"yyyy\\-mm\\-dd\\ hh:mm",
+	"#,##0",
+	"#,##0.0",
+	"#,##0.00",
+	"#,##0.000",
+	"#,##0.0000",
+];
+
+const list = (tag: string, items: string[]) =>
+	`<${tag} count="${items.length}">${items.join("")}</${tag}>`;
+const font = (weight: string) =>
+	`<font>${weight}<sz val="11"/><name val="Calibri"/></font>`;
+const fill = (pattern: string) =>
+	`<fill><patternFill patternType="${pattern}"/></fill>`;
+const cellFormat = (numberFormat: number, fontId = 0) =>
+	`<xf numFmtId="${numberFormat}" fontId="${fontId}" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1"/>`;
+
+const STYLES = [
+	list(
+		"numFmts",
+		OWN_FORMATS.map(
+			(code, index) =>
+				`<numFmt numFmtId="${FIRST_OWN_FORMAT + index}" formatCode="${code}"/>`,
+		),
+	),
+	list("fonts", [font(""), font("<b/>")]),
+	list("fills", [fill("none"), fill("gray125")]),
+	list("borders", [
+		"<border><left/><right/><top/><bottom/><diagonal/></border>",
+	]),
+	list("cellStyleXfs", [
+		'<xf numFmtId="0" fontId="0" fillId="0" borderId="0"/>',
+	]),
+	list("cellXfs", [
+		cellFormat(0),
+		cellFormat(0, 1),
+		...OWN_FORMATS.map((_code, index) => cellFormat(FIRST_OWN_FORMAT + index)),
+	]),
+	list("cellStyles", ['<cellStyle name="Normal" xfId="0" builtinId="0"/>']),
+].join("");
+
+function relationships(targets: Record<string, string>): string {
+	const links = Object.entries(targets).map(
+		([type, target], index) =>
+			`<Relationship Id="rId${index + 1}" Type="${RELATIONS}/${type}" Target="${target}"/>`,
+	);
+	return `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${links.join("")}</Relationships>`;
+}
+
+const contentType = (path: string, type: string) =>
+	`<Override PartName="/${path}" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.${type}+xml"/>`;
+
+/** Excel refuses a workbook whose tab has a longer name, or one of these characters. */
+function tabName(name: string): string {
+	const allowed = name.replace(/[\\/?*[\]:'\p{Cc}]/gu, " ").trim();
+	return allowed.slice(0, 31).replace(/\p{Cs}/gu, "") || "Sheet1";
+}
+
+/** The files of a one-sheet workbook, other than its cells and their text. */
+export function fixedParts(sheetName: string): Record<string, string> {
+	return {
+		"[Content_Types].xml": [
+			`<Types xmlns="${SCHEMAS}/package/2006/content-types">`,
+			'<Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>',
+			'<Default Extension="xml" ContentType="application/xml"/>',
+			contentType("xl/workbook.xml", "sheet.main"),
+			contentType(SHEET_PATH, "worksheet"),
+			contentType(STRINGS_PATH, "sharedStrings"),
+			contentType("xl/styles.xml", "styles"),
+			"</Types>",
+		].join(""),
+		"_rels/.rels": relationships({ officeDocument: "xl/workbook.xml" }),
+		"xl/workbook.xml": `<workbook ${MAIN_NAMESPACE} xmlns:r="${RELATIONS}"><bookViews><workbookView/></bookViews><sheets><sheet name="${escapeText(tabName(sheetName))}" sheetId="1" r:id="rId1"/></sheets></workbook>`,
+		"xl/_rels/workbook.xml.rels": relationships({
+			worksheet: "worksheets/sheet1.xml",
+			sharedStrings: "sharedStrings.xml",
+			styles: "styles.xml",
+		}),
+		"xl/styles.xml": `<styleSheet ${MAIN_NAMESPACE}>${STYLES}</styleSheet>`,
+	};
+}

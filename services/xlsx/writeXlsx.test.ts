@@ -1,0 +1,46 @@
+import JSZip from "jszip";
+import { readSheet } from "read-excel-file/node";
+import { writeXlsx } from "@/services/xlsx/writeXlsx";
+
+const partOf = async (bytes, path) =>
+	(await JSZip.loadAsync(bytes)).file(path).async("string");
+
+test("another reader finds text as text, days as dates and amounts as numbers", async () => {
+	const bytes = await writeXlsx({
+		name: "Devices",
+		headings: ["text", "day", "amount", "count"],
+		rows: [
+			["004210", { day: "2024-04-01" }, { minorUnits: 3140, decimals: 2 }, 4],
+			["=2+3", null, { minorUnits: -5, decimals: 0 }, 0],
+			['<a> & "東京"\nline', { day: "1900-02-28" }, null, null],
+		],
+	});
+	expect(await readSheet(Buffer.from(bytes))).toEqual([
+		["text", "day", "amount", "count"],
+		["004210", new Date("2024-04-01"), 31.4, 4],
+		["=2+3", null, -5, 0],
+		['<a> & "東京"\nline', "1900-02-28", null, null],
+	]);
+});
+
+test("a tab's name loses what Excel would refuse", async () => {
+	const bytes = await writeXlsx({
+		name: "R&D 2027/01 [all floors], second count",
+		headings: ["a"],
+		rows: [],
+	});
+	expect(await partOf(bytes, "xl/workbook.xml")).toContain(
+		'name="R&amp;D 2027 01  all floors , secon"',
+	);
+});
+
+test("the headings are frozen, and columns fit their text up to a width", async () => {
+	const bytes = await writeXlsx({
+		name: "Devices",
+		headings: ["a", "b", "c"],
+		rows: [["x".repeat(20), "東".repeat(10), "x".repeat(500)]],
+	});
+	const sheet = await partOf(bytes, "xl/worksheets/sheet1.xml");
+	expect(sheet).toMatch(/<pane ySplit="1"[^>]*state="frozen"/);
+	expect(sheet.match(/(?<= width=")\d+/g)).toEqual(["25", "25", "60"]);
+});
