@@ -55,8 +55,7 @@ export default function BookValueScreen({
 	});
 	const share = () =>
 		run(() =>
-			shareSheet(
-				`Book value ${date.day}`,
+			shareSheet(`Book value ${date.day}`, () =>
 				bookValueSheet(
 					ledger.list.order().devices,
 					date,

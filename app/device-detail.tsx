@@ -14,8 +14,8 @@ import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import { STATUS_LABELS, type Status } from "@/domain/statuses";
 import { useDevice, useSettings } from "@/hooks/useLedger";
-import { setStatus } from "@/services/ledger/devices";
-import { showToast, tryOrReport } from "@/stores/toast";
+import { editDevice } from "@/services/ledger/devices";
+import { doWithUndo } from "@/stores/undo";
 
 const SECTIONS = ["Assignment", "Network", "Identity"] as const;
 
@@ -39,11 +39,10 @@ export default function DeviceDetailScreen({
 	}
 
 	const changeStatus = (status: Status) =>
-		tryOrReport(() => {
-			const undo = setStatus(ledger, deviceId, status);
-			if (undo)
-				showToast(`${device.name} is now ${STATUS_LABELS[status]}`, undo);
-		});
+		doWithUndo(
+			() => editDevice(ledger, deviceId, { status }),
+			() => `${device.name} is now ${STATUS_LABELS[status]}`,
+		);
 
 	return (
 		<Screen

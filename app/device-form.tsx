@@ -27,6 +27,7 @@ import {
 	FIELDS,
 	type FieldKey,
 	fieldsIn,
+	hasField,
 	LEADING_FIELDS,
 } from "@/domain/fields";
 import type { Kind } from "@/domain/kinds";
@@ -92,7 +93,10 @@ export default function DeviceFormScreen({
 		...fieldsIn("Purchase"),
 	];
 	const others = FIELD_KEYS.filter(
-		(key) => key !== "type" && !leading.includes(key),
+		(key) =>
+			key !== "type" &&
+			!leading.includes(key) &&
+			hasField(form.preview.status, key),
 	);
 
 	function save() {
@@ -125,6 +129,7 @@ export default function DeviceFormScreen({
 			onChange={(text) => form.change(key, text)}
 			problem={form.problems[key]}
 			note={form.noteOn(key)}
+			revealKey={focus?.key === key && focus}
 			placeholder={
 				key === "qrId" && !editing
 					? `Automatic: ${upcomingQrId(ledger).qrId}`

@@ -1,37 +1,45 @@
 import attempt from "lodash/attempt";
 import debounce from "lodash/debounce";
+import noop from "lodash/noop";
+import once from "lodash/once";
 import { AppState } from "react-native";
 import { fetchOnDemandCode } from "@/app/onDemand";
 import { startPhotoCare } from "@/components/photo/photoCare";
 import { ledger, storedLedger } from "@/config/ledger";
+import { clearInbox } from "@/services/platform/pickDocument";
 import { clearOutbox } from "@/services/platform/share";
 import { afterPaint } from "@/utils/afterPaint";
+import { restIfDue } from "@/utils/progress";
 
 const QUIET_MS = 3000;
 
-// A compact that fails loses nothing: the journal stays, and the next quiet moment tries again.
+// A compaction that fails loses nothing: the journal stays, and the next quiet moment tries again.
 const compact = () => attempt(storedLedger.compact, ledger.list.order);
 
 /** Starts the work that waits for the first screen and for quiet moments. Returns how to stop it. */
 export function startHousekeeping(): () => void {
-	attempt(clearOutbox);
-	const cancelFetch = afterPaint(fetchOnDemandCode);
-	const stopPhotoCare = startPhotoCare();
+	let stopPhotoCare = noop;
+	const cancelStart = afterPaint(() => {
+		attempt(clearOutbox);
+		attempt(clearInbox);
+		fetchOnDemandCode();
+		stopPhotoCare = startPhotoCare();
+	});
 
-	const compactWhenQuiet = debounce(
-		() =>
-			storedLedger.journalIsLong() ? compact() : attempt(storedLedger.repair),
-		QUIET_MS,
-	);
-	const unsubscribe = ledger.store.subscribe(compactWhenQuiet);
+	const repairOnce = once(() => storedLedger.repair(restIfDue).catch(noop));
+	const tidyWhenQuiet = debounce(() => {
+		if (storedLedger.journalIsLong()) compact();
+		void repairOnce();
+	}, QUIET_MS);
+	const unsubscribe = ledger.store.subscribe(tidyWhenQuiet);
 	const appState = AppState.addEventListener("change", (state) => {
 		if (state === "background") compact();
 	});
-	compactWhenQuiet();
+	tidyWhenQuiet();
 
 	return () => {
-		cancelFetch();
-		compactWhenQuiet.cancel();
+		cancelStart();
+		tidyWhenQuiet.cancel();
 		unsubscribe();
 		stopPhotoCare();
 		appState.remove();

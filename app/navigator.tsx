@@ -25,7 +25,7 @@ import { storedLedger } from "@/config/ledger";
 import type { StackRoutes, TabRoutes } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import { useLedger } from "@/hooks/useLedger";
-import { dismissScreenToast } from "@/stores/toast";
+import { dismissFailure } from "@/stores/toast";
 
 const Stack = createNativeStackNavigator<
 	StackRoutes & { Unreadable: undefined }
@@ -66,7 +66,7 @@ export default function Navigator() {
 	const isReadable = useLedger(() => storedLedger.problem() === undefined);
 	return (
 		<NavigationContainer
-			onStateChange={dismissScreenToast}
+			onStateChange={dismissFailure}
 			theme={THEME}
 			documentTitle={{ enabled: false }}
 		>

@@ -19,7 +19,7 @@ import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
 import { type Photo, parseCaption } from "@/domain/photo";
 import { deletePhoto, setCaption } from "@/services/ledger/photos";
-import { showToast, tryOrReport } from "@/stores/toast";
+import { doWithUndo } from "@/stores/undo";
 
 export default function PhotoViewerScreen({
 	navigation,
@@ -43,12 +43,13 @@ export default function PhotoViewerScreen({
 		);
 	}
 
-	const remove = () =>
-		tryOrReport(() => {
-			deletePhoto(ledger, photo.id);
-			if (photos.length === 1) navigation.goBack();
-			showToast("Photo deleted");
-		});
+	const remove = () => {
+		const isDeleted = doWithUndo(
+			() => deletePhoto(ledger, photo.id),
+			() => "Photo deleted",
+		);
+		if (isDeleted && photos.length === 1) navigation.goBack();
+	};
 
 	return (
 		<Screen
@@ -67,6 +68,7 @@ export default function PhotoViewerScreen({
 						<IconButton
 							label="Previous photo"
 							icon={ChevronLeft}
+							repeats
 							disabled={index === 0}
 							onPress={() => setPlace(index - 1)}
 						/>
@@ -74,6 +76,7 @@ export default function PhotoViewerScreen({
 						<IconButton
 							label="Next photo"
 							icon={ChevronRight}
+							repeats
 							disabled={index === photos.length - 1}
 							onPress={() => setPlace(index + 1)}
 						/>
@@ -107,7 +110,7 @@ export default function PhotoViewerScreen({
 			{panel === "delete" && (
 				<ConfirmPanel
 					title="Delete this photo?"
-					message="It is removed for good."
+					message="It is removed from this device's record."
 					confirmLabel="Delete"
 					onConfirm={remove}
 					onClose={() => setPanel(undefined)}

@@ -13,8 +13,8 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
-import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Screen, ScrollingBody } from "@/components/ui/Screen";
+import { SpokenText } from "@/components/ui/SpokenText";
 import type { ScreenProps } from "@/constants/routes";
 import { colors, space } from "@/constants/theme";
 import { isTooFine, type Label } from "@/domain/labelLayout";
@@ -64,8 +64,7 @@ type LabelRunProps = { labels: readonly Label[]; onBack: () => void };
 
 function LabelRun({ labels, onBack }: LabelRunProps) {
 	const sheet = useLabelSheet(labels);
-	const { stock, skipped, skip, done } = sheet;
-	const isBusy = done !== undefined;
+	const { stock, skipped, skip, isBusy } = sheet;
 	const pictures = useLabelPictures(labels, stock, isBusy);
 	const { query, kind } = useListFilter();
 	const { sortKey } = useSettings();
@@ -74,20 +73,17 @@ function LabelRun({ labels, onBack }: LabelRunProps) {
 		return longest !== undefined && isTooFine(longest.qrId, stock.label);
 	}, [labels, stock]);
 
-	const footer = isBusy ? (
-		<>
-			<AppText variant="note" centered tabular>
-				{`${groupDigits(done)} of ${countOf(labels.length, "label")}`}
-			</AppText>
-			<ProgressBar label="Making the PDF" done={done} total={labels.length} />
-			<Button tone="plain" label="Cancel" onPress={sheet.cancel} />
-		</>
-	) : (
+	const footer = (
 		<>
 			<AppText variant="caption" centered color={colors.muted}>
 				{`Print on ${stock.paper.name} at 100%, not “fit to page”.`}
 			</AppText>
-			<Button label="Share PDF" icon={Share2} onPress={sheet.share} />
+			<Button
+				label="Share PDF"
+				icon={Share2}
+				isBusy={isBusy}
+				onPress={sheet.share}
+			/>
 		</>
 	);
 
@@ -126,9 +122,9 @@ function LabelRun({ labels, onBack }: LabelRunProps) {
 				<View style={styles.section}>
 					<View style={styles.start}>
 						<View style={styles.startText}>
-							<AppText aria-live="polite" variant="strong">
+							<SpokenText variant="strong">
 								{`Start at label ${skipped + 1}`}
-							</AppText>
+							</SpokenText>
 							<AppText variant="caption" color={colors.muted}>
 								Or tap the first free label below.
 							</AppText>
@@ -136,6 +132,7 @@ function LabelRun({ labels, onBack }: LabelRunProps) {
 						<IconButton
 							label="Start earlier"
 							icon={Minus}
+							repeats
 							fill={colors.panel}
 							disabled={isBusy || skipped === 0}
 							onPress={() => skip(skipped - 1)}
@@ -143,6 +140,7 @@ function LabelRun({ labels, onBack }: LabelRunProps) {
 						<IconButton
 							label="Start later"
 							icon={Plus}
+							repeats
 							fill={colors.panel}
 							disabled={isBusy || skipped === labelsPerSheet(stock) - 1}
 							onPress={() => skip(skipped + 1)}

@@ -10,8 +10,11 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { startHousekeeping } from "@/app/housekeeping";
 import Navigator from "@/app/navigator";
+import { JobPanel } from "@/components/ui/JobPanel";
+import { BehindPanels } from "@/components/ui/openPanels";
 import { ToastContext } from "@/components/ui/Toast";
 import { colors } from "@/constants/theme";
+import { useRunningJob } from "@/stores/job";
 import { useToast } from "@/stores/toast";
 
 function Toasts({ children }: { children: ReactNode }) {
@@ -20,6 +23,11 @@ function Toasts({ children }: { children: ReactNode }) {
 			{children}
 		</ToastContext>
 	);
+}
+
+function RunningJob() {
+	const { job } = useRunningJob();
+	return job && <JobPanel {...job} />;
 }
 
 export default function Root() {
@@ -37,7 +45,10 @@ export default function Root() {
 			<StatusBar barStyle="light-content" />
 			<SafeAreaProvider>
 				<KeyboardProvider>
-					<Toasts>{isReady && <Navigator />}</Toasts>
+					<BehindPanels>
+						<Toasts>{isReady && <Navigator />}</Toasts>
+					</BehindPanels>
+					<RunningJob />
 					<PortalHost />
 				</KeyboardProvider>
 			</SafeAreaProvider>

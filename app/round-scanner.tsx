@@ -25,7 +25,7 @@ export default function RoundScannerScreen({
 	const place = useWhereabouts((whereabouts) => placeIn(roundId, whereabouts));
 	const [isPickingPlace, setPickingPlace] = useState(false);
 	const [assigning, setAssigning] = useState<string>();
-	const { shown, sighting, record, attempt } = useRoundScans();
+	const { shown, sighting, record, attempt, undo } = useRoundScans();
 	const controls = useScanControls(record);
 
 	// The form checks the device that it registers. Its card then takes the place of the unknown code's.
@@ -63,6 +63,7 @@ export default function RoundScannerScreen({
 					shown={shown}
 					sighting={sighting}
 					attempt={attempt}
+					onUndo={undo}
 					onRegister={(qrId) =>
 						navigation.navigate("DeviceForm", { qrId, seenInRound: sighting })
 					}
@@ -81,10 +82,14 @@ export default function RoundScannerScreen({
 			{assigning !== undefined && (
 				<AssignCode
 					code={assigning}
-					onAssigned={(device) => {
+					onAssign={(assign) => {
 						setAssigning(undefined);
 						attempt(() =>
-							recordScan(ledger, { kind: "device", device }, sighting),
+							recordScan(
+								ledger,
+								{ kind: "device", device: assign() },
+								sighting,
+							),
 						);
 					}}
 					onClose={() => setAssigning(undefined)}

@@ -11,7 +11,9 @@ import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import type { Device } from "@/domain/device";
 import type { Scan } from "@/domain/scan";
+import { useLedger } from "@/hooks/useLedger";
 import { announce } from "@/services/platform/announce";
+import { doWithUndo } from "@/stores/undo";
 
 type Outcome =
 	Exclude<Scan, { kind: "device" }> | { kind: "assigned"; device: Device };
@@ -54,6 +56,21 @@ export default function ScannerScreen({ navigation }: ScreenProps<"Scanner">) {
 		navigation.navigate("DeviceForm", { qrId });
 	}
 
+	function replaceLabel(assign: () => Device) {
+		const done = doWithUndo(
+			assign,
+			({ name, qrId }) => `${name} is now ${qrId}`,
+		);
+		if (done) show({ kind: "assigned", device: done.result });
+	}
+
+	// After an Undo, the card would name a label that the device no longer has.
+	const isStillAssigned = useLedger(
+		({ index }) =>
+			outcome?.kind === "assigned" &&
+			index.byQrId(outcome.device.qrId) !== undefined,
+	);
+
 	const controls = useScanControls((scan) =>
 		scan.kind === "device" ? open(scan.device) : show(scan),
 	);
@@ -89,7 +106,7 @@ export default function ScannerScreen({ navigation }: ScreenProps<"Scanner">) {
 						onDismiss={dismiss}
 					/>
 				)}
-				{outcome?.kind === "assigned" && (
+				{outcome?.kind === "assigned" && isStillAssigned && (
 					<ScanCard
 						{...VERDICTS.assigned}
 						subject={outcome.device.name}
@@ -107,7 +124,7 @@ export default function ScannerScreen({ navigation }: ScreenProps<"Scanner">) {
 			{codeToAssign !== undefined && (
 				<AssignCode
 					code={codeToAssign}
-					onAssigned={(device) => show({ kind: "assigned", device })}
+					onAssign={replaceLabel}
 					onClose={() => setCodeToAssign(undefined)}
 				/>
 			)}

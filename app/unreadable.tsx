@@ -1,25 +1,20 @@
 import DatabaseZap from "lucide-react-native/icons/database-zap";
+import { useState } from "react";
 import { RestorePanel } from "@/components/backup/RestorePanel";
+import { shareRawData } from "@/components/backup/shareRawData";
 import { useRestore } from "@/components/backup/useRestore";
 import { Button } from "@/components/ui/Button";
+import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { JobPanel } from "@/components/ui/JobPanel";
 import { Screen } from "@/components/ui/Screen";
 import { storedLedger } from "@/config/ledger";
-import { useCancellableJob } from "@/hooks/useCancellableJob";
-import { shareFile } from "@/services/platform/share";
+import { useJob } from "@/hooks/useJob";
+import { tryOrReport } from "@/stores/toast";
 
 export default function UnreadableScreen() {
-	const job = useCancellableJob();
+	const job = useJob();
 	const restore = useRestore(job);
-	const shareRawData = () =>
-		job.run(() =>
-			shareFile({
-				name: "ledger-raw-data.json",
-				mimeType: "application/json",
-				bytes: new TextEncoder().encode(storedLedger.rawData()),
-			}),
-		);
+	const [isStartingAfresh, setStartingAfresh] = useState(false);
 	return (
 		<Screen title="Equipment">
 			<EmptyState
@@ -31,7 +26,13 @@ export default function UnreadableScreen() {
 					tone="plain"
 					label="Share raw data"
 					disabled={job.isBusy}
-					onPress={shareRawData}
+					onPress={() => job.run(shareRawData)}
+				/>
+				<Button
+					tone="plain"
+					label="Start afresh"
+					disabled={job.isBusy}
+					onPress={() => setStartingAfresh(true)}
 				/>
 				<Button
 					label="Restore a backup"
@@ -39,8 +40,16 @@ export default function UnreadableScreen() {
 					onPress={restore.pick}
 				/>
 			</EmptyState>
+			{isStartingAfresh && (
+				<ConfirmPanel
+					title="Start with an empty ledger?"
+					message="The data that could not be opened is set aside, with its photos. You can share it from Settings, until you restore a backup or delete all data."
+					confirmLabel="Start afresh"
+					onConfirm={() => tryOrReport(storedLedger.startAfresh)}
+					onClose={() => setStartingAfresh(false)}
+				/>
+			)}
 			<RestorePanel {...restore} />
-			{job.progress && <JobPanel {...job.progress} onCancel={job.cancel} />}
 		</Screen>
 	);
 }

@@ -45,11 +45,6 @@ export function lastDayOf(month: Month): Day {
 	return localDay(dateIn(month + 1, 0));
 }
 
-/** The local midnight that begins a day. */
-export function startOfDay(day: Day): Moment {
-	return dateIn(monthOf(day), Number(day.slice(8))).toISOString();
-}
-
 export function formatMonth(month: Month): string {
 	return format(dateIn(month, 1), "MMM yyyy");
 }

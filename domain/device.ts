@@ -25,13 +25,18 @@ export type DeviceFields = {
 	purchasePrice: number | null;
 	usefulLifeYears: number | null;
 	notes: string | null;
+	/** Only a Discarded device has one. It leaves the books on that day. */
+	discardedOn: Day | null;
 };
 
 export type Device = DeviceFields & {
 	id: string;
 	createdAt: Moment;
 	updatedAt: Moment;
-	discardedAt: Moment | null;
+	/** Blank where the status was set before history was kept. */
+	statusSince: Moment | null;
+	/** How many changes its history holds. */
+	revision: number;
 };
 
 /** Checked input. A null `qrId` asks for the next free one. */
@@ -55,10 +60,19 @@ export const BLANK_INPUT: DeviceInput = {
 	purchasePrice: null,
 	usefulLifeYears: null,
 	notes: null,
+	discardedOn: null,
 };
 
 export function isActive(device: Device | undefined): boolean {
 	return device !== undefined && device.status !== "Discarded";
+}
+
+/** The date for a device that is discarded without one: today, but never before its purchase. */
+export function discardDayOf(
+	{ purchaseDate }: Pick<Device, "purchaseDate">,
+	today: Day,
+): Day {
+	return purchaseDate !== null && purchaseDate > today ? purchaseDate : today;
 }
 
 /** The start of "Add another like this": what a batch shares, and nothing that identifies one unit. */

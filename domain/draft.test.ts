@@ -43,7 +43,8 @@ test.each([
 
 test("a device comes back from its own draft unchanged", () => {
 	for (const device of seededDevices(200)) {
-		const { id, createdAt, updatedAt, discardedAt, ...fields } = device;
+		const { id, createdAt, updatedAt, statusSince, revision, ...fields } =
+			device;
 		expect(parseDraft(draftOf(device, DOLLARS), DOLLARS)).toEqual({
 			input: fields,
 			problems: {},

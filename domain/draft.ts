@@ -8,7 +8,7 @@ import { normaliseIp, normaliseMac } from "@/domain/network";
 import { isEquipmentCode } from "@/domain/qrId";
 import { STATUSES } from "@/domain/statuses";
 import type { Parsed } from "@/utils/parsed";
-import { groupDigits, narrow } from "@/utils/text";
+import { groupDigits, narrow, visibleIn } from "@/utils/text";
 
 /** A device as text, the way that a form or a spreadsheet row holds it. */
 export type Draft = Record<FieldKey, string>;
@@ -91,7 +91,10 @@ export function parseField<Key extends FieldKey>(
 	if (text.length > maxLength && [...text].length > maxLength) {
 		return { problem: `Use at most ${groupDigits(maxLength)} characters.` };
 	}
-	const parsed = text === "" ? { value: "" } : RULES[input](text, currency);
+	const parsed =
+		visibleIn(text).trim() === ""
+			? { value: "" }
+			: RULES[input](text, currency);
 	if (parsed.value !== "") return parsed as Parsed<DeviceInput[Key]>;
 	const problem = REQUIRED[key];
 	return problem ? { problem } : { value: null as DeviceInput[Key] };

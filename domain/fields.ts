@@ -3,7 +3,7 @@ import type { DeviceFields, DeviceInput } from "@/domain/device";
 import type { Kind } from "@/domain/kinds";
 import { type Currency, formatAmount } from "@/domain/money";
 import { MAX_QR_ID_LENGTH } from "@/domain/qrId";
-import { STATUS_LABELS } from "@/domain/statuses";
+import { STATUS_LABELS, type Status } from "@/domain/statuses";
 import { countOf } from "@/utils/text";
 
 export type FieldKey = keyof DeviceFields;
@@ -33,9 +33,11 @@ export type Field = {
 	suggests?: true;
 	/** Two devices rarely share it, so a repeat gets a note. */
 	identifies?: true;
+	/** A device with another status does not have this field. */
+	onlyWhen?: Status;
 };
 
-/** Every editable field, in the order of an export's columns. The form, Detail, import and export all read this table. */
+/** Every editable field, in the order of an export's columns, so a new one goes last. The form, Detail, import and export all read this table. */
 export const FIELDS: Record<FieldKey, Field> = {
 	qrId: {
 		label: "QR ID",
@@ -109,12 +111,22 @@ export const FIELDS: Record<FieldKey, Field> = {
 		input: "paragraph",
 		maxLength: 10_000,
 	},
+	discardedOn: {
+		label: "Discard date",
+		section: "Assignment",
+		input: "day",
+		onlyWhen: "Discarded",
+	},
 };
 
 export const FIELD_KEYS = Object.keys(FIELDS) as FieldKey[];
 
 export function fieldsIn(section: Section): FieldKey[] {
 	return FIELD_KEYS.filter((key) => FIELDS[key].section === section);
+}
+
+export function hasField(status: Status, key: FieldKey): boolean {
+	return (FIELDS[key].onlyWhen ?? status) === status;
 }
 
 /** What a device still needs for a book value, in the form's order. */

@@ -22,12 +22,9 @@ export const photoPath = (name: string): string =>
 
 type Size = { width: number; height: number };
 
-/** The one side to shrink a picture by, or undefined if it is small enough. */
-export function shrunkSide({ width, height }: Size): Partial<Size> | undefined {
-	if (Math.max(width, height) <= MAX_PHOTO_SIDE) return undefined;
-	return width >= height
-		? { width: MAX_PHOTO_SIDE }
-		: { height: MAX_PHOTO_SIDE };
+/** A picture is shrunk to fit, and never enlarged. */
+export function storedScaleOf({ width, height }: Size): number {
+	return Math.min(1, MAX_PHOTO_SIDE / Math.max(width, height));
 }
 
 /** Oldest first. */

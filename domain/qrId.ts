@@ -1,3 +1,5 @@
+import { narrow, visibleIn } from "@/utils/text";
+
 export const MAX_QR_ID_LENGTH = 256;
 
 /** An ID further ahead than this is a stray, and must not burn the numbers before it. */
@@ -5,18 +7,25 @@ const MAX_COUNTER_JUMP = 10_000;
 
 type Counter = { qrPrefix: string; lastQrSeq: number };
 
-/** The one key by which QR IDs are compared. */
-export function qrKey(text: string): string {
+/** Tells apart two stored IDs that differ only in what `qrKey` ignores besides their case. */
+export function spellingKey(text: string): string {
 	return text.trim().toUpperCase().toLowerCase();
 }
 
-/** Whether trimmed text could be a QR ID. */
+/** The one key by which QR IDs are compared. */
+export function qrKey(text: string): string {
+	return spellingKey(narrow(visibleIn(text)));
+}
+
+/** A Wi-Fi or one-time-password code, whose text must never be stored or shown. */
+export const isSecret = (text: string) =>
+	/^(?:wifi|otpauth(?:-migration)?):/.test(qrKey(text));
+
+/** Whether trimmed text could be a new QR ID. */
 export function isEquipmentCode(text: string): boolean {
-	return (
-		text.length > 0 &&
-		text.length <= MAX_QR_ID_LENGTH &&
-		!/[\p{Cc}\ufffd]/u.test(text)
-	);
+	if (text.length > MAX_QR_ID_LENGTH || /[\p{Cc}\p{Cs}\ufffd]/u.test(text))
+		return false;
+	return qrKey(text) !== "" && !isSecret(text);
 }
 
 export function nextQrId(

@@ -49,6 +49,16 @@ export function isCheckedRow({ outcome }: ResultRow): boolean {
 	return outcome === "Scanned" || outcome === "Manual";
 }
 
+export const AFTER_A_CHECK = "after being checked";
+
+/** Also true of a device that left the round after its check. */
+export function wasChecked(row: ResultRow): boolean {
+	return (
+		isCheckedRow(row) ||
+		(row.outcome === "Removed" && Boolean(row.reason?.endsWith(AFTER_A_CHECK)))
+	);
+}
+
 /** In the order that results are shown: what needs attention first. */
 export const OUTCOME_LABELS: Record<Outcome, string> = {
 	NotFound: "Not found",

@@ -1,6 +1,6 @@
 import uniqBy from "lodash/uniqBy";
 import type { Device } from "@/domain/device";
-import { isEquipmentCode, qrKey } from "@/domain/qrId";
+import { isEquipmentCode, isSecret, qrKey } from "@/domain/qrId";
 
 /** What a decoder reports. Android adds `raw`, and shortens structured payloads in `data`. */
 export type Decoded = { data?: string | null; raw?: string | null };
@@ -13,14 +13,17 @@ export type Scan =
 	| { kind: "unknown"; code: string }
 	| { kind: "unusable" };
 
-/** The spellings of a payload that could be a QR ID, the most faithful first. */
-export function codesIn({ raw, data }: Decoded): string[] {
-	return (
-		[raw, data]
-			.map((text) => text?.trim() ?? "")
-			// Android reports a missing value as the word "null".
-			.filter((text) => text !== "null" && isEquipmentCode(text))
-	);
+/** Android reports a missing value as the word "null". */
+const spellingsOf = ({ raw, data }: Decoded) =>
+	[raw, data]
+		.map((text) => text?.trim() ?? "")
+		.filter((text) => text !== "" && text !== "null");
+
+/** The spellings of a payload that could be a new QR ID, the most faithful first. */
+export function codesIn(decoded: Decoded): string[] {
+	const spellings = spellingsOf(decoded);
+	// Android's shortened spelling of a Wi-Fi code drops the prefix, and keeps the password.
+	return spellings.some(isSecret) ? [] : spellings.filter(isEquipmentCode);
 }
 
 export function interpretScan(
@@ -28,7 +31,8 @@ export function interpretScan(
 	findDevice: (qrId: string) => Device | undefined,
 ): Scan {
 	const codes = codesIn(decoded);
-	const device = codes.map(findDevice).find(Boolean);
+	// An ID that an earlier release stored still opens, even if it could not be entered today.
+	const device = spellingsOf(decoded).map(findDevice).find(Boolean);
 	if (device) return { kind: "device", device };
 	return codes[0] ? { kind: "unknown", code: codes[0] } : { kind: "unusable" };
 }

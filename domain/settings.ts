@@ -7,6 +7,8 @@ import type { Parsed } from "@/utils/parsed";
 
 export const SETTINGS_ID = "settings";
 
+export const DECEMBER = 12;
+
 export type Settings = Currency & {
 	id: typeof SETTINGS_ID;
 	qrPrefix: string;
@@ -14,6 +16,8 @@ export type Settings = Currency & {
 	defaultLife: Record<Kind, number>;
 	sortKey: SortKey;
 	lastBackupAt: Moment | null;
+	/** The month with which the financial year ends, from 1 to 12. */
+	yearEndMonth: number;
 };
 
 export function initialSettings(currency: Currency): Settings {
@@ -32,6 +36,7 @@ export function initialSettings(currency: Currency): Settings {
 		},
 		sortKey: "nameAsc",
 		lastBackupAt: null,
+		yearEndMonth: DECEMBER,
 	};
 }
 

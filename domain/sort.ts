@@ -1,7 +1,6 @@
 import type { Device } from "@/domain/device";
 import { KINDS } from "@/domain/kinds";
 import { ipKey } from "@/domain/network";
-import { qrKey } from "@/domain/qrId";
 import { naturalKey } from "@/utils/text";
 
 export const SORT_KEYS = [
@@ -74,5 +73,5 @@ export function tieKeyOf({
 	name,
 	qrId,
 }: Pick<Device, "name" | "qrId">): string {
-	return `${naturalKey(name)}\0${naturalKey(qrId)}\0${qrKey(qrId)}`;
+	return `${naturalKey(name)}\0${naturalKey(qrId)}\0${qrId}`;
 }

@@ -17,7 +17,7 @@ const device = (name, purchaseDate, more = {}) => ({
 	purchaseDate,
 	purchasePrice: 120_000,
 	usefulLifeYears: 4,
-	discardedAt: null,
+	discardedOn: null,
 	...more,
 });
 const names = (devices) => devices.map(({ name }) => name);
@@ -79,10 +79,10 @@ test("a month end counts what was owned then, and sets apart what was discarded 
 			device("last day", "2026-03-31"),
 			device("next day", "2026-04-01"),
 			device("discarded before", "2025-04-10", {
-				discardedAt: "2026-03-15T12:00:00.000Z",
+				discardedOn: "2026-03-15",
 			}),
 			device("discarded after", "2025-04-10", {
-				discardedAt: "2026-04-15T12:00:00.000Z",
+				discardedOn: "2026-04-15",
 			}),
 			device("ended in March", "2022-04-10"),
 			device("ends in April", "2022-05-10"),

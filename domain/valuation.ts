@@ -4,7 +4,6 @@ import {
 	lastDayOf,
 	type Month,
 	monthOf,
-	startOfDay,
 } from "@/domain/days";
 import { bookValueOn, type Terms, termsOf } from "@/domain/depreciation";
 import type { Device } from "@/domain/device";
@@ -27,7 +26,6 @@ export function valuationDate(today: Day, monthEnd?: Month) {
 		valuedInMonth: monthOf(valuedOn),
 		monthStart: firstDayOf(month),
 		nextMonthStart,
-		endsAt: startOfDay(nextMonthStart),
 	};
 }
 
@@ -64,10 +62,10 @@ export function isBoughtAfter(
 }
 
 export function wasDiscardedBy(
-	{ discardedAt }: Device,
+	{ discardedOn }: Device,
 	date: ValuationDate,
 ): boolean {
-	return discardedAt !== null && discardedAt < date.endsAt;
+	return discardedOn !== null && discardedOn < date.nextMonthStart;
 }
 
 type Valuation = {

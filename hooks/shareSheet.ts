@@ -2,8 +2,8 @@ import { ledger } from "@/config/ledger";
 import { localDay } from "@/domain/days";
 import type { Device } from "@/domain/device";
 import { shareFile } from "@/services/platform/share";
-import type { OutgoingSheet } from "@/services/xlsx/workbook";
-import type { OnProgress } from "@/services/zip/drainPaced";
+import type { OutgoingSheet } from "@/services/xlsx/outgoingSheet";
+import { withProgress } from "@/stores/job";
 import { fileNameFrom } from "@/utils/text";
 
 const XLSX_TYPE =
@@ -17,27 +17,27 @@ export function fetchSpreadsheetCode(): void {
 
 export const loadImporter = () => import("@/services/import/importer");
 
-/** Writes `sheet` as an .xlsx file and opens the share sheet. */
+/** Writes a sheet as an .xlsx file and opens the share sheet. */
 export async function shareSheet(
 	fileTitle: string,
-	sheet: OutgoingSheet,
-	onProgress?: OnProgress,
+	makeSheet: () => OutgoingSheet | Promise<OutgoingSheet>,
 ): Promise<void> {
-	const { writeXlsx } = await import("@/services/xlsx/writeXlsx");
+	const bytes = await withProgress("Writing the file", async (onProgress) => {
+		const { writeXlsx } = await import("@/services/xlsx/writeXlsx");
+		return writeXlsx(await makeSheet(), onProgress);
+	});
 	await shareFile({
 		name: fileNameFrom(fileTitle, "xlsx"),
 		mimeType: XLSX_TYPE,
-		bytes: await writeXlsx(sheet, onProgress),
+		bytes,
 	});
 }
 
-export async function shareDevices(
-	devices: readonly Device[],
-	onProgress: OnProgress,
-): Promise<void> {
+export async function shareDevices(devices: readonly Device[]): Promise<void> {
 	const { deviceSheet } = await import("@/services/reports/deviceSheet");
 	const today = localDay(ledger.now());
 	const { currencyDecimals } = ledger.settings();
-	const sheet = await deviceSheet(devices, currencyDecimals, today);
-	await shareSheet(`Equipment ${today}`, sheet, onProgress);
+	await shareSheet(`Equipment ${today}`, () =>
+		deviceSheet(devices, currencyDecimals, today),
+	);
 }

@@ -25,9 +25,14 @@ export function useCameraAccess(): CameraAccess {
 	useEffect(() => {
 		const follow = ({ granted }: { granted: boolean }) =>
 			setAccess(granted ? "granted" : "denied");
-		Camera.requestCameraPermissionsAsync().then(follow, () =>
-			setAccess("denied"),
-		);
+		// Asking pauses an Android app even where the answer is already yes.
+		Camera.getCameraPermissionsAsync()
+			.then((permission) =>
+				permission.granted
+					? permission
+					: Camera.requestCameraPermissionsAsync(),
+			)
+			.then(follow, () => setAccess("denied"));
 
 		const appState = AppState.addEventListener("change", (state) => {
 			setAppActive(state === "active");

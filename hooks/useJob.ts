@@ -1,12 +1,15 @@
 import { useRef, useState } from "react";
-import { reportFailure } from "@/stores/toast";
+import { dismissFailure, reportFailure, showToast } from "@/stores/toast";
 import { letScreenDraw } from "@/utils/letScreenDraw";
+import { Cancelled } from "@/utils/progress";
 
-/** Runs one slow job at a time, so that a double tap starts one, and tells the user if it fails. */
-export function useJob(): {
+export type JobRunner = {
 	isBusy: boolean;
 	run(job: () => Promise<unknown>): Promise<void>;
-} {
+};
+
+/** Runs one job at a time, and tells the user if it fails or was cancelled. Its long steps go in `withProgress`. */
+export function useJob(): JobRunner {
 	const [isBusy, setBusy] = useState(false);
 	const isRunning = useRef(false);
 
@@ -14,11 +17,14 @@ export function useJob(): {
 		if (isRunning.current) return;
 		isRunning.current = true;
 		setBusy(true);
+		dismissFailure();
 		try {
 			await letScreenDraw();
 			await job();
 		} catch (error) {
-			reportFailure(error);
+			if (error instanceof Cancelled)
+				showToast(`${error.message} was cancelled`);
+			else reportFailure(error);
 		} finally {
 			isRunning.current = false;
 			setBusy(false);

@@ -16,7 +16,7 @@ import { type IncomingFile, readSheet } from "@/services/import/readSheet";
 import type { Survey } from "@/services/import/survey";
 import { createLedger } from "@/services/ledger/ledger";
 import { createMemoryStore } from "@/services/storage/memoryStore";
-import { emptyTables } from "@/services/storage/store";
+import { emptyTables } from "@/services/storage/tables";
 import { columnName } from "@/services/xlsx/cellNames";
 import { plainValue } from "@/services/xlsx/workbook";
 import { describeFailure, Refusal } from "@/utils/failure";

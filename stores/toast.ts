@@ -7,6 +7,7 @@ type Toast = {
 	message: string;
 	isFailure?: boolean;
 	action?: { label: string; onPress: () => void };
+	onGone?: () => void;
 };
 
 const SHOWN_MS = 6000;
@@ -19,7 +20,9 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 
 function show(toast: Toast | undefined): void {
 	clearTimeout(timer);
+	const gone = useToast.getState().toast;
 	useToast.setState({ toast });
+	gone?.onGone?.();
 	if (!toast) return;
 	announce(toast.message);
 	// A failure stays until it has been read.
@@ -30,17 +33,16 @@ export function dismissToast(): void {
 	show(undefined);
 }
 
-/** An Undo or a failure belongs to the screen that it came from. */
-export function dismissScreenToast(): void {
-	if (useToast.getState().toast?.action) dismissToast();
+/** A failure belongs to the screen and the attempt that it came from. An Undo outlives both. */
+export function dismissFailure(): void {
+	if (useToast.getState().toast?.isFailure) dismissToast();
 }
 
-export function showToast(message: string, undo?: () => void): void {
-	const onPress = () => {
-		dismissToast();
-		if (undo) tryOrReport(undo);
-	};
-	show({ message, action: undo && { label: "Undo", onPress } });
+export function showToast(
+	message: string,
+	more?: Pick<Toast, "action" | "onGone">,
+): void {
+	show({ message, ...more });
 }
 
 export function reportFailure(error: unknown): void {
@@ -56,7 +58,7 @@ export function reportFailure(error: unknown): void {
 /** Runs `work`, and tells the user if it fails. */
 export function tryOrReport<Result>(work: () => Result): Result | undefined {
 	try {
-		if (useToast.getState().toast?.isFailure) dismissToast();
+		dismissFailure();
 		return work();
 	} catch (error) {
 		reportFailure(error);

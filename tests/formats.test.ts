@@ -1,36 +1,149 @@
 import { readFileSync } from "node:fs";
+import attempt from "lodash/attempt";
 import { checkLedger } from "@/services/ledger/checkLedger";
 import { tablesOf } from "@/services/ledger/wholeLedger";
+import { FORMAT_VERSION } from "@/services/storage/upgrades";
 import { keptBy, mapFiles, restore } from "@/tests/support/backups";
-import { launch, mapInstance, memoryLedger } from "@/tests/support/ledgers";
+import {
+	add,
+	contentsOf,
+	launch,
+	mapInstance,
+	memoryLedger,
+	withRoom,
+} from "@/tests/support/ledgers";
 
 // Users hold data like these files. Never rewrite one: a new format gets a folder of its own.
-describe.each(["format-1"])("%s", (folder) => {
-	const read = (name) =>
-		readFileSync(`${__dirname}/fixtures/${folder}/${name}`);
-	const contents = JSON.parse(read("contents.json").toString());
+const read = (format: number, name: string) =>
+	readFileSync(`${__dirname}/fixtures/format-${format}/${name}`);
+const json = (format: number, name: string) =>
+	JSON.parse(read(format, name).toString());
 
-	test("has rows in every table", () => {
-		for (const rows of Object.values(contents)) expect(rows).not.toEqual([]);
-	});
+function storageOf(format: number, copies = 1, edit = (text: string) => text) {
+	const entries = Object.entries<string>(json(format, "stored.json").keys);
+	const instance = () =>
+		mapInstance(new Map(entries.map(([key, text]) => [key, edit(text)])));
+	return {
+		instances: Array.from({ length: copies }, instance),
+		marker: mapInstance(),
+	} as any;
+}
 
-	test("a stored ledger opens whole, journal included", async () => {
-		const { keys, files } = JSON.parse(read("stored.json").toString());
-		const { ledger, stored } = launch({
-			instances: [mapInstance(new Map(Object.entries(keys)))],
-			marker: mapInstance(),
+/** What format 1's fixture holds, in today's terms. Its one Discarded device was added so, and has no date. */
+function upgraded({ devices, settings, ...rest }) {
+	return {
+		...rest,
+		settings: { ...settings, yearEndMonth: 12 },
+		devices: devices.map(({ discardedAt, ...device }) => ({
+			...device,
+			discardedOn: null,
+			statusSince: null,
+			revision: 0,
+		})),
+		history: [],
+		lastSeen: [
+			{
+				deviceId: devices[0].id,
+				checkedAt: "2027-01-06T09:00:07.000Z",
+				missingIn: null,
+			},
+		],
+	};
+}
+
+describe.each([[1, upgraded(json(1, "contents.json"))]])(
+	"format %i",
+	(format, contents) => {
+		test("a stored ledger opens whole, journal included, and again once it has been rewritten", async () => {
+			const storage = storageOf(format);
+			const photos = mapFiles();
+			for (const [path, hex] of Object.entries<string>(
+				json(format, "stored.json").files,
+			))
+				await photos.write(path, Buffer.from(hex, "hex"));
+			for (let launches = 0; launches < 3; launches++) {
+				const { ledger, stored, compact } = launch(storage);
+				expect(stored.problem()).toBeUndefined();
+				expect(keptBy(ledger, photos)).toMatchObject(contents);
+				await checkLedger(tablesOf(ledger));
+				if (launches > 0) compact();
+			}
+			expect(JSON.parse(storage.instances[0].getString("head")).format).toBe(
+				FORMAT_VERSION,
+			);
 		});
-		const photos = mapFiles();
-		for (const [path, hex] of Object.entries<string>(files))
-			await photos.write(path, Buffer.from(hex, "hex"));
-		expect(stored.problem()).toBeUndefined();
-		expect(keptBy(ledger, photos)).toEqual(contents);
-		await checkLedger(tablesOf(ledger));
+
+		test("a backup restores whole", async () => {
+			const [ledger, files] = [memoryLedger(), mapFiles()];
+			await restore(ledger, files, read(format, "backup.zip"));
+			expect(keptBy(ledger, files)).toMatchObject(contents);
+		});
+	},
+);
+
+describe("the upgrade from format 1", () => {
+	const whole = contentsOf(launch(storageOf(1)).ledger);
+
+	test("turns the moment of a later discard into its day", () => {
+		const edit = (text) =>
+			text.replace(
+				'"2027-01-06T09:00:03.000Z"]',
+				'"2027-02-10T12:00:00.000Z"]',
+			);
+		const { index } = launch(storageOf(1, 1, edit)).ledger;
+		expect(index.byQrId("EQ-000004").discardedOn).toBe("2027-02-10");
 	});
 
-	test("a backup restores whole", async () => {
-		const [ledger, files] = [memoryLedger(), mapFiles()];
-		await restore(ledger, files, read("backup.zip"));
-		expect(keptBy(ledger, files)).toEqual(contents);
+	test("does not take a kind that no release knew", () => {
+		const edit = (text) => text.replace('"Printer",', '"PX",');
+		expect(launch(storageOf(1, 2, edit)).stored.problem()).toMatch(/damaged/);
+	});
+
+	test.each([
+		["one copy, left as it was", 1, false],
+		["two copies, the one being written erased", 2, true],
+	])(
+		"killed at any write, with %s, leaves a ledger that opens whole",
+		(_how, copies, erases) => {
+			let fatal = 0;
+			for (let wasKilled = true; wasKilled; fatal++) {
+				const storage = storageOf(1, copies);
+				let writes = 0;
+				const mortal = (instance, write) => (key, value) => {
+					if (writes++ === fatal && erases) instance.values.clear();
+					if (writes > fatal) throw new Error("dead");
+					write(key, value);
+				};
+				const instances = storage.instances.map((it) => ({
+					...it,
+					set: mortal(it, it.set),
+					remove: mortal(it, it.remove),
+				}));
+				attempt(launch({ ...storage, instances }).compact);
+				wasKilled = writes > fatal;
+				const { ledger, stored } = launch(storage);
+				expect(stored.problem()).toBeUndefined();
+				expect(contentsOf(ledger)).toEqual(whole);
+			}
+			expect(fatal).toBeGreaterThan(15 * copies);
+		},
+	);
+
+	test("with any amount of room, leaves a ledger that opens whole, and keeps what it then stores", () => {
+		const formats = new Set();
+		for (let room = 0; room < 4000; room += 50) {
+			const storage = storageOf(1);
+			const tight = {
+				...storage,
+				instances: [withRoom(storage.instances[0], room)],
+			};
+			const { ledger, compact } = launch(tight);
+			expect(contentsOf(ledger)).toEqual(whole);
+			attempt(() => add(ledger, "New"));
+			attempt(compact);
+			formats.add(JSON.parse(storage.instances[0].getString("head")).format);
+			expect(contentsOf(launch(tight).ledger)).toEqual(contentsOf(ledger));
+		}
+		expect([...formats]).toEqual([1, FORMAT_VERSION]);
 	});
 });

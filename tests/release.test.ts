@@ -44,6 +44,14 @@ test("the app and the package have one version", () => {
 });
 
 if (Platform.OS === "android") {
+	test("the button bar is dark whatever the phone's theme", () => {
+		expect(
+			generated("app/src/main/java/app/itinventory/ledger/MainApplication.kt"),
+		).toMatch(
+			/super\.onCreate\(\)\n.*\n.*setDefaultNightMode\(.*MODE_NIGHT_YES\)/,
+		);
+	});
+
 	test("the release has no network, microphone, gallery reading, cloud backup or updates", () => {
 		const main = generated("app/src/main/AndroidManifest.xml");
 		const declared = [

@@ -7,6 +7,13 @@ export function narrow(text: string): string {
 	return NON_ASCII.test(text) ? text.normalize("NFKC") : text;
 }
 
+const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
+
+/** Text without zero-width spaces, direction marks and the like, which pasting brings along. */
+export function visibleIn(text: string): string {
+	return NON_ASCII.test(text) ? text.replace(INVISIBLE, "") : text;
+}
+
 /** Text without its case, accents or width, for comparing. */
 export function looseKey(text: string): string {
 	if (!NON_ASCII.test(text)) return text.toLowerCase();

@@ -1,22 +1,24 @@
 import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
+import DatabaseZap from "lucide-react-native/icons/database-zap";
 import { View } from "react-native";
 import { RestorePanel } from "@/components/backup/RestorePanel";
+import { shareRawData } from "@/components/backup/shareRawData";
 import { useBackup } from "@/components/backup/useBackup";
 import { useRestore } from "@/components/backup/useRestore";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Fact } from "@/components/ui/Fact";
-import { JobPanel } from "@/components/ui/JobPanel";
+import { storedLedger } from "@/config/ledger";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
-import { useCancellableJob } from "@/hooks/useCancellableJob";
+import { useJob } from "@/hooks/useJob";
 import { useSettings } from "@/hooks/useLedger";
 
 export function BackupSettings({ onRestored }: { onRestored: () => void }) {
 	const { lastBackupAt } = useSettings();
-	const job = useCancellableJob();
+	const job = useJob();
 	const backUp = useBackup(job);
 	const restore = useRestore(job, onRestored);
 	return (
@@ -42,9 +44,17 @@ export function BackupSettings({ onRestored }: { onRestored: () => void }) {
 					disabled={job.isBusy}
 					onPress={restore.pick}
 				/>
+				{storedLedger.hasDataSetAside() && (
+					<ActionRow
+						label="Share raw data"
+						caption="Includes the ledger that was set aside"
+						icon={DatabaseZap}
+						disabled={job.isBusy}
+						onPress={() => job.run(shareRawData)}
+					/>
+				)}
 			</View>
 			<RestorePanel {...restore} />
-			{job.progress && <JobPanel {...job.progress} onCancel={job.cancel} />}
 		</Card>
 	);
 }

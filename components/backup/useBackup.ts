@@ -2,15 +2,16 @@ import attempt from "lodash/attempt";
 import { loadBackupWriter } from "@/components/backup/backupCode";
 import { ledger } from "@/config/ledger";
 import { localDay } from "@/domain/days";
-import type { CancellableJob } from "@/hooks/useCancellableJob";
+import type { JobRunner } from "@/hooks/useJob";
 import { updateSettings } from "@/services/ledger/settings";
 import { photoFiles } from "@/services/platform/photoFiles";
 import { streamOutgoingFile } from "@/services/platform/share";
+import { withProgress } from "@/stores/job";
 import { showToast } from "@/stores/toast";
 import { countOf, fileNameFrom } from "@/utils/text";
 
 /** Returns the action that creates a backup and opens the share sheet. */
-export function useBackup({ run, withProgress }: CancellableJob): () => void {
+export function useBackup({ run }: JobRunner): () => void {
 	return () =>
 		run(async () => {
 			const name = fileNameFrom(

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 import { loadBackupReader } from "@/components/backup/backupCode";
 import { ledger } from "@/config/ledger";
-import type { CancellableJob } from "@/hooks/useCancellableJob";
+import type { JobRunner } from "@/hooks/useJob";
 import type { CheckedBackup } from "@/services/backup/restoreBackup";
 import { describeContents } from "@/services/ledger/wholeLedger";
 import { photoFiles } from "@/services/platform/photoFiles";
@@ -9,14 +9,12 @@ import {
 	type PickedDocument,
 	pickDocument,
 } from "@/services/platform/pickDocument";
+import { withProgress } from "@/stores/job";
 import { showToast } from "@/stores/toast";
 import { letScreenDraw } from "@/utils/letScreenDraw";
 
 /** Picks an archive, checks it, and offers it until the user confirms or declines. */
-export function useRestore(
-	{ run, withProgress }: CancellableJob,
-	onRestored?: () => void,
-) {
+export function useRestore({ run }: JobRunner, onRestored?: () => void) {
 	const [offered, setOffered] = useState<CheckedBackup>();
 	// The picker's copy may be 2 GB, so it goes as soon as it is of no more use.
 	const picked = useRef<PickedDocument>(undefined);

@@ -1,6 +1,12 @@
 import { Fact } from "@/components/ui/Fact";
 import type { Device } from "@/domain/device";
-import { FIELDS, fieldsIn, type Section, showField } from "@/domain/fields";
+import {
+	FIELDS,
+	fieldsIn,
+	hasField,
+	type Section,
+	showField,
+} from "@/domain/fields";
 import type { Currency } from "@/domain/money";
 
 type DeviceFactsProps = {
@@ -14,7 +20,9 @@ const SHOWN_AT_TOP = ["name", "qrId", "status"];
 
 export function DeviceFacts({ section, device, currency }: DeviceFactsProps) {
 	return fieldsIn(section)
-		.filter((key) => !SHOWN_AT_TOP.includes(key))
+		.filter(
+			(key) => !SHOWN_AT_TOP.includes(key) && hasField(device.status, key),
+		)
 		.map((key) => (
 			<Fact
 				key={key}

@@ -16,6 +16,7 @@ type DeviceFieldInputProps = {
 	onChange: (text: string) => void;
 	problem?: string;
 	note?: string;
+	revealKey?: unknown;
 	placeholder?: string;
 	currencySymbol: string;
 	today: Day;

@@ -20,7 +20,7 @@ import type { Device } from "@/domain/device";
 import { useSettings } from "@/hooks/useLedger";
 import { useToday } from "@/hooks/useToday";
 import { deleteDevice } from "@/services/ledger/devices";
-import { showToast, tryOrReport } from "@/stores/toast";
+import { doWithUndo } from "@/stores/undo";
 import { dotted } from "@/utils/text";
 
 type DeviceRecordProps = Pick<ScreenProps<"DeviceDetail">, "navigation"> & {
@@ -39,11 +39,10 @@ export const DeviceRecord = memo(function DeviceRecord({
 	const [isDeleting, setDeleting] = useState(false);
 
 	const remove = () =>
-		tryOrReport(() => {
-			deleteDevice(ledger, deviceId);
-			navigation.goBack();
-			showToast(`Deleted ${device.name}`);
-		});
+		doWithUndo(
+			() => deleteDevice(ledger, deviceId),
+			() => `Deleted ${device.name}`,
+		) && navigation.goBack();
 
 	return (
 		<>
@@ -95,7 +94,7 @@ export const DeviceRecord = memo(function DeviceRecord({
 				{isDeleting && (
 					<ConfirmPanel
 						title={`Delete ${device.name}?`}
-						message="Its record and photos are removed for good. To keep the record, mark it Discarded."
+						message="Its record and photos are removed. To keep the record, mark it Discarded."
 						confirmLabel="Delete"
 						onConfirm={remove}
 						onClose={() => setDeleting(false)}
@@ -106,8 +105,6 @@ export const DeviceRecord = memo(function DeviceRecord({
 				{dotted(
 					`Added ${formatMoment(device.createdAt)}`,
 					`Updated ${formatMoment(device.updatedAt)}`,
-					device.discardedAt &&
-						`Discarded on ${formatMoment(device.discardedAt)}`,
 				)}
 			</AppText>
 		</>

@@ -2,15 +2,13 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ColumnPanel, ColumnRow } from "@/components/import/ImportColumn";
 import { WordPanel, WordRow } from "@/components/import/ImportWord";
-import {
-	SpreadsheetStep,
-	type StepProps,
-} from "@/components/import/SpreadsheetStep";
+import type { StepProps } from "@/components/import/useSpreadsheets";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { QuestionCard } from "@/components/ui/QuestionCard";
 import { RowList } from "@/components/ui/RowList";
+import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
 import { colors, space } from "@/constants/theme";
 import { type Choices, withField } from "@/services/import/choices";
@@ -111,7 +109,7 @@ export function ImportMapping({
 	);
 
 	return (
-		<SpreadsheetStep
+		<Screen
 			title="Match columns"
 			{...step}
 			footer={
@@ -142,7 +140,7 @@ export function ImportMapping({
 				) : (
 					<ColumnPanel column={chosen} columns={table.columns} {...panel} />
 				))}
-		</SpreadsheetStep>
+		</Screen>
 	);
 }
 

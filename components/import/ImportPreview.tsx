@@ -1,12 +1,10 @@
 import { useMemo, useState } from "react";
 import { ImportRows } from "@/components/import/ImportRows";
-import {
-	SpreadsheetStep,
-	type StepProps,
-} from "@/components/import/SpreadsheetStep";
+import type { StepProps } from "@/components/import/useSpreadsheets";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { QuestionCard } from "@/components/ui/QuestionCard";
+import { Screen } from "@/components/ui/Screen";
 import { colors } from "@/constants/theme";
 import { withoutRepeats } from "@/services/import/planCounts";
 import type { ImportPlan } from "@/services/import/planImport";
@@ -60,7 +58,7 @@ export function ImportPreview({
 	);
 
 	return (
-		<SpreadsheetStep
+		<Screen
 			title={isApplied ? "Import finished" : "Preview"}
 			{...step}
 			footer={footer}
@@ -82,6 +80,6 @@ export function ImportPreview({
 					</Note>
 				)}
 			</ImportRows>
-		</SpreadsheetStep>
+		</Screen>
 	);
 }

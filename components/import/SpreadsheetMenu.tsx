@@ -1,14 +1,11 @@
 import FileUp from "lucide-react-native/icons/file-up";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import Share from "lucide-react-native/icons/share";
-import {
-	SpreadsheetStep,
-	type StepProps,
-} from "@/components/import/SpreadsheetStep";
+import type { StepProps } from "@/components/import/useSpreadsheets";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { ScrollingBody } from "@/components/ui/Screen";
+import { Screen, ScrollingBody } from "@/components/ui/Screen";
 import { colors } from "@/constants/theme";
 import type { Device } from "@/domain/device";
 import { useLedger } from "@/hooks/useLedger";
@@ -37,7 +34,7 @@ export function SpreadsheetMenu({
 		onExport(rows.map(({ device }) => device));
 
 	return (
-		<SpreadsheetStep title="Import / Export" {...step}>
+		<Screen title="Import / Export" {...step}>
 			<ScrollingBody>
 				<Card title="Import">
 					<AppText color={colors.muted}>
@@ -78,6 +75,6 @@ export function SpreadsheetMenu({
 					</AppText>
 				</Card>
 			</ScrollingBody>
-		</SpreadsheetStep>
+		</Screen>
 	);
 }

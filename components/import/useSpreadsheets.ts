@@ -8,8 +8,8 @@ import type { OpenImport } from "@/services/import/importer";
 import type { ImportPlan } from "@/services/import/planImport";
 import { announce } from "@/services/platform/announce";
 import { pickDocument } from "@/services/platform/pickDocument";
-import { endProgress, startProgress } from "@/stores/spreadsheetProgress";
-import { dismissScreenToast, reportFailure } from "@/stores/toast";
+import { withProgress } from "@/stores/job";
+import { dismissFailure, reportFailure } from "@/stores/toast";
 import { letScreenDraw } from "@/utils/letScreenDraw";
 
 type Step =
@@ -17,6 +17,8 @@ type Step =
 	| { name: "mapping"; opened: OpenImport }
 	| { name: "preview"; opened: OpenImport; plan: ImportPlan }
 	| { name: "done"; plan: ImportPlan };
+
+export type StepProps = { isBusy: boolean; onBack: () => void };
 
 const amended =
 	(changes: Partial<OpenImport>) =>
@@ -29,12 +31,8 @@ const amended =
 export function useSpreadsheets() {
 	const [step, setStep] = useState<Step>({ name: "start" });
 	const job = useJob();
+	const { run } = job;
 	const opened = step.name === "mapping" ? step.opened : undefined;
-
-	function run(work: () => Promise<void>) {
-		dismissScreenToast();
-		return job.run(() => work().finally(endProgress));
-	}
 
 	const isSurveyStale = opened?.survey.mapping !== opened?.choices.mapping;
 	const table = opened?.table;
@@ -63,10 +61,17 @@ export function useSpreadsheets() {
 				const file = await pickDocument();
 				if (!file) return;
 				try {
-					const onProgress = startProgress("Reading the file");
-					const { openImport } = await loadImporter();
-					const opened = await openImport(file, onProgress);
-					await letScreenDraw();
+					const opened = await withProgress(
+						"Reading the file",
+						async (onProgress) => {
+							const read = await (await loadImporter()).openImport(
+								file,
+								onProgress,
+							);
+							await onProgress(1, 1);
+							return read;
+						},
+					);
 					setStep({ name: "mapping", opened });
 				} finally {
 					file.release();
@@ -75,33 +80,35 @@ export function useSpreadsheets() {
 
 		preview: (opened: OpenImport) =>
 			run(async () => {
-				const onProgress = startProgress("Checking the rows");
-				const { planImport } = await loadImporter();
-				const plan = await planImport(ledger, opened, onProgress);
-				await letScreenDraw();
+				const plan = await withProgress(
+					"Checking the rows",
+					async (onProgress) =>
+						(await loadImporter()).planImport(ledger, opened, onProgress),
+				);
 				setStep({ name: "preview", opened, plan });
 			}),
 
 		confirm: (plan: ImportPlan) =>
 			run(async () => {
-				startProgress("Saving");
-				const { applyImport } = await loadImporter();
-				await letScreenDraw();
-				applyImport(ledger, plan);
-				// Sorted now, in a turn of its own, the list is ready for the way back.
-				await letScreenDraw();
-				ledger.list.order();
-				await letScreenDraw();
+				await withProgress("Importing", async (onProgress) => {
+					const { applyImport } = await loadImporter();
+					await onProgress(0, 1);
+					applyImport(ledger, plan);
+					// Sorted now, in a turn of its own, the list is ready for the way back.
+					await letScreenDraw();
+					ledger.list.order();
+					await letScreenDraw();
+				});
 				setStep({ name: "done", plan });
 				announce("Import finished");
 			}),
 
 		exportDevices: (devices: readonly Device[]) =>
-			run(() => shareDevices(devices, startProgress("Writing the file"))),
+			run(() => shareDevices(devices)),
 
 		stepBack() {
 			if (job.isBusy) return;
-			dismissScreenToast();
+			dismissFailure();
 			setStep(
 				step.name === "preview"
 					? { name: "mapping", opened: step.opened }

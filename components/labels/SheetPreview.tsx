@@ -1,6 +1,7 @@
 import range from "lodash/range";
 import { memo, useDeferredValue } from "react";
-import { Image, Pressable, StyleSheet, View } from "react-native";
+import { Image, StyleSheet, View } from "react-native";
+import { TouchArea } from "@/components/ui/Touchable";
 import { colors, space } from "@/constants/theme";
 import { cellAt, labelsPerSheet, type Stock } from "@/domain/labelStock";
 
@@ -25,26 +26,28 @@ export const SheetPreview = memo(function SheetPreview({
 	// The places follow once the screen is up, so that it opens at once.
 	const places = useDeferredValue(labelsPerSheet(stock), 0);
 	return (
-		<View
-			accessible
-			role="img"
-			aria-label={`The first sheet, starting at label ${skipped + 1}`}
-			style={[
-				styles.paper,
-				{ aspectRatio: width / height },
-				disabled && styles.inert,
-			]}
-		>
-			{range(Math.min(places, labelsPerSheet(stock))).map((place) => (
-				<Place
-					key={place}
-					stock={stock}
-					place={place}
-					isUsed={place < skipped}
-					uri={pictures[place - skipped]}
-					onPress={onSkip}
-				/>
-			))}
+		<View style={styles.column}>
+			<View
+				accessible
+				role="img"
+				aria-label={`The first sheet, starting at label ${skipped + 1}`}
+				style={[
+					styles.paper,
+					{ aspectRatio: width / height },
+					disabled && styles.inert,
+				]}
+			>
+				{range(Math.min(places, labelsPerSheet(stock))).map((place) => (
+					<Place
+						key={place}
+						stock={stock}
+						place={place}
+						isUsed={place < skipped}
+						uri={pictures[place - skipped]}
+						onPress={onSkip}
+					/>
+				))}
+			</View>
 		</View>
 	);
 });
@@ -76,9 +79,7 @@ const Place = memo(function Place({
 		height: percent(cell.height, paper.height),
 	};
 	return (
-		<Pressable
-			accessible={false}
-			tabIndex={-1}
+		<TouchArea
 			onPress={() => onPress(place)}
 			style={({ pressed }) => [
 				styles.place,
@@ -94,15 +95,14 @@ const Place = memo(function Place({
 					style={styles.picture}
 				/>
 			)}
-		</Pressable>
+		</TouchArea>
 	);
 });
 
 const styles = StyleSheet.create({
+	// On the paper itself, a phone would apply the limit after the proportions, and stretch it.
+	column: { width: "100%", maxWidth: 480, alignSelf: "center" },
 	paper: {
-		width: "100%",
-		maxWidth: 480,
-		alignSelf: "center",
 		borderRadius: space.small,
 		backgroundColor: colors.paper,
 	},

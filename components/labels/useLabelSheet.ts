@@ -1,6 +1,5 @@
 import { getLocales } from "expo-localization";
-import throttle from "lodash/throttle";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { z } from "zod";
 import { makeLabelPdf } from "@/components/labels/labelCode";
 import type { Label } from "@/domain/labelLayout";
@@ -8,9 +7,9 @@ import { STOCK_KEYS, STOCKS } from "@/domain/labelStock";
 import { useJob } from "@/hooks/useJob";
 import { useRemembered } from "@/hooks/useRemembered";
 import { shareFile } from "@/services/platform/share";
+import { withProgress } from "@/stores/job";
 import { fileNameFrom } from "@/utils/text";
 
-const PROGRESS_MS = 200;
 const LETTER_REGIONS = ["US", "CA", "MX"];
 
 const STOCK_KEY = z
@@ -25,25 +24,15 @@ const STOCK_KEY = z
 export function useLabelSheet(labels: readonly Label[]) {
 	const [stockKey, setStockKey] = useRemembered("labels.stock", STOCK_KEY);
 	const [skipped, setSkipped] = useState(0);
-	const [done, setDone] = useState(0);
 	const { isBusy, run } = useJob();
-	const isCancelled = useRef(false);
 	const stock = STOCKS[stockKey];
 
-	const cancel = useCallback(() => {
-		isCancelled.current = true;
-	}, []);
-	useEffect(() => cancel, [cancel]);
-
 	async function makeAndShare() {
-		const bytes = await makeLabelPdf({
-			labels,
-			stock,
-			skipped,
-			onProgress: throttle(setDone, PROGRESS_MS, { trailing: false }),
-			isCancelled: () => isCancelled.current,
+		const bytes = await withProgress("Making the PDF", async (onProgress) => {
+			const pdf = await makeLabelPdf({ labels, stock, skipped, onProgress });
+			await onProgress(1, 1);
+			return pdf;
 		});
-		if (!bytes || isCancelled.current) return;
 		await shareFile({
 			name: fileNameFrom(`labels ${stock.name}`, "pdf"),
 			mimeType: "application/pdf",
@@ -55,18 +44,12 @@ export function useLabelSheet(labels: readonly Label[]) {
 		stockKey,
 		stock,
 		skipped,
-		/** How many labels are ready, while the PDF is being made. */
-		done: isBusy ? done : undefined,
+		isBusy,
 		chooseStock(key: typeof stockKey) {
 			setStockKey(key);
 			if (key !== stockKey) setSkipped(0);
 		},
 		skip: setSkipped,
-		share() {
-			isCancelled.current = false;
-			setDone(0);
-			void run(makeAndShare);
-		},
-		cancel,
+		share: () => run(makeAndShare),
 	};
 }

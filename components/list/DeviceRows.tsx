@@ -4,6 +4,7 @@ import { DeviceRow } from "@/components/device/DeviceRow";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { RowList } from "@/components/ui/RowList";
+import { useSpoken } from "@/components/ui/SpokenText";
 import { ledger } from "@/config/ledger";
 import { isActive } from "@/domain/device";
 import { useDevice, useLedger } from "@/hooks/useLedger";
@@ -11,6 +12,7 @@ import { useListedDevices } from "@/hooks/useListedDevices";
 import type { ListRow } from "@/services/ledger/deviceList";
 import { openRound } from "@/services/ledger/roundMembership";
 import { clearListFilter, useListFilter } from "@/stores/listFilter";
+import { countOf } from "@/utils/text";
 
 type DeviceRowsProps = { onOpen: (deviceId: string) => void };
 
@@ -21,6 +23,7 @@ export const DeviceRows = memo(function DeviceRows({
 	onOpen,
 }: DeviceRowsProps) {
 	const rows = useListedDevices();
+	useSpoken(countOf(rows.length, "device"));
 	const filterKey = useListFilter(({ query, kind }) => `${kind} ${query}`);
 	const sortKey = useLedger(({ settings }) => settings().sortKey);
 	const renderRow = useCallback(

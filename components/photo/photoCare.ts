@@ -32,8 +32,9 @@ async function finishInterruptedPick(): Promise<void> {
 
 /** Keeps the photo files in step with the ledger. Returns how to stop. */
 export function startPhotoCare(): () => void {
-	const isReadable = storedLedger.problem() === undefined;
-	const { swept, stop } = tendPhotoFiles(ledger, photoFiles, isReadable);
+	const hasUnreadRows = () =>
+		storedLedger.problem() !== undefined || storedLedger.hasDataSetAside();
+	const { swept, stop } = tendPhotoFiles(ledger, photoFiles, hasUnreadRows);
 	// After the sweep, which would take a file without its row for a leftover. If this fails, the gallery still has the picture.
 	swept.then(finishInterruptedPick).catch(noop);
 	return stop;

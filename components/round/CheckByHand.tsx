@@ -8,13 +8,14 @@ import { ledger } from "@/config/ledger";
 import type { Device } from "@/domain/device";
 import { DEFAULT_REASON, USUAL_REASONS } from "@/domain/roundResults";
 import { byHand, checkDevice, uncheckDevice } from "@/services/ledger/checks";
-import { showToast, tryOrReport } from "@/stores/toast";
+import { doWithUndo } from "@/stores/undo";
 
 type CheckByHandProps = { device: Device; onClose: () => void };
 
 export function takeCheckBack(device: Device): void {
-	tryOrReport(() =>
-		showToast(`${device.name} is unchecked`, uncheckDevice(ledger, device.id)),
+	doWithUndo(
+		() => uncheckDevice(ledger, device.id),
+		() => `${device.name} is unchecked`,
 	);
 }
 
@@ -22,12 +23,10 @@ export function CheckByHand({ device, onClose }: CheckByHandProps) {
 	const [typed, setTyped] = useState("");
 	function check(reason: string) {
 		onClose();
-		tryOrReport(() => {
-			checkDevice(ledger, device.id, byHand(reason));
-			showToast(`Checked ${device.name}`, () =>
-				uncheckDevice(ledger, device.id),
-			);
-		});
+		doWithUndo(
+			() => checkDevice(ledger, device.id, byHand(reason)),
+			() => `Checked ${device.name}`,
+		);
 	}
 	return (
 		<Panel

@@ -1,17 +1,16 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleDashed from "lucide-react-native/icons/circle-dashed";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { CheckByHand, takeCheckBack } from "@/components/round/CheckByHand";
 import { useCheck, useOpenRound } from "@/components/round/useRound";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Card } from "@/components/ui/Card";
 import { Fact } from "@/components/ui/Fact";
-import { ledger } from "@/config/ledger";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
 import { type Device, isActive } from "@/domain/device";
 import { useLedger } from "@/hooks/useLedger";
-import { lastFound } from "@/services/ledger/rounds";
+import { lastCheckedAt } from "@/services/ledger/lastSeen";
 import { dotted } from "@/utils/text";
 
 type DeviceInRoundProps = { device: Device };
@@ -23,10 +22,7 @@ export function DeviceInRound({ device }: DeviceInRoundProps) {
 	const round = useOpenRound();
 	const check = useCheck(id);
 	const [isChecking, setChecking] = useState(false);
-	const checkedAt = useMemo(
-		() => check?.checkedAt ?? lastFound(ledger, id),
-		[check, id],
-	);
+	const checkedAt = useLedger((ledger) => lastCheckedAt(ledger, id));
 	if (!hasRounds) return null;
 
 	return (

@@ -20,11 +20,7 @@ import { formatMoment } from "@/domain/days";
 import type { Sighting } from "@/domain/round";
 import { isFoundElsewhere } from "@/domain/roundResults";
 import { useDevice } from "@/hooks/useLedger";
-import {
-	moveToWhereFound,
-	returnToRound,
-	uncheckDevice,
-} from "@/services/ledger/checks";
+import { moveToWhereFound, returnToRound } from "@/services/ledger/checks";
 import { openProgress } from "@/services/ledger/rounds";
 import { announce } from "@/services/platform/announce";
 import { dotted } from "@/utils/text";
@@ -34,6 +30,7 @@ type RoundCardProps = {
 	sighting: Sighting;
 	/** Runs a button's write, and shows what it returns. */
 	attempt: (write: () => ShownScan) => void;
+	onUndo: (() => void) | undefined;
 	onRegister: (code: string) => void;
 	onAssign: (code: string) => void;
 };
@@ -56,7 +53,7 @@ const LOOKS: Record<
 	},
 	repeat: { verdict: "Already checked", icon: CheckCheck, color: colors.link },
 	undone: {
-		verdict: "Check taken back",
+		verdict: "Undone",
 		icon: Undo2,
 		color: colors.onSelected,
 	},
@@ -93,6 +90,7 @@ export function RoundCard({
 	shown,
 	sighting,
 	attempt,
+	onUndo,
 	onRegister,
 	onAssign,
 }: RoundCardProps) {
@@ -108,6 +106,7 @@ export function RoundCard({
 	const subject = shown.kind === "unknown" ? shown.code : device?.name;
 	const detail = dotted(
 		shown.kind === "checked" && formatProgress(openProgress(ledger)),
+		shown.kind === "undone" && (check ? "Still checked" : "Not checked"),
 		shown.kind === "failed" && shown.problem,
 		shown.kind === "repeat" && check && formatMoment(check.checkedAt),
 		(shown.kind === "unknown" || shown.kind === "discarded") &&
@@ -117,13 +116,14 @@ export function RoundCard({
 			? `Recorded in ${brief(device.location)}`
 			: brief(device?.location),
 	);
-	const spoken = dotted(look.verdict, subject, detail);
+	const verdict = shown.kind === "undone" ? shown.verdict : look.verdict;
+	const spoken = dotted(verdict, subject, detail);
 	// biome-ignore lint/correctness/useExhaustiveDependencies: each scan is spoken once, even if it reads like the last
 	useEffect(() => announce(spoken), [shown]);
 
 	const after =
 		(
-			kind: "checked" | "repeat" | "undone",
+			kind: "checked" | "repeat",
 			write: (target: typeof ledger, id: string, seen: Sighting) => unknown,
 		) =>
 		() =>
@@ -133,14 +133,7 @@ export function RoundCard({
 			});
 
 	const buttons = [
-		shown.kind === "checked" && (
-			<Button
-				key="undo"
-				tone="plain"
-				label="Undo"
-				onPress={after("undone", uncheckDevice)}
-			/>
-		),
+		onUndo && <Button key="undo" tone="plain" label="Undo" onPress={onUndo} />,
 		canMove && (
 			<Button
 				key="move"
@@ -184,7 +177,7 @@ export function RoundCard({
 	].filter(Boolean);
 
 	return (
-		<ScanCard {...look} subject={subject} detail={detail}>
+		<ScanCard {...look} verdict={verdict} subject={subject} detail={detail}>
 			{buttons.length > 0 && buttons}
 		</ScanCard>
 	);

@@ -25,8 +25,7 @@ export function useRoundExport() {
 		isBusy,
 		share: (round: Round) =>
 			run(() =>
-				shareSheet(
-					`Round ${round.name}`,
+				shareSheet(`Round ${round.name}`, () =>
 					roundSheet(round, resultRows(ledger, round)),
 				),
 			),

@@ -6,17 +6,16 @@ import type { Device } from "@/domain/device";
 import { editDevice } from "@/services/ledger/devices";
 import { suggestDevices } from "@/services/ledger/suggestDevices";
 import { useScanHold } from "@/stores/scanHold";
-import { tryOrReport } from "@/stores/toast";
 
 type AssignCodeProps = {
 	code: string;
-	/** Called after `onClose`, with the device as it is now stored. */
-	onAssigned: (device: Device) => void;
+	/** Called after `onClose`, with the write for the caller to make as part of its own act. */
+	onAssign: (assign: () => Device) => void;
 	onClose: () => void;
 };
 
 /** Gives a scanned code to a device that is already in the ledger. Scans are held back while it is open. */
-export function AssignCode({ code, onAssigned, onClose }: AssignCodeProps) {
+export function AssignCode({ code, onAssign, onClose }: AssignCodeProps) {
 	const [picked, setPicked] = useState<Device>();
 	useScanHold();
 
@@ -31,12 +30,8 @@ export function AssignCode({ code, onAssigned, onClose }: AssignCodeProps) {
 		);
 	}
 
-	const assign = () => {
-		const device = tryOrReport(() =>
-			editDevice(ledger, picked.id, { qrId: code }),
-		);
-		if (device) onAssigned(device);
-	};
+	const assign = () =>
+		onAssign(() => editDevice(ledger, picked.id, { qrId: code }));
 	return (
 		<ConfirmPanel
 			title={`Use this label for ${picked.name}?`}

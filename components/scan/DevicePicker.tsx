@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { DeviceRow } from "@/components/device/DeviceRow";
-import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Panel } from "@/components/ui/Panel";
 import { SearchField } from "@/components/ui/SearchField";
+import { SpokenText } from "@/components/ui/SpokenText";
 import { colors, RADIUS, space } from "@/constants/theme";
 import type { Device } from "@/domain/device";
 import { isEquipmentCode } from "@/domain/qrId";
@@ -56,9 +56,9 @@ export function DevicePicker({
 						/>
 					))}
 				</View>
-				<AppText aria-live="polite" variant="note" color={colors.onSelected}>
-					{summary}
-				</AppText>
+				<SpokenText variant="note" color={colors.onSelected}>
+					{summary || ""}
+				</SpokenText>
 				{onUnknown && devices.length === 0 && isEquipmentCode(code) && (
 					<Button
 						label="Continue with this ID"

@@ -3,7 +3,7 @@ import FlashlightOff from "lucide-react-native/icons/flashlight-off";
 import SwitchCamera from "lucide-react-native/icons/switch-camera";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import { StyleSheet, View } from "react-native";
-import type { Lens } from "@/components/scan/ScanCamera";
+import type { Lens } from "@/components/scan/useLens";
 import { IconButton } from "@/components/ui/IconButton";
 import { Slider } from "@/components/ui/Slider";
 import { colors, space } from "@/constants/theme";
@@ -25,8 +25,10 @@ export function LensControls({ lens }: LensControlsProps) {
 			<Slider
 				label="Zoom"
 				icon={ZoomIn}
-				value={lens.zoom}
-				onChange={lens.onZoom}
+				position={lens.zoom}
+				value={lens.savedZoom}
+				onMove={lens.onZoom}
+				onRelease={lens.onZoomEnd}
 			/>
 			<IconButton
 				label="Front camera"

@@ -1,19 +1,11 @@
 import { CameraView } from "expo-camera";
 import { useKeepAwake } from "expo-keep-awake";
-import { StyleSheet } from "react-native";
+import { useState } from "react";
+import { Platform, StyleSheet } from "react-native";
+import { useAnimatedReaction } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import type { Lens } from "@/components/scan/useLens";
 import type { Decoded } from "@/domain/scan";
-
-export type Lens = {
-	isTorchOn: boolean;
-	isFront: boolean;
-	/** Where the slider stands, from 0 to 1. */
-	zoom: number;
-	/** The same, on the scale of this phone's camera. */
-	cameraZoom: number;
-	onTorch: () => void;
-	onFlip: () => void;
-	onZoom: (zoom: number) => void;
-};
 
 export type ScanCameraProps = {
 	lens: Lens;
@@ -24,25 +16,52 @@ export type ScanCameraProps = {
 
 const QR_ONLY = { barcodeTypes: ["qr" as const] };
 
+// The camera's own 0 to 1 runs far past what reads a label. These spans give about 1× to 5×:
+// iOS raises its largest factor to that power; Android multiplies it, so its first tenth does nothing.
+const [NEAREST, FARTHEST] = Platform.select<[number, number]>({
+	ios: [0, 0.35],
+	android: [0.1, 0.5],
+	default: [0, 1],
+});
+
 /** The live picture. The phone stays awake for as long as it is mounted. */
-export function ScanCamera({
+export function ScanCamera(props: ScanCameraProps) {
+	useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+	// iOS sets the torch once for each session, so a flip starts a new one.
+	return <Session key={String(props.lens.isFront)} {...props} />;
+}
+
+function Session({
 	lens,
 	onFrame,
 	onCameraReady,
 	onCameraError,
 }: ScanCameraProps) {
-	useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+	const [isReady, setReady] = useState(false);
+	const { zoom: slider } = lens;
+	const [zoom, setZoom] = useState(lens.savedZoom);
+	// Only this view follows a drag.
+	useAnimatedReaction(
+		() => slider.get(),
+		(moved, before) => {
+			if (before !== null && moved !== before) scheduleOnRN(setZoom, moved);
+		},
+	);
 	return (
 		<CameraView
 			testID="camera"
 			style={StyleSheet.absoluteFill}
 			facing={lens.isFront ? "front" : "back"}
-			enableTorch={lens.isTorchOn}
-			zoom={lens.cameraZoom}
+			// iOS ignores a torch that is asked for before the session runs.
+			enableTorch={lens.isTorchOn && isReady}
+			zoom={zoom && NEAREST + zoom * (FARTHEST - NEAREST)}
 			barcodeScannerSettings={QR_ONLY}
 			// Always set: Android rebuilds its camera when this comes or goes.
 			onBarcodeScanned={onFrame}
-			onCameraReady={onCameraReady}
+			onCameraReady={() => {
+				setReady(true);
+				onCameraReady();
+			}}
 			onMountError={onCameraError}
 		/>
 	);

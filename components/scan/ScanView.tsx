@@ -16,6 +16,7 @@ import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
+import { SpokenText } from "@/components/ui/SpokenText";
 import { ToastSlot } from "@/components/ui/Toast";
 import { CONTENT_WIDTH, colors, space } from "@/constants/theme";
 
@@ -62,18 +63,18 @@ export function ScanView({
 				<ScrollView bounces={false} contentContainerStyle={styles.scrolling}>
 					{status ? <Band>{status}</Band> : null}
 					{hasLens ? (
-						<Viewfinder zoom={lens.zoom} onZoom={lens.onZoom} />
+						<Viewfinder lens={lens} />
 					) : (
 						<NoCamera controls={controls} isBrief={hasCard} />
 					)}
 					<Band>
 						{children}
 						{hasLens && !hasCard && (
-							<AppText aria-live="polite" variant="note" centered>
+							<SpokenText variant="note" centered>
 								{controls.isReadingPhoto
 									? "Looking for a label in the picture…"
 									: "Point at a QR label.\nIf it is blurry, move back and zoom in."}
-							</AppText>
+							</SpokenText>
 						)}
 						{hasLens && <LensControls lens={lens} />}
 					</Band>

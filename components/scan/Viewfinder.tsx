@@ -1,10 +1,11 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
+import type { Lens } from "@/components/scan/useLens";
 import { colors, RADIUS, space } from "@/constants/theme";
 
-type ViewfinderProps = { zoom: number; onZoom: (zoom: number) => void };
+type ViewfinderProps = { lens: Lens };
 
 const LARGEST_SIDE = 264;
 /** Spreading two fingers this many times apart crosses the whole zoom range. */
@@ -12,17 +13,14 @@ const FULL_PINCH = 5;
 const STROKE = 4;
 
 /** A dimmed mask with a rounded window, which zooms when pinched. It guides the aim: the whole picture is scanned. */
-export function Viewfinder({ zoom, onZoom }: ViewfinderProps) {
+export function Viewfinder({ lens }: ViewfinderProps) {
 	const [side, setSide] = useState(0);
-	const zoomBefore = useRef(zoom);
+	const zoomAt = (scale: number) =>
+		lens.savedZoom + Math.log(scale) / Math.log(FULL_PINCH);
 	const pinch = Gesture.Pinch()
 		.runOnJS(true)
-		.onStart(() => {
-			zoomBefore.current = zoom;
-		})
-		.onUpdate(({ scale }) =>
-			onZoom(zoomBefore.current + Math.log(scale) / Math.log(FULL_PINCH)),
-		);
+		.onUpdate(({ scale }) => lens.onZoom(zoomAt(scale)))
+		.onEnd(({ scale }) => lens.onZoomEnd(zoomAt(scale)));
 
 	return (
 		<GestureDetector gesture={pinch} touchAction="pan-y">

@@ -1,33 +1,44 @@
 import clamp from "lodash/clamp";
 import round from "lodash/round";
-import { Platform } from "react-native";
+import { type SharedValue, useSharedValue } from "react-native-reanimated";
 import { z } from "zod";
-import type { Lens } from "@/components/scan/ScanCamera";
 import { useRemembered } from "@/hooks/useRemembered";
+
+export type Lens = {
+	isTorchOn: boolean;
+	isFront: boolean;
+	/** Where the slider stands, from 0 to 1. A drag moves it without redrawing the screen. */
+	zoom: SharedValue<number>;
+	/** Where it was last let go. */
+	savedZoom: number;
+	onTorch: () => void;
+	onFlip: () => void;
+	onZoom: (zoom: number) => void;
+	onZoomEnd: (zoom: number) => void;
+};
 
 const SWITCH = z.boolean().catch(false);
 const ZOOM = z.number().min(0).max(1).catch(0);
 
-// The camera's own 0 to 1 runs far past what reads a label. These spans give about 1× to 5×:
-// iOS raises its largest factor to that power; Android multiplies it, so its first tenth does nothing.
-const [NEAREST, FARTHEST] = Platform.select<[number, number]>({
-	ios: [0, 0.35],
-	android: [0.1, 0.5],
-	default: [0, 1],
-});
+const inRange = (zoom: number) => round(clamp(zoom, 0, 1), 2);
 
 /** Torch, side and zoom, as the user last left them. */
 export function useLens(): Lens {
 	const [wantsTorch, setTorch] = useRemembered("camera.torch", SWITCH);
 	const [isFront, setFront] = useRemembered("camera.front", SWITCH);
-	const [zoom, setZoom] = useRemembered("camera.zoom", ZOOM);
+	const [savedZoom, saveZoom] = useRemembered("camera.zoom", ZOOM);
+	const zoom = useSharedValue(savedZoom);
 	return {
 		isTorchOn: wantsTorch && !isFront,
 		isFront,
 		zoom,
-		cameraZoom: zoom && NEAREST + zoom * (FARTHEST - NEAREST),
+		savedZoom,
 		onTorch: () => setTorch(!wantsTorch),
 		onFlip: () => setFront(!isFront),
-		onZoom: (wanted) => setZoom(round(clamp(wanted, 0, 1), 2)),
+		onZoom: (wanted) => zoom.set(inRange(wanted)),
+		onZoomEnd(wanted) {
+			zoom.set(inRange(wanted));
+			saveZoom(inRange(wanted));
+		},
 	};
 }

@@ -20,7 +20,7 @@ import { prepareDecoder } from "@/services/platform/decoder";
 import { pickImage } from "@/services/platform/pickImage";
 import { readCodesIn } from "@/services/platform/readImage";
 import { useScanHolds } from "@/stores/scanHold";
-import { dismissScreenToast, reportFailure, showToast } from "@/stores/toast";
+import { reportFailure, showToast } from "@/stores/toast";
 
 const interpret = (decoded: Decoded) =>
 	interpretScan(decoded, ledger.index.byQrId);
@@ -60,7 +60,6 @@ export function useScanControls(
 	}, [isListening, gate]);
 
 	async function scanPhoto() {
-		dismissScreenToast();
 		const image = await pickImage();
 		if (!image) return;
 		const codes = await readCodesIn(

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { ButtonRow } from "@/components/ui/ButtonRow";
+import { KeyboardSpacer } from "@/components/ui/KeyboardSpacer";
 import { colors, space } from "@/constants/theme";
 
 type EmptyStateProps = {
@@ -34,6 +35,7 @@ export function EmptyState({
 			<View style={styles.actions}>
 				<ButtonRow>{children}</ButtonRow>
 			</View>
+			<KeyboardSpacer />
 		</ScrollView>
 	);
 }

@@ -1,6 +1,8 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { RevealInForm } from "@/components/ui/FormBody";
+import { SpokenText } from "@/components/ui/SpokenText";
 import { colors, space, TOUCH_SIZE } from "@/constants/theme";
 
 export type FieldFrameProps = {
@@ -8,6 +10,8 @@ export type FieldFrameProps = {
 	problem?: string;
 	/** Worth knowing, but it does not block saving. */
 	note?: string;
+	/** Each new value scrolls the field and its error into view. */
+	revealKey?: unknown;
 	/** Such as suggestions. */
 	below?: ReactNode;
 };
@@ -18,23 +22,29 @@ export function FieldFrame({
 	problem,
 	note,
 	below,
+	revealKey,
 	children,
 }: FieldFrameProps & { children: ReactNode }) {
+	const frame = useRef<View>(null);
+	const reveal = use(RevealInForm);
+	useEffect(() => {
+		if (revealKey && frame.current) reveal(frame.current);
+	}, [revealKey, reveal]);
 	return (
-		<View style={styles.field}>
+		<View ref={frame} collapsable={false} style={styles.field}>
 			<AppText variant="label">{label}</AppText>
 			<View style={[styles.box, problem !== undefined && styles.refused]}>
 				{children}
 			</View>
 			{problem !== undefined && (
-				<AppText role="alert" variant="note" color={colors.error}>
+				<SpokenText isNews role="alert" variant="note" color={colors.error}>
 					{problem}
-				</AppText>
+				</SpokenText>
 			)}
 			{problem === undefined && note !== undefined && (
-				<AppText aria-live="polite" variant="note" color={colors.caution}>
+				<SpokenText isNews variant="note" color={colors.caution}>
 					{note}
-				</AppText>
+				</SpokenText>
 			)}
 			{below}
 		</View>

@@ -15,7 +15,7 @@ type JobPanelProps = {
 export function JobPanel({ title, done, total, onCancel }: JobPanelProps) {
 	useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 	return (
-		<Panel title={title} message="Keep the app open." onClose={onCancel}>
+		<Panel title={title} message="Keep the app open." isFirm onClose={onCancel}>
 			<View style={styles.well}>
 				<ProgressBar label={title} done={done} total={total} />
 			</View>

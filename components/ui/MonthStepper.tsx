@@ -4,8 +4,8 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ChevronsLeft from "lucide-react-native/icons/chevrons-left";
 import ChevronsRight from "lucide-react-native/icons/chevrons-right";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
+import { SpokenText } from "@/components/ui/SpokenText";
 import { FIRST_YEAR, formatMonth, LAST_YEAR, type Month } from "@/domain/days";
 
 type MonthStepperProps = { month: Month; onChange: (month: Month) => void };
@@ -18,32 +18,31 @@ export function MonthStepper({ month, onChange }: MonthStepperProps) {
 			<IconButton
 				label="Previous year"
 				icon={ChevronsLeft}
+				repeats
 				onPress={step(-12)}
 				style={styles.arrow}
 			/>
 			<IconButton
 				label="Previous month"
 				icon={ChevronLeft}
+				repeats
 				onPress={step(-1)}
 				style={styles.arrow}
 			/>
-			<AppText
-				aria-live="polite"
-				variant="strong"
-				centered
-				style={styles.month}
-			>
+			<SpokenText variant="strong" centered style={styles.month}>
 				{formatMonth(month)}
-			</AppText>
+			</SpokenText>
 			<IconButton
 				label="Next month"
 				icon={ChevronRight}
+				repeats
 				onPress={step(1)}
 				style={styles.arrow}
 			/>
 			<IconButton
 				label="Next year"
 				icon={ChevronsRight}
+				repeats
 				onPress={step(12)}
 				style={styles.arrow}
 			/>

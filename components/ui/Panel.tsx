@@ -1,5 +1,4 @@
 import {
-	Cancel,
 	Content,
 	Description,
 	Overlay,
@@ -7,19 +6,15 @@ import {
 	Root,
 	Title,
 } from "@rn-primitives/alert-dialog";
-import type { ReactNode } from "react";
-import {
-	Platform,
-	Pressable,
-	ScrollView,
-	StyleSheet,
-	type ViewStyle,
-} from "react-native";
+import { type ReactNode, useId } from "react";
+import { Platform, ScrollView, StyleSheet, type ViewStyle } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
+import { usePanelIsBehind } from "@/components/ui/openPanels";
+import { TouchArea } from "@/components/ui/Touchable";
 import { CONTENT_WIDTH, colors, RADIUS, space } from "@/constants/theme";
 
 type PanelProps = {
@@ -27,6 +22,8 @@ type PanelProps = {
 	message?: string;
 	closeLabel?: string;
 	onClose: () => void;
+	/** Only its own button closes it: not the dimmed area, Back or Escape. */
+	isFirm?: boolean;
 	/** The button beside Cancel. */
 	action?: ReactNode;
 	children?: ReactNode;
@@ -38,24 +35,30 @@ export function Panel({
 	message,
 	closeLabel = "Cancel",
 	onClose,
+	isFirm,
 	action,
 	children,
 }: PanelProps) {
 	const insets = useSafeAreaInsets();
+	const id = useId();
+	const isBehind = usePanelIsBehind(id);
+	const dismiss = () => {
+		if (!isFirm) onClose();
+	};
 	return (
-		<Root open onOpenChange={onClose} style={styles.anchor}>
+		<Root open onOpenChange={dismiss} style={styles.anchor}>
 			<Portal>
-				<Overlay style={styles.scrim}>
+				{/* Without a key, a panel that follows another inherits its dead Back handler. */}
+				<Overlay
+					key={id}
+					aria-hidden={isBehind || undefined}
+					style={styles.scrim}
+				>
 					<KeyboardAvoidingView
 						behavior="padding"
 						style={[styles.stack, { paddingTop: insets.top }]}
 					>
-						<Pressable
-							accessible={false}
-							tabIndex={-1}
-							onPress={onClose}
-							style={styles.outside}
-						/>
+						<TouchArea onPress={dismiss} style={styles.outside} />
 						<Content
 							style={StyleSheet.flatten([
 								styles.panel,
@@ -80,9 +83,7 @@ export function Panel({
 								{children}
 							</ScrollView>
 							<ButtonRow>
-								<Cancel asChild>
-									<Button tone="plain" label={closeLabel} />
-								</Cancel>
+								<Button tone="plain" label={closeLabel} onPress={onClose} />
 								{action}
 							</ButtonRow>
 						</Content>

@@ -5,6 +5,7 @@ import {
 } from "@shopify/flash-list";
 import { memo, use, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
+import { KeyboardSpacer } from "@/components/ui/KeyboardSpacer";
 import { IsCovered } from "@/components/ui/ScreenFrame";
 import { space } from "@/constants/theme";
 
@@ -31,6 +32,7 @@ function List<Item>({ resetKey, ...props }: RowListProps<Item>) {
 			overrideProps={FIRST_PASS}
 			drawDistance={DRAW_DISTANCE}
 			keyboardShouldPersistTaps="handled"
+			ListFooterComponent={KeyboardSpacer}
 			contentContainerStyle={styles.content}
 			{...props}
 		/>

@@ -18,7 +18,10 @@ type SearchFieldProps = {
 	onChange: (text: string) => void;
 	placeholder: string;
 	autoFocus?: boolean;
+	autoCapitalize?: "none" | "words";
 	onFocus?: () => void;
+	/** The keyboard's own key. */
+	onSubmit?: () => void;
 };
 
 export function SearchField({
@@ -26,7 +29,9 @@ export function SearchField({
 	onChange,
 	placeholder,
 	autoFocus,
+	autoCapitalize = "none",
 	onFocus,
+	onSubmit,
 }: SearchFieldProps) {
 	const text = useOwnText(value, onChange);
 	const [isFocused, setFocused] = useState(false);
@@ -46,7 +51,8 @@ export function SearchField({
 					onFocus?.();
 				}}
 				onBlur={() => setFocused(false)}
-				autoCapitalize="none"
+				onSubmitEditing={onSubmit}
+				autoCapitalize={autoCapitalize}
 				autoCorrect={false}
 				enterKeyHint="search"
 				keyboardAppearance="dark"

@@ -3,15 +3,22 @@ import type { LucideIcon } from "lucide-react-native";
 import { useRef } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, {
+	type SharedValue,
+	useAnimatedStyle,
+} from "react-native-reanimated";
 import { Icon } from "@/components/ui/Icon";
+import { acceptTouch, noteTouch } from "@/components/ui/tapGuard";
 import { colors, RADIUS, space, TOUCH_SIZE } from "@/constants/theme";
 
 type SliderProps = {
 	label: string;
 	icon: LucideIcon;
-	/** From 0 to 1. */
+	/** From 0 to 1: where the thumb is, and where it was last let go. */
+	position: SharedValue<number>;
 	value: number;
-	onChange: (value: number) => void;
+	onMove: (value: number) => void;
+	onRelease: (value: number) => void;
 };
 
 const THUMB = 24;
@@ -26,17 +33,30 @@ const STEPS: Record<string, number> = {
 	ArrowDown: -0.1,
 };
 
-export function Slider({ label, icon, value, onChange }: SliderProps) {
+export function Slider({
+	label,
+	icon,
+	position,
+	value,
+	onMove,
+	onRelease,
+}: SliderProps) {
 	const width = useRef(0);
-	const change = (wanted: number) => onChange(clamp(wanted, 0, 1));
-	const step = (name: string) => STEPS[name] && change(value + STEPS[name]);
-	const follow = ({ x }: { x: number }) =>
-		change((x - THUMB / 2) / (width.current - THUMB));
+	const step = (name: string) =>
+		STEPS[name] && onRelease(clamp(value + STEPS[name], 0, 1));
+	const valueAt = (x: number) =>
+		clamp((x - THUMB / 2) / (width.current - THUMB), 0, 1);
 	const drag = Gesture.Pan()
+		.withTestId(label)
 		.runOnJS(true)
-		.minDistance(0)
-		.onBegin(follow)
-		.onUpdate(follow);
+		.minDistance(2)
+		.onUpdate(({ x }) => onMove(valueAt(x)))
+		.onFinalize(({ x }, wasDragged) => {
+			if (acceptTouch() || wasDragged) onRelease(valueAt(x));
+		});
+	const filled = useAnimatedStyle(() => ({
+		width: `${position.get() * 100}%`,
+	}));
 	const keys = Platform.OS === "web" && {
 		onKeyDown: ({ key }: { key: string }) => step(key),
 	};
@@ -48,7 +68,9 @@ export function Slider({ label, icon, value, onChange }: SliderProps) {
 			<GestureDetector gesture={drag}>
 				<View
 					accessible
-					role="slider"
+					// iOS does not let a screen reader adjust `role="slider"`.
+					accessibilityRole="adjustable"
+					onStartShouldSetResponderCapture={noteTouch}
 					tabIndex={0}
 					aria-label={label}
 					aria-valuemin={0}
@@ -63,7 +85,7 @@ export function Slider({ label, icon, value, onChange }: SliderProps) {
 					style={styles.reach}
 				>
 					<View style={styles.track}>
-						<View style={[styles.filled, { width: `${percent}%` }]} />
+						<Animated.View style={[styles.filled, filled]} />
 						<View style={styles.thumb} />
 					</View>
 				</View>

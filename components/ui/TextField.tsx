@@ -17,12 +17,19 @@ export function TextField({
 	problem,
 	note,
 	below,
+	revealKey,
 	unit,
 	...input
 }: TextFieldProps) {
 	const text = useOwnText(input.value, input.onChangeText);
 	return (
-		<FieldFrame label={label} problem={problem} note={note} below={below}>
+		<FieldFrame
+			label={label}
+			problem={problem}
+			note={note}
+			below={below}
+			revealKey={revealKey}
+		>
 			<TextInput
 				aria-label={label}
 				aria-invalid={problem !== undefined}

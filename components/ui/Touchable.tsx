@@ -1,5 +1,7 @@
 import { useState } from "react";
 import {
+	type GestureResponderEvent,
+	// biome-ignore lint/style/noRestrictedImports: this is the shared pressable
 	Pressable,
 	type PressableProps,
 	type StyleProp,
@@ -7,12 +9,38 @@ import {
 	type ViewStyle,
 } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
+import { acceptTouch, noteTouch } from "@/components/ui/tapGuard";
 
-export type TouchableProps = Omit<PressableProps, "style"> & {
+type GuardedProps = PressableProps & {
+	/** A stepper: quick taps on it all count. */
+	repeats?: boolean;
+};
+
+export type TouchableProps = Omit<GuardedProps, "style"> & {
 	/** What a screen reader calls it. */
 	label: string;
 	style?: StyleProp<ViewStyle>;
 };
+
+/** Every control's handlers pass through here, so that a double tap is one tap. */
+function guarded<Props extends GuardedProps>({ repeats, ...props }: Props) {
+	const once = (handler: PressableProps["onPress"]) =>
+		handler &&
+		((event: GestureResponderEvent) => {
+			if (acceptTouch(event, repeats)) handler(event);
+		});
+	return {
+		...props,
+		onStartShouldSetResponderCapture: noteTouch,
+		onPress: once(props.onPress),
+		onLongPress: once(props.onLongPress),
+	};
+}
+
+/** For a finger alone, such as a backdrop. A screen reader and a keyboard have another way to the same end. */
+export function TouchArea(props: GuardedProps) {
+	return <Pressable accessible={false} tabIndex={-1} {...guarded(props)} />;
+}
 
 /** Dims while pressed. For rows and other wide targets. */
 export function Touchable({ label, style, disabled, ...rest }: TouchableProps) {
@@ -21,7 +49,7 @@ export function Touchable({ label, style, disabled, ...rest }: TouchableProps) {
 			role="button"
 			aria-label={label}
 			disabled={disabled}
-			{...rest}
+			{...guarded(rest)}
 			style={({ pressed }) => [style, (pressed || disabled) && styles.dimmed]}
 		/>
 	);
@@ -43,7 +71,7 @@ export function SpringyTouchable({
 			role="button"
 			aria-label={label}
 			disabled={disabled}
-			{...rest}
+			{...guarded(rest)}
 			onPressIn={() => setPressed(true)}
 			onPressOut={() => setPressed(false)}
 			style={[

@@ -2,6 +2,7 @@ import JSZip from "jszip";
 import { checkBackup } from "@/services/backup/restoreBackup";
 import { writeBackup } from "@/services/backup/writeBackup";
 import { updateSettings } from "@/services/ledger/settings";
+import { FORMAT_VERSION } from "@/services/storage/upgrades";
 import { RECORD } from "@/services/zip/zipLayout";
 import {
 	backupOf,
@@ -156,7 +157,11 @@ test.each<[string, (archive: Buffer) => any, RegExp]>([
 		(it) => rezipped(it, (zip) => zip.file("old/ledger.json", "{}")),
 		/several backups/,
 	],
-	["a newer version", setInDump("schemaVersion", 2), /newer version/],
+	[
+		"a newer version",
+		setInDump("schemaVersion", FORMAT_VERSION + 1),
+		/newer version/,
+	],
 	["another app's JSON", dumpOf("[]"), /no schemaVersion/],
 	["broken JSON", dumpOf("{"), /not JSON/],
 	["another encoding", dumpOf(new Uint8Array([34, 0xf6, 34])), /UTF-8/],

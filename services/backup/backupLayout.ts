@@ -1,16 +1,42 @@
 import sumBy from "lodash/sumBy";
 import { type Photo, photoPath } from "@/domain/photo";
+import type { ZipFault } from "@/services/zip/zipFault";
 import { sizeAsZip } from "@/services/zip/zipLayout";
 import { Refusal } from "@/utils/failure";
+import type { OnProgress } from "@/utils/progress";
 import { groupDigits } from "@/utils/text";
-
-/** Awaited often during a job. It may let the screen draw, or throw to stop the job. */
-export type OnProgress = (done: number, total: number) => unknown;
 
 export const DUMP_NAME = "ledger.json";
 
 /** A photo is found by its ID. The path in its row means nothing on another phone. */
 export const entryNameOf = (photo: Photo): string => photoPath(photo.id);
+
+export const damaged = (cause: string) =>
+	new Refusal(`This backup is damaged. ${cause}`);
+
+/** What is wrong with a zip, said of a backup. */
+export function refusalFor({ kind, entryName }: ZipFault): Refusal {
+	switch (kind) {
+		case "notAZip":
+			return new Refusal("This file is not a backup: it is no zip archive.");
+		case "cutShort":
+			return new Refusal(
+				"This backup is cut short. Copy it to this phone again.",
+			);
+		case "badDirectory":
+			return damaged("Its list of files cannot be read.");
+		case "password":
+			return new Refusal(
+				"This archive has a password. Unpack it, and zip it again without one.",
+			);
+		case "compression":
+			return new Refusal(
+				"This archive uses a compression that the app cannot read. Unpack it, and zip it again with the usual settings.",
+			);
+		default:
+			return damaged(`${entryName} in it has been altered.`);
+	}
+}
 
 const MB = 1_000_000;
 const MAX_BYTES = 2000 * MB;

@@ -1,12 +1,11 @@
 import chunk from "lodash/chunk";
 import { z } from "zod";
 import type { Moment } from "@/domain/days";
-import { DUMP_NAME } from "@/services/backup/backupLayout";
+import { DUMP_NAME, damaged } from "@/services/backup/backupLayout";
 import { BrokenLedger, checkLedger } from "@/services/ledger/checkLedger";
-import { FORMAT_VERSION } from "@/services/storage/format";
-import { moment } from "@/services/storage/rowSchemas";
-import type { Tables } from "@/services/storage/store";
-import { damaged } from "@/services/zip/zipDirectory";
+import { moment } from "@/services/storage/tableSpec";
+import { BACKED_UP_TABLES, type Tables } from "@/services/storage/tables";
+import { FORMAT_VERSION } from "@/services/storage/upgrades";
 import { Refusal } from "@/utils/failure";
 import { joinBytes } from "@/utils/joinBytes";
 
@@ -25,10 +24,10 @@ export async function encodeDump(
 	add(
 		`{"schemaVersion":${FORMAT_VERSION},"createdAt":"${createdAt}","tables":{`,
 	);
-	for (const [place, [table, rows]] of Object.entries(tables).entries()) {
+	for (const [place, table] of BACKED_UP_TABLES.entries()) {
 		add(`${place > 0 ? "," : ""}\n"${table}":[`);
 		const steps = chunk<object>(
-			rows,
+			tables[table],
 			table === "roundResults" ? 1 : ROWS_PER_STEP,
 		);
 		for (const [step, some] of steps.entries()) {
@@ -89,7 +88,7 @@ export async function decodeDump(
 	const dump = dated.safeParse(json).data;
 	if (!dump) throw damaged("It has no date.");
 	try {
-		return { ...dump, tables: await checkLedger(dump.tables, pause) };
+		return { ...dump, tables: await checkLedger(dump.tables, pause, version) };
 	} catch (error) {
 		throw error instanceof BrokenLedger ? damaged(error.message) : error;
 	}

@@ -1,9 +1,11 @@
+import noop from "lodash/noop";
 import { photoPath } from "@/domain/photo";
 import {
 	DUMP_NAME,
+	damaged,
 	eachWithProgress,
 	entryNameOf,
-	type OnProgress,
+	refusalFor,
 	refuseIfOverLimit,
 	refuseIfTooLarge,
 } from "@/services/backup/backupLayout";
@@ -14,13 +16,14 @@ import {
 	removeUnusedFiles,
 } from "@/services/ledger/photoFiles";
 import {
-	damaged,
 	readDirectory,
 	type ZipEntry,
 	type ZipSource,
 } from "@/services/zip/zipDirectory";
-import { readEntry, verifyEntry } from "@/services/zip/zipReader";
+import { ZipFault } from "@/services/zip/zipFault";
+import { readEntry, streamEntry } from "@/services/zip/zipReader";
 import { Refusal } from "@/utils/failure";
+import type { OnProgress } from "@/utils/progress";
 
 /** An archive that has passed every check. */
 export type CheckedBackup = Dump & {
@@ -42,23 +45,36 @@ function findDump(entries: readonly ZipEntry[]): ZipEntry {
 }
 
 /** Reads and checks the whole archive, and changes nothing. */
-export async function checkBackup(
+export function checkBackup(
+	source: ZipSource,
+	onProgress: OnProgress,
+): Promise<CheckedBackup> {
+	return checkArchive(source, onProgress).catch((error) => {
+		throw error instanceof ZipFault ? refusalFor(error) : error;
+	});
+}
+
+async function checkArchive(
 	source: ZipSource,
 	onProgress: OnProgress,
 ): Promise<CheckedBackup> {
 	const pause = () => onProgress(0, 1);
 	refuseIfOverLimit(source.size);
+	await source.prepare?.(onProgress);
 	const entries = await readDirectory(source, pause);
 	const dumpEntry = findDump(entries);
 	refuseIfTooLarge(entries);
 	const byName = new Map(entries.map((entry) => [entry.name, entry]));
 	if (byName.size < entries.length) throw damaged("It lists a file twice.");
 
-	const dump = await decodeDump(await verifyEntry(source, dumpEntry), pause);
+	const dump = await decodeDump(
+		await readEntry(source, dumpEntry, pause),
+		pause,
+	);
 	await eachWithProgress(
 		entries.filter((entry) => entry !== dumpEntry),
 		onProgress,
-		(entry) => verifyEntry(source, entry),
+		(entry) => streamEntry(source, entry, noop),
 	);
 
 	const folder = dumpEntry.name.slice(0, -DUMP_NAME.length);
@@ -109,6 +125,6 @@ export async function restoreBackup(
 		ledger.store.replaceAll({ ...tables, settings, photos });
 	} catch (error) {
 		await removeUnusedFiles(ledger, files, paths);
-		throw error;
+		throw error instanceof ZipFault ? refusalFor(error) : error;
 	}
 }

@@ -96,7 +96,7 @@ test.each([
 			const fault = faultAt(first, length);
 			const files = fault.files(own.files);
 			const { ledger } = launch(fault.storage(own.storage));
-			await tendPhotoFiles(ledger, files, true).swept;
+			await tendPhotoFiles(ledger, files, () => false).swept;
 			const { size, read } = sourceOf(other.archive);
 			const onProgress = fault.before(quietly);
 
@@ -118,7 +118,7 @@ test.each([
 				expect(own.files.values.size).toBe(expected.photos.length);
 
 			const relaunched = launch(own.storage);
-			await tendPhotoFiles(relaunched.ledger, own.files, true).swept;
+			await tendPhotoFiles(relaunched.ledger, own.files, () => false).swept;
 			expect(relaunched.stored.problem()).toBeUndefined();
 			expect(keptBy(relaunched.ledger, own.files)).toEqual(expected);
 			expect(own.files.values.size).toBe(expected.photos.length);
@@ -154,7 +154,8 @@ test("an unreadable ledger keeps its photos until a restore has replaced it", as
 	for (const { values } of own.storage.instances) values.set("head", "{");
 	const { ledger, stored } = launch(own.storage);
 	const paths = await own.files.list();
-	await tendPhotoFiles(ledger, own.files, !stored.problem()).swept;
+	await tendPhotoFiles(ledger, own.files, () => Boolean(stored.problem()))
+		.swept;
 
 	const full = { ...own.files, write: () => Promise.reject(new Error("Full")) };
 	await expect(restore(ledger, full, other.archive)).rejects.toThrow("Full");

@@ -3,7 +3,6 @@ import {
 	DUMP_NAME,
 	eachWithProgress,
 	entryNameOf,
-	type OnProgress,
 	refuseIfTooLarge,
 } from "@/services/backup/backupLayout";
 import { encodeDump } from "@/services/backup/dump";
@@ -13,6 +12,7 @@ import type { PhotoFiles } from "@/services/ledger/photoFiles";
 import { tablesOf } from "@/services/ledger/wholeLedger";
 import { createZipWriter } from "@/services/zip/zipWriter";
 import { Refusal } from "@/utils/failure";
+import type { OnProgress } from "@/utils/progress";
 
 /** Streams the archive through `write`. Anything that a restore would refuse is refused before the first byte. */
 export async function writeBackup(

@@ -29,7 +29,7 @@ export function applyImport(
 		if (counter.lastQrSeq > lastQrSeq)
 			updateSettings(ledger, { lastQrSeq: counter.lastQrSeq });
 		for (const { device, changes } of updates)
-			editDevice(ledger, device.id, changes);
-		return inputs.map((input) => addDevice(ledger, input));
+			editDevice(ledger, device.id, changes, "import");
+		return inputs.map((input) => addDevice(ledger, input, "import"));
 	});
 }

@@ -9,7 +9,7 @@ import {
 	type SheetRow,
 	textOf,
 } from "@/services/xlsx/workbook";
-import { eachPaced } from "@/services/zip/drainPaced";
+import { eachPaced } from "@/utils/progress";
 
 export type Column = {
 	index: number;

@@ -51,6 +51,8 @@ export const HEADINGS: Record<FieldKey, string> = {
 		purchased time, purchase time, acquisition date, date acquired, acquired on, acquired, date bought, bought on, bought,
 		invoice date, 購入日, 購入年月日, 購入年月, 取得日, 取得年月日, 取得年月, 導入日, Kaufdatum, Anschaffungsdatum, Einkaufsdatum,
 		Date d'achat, Date d'acquisition, Fecha de compra, Fecha de adquisición`,
+	discardedOn: `discarded on, discard date, disposal date, date of disposal, disposed on, retired on, retirement date,
+		廃棄日, 除却日, Abgangsdatum, Date de sortie, Fecha de baja`,
 	purchasePrice: `purchase price, purchase cost, purchased price, purchase value, purchase amount, acquisition cost,
 		acquisition price, original cost, price paid, unit price, unit cost, cost, price, valuation,
 		購入価格, 購入金額, 取得価額, 取得価格, 取得金額, 価格, 単価, 金額, Einkaufspreis, Kaufpreis, Anschaffungskosten,

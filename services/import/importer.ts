@@ -3,7 +3,7 @@ import { type HeadedSheet, headedSheetOf } from "@/services/import/headedSheet";
 import { matchColumns } from "@/services/import/matchColumns";
 import { type IncomingFile, readSheet } from "@/services/import/readSheet";
 import { type Survey, surveySheet } from "@/services/import/survey";
-import type { OnProgress } from "@/services/zip/drainPaced";
+import type { OnProgress } from "@/utils/progress";
 
 // The app loads this file on demand, and reaches the later steps through it.
 export { applyImport } from "@/services/import/applyImport";

@@ -15,7 +15,7 @@ import { createRepeatCheck } from "@/services/import/repeats";
 import type { Survey } from "@/services/import/survey";
 import type { Ledger } from "@/services/ledger/ledger";
 import { textOf } from "@/services/xlsx/workbook";
-import { eachPaced, type OnProgress } from "@/services/zip/drainPaced";
+import { eachPaced, type OnProgress } from "@/utils/progress";
 import { groupDigits } from "@/utils/text";
 
 export type Addition = { row: number; input: DeviceInput; isRepeat: boolean };

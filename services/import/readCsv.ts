@@ -13,8 +13,7 @@ import {
 	isBlank,
 	type SheetRow,
 } from "@/services/xlsx/workbook";
-import type { OnProgress } from "@/services/zip/drainPaced";
-import { createPace } from "@/utils/pace";
+import { type OnProgress, restIfDue } from "@/utils/progress";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const BATCH_LENGTH = 65_536;
@@ -56,12 +55,11 @@ function cellsOf(texts: string[], row: number): SheetRow["cells"] {
 
 export async function readCsv(
 	fileText: string,
-	onProgress?: OnProgress,
+	onProgress: OnProgress = restIfDue,
 ): Promise<IncomingSheet> {
 	const text = fileText.replace(/\r\n?/g, "\n");
 	const delimiter = delimiterOf(text);
 	const rows: SheetRow[] = [];
-	const pace = createPace();
 	let number = 0;
 	let length = BATCH_LENGTH;
 	for (let from = 0; from < text.length; ) {
@@ -82,10 +80,7 @@ export async function readCsv(
 		}
 		from += isLast ? length : meta.cursor;
 		length = data.length > 0 ? BATCH_LENGTH : length * 2;
-		if (pace.isDue()) {
-			onProgress?.(from, text.length);
-			await pace.rest();
-		}
+		await onProgress(from, text.length);
 	}
 	return { rows, format: "csv", is1904: false };
 }

@@ -1,7 +1,7 @@
 import memoize from "lodash/memoize";
 import type { DeviceFields } from "@/domain/device";
 import { parseField } from "@/domain/draft";
-import { FIELD_KEYS, FIELDS, type FieldKey } from "@/domain/fields";
+import { FIELD_KEYS, FIELDS, type Field, type FieldKey } from "@/domain/fields";
 import {
 	type Currency,
 	type DecimalMark,
@@ -51,7 +51,7 @@ function translationsFor(
 	choices: Choices,
 	survey: Survey,
 	currency: Currency,
-): Partial<Record<FieldKey, Translation>> {
+): Partial<Record<Field["input"], Translation>> {
 	const dayOrder = survey.dayOrder.evident ?? choices.dayOrder;
 	const columnMark = survey.decimalMark.evident ?? choices.decimalMark;
 
@@ -90,7 +90,7 @@ function translationsFor(
 
 	return {
 		qrId: code,
-		serial: code,
+		code,
 		status: memoize((word: string) => {
 			const value = knownStatus(word) ?? choices.statuses.get(wordKey(word));
 			return value
@@ -99,13 +99,13 @@ function translationsFor(
 		}),
 		ip: orBlank((text) => ({ value: /^dhcp$/i.test(text) ? "" : text })),
 		mac: orBlank((text) => ({ value: text })),
-		purchaseDate: orBlank(day),
-		purchasePrice: orBlank((text, cell) =>
+		day: orBlank(day),
+		amount: orBlank((text, cell) =>
 			typeof plainValue(cell) === "number"
 				? amount(textOf(plainValue(cell)), ".")
 				: amount(text),
 		),
-		usefulLifeYears: orBlank((text, cell) => ({
+		years: orBlank((text, cell) => ({
 			value:
 				text.length > MAX_NUMBER_LENGTH
 					? text
@@ -154,7 +154,9 @@ export function createRowReader(
 					: "The cell's formula has no saved result. Open the file in a spreadsheet program and save it again.",
 			};
 		}
-		const typed = translations[key]?.(text, cell) ?? { value: text };
+		const typed = translations[FIELDS[key].input]?.(text, cell) ?? {
+			value: text,
+		};
 		return typed.problem === undefined
 			? parseField(key, typed.value, currency)
 			: typed;

@@ -8,7 +8,7 @@ import {
 } from "@/services/xlsx/limits";
 import { readXlsx } from "@/services/xlsx/readXlsx";
 import type { IncomingSheet } from "@/services/xlsx/workbook";
-import type { OnProgress } from "@/services/zip/drainPaced";
+import { type OnProgress, restIfDue } from "@/utils/progress";
 
 export type IncomingFile = Omit<PickedDocument, "release">;
 
@@ -38,8 +38,8 @@ function decode(bytes: Uint8Array, name: string): string {
 
 /** The cells of an .xlsx or CSV file, which is told by its content. Anything else is refused with the cause. */
 export async function readSheet(
-	{ name, size, read }: IncomingFile,
-	onProgress?: OnProgress,
+	{ name, size, prepare, read }: IncomingFile,
+	onProgress: OnProgress = restIfDue,
 ): Promise<IncomingSheet> {
 	if (size === 0) throw unreadable("It is empty.");
 	if (size > MAX_FILE_MB * MEGABYTE) {
@@ -47,6 +47,7 @@ export async function readSheet(
 			`It is over the limit of ${MAX_FILE_MB} MB. Save the sheet of devices in a file of its own.`,
 		);
 	}
+	await prepare?.(onProgress);
 	const bytes = await read(0, size);
 	const startsWith = (signature: number[]) =>
 		signature.every((byte, index) => bytes[index] === byte);

@@ -9,7 +9,7 @@ import {
 import { knownKind, knownStatus, wordKey } from "@/services/import/knownWords";
 import { type DayOrder, readWrittenDay } from "@/services/import/writtenDays";
 import { type Cell, textOf } from "@/services/xlsx/workbook";
-import { eachPaced } from "@/services/zip/drainPaced";
+import { eachPaced } from "@/utils/progress";
 import { narrow } from "@/utils/text";
 
 type Question<Answer> = {

@@ -14,7 +14,7 @@ import {
 import { qrCodeOf } from "@/domain/qrCode";
 import { readGreyPng } from "@/services/labels/greyPng";
 import { letScreenDraw } from "@/utils/letScreenDraw";
-import { createPace } from "@/utils/pace";
+import type { OnProgress } from "@/utils/progress";
 
 /** A label's name and ID as a greyscale PNG, and where on the label it goes. */
 export type Lettering = { png: Uint8Array; box: Box };
@@ -24,8 +24,7 @@ export type SheetJob = {
 	stock: Stock;
 	/** Places of the first sheet that are already used. */
 	skipped: number;
-	onProgress(done: number): void;
-	isCancelled(): boolean;
+	onProgress: OnProgress;
 };
 
 const POINTS_PER_MM = 72 / 25.4;
@@ -58,13 +57,13 @@ function embedGrey({ context }: PDFDocument, png: Uint8Array): PDFRef {
 }
 
 /**
- * The labels as a PDF at true size, or undefined once cancelled. Codes are vectors.
+ * The labels as a PDF at true size. Codes are vectors.
  * Text is a picture from `letter`, since no one font that could be embedded has every script.
  */
 export async function writeSheets(
-	{ labels, stock, skipped, onProgress, isCancelled }: SheetJob,
+	{ labels, stock, skipped, onProgress }: SheetJob,
 	letter: (label: Label, layout: LabelLayout) => Lettering,
-): Promise<Uint8Array | undefined> {
+): Promise<Uint8Array> {
 	await letScreenDraw();
 	const pdf = await PDFDocument.create({ updateMetadata: false });
 	pdf.setTitle("Equipment labels");
@@ -73,7 +72,6 @@ export async function writeSheets(
 	const perSheet = labelsPerSheet(stock);
 	const pageWidth = stock.paper.width * POINTS_PER_MM;
 	const pageHeight = stock.paper.height * POINTS_PER_MM;
-	const pace = createPace();
 
 	for (let done = 0; done < labels.length; ) {
 		const page = pdf.addPage([pageWidth, pageHeight]).node;
@@ -83,11 +81,7 @@ export async function writeSheets(
 		];
 		let place = done === 0 ? skipped : 0;
 		for (const label of labels.slice(done, done + perSheet - place)) {
-			if (done === 0 || pace.isDue()) {
-				onProgress(done);
-				await pace.rest();
-				if (isCancelled()) return undefined;
-			}
+			await onProgress(done, labels.length);
 			const cell = cellAt(stock, place++);
 			const { png, box } = letter(label, layout);
 			const text = page.newXObject("Text", embedGrey(pdf, png));

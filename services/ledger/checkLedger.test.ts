@@ -11,13 +11,21 @@ import {
 	checkDevice,
 	recordScan,
 } from "@/services/ledger/checks";
-import { addDevice, deleteDevice, setStatus } from "@/services/ledger/devices";
+import { addDevice, deleteDevice } from "@/services/ledger/devices";
 import { addPhoto } from "@/services/ledger/photos";
 import { finishRound, startRound } from "@/services/ledger/rounds";
 import { updateSettings } from "@/services/ledger/settings";
 import { tablesOf } from "@/services/ledger/wholeLedger";
+import { createMemoryStore } from "@/services/storage/memoryStore";
 import { fillEveryTable, mapFiles } from "@/tests/support/backups";
-import { add, DOLLARS, memoryLedger } from "@/tests/support/ledgers";
+import {
+	add,
+	contentsOf,
+	DOLLARS,
+	memoryLedger,
+	setStatus,
+	undoable,
+} from "@/tests/support/ledgers";
 import { seededDevices, seededRandom } from "@/tests/support/seededDevices";
 import { Refusal } from "@/utils/failure";
 
@@ -42,6 +50,7 @@ test.each<[(tables: any) => unknown, string]>([
 	[set("devices", { qrId: "eq-000002" }), "Two devices have the QR ID"],
 	[set("photos", { id: "../up" }), "invalid id"],
 	[set("photos", { deviceId: "gone" }), "A photo belongs to no device."],
+	[set("history", { id: "gone:1" }), "A history entry belongs to no device."],
 	[set("rounds", { state: "Open" }), "Two rounds are open."],
 	[set("checks", { roundId: "gone" }), "A check belongs to no open round."],
 	[set("devices", { status: "Discarded" }), "no device in use"],
@@ -97,7 +106,8 @@ test("whatever rounds, statuses, photos and deletes leave behind passes", async 
 		(device) => recordScan(ledger, { kind: "device", device }, byScan("Hall")),
 		({ id }) => checkDevice(ledger, id, byHand("")),
 		({ id }) => setStatus(ledger, id, pick(STATUSES)),
-		({ id }) => setStatus(ledger, id, pick(STATUSES))?.(),
+		({ id }) =>
+			undoable(ledger, () => setStatus(ledger, id, pick(STATUSES)))?.(),
 		({ id }) => addPhoto(ledger, mapFiles(), id, new Uint8Array(1)),
 		({ id }) => [deleteDevice(ledger, id), add(ledger, "Replacement")],
 	];
@@ -109,6 +119,7 @@ test("whatever rounds, statuses, photos and deletes leave behind passes", async 
 		}
 		await checkLedger(tablesOf(ledger));
 	}
-	expect(await checkLedger(tablesOf(ledger))).toEqual(tablesOf(ledger));
+	const restored = createMemoryStore(await checkLedger(tablesOf(ledger)));
+	expect(contentsOf({ store: restored })).toEqual(contentsOf(ledger));
 	expect(ledger.store.count("roundResults")).toBeGreaterThan(5);
 });

@@ -1,14 +1,25 @@
+import attempt from "lodash/attempt";
+import keyBy from "lodash/keyBy";
 import { z } from "zod";
 import { isActive, MAX_DEVICES } from "@/domain/device";
-import { qrKey } from "@/domain/qrId";
+import { deviceIdOfEntry } from "@/domain/history";
+import { spellingKey } from "@/domain/qrId";
 import type { Check } from "@/domain/round";
-import { ROW_SCHEMAS } from "@/services/storage/rowSchemas";
 import {
+	BACKED_UP_TABLES,
 	idOf,
+	perTable,
 	type Rows,
+	specOf,
 	type Table,
 	type Tables,
-} from "@/services/storage/store";
+} from "@/services/storage/tables";
+import {
+	ADDED_IN,
+	derivedTables,
+	FORMAT_VERSION,
+	upgradeRow,
+} from "@/services/storage/upgrades";
 import { Refusal } from "@/utils/failure";
 import { groupDigits } from "@/utils/text";
 
@@ -25,12 +36,16 @@ async function checkRows(
 	dump: unknown,
 	table: Table,
 	pause: () => unknown,
+	format: number,
 ): Promise<Rows[Table][]> {
+	if (format < (ADDED_IN[table] ?? 1)) return [];
 	const listed = z.object({ [table]: rowList }).safeParse(dump).data?.[table];
 	demand(listed !== undefined, `The table "${table}" is missing.`);
 	const rows = new Map<string, Rows[Table]>();
 	for (const unchecked of listed) {
-		const { data: row, error } = ROW_SCHEMAS[table].safeParse(unchecked);
+		const { data: row, error } = specOf(table).schema.safeParse(
+			attempt(upgradeRow, table, unchecked, format),
+		);
 		if (!row || rows.has(idOf(row))) {
 			const field = error?.issues[0]?.path.join(".") || "shape";
 			throw new BrokenLedger(
@@ -43,14 +58,14 @@ async function checkRows(
 	return Array.from(rows.values());
 }
 
-function checkDevices({ devices, photos }: Tables): void {
+function checkDevices({ devices, photos, history }: Tables): void {
 	demand(
 		devices.length <= MAX_DEVICES,
 		`There are over ${groupDigits(MAX_DEVICES)} devices.`,
 	);
 	const keys = new Set<string>();
 	for (const { qrId } of devices) {
-		const key = qrKey(qrId);
+		const key = spellingKey(qrId);
 		demand(!keys.has(key), `Two devices have the QR ID ${qrId}.`);
 		keys.add(key);
 	}
@@ -58,6 +73,10 @@ function checkDevices({ devices, photos }: Tables): void {
 	demand(
 		photos.every(({ deviceId }) => ids.has(deviceId)),
 		"A photo belongs to no device.",
+	);
+	demand(
+		history.every((entry) => ids.has(deviceIdOfEntry(entry))),
+		"A history entry belongs to no device.",
 	);
 }
 
@@ -99,20 +118,22 @@ function checkFinishedRounds({ rounds, roundResults }: Tables): void {
 
 /**
  * Checks every row's shape, that IDs are unique and that references hold. Throws `BrokenLedger` if not.
- * `pause` is awaited often, so that the screen can draw.
+ * Gives the tables in today's format, the derived ones built anew. `pause` is awaited often, so that the screen can draw.
  */
 export async function checkLedger(
 	dump: unknown,
 	pause: () => unknown = () => {},
+	format = FORMAT_VERSION,
 ): Promise<Tables> {
-	const checked: Partial<Record<Table, Rows[Table][]>> = {};
-	for (const table of Object.keys(ROW_SCHEMAS) as Table[])
-		checked[table] = await checkRows(dump, table, pause);
+	const checked = perTable<Rows[Table][]>(() => []);
+	for (const table of BACKED_UP_TABLES)
+		checked[table] = await checkRows(dump, table, pause, format);
 	const tables = checked as Tables;
 	demand(tables.settings.length === 1, "The settings are missing.");
 	for (const check of [checkDevices, checkOpenRound, checkFinishedRounds]) {
 		await pause();
 		check(tables);
 	}
-	return tables;
+	const results = keyBy(tables.roundResults, idOf);
+	return { ...tables, ...derivedTables(tables, (id) => results[id]?.rows) };
 }

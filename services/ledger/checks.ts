@@ -62,16 +62,8 @@ export function checkDevice(
 	return !earlier;
 }
 
-/** Returns a function that puts the check back as it was. */
-export function uncheckDevice(ledger: Ledger, deviceId: string): () => void {
-	const check = ledger.store.get("checks", deviceId);
+export function uncheckDevice(ledger: Ledger, deviceId: string): void {
 	ledger.store.delete("checks", deviceId);
-	return () => {
-		const isStillInRound =
-			requireOpenRound(ledger).id === check?.roundId &&
-			isActive(ledger.store.get("devices", deviceId));
-		if (check && isStillInRound) ledger.store.put("checks", check);
-	};
 }
 
 export type RoundScan =
@@ -135,7 +127,7 @@ export function returnToRound(
 	sighting: Sighting,
 ): void {
 	ledger.store.transaction(() => {
-		editDevice(ledger, deviceId, { status: "InOperation" });
+		editDevice(ledger, deviceId, { status: "InOperation" }, "round");
 		checkDevice(ledger, deviceId, sighting);
 	});
 }
@@ -147,7 +139,7 @@ export function registerInRound(
 	sighting: Sighting,
 ): Device {
 	return ledger.store.transaction(() => {
-		const device = addDevice(ledger, input);
+		const device = addDevice(ledger, input, "round");
 		recordScan(ledger, { kind: "device", device }, sighting);
 		return device;
 	});
@@ -159,7 +151,7 @@ export function moveToWhereFound(ledger: Ledger, deviceId: string): void {
 	const check = ledger.store.get("checks", deviceId);
 	if (!check?.foundAt) return;
 	ledger.store.transaction(() => {
-		editDevice(ledger, deviceId, { location: check.foundAt });
+		editDevice(ledger, deviceId, { location: check.foundAt }, "round");
 		if (location)
 			ledger.store.put("checks", {
 				...check,

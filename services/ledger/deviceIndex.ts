@@ -1,5 +1,5 @@
 import { type Device, isActive } from "@/domain/device";
-import { qrKey } from "@/domain/qrId";
+import { qrKey, spellingKey } from "@/domain/qrId";
 import type { LedgerStore } from "@/services/storage/store";
 
 export type DeviceIndex = {
@@ -8,9 +8,22 @@ export type DeviceIndex = {
 	activeCount(): number;
 };
 
+// An older ledger can hold twins: two IDs that only today's key makes equal.
+function insert(byKey: Map<string, Device[]>, device: Device): void {
+	const key = qrKey(device.qrId);
+	byKey.set(key, byKey.get(key)?.concat(device) ?? [device]);
+}
+
+function remove(byKey: Map<string, Device[]>, device: Device): void {
+	const key = qrKey(device.qrId);
+	const twins = byKey.get(key)?.filter(({ id }) => id !== device.id);
+	if (twins?.length) byKey.set(key, twins);
+	else byKey.delete(key);
+}
+
 /** Answers that must not cost more as the ledger grows. Each is built when first asked for. */
 export function createDeviceIndex(store: LedgerStore): DeviceIndex {
-	let byKey: Map<string, Device> | undefined;
+	let byKey: Map<string, Device[]> | undefined;
 	let active: number | undefined;
 
 	store.watch((changes) => {
@@ -20,8 +33,8 @@ export function createDeviceIndex(store: LedgerStore): DeviceIndex {
 		}
 		for (const { table, before, after } of changes) {
 			if (table !== "devices") continue;
-			if (before) byKey?.delete(qrKey(before.qrId));
-			if (after) byKey?.set(qrKey(after.qrId), after);
+			if (byKey && before) remove(byKey, before);
+			if (byKey && after) insert(byKey, after);
 			if (active !== undefined)
 				active += Number(isActive(after)) - Number(isActive(before));
 		}
@@ -29,10 +42,16 @@ export function createDeviceIndex(store: LedgerStore): DeviceIndex {
 
 	return {
 		byQrId(qrId) {
-			byKey ??= new Map(
-				store.list("devices").map((device) => [qrKey(device.qrId), device]),
+			if (!byKey) {
+				byKey = new Map();
+				for (const device of store.list("devices")) insert(byKey, device);
+			}
+			const holders = byKey.get(qrKey(qrId));
+			if (!holders?.[1]) return holders?.[0];
+			return (
+				holders.find((twin) => spellingKey(twin.qrId) === spellingKey(qrId)) ??
+				holders[0]
 			);
-			return byKey.get(qrKey(qrId));
 		},
 		activeCount() {
 			active ??= store.list("devices").filter(isActive).length;

@@ -1,13 +1,14 @@
 import fc from "fast-check";
 import { KINDS } from "@/domain/kinds";
 import { SORT_KEYS } from "@/domain/sort";
-import { deleteDevice, editDevice, setStatus } from "@/services/ledger/devices";
+import { deleteDevice, editDevice } from "@/services/ledger/devices";
 import { updateSettings } from "@/services/ledger/settings";
 import {
 	add,
 	launch,
 	mapStorage,
 	memoryLedger,
+	setStatus,
 	tablesWith,
 } from "@/tests/support/ledgers";
 import { seededDevices } from "@/tests/support/seededDevices";

@@ -10,15 +10,16 @@ import {
 } from "@/domain/search";
 import type { SortKey } from "@/domain/sort";
 import {
+	isInOrder,
 	type Listed,
 	listed,
 	placeOf,
 	sorted,
 	sortsTheSame,
-	withKeys,
 } from "@/services/ledger/deviceOrder";
+import type { DeviceOrder } from "@/services/storage/compaction";
 import type { LedgerStore } from "@/services/storage/store";
-import type { DeviceOrder, StoredOrder } from "@/services/storage/storedLedger";
+import type { StoredOrder } from "@/services/storage/storedLedger";
 
 /** `device` is always the current one: an edit that moves nothing leaves the array of rows as it was. */
 export type ListRow = { readonly device: Device };
@@ -42,6 +43,7 @@ type Found = {
 
 /** Past this share of the list, sorting again beats placing each changed row. */
 const RESORT_SHARE = 1 / 20;
+const LAUNCH_SAMPLES = 32;
 const REMEMBERED_SEARCHES = 8;
 
 function makeSearchable(item: Listed): Listed {
@@ -75,15 +77,19 @@ export function createDeviceList(
 				: devices
 		).map(listed);
 		for (const id of unplaced) move(items, undefined, store.get("devices", id));
+		// The stored order is a hint, which another release's rules may have made.
+		if (!isInOrder(items, sortKey, LAUNCH_SAMPLES)) items = undefined;
 	}
 
+	/** False where `before` is not in its place, so that the order cannot be trusted. */
 	function move(
 		order: Listed[],
 		before: Device | undefined,
 		after: Device | undefined,
-	): void {
+	): boolean {
 		const place = before ? placeOf(listed(before), order, sortKey) : -1;
 		const old = before && order[place];
+		if (old?.device.id !== before?.id) return false;
 		const fresh =
 			after && (isSearchable ? makeSearchable(listed(after)) : listed(after));
 		if (old && fresh && sortsTheSame(old, fresh, sortKey)) {
@@ -92,11 +98,12 @@ export function createDeviceList(
 				old.macDigits === fresh.macDigits;
 			if (!matchesTheSame || before.type !== after.type) searches.clear();
 			Object.assign(old, fresh);
-			return;
+			return true;
 		}
 		if (old) order.splice(place, 1);
 		if (fresh) order.splice(placeOf(fresh, order, sortKey), 0, fresh);
 		searches.clear();
+		return true;
 	}
 
 	store.subscribe((changes) => {
@@ -104,9 +111,13 @@ export function createDeviceList(
 			changes === "replaced"
 				? undefined
 				: changes.filter((change) => change.table === "devices");
-		if (items && edits && isFew(edits.length, items)) {
-			for (const { before, after } of edits) move(items, before, after);
-		} else {
+		const order = items;
+		const isKept =
+			order &&
+			edits &&
+			isFew(edits.length, order) &&
+			edits.every(({ before, after }) => move(order, before, after));
+		if (!isKept) {
 			items = undefined;
 			isSearchable = false;
 		}
@@ -174,8 +185,11 @@ export function createDeviceList(
 			return found.counts;
 		},
 		prepare() {
+			if (!isInOrder(inOrder(), sortKey)) {
+				items = sorted(inOrder(), sortKey);
+				searches.clear();
+			}
 			ensureSearchable(inOrder());
-			for (const item of inOrder()) withKeys(item, sortKey);
 		},
 		order() {
 			const devices = inOrder().map((item) => item.device);

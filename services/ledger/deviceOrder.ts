@@ -20,7 +20,7 @@ export const listed = (device: Device): Listed => ({
 	macDigits: "",
 });
 
-export function withKeys(item: Listed, sortKey: SortKey): Listed {
+function withKeys(item: Listed, sortKey: SortKey): Listed {
 	item.tieKey ??= tieKeyOf(item.device);
 	if (item.sortedBy !== sortKey) {
 		item.sortValue = SORT_ORDERS[sortKey].keyOf(item.device);
@@ -48,24 +48,39 @@ export function sortsTheSame(
 	);
 }
 
+function precedes(first: Listed, second: Listed, sortKey: SortKey): boolean {
+	const { sortValue, tieKey = "" } = withKeys(second, sortKey);
+	return withKeys(first, sortKey).sortValue === sortValue
+		? (first.tieKey as string) < tieKey
+		: first.sortValue < sortValue ===
+				(SORT_ORDERS[sortKey].direction === "asc");
+}
+
+/** Compares neighbours: all of them, or that many pairs spread over the list. */
+export function isInOrder(
+	items: readonly Listed[],
+	sortKey: SortKey,
+	samples = items.length,
+): boolean {
+	const stride = Math.ceil(items.length / samples);
+	for (let at = 1; at < items.length; at += stride) {
+		if (precedes(items[at] as Listed, items[at - 1] as Listed, sortKey))
+			return false;
+	}
+	return true;
+}
+
 /** Where `item` is, or belongs, in sorted `items`. Builds keys only for the few that it passes. */
 export function placeOf(
 	item: Listed,
 	items: readonly Listed[],
 	sortKey: SortKey,
 ): number {
-	const { sortValue, tieKey = "" } = withKeys(item, sortKey);
-	const ascending = SORT_ORDERS[sortKey].direction === "asc";
 	let low = 0;
 	let high = items.length;
 	while (low < high) {
 		const middle = (low + high) >>> 1;
-		const other = withKeys(items[middle] as Listed, sortKey);
-		const comesBefore =
-			other.sortValue === sortValue
-				? (other.tieKey as string) < tieKey
-				: other.sortValue < sortValue === ascending;
-		if (comesBefore) low = middle + 1;
+		if (precedes(items[middle] as Listed, item, sortKey)) low = middle + 1;
 		else high = middle;
 	}
 	return low;

@@ -1,12 +1,15 @@
+import { type Day, localDay } from "@/domain/days";
 import {
 	type Device,
 	type DeviceFields,
 	type DeviceInput,
+	discardDayOf,
+	isActive,
 	MAX_DEVICES,
 } from "@/domain/device";
-import { FIELD_KEYS } from "@/domain/fields";
+import { changesBetween, entryIdOf, type Way } from "@/domain/history";
 import { counterAfter, nextQrId } from "@/domain/qrId";
-import type { Status } from "@/domain/statuses";
+import { historyOf } from "@/services/ledger/history";
 import type { Ledger } from "@/services/ledger/ledger";
 import { followDeviceInRound } from "@/services/ledger/roundMembership";
 import { updateSettings } from "@/services/ledger/settings";
@@ -61,7 +64,26 @@ function writeDevice(
 	});
 }
 
-export function addDevice(ledger: Ledger, input: DeviceInput): Device {
+/** Only a Discarded device has a discard date. An import does not know the day, so it gives none of its own. */
+function discardDateFor(
+	device: DeviceInput,
+	wasActive: boolean,
+	way: Way,
+	now: Date,
+): Day | null {
+	if (device.status !== "Discarded") return null;
+	const isDiscardedNow = wasActive && way !== "import";
+	return (
+		device.discardedOn ??
+		(isDiscardedNow ? discardDayOf(device, localDay(now)) : null)
+	);
+}
+
+export function addDevice(
+	ledger: Ledger,
+	input: DeviceInput,
+	way: Way = "edit",
+): Device {
 	if (ledger.store.count("devices") >= MAX_DEVICES) {
 		throw new Refusal(
 			`The ledger holds at most ${groupDigits(MAX_DEVICES)} devices.`,
@@ -74,46 +96,48 @@ export function addDevice(ledger: Ledger, input: DeviceInput): Device {
 			qrId = upcoming.qrId;
 			updateSettings(ledger, { lastQrSeq: upcoming.sequence });
 		}
-		const now = ledger.now().toISOString();
+		const now = ledger.now();
+		const createdAt = now.toISOString();
 		return writeDevice(ledger, undefined, {
-			id: ledger.newId(),
 			...input,
+			id: ledger.newId(),
 			qrId,
-			createdAt: now,
-			updatedAt: now,
-			discardedAt: input.status === "Discarded" ? now : null,
+			discardedOn: discardDateFor(input, true, way, now),
+			createdAt,
+			updatedAt: createdAt,
+			// A spreadsheet does not say since when.
+			statusSince: way === "import" ? null : createdAt,
+			revision: 0,
 		});
 	});
 }
 
-/** Writes only the fields given. If none differs, nothing is written and `updatedAt` stays. */
+/** Writes only the fields given, and records them. If none differs, nothing is written and `updatedAt` stays. */
 export function editDevice(
 	ledger: Ledger,
 	id: string,
-	changes: Partial<DeviceFields>,
+	fields: Partial<DeviceFields>,
+	way: Way = "edit",
 ): Device {
 	const before = requireDevice(ledger, id);
-	const after = { ...before, ...changes };
-	if (FIELD_KEYS.every((key) => after[key] === before[key])) return before;
-	after.updatedAt = ledger.now().toISOString();
-	if (after.status !== before.status)
-		after.discardedAt = after.status === "Discarded" ? after.updatedAt : null;
-	return writeDevice(ledger, before, after);
-}
-
-/** Returns a function that takes the change back, or undefined if the status was already that one. */
-export function setStatus(
-	ledger: Ledger,
-	id: string,
-	status: Status,
-): (() => void) | undefined {
-	const before = requireDevice(ledger, id);
-	const after = editDevice(ledger, id, { status });
-	if (after === before) return undefined;
-	return () => {
-		if (requireDevice(ledger, id) === after) writeDevice(ledger, after, before);
-		else editDevice(ledger, id, { status: before.status });
-	};
+	const now = ledger.now();
+	const after = { ...before, ...fields };
+	after.discardedOn = discardDateFor(after, isActive(before), way, now);
+	const changes = changesBetween(before, after);
+	if (changes.length === 0) return before;
+	after.updatedAt = now.toISOString();
+	after.revision++;
+	if (after.status !== before.status) after.statusSince = after.updatedAt;
+	return ledger.store.transaction(() => {
+		ledger.store.add("history", {
+			id: entryIdOf(after),
+			at: after.updatedAt,
+			way,
+			changes,
+			decimals: ledger.settings().currencyDecimals,
+		});
+		return writeDevice(ledger, before, after);
+	});
 }
 
 export function deleteDevice(ledger: Ledger, id: string): void {
@@ -123,6 +147,9 @@ export function deleteDevice(ledger: Ledger, id: string): void {
 		for (const photo of store.list("photos")) {
 			if (photo.deviceId === id) store.delete("photos", photo.id);
 		}
+		for (const entry of historyOf(ledger, id))
+			store.delete("history", entry.id);
+		store.delete("lastSeen", id);
 		store.delete("devices", id);
 		followDeviceInRound(ledger, device, undefined);
 	});

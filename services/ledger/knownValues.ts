@@ -10,7 +10,7 @@ type Known = { value: string; loose: string; uses: number };
 const cache = new WeakMap<readonly Device[], Map<FieldKey, Known[]>>();
 
 /** The distinct values of a field, the most used first. */
-function knownValues(ledger: Ledger, key: FieldKey): Known[] {
+export function knownValues(ledger: Ledger, key: FieldKey): Known[] {
 	const devices = ledger.store.list("devices");
 	const byField = cache.get(devices) ?? new Map<FieldKey, Known[]>();
 	cache.set(devices, byField);

@@ -18,6 +18,8 @@ export type Ledger = {
 	settings(): Settings;
 	now(): Date;
 	newId(): string;
+	/** An Undo works only in the era of its act. */
+	undoEra: number;
 };
 
 type LedgerParts = Pick<Ledger, "store" | "now" | "newId"> & {
@@ -32,12 +34,17 @@ export function createLedger({
 }: LedgerParts): Ledger {
 	// Every way of filling a store includes the settings row.
 	const settings = () => store.get("settings", SETTINGS_ID) as Settings;
-	return {
+	const ledger: Ledger = {
 		store,
 		index: createDeviceIndex(store),
 		list: createDeviceList(store, () => settings().sortKey, storedOrder),
 		settings,
 		now,
 		newId,
+		undoEra: 0,
 	};
+	store.watch((changes) => {
+		if (changes === "replaced") ledger.undoEra++;
+	});
+	return ledger;
 }

@@ -23,6 +23,7 @@ export async function removeUnusedFiles(
 	files: PhotoFiles,
 	paths: readonly string[],
 ): Promise<void> {
+	if (paths.length === 0) return;
 	const inUse = new Set(store.list("photos").map(({ filePath }) => filePath));
 	const unused = paths.filter((path) => !inUse.has(path));
 	for (const some of chunk(unused, REMOVALS_PER_FRAME)) {
@@ -32,23 +33,22 @@ export async function removeUnusedFiles(
 }
 
 /**
- * Removes a photo's file once its row is gone for good, beginning with what a crash left behind.
- * A ledger that cannot be read has no rows to go by, so its files all stay until it is replaced.
+ * Removes the files that no row names: what a crash left behind, and then the old ones after each restore.
+ * While `mayHaveOwners`, rows that cannot be read may name them, so they all stay.
  */
 export function tendPhotoFiles(
 	ledger: Ledger,
 	files: PhotoFiles,
-	isReadable: boolean,
+	mayHaveOwners: () => boolean,
 ): { swept: Promise<void>; stop(): void } {
-	const sweep = () =>
-		files.list().then((all) => removeUnusedFiles(ledger, files, all), noop);
-
+	async function sweep() {
+		if (mayHaveOwners()) return;
+		await files
+			.list()
+			.then((all) => removeUnusedFiles(ledger, files, all), noop);
+	}
 	const stop = ledger.store.subscribe((changes) => {
-		if (changes === "replaced") return void sweep();
-		const dropped = changes.flatMap(({ table, before, after }) =>
-			table === "photos" && before && !after ? before.filePath : [],
-		);
-		if (dropped.length > 0) void removeUnusedFiles(ledger, files, dropped);
+		if (changes === "replaced") void sweep();
 	});
-	return { swept: isReadable ? sweep() : Promise.resolve(), stop };
+	return { swept: sweep(), stop };
 }

@@ -39,7 +39,7 @@ export function setCaption(
 	store.put("photos", { ...photo, caption });
 }
 
-/** Its file follows once the row is gone: see `tendPhotoFiles`. */
+/** Its file stays for as long as this can be undone. */
 export function deletePhoto({ store }: Ledger, id: string): void {
 	store.delete("photos", id);
 }

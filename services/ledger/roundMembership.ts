@@ -1,5 +1,6 @@
 import { type Device, isActive } from "@/domain/device";
 import { type Outcome, type Round, resultRowOf } from "@/domain/round";
+import { AFTER_A_CHECK } from "@/domain/roundResults";
 import type { Ledger } from "@/services/ledger/ledger";
 
 export function openRound(ledger: Ledger): Round | undefined {
@@ -25,7 +26,7 @@ export function followDeviceInRound(
 		const check = store.get("checks", before.id) ?? null;
 		const row = resultRowOf(after ?? before, "Removed", {
 			foundAt: check?.foundAt ?? null,
-			reason: `${after ? "Discarded" : "Deleted"} ${check ? "after being checked" : "without being checked"}`,
+			reason: `${after ? "Discarded" : "Deleted"} ${check ? AFTER_A_CHECK : "without being checked"}`,
 			at: ledger.now().toISOString(),
 		});
 		store.put("roundNotes", { id, row, check });

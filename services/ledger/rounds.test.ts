@@ -12,17 +12,23 @@ import {
 	returnToRound,
 	uncheckDevice,
 } from "@/services/ledger/checks";
-import { deleteDevice, editDevice, setStatus } from "@/services/ledger/devices";
+import { deleteDevice, editDevice } from "@/services/ledger/devices";
 import { openRound } from "@/services/ledger/roundMembership";
 import {
 	deleteFinishedRound,
 	finishRound,
-	lastFound,
 	openProgress,
 	resultRows,
 	startRound,
 } from "@/services/ledger/rounds";
-import { add, launch, mapStorage, memoryLedger } from "@/tests/support/ledgers";
+import {
+	add,
+	launch,
+	mapStorage,
+	memoryLedger,
+	setStatus,
+	undoable,
+} from "@/tests/support/ledgers";
 
 const scan = (ledger, data, place = null) =>
 	recordScan(
@@ -171,6 +177,9 @@ test("rooms are in natural order, whatever their case, with no location last", (
 	]);
 });
 
+const lastFound = (ledger, id) =>
+	ledger.store.get("lastSeen", id)?.checkedAt ?? undefined;
+
 test("the last check is found in earlier rounds, until they are deleted", () => {
 	const {
 		ledger,
@@ -246,7 +255,7 @@ test("the counts always agree with a simple model, and a finished round never ch
 						);
 						active.set(id, kind === "restore");
 					} else if (kind === "undoneDiscard")
-						setStatus(ledger, id, "Discarded")?.();
+						undoable(ledger, () => setStatus(ledger, id, "Discarded"))?.();
 					else if (kind === "rename")
 						editDevice(ledger, id, { name: `D${pick}` });
 					else if (kind === "compact") app.compact();

@@ -1,11 +1,11 @@
-import sortBy from "lodash/sortBy";
-import { formatDay, localDay, type Moment } from "@/domain/days";
-
+import { formatDay, localDay } from "@/domain/days";
 import { roomsOf } from "@/domain/rooms";
 import type { Progress, ResultRow, Round } from "@/domain/round";
-import { isCheckedRow, resultRowsOf } from "@/domain/roundResults";
+import { resultRowsOf } from "@/domain/roundResults";
+import { noteLastSeen, rebuildLastSeen } from "@/services/ledger/lastSeen";
 import type { Ledger } from "@/services/ledger/ledger";
 import { openRound } from "@/services/ledger/roundMembership";
+import { endUndos } from "@/services/ledger/undo";
 import { Refusal } from "@/utils/failure";
 
 function defaultRoundName(ledger: Ledger): string {
@@ -69,10 +69,10 @@ export function finishRound(ledger: Ledger): Round {
 		progress: openProgress(ledger),
 	};
 	store.transaction(() => {
-		store.put("roundResults", {
-			id: open.id,
-			rows: [...resultRows(ledger, open)],
-		});
+		const rows = [...resultRows(ledger, open)];
+		store.add("roundResults", { id: open.id, rows });
+		noteLastSeen(ledger, open.id, rows);
+		endUndos(ledger);
 		store.put("rounds", finished);
 		for (const { deviceId } of store.list("checks"))
 			store.delete("checks", deviceId);
@@ -82,31 +82,16 @@ export function finishRound(ledger: Ledger): Round {
 	return finished;
 }
 
-/** The newest first. */
+/** The newest first, by the order in which they were started: the clock may have been wrong. */
 export function finishedRounds(rounds: readonly Round[]): Round[] {
-	return sortBy(
-		rounds.filter(({ state }) => state === "Finished"),
-		"finishedAt",
-	).reverse();
+	return rounds.filter(({ state }) => state === "Finished").reverse();
 }
 
-export function deleteFinishedRound({ store }: Ledger, roundId: string): void {
+export function deleteFinishedRound(ledger: Ledger, roundId: string): void {
+	const { store } = ledger;
 	store.transaction(() => {
 		store.delete("roundResults", roundId);
 		store.delete("rounds", roundId);
+		rebuildLastSeen(ledger);
 	});
-}
-
-/** When a finished round last found the device. It reads rounds only as far back as it has to. */
-export function lastFound(
-	ledger: Ledger,
-	deviceId: string,
-): Moment | undefined {
-	for (const round of finishedRounds(ledger.store.list("rounds"))) {
-		const row = resultRows(ledger, round).find(
-			(each) => each.deviceId === deviceId && isCheckedRow(each),
-		);
-		if (row?.at) return row.at;
-	}
-	return undefined;
 }

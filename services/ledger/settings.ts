@@ -2,6 +2,7 @@ import type { Device } from "@/domain/device";
 import { formatAmount, MAX_PRICE } from "@/domain/money";
 import type { Settings } from "@/domain/settings";
 import type { Ledger } from "@/services/ledger/ledger";
+import { endUndos } from "@/services/ledger/undo";
 import { Refusal } from "@/utils/failure";
 import { countOf } from "@/utils/text";
 
@@ -32,6 +33,7 @@ function rescaledPrice(
 export function changeDecimals(ledger: Ledger, decimals: number): void {
 	const { store } = ledger;
 	const settings = ledger.settings();
+	if (decimals === settings.currencyDecimals) return;
 	store.transaction(() => {
 		for (const device of store.list("devices")) {
 			const purchasePrice = rescaledPrice(device, settings, decimals);
@@ -39,5 +41,6 @@ export function changeDecimals(ledger: Ledger, decimals: number): void {
 				store.put("devices", { ...device, purchasePrice });
 		}
 		store.put("settings", { ...settings, currencyDecimals: decimals });
+		endUndos(ledger);
 	});
 }

@@ -1,17 +1,10 @@
 import type { Ledger } from "@/services/ledger/ledger";
-import { emptyTables, type Tables } from "@/services/storage/store";
+import { emptyTables, perTable, type Tables } from "@/services/storage/tables";
 import { countOf } from "@/utils/text";
 
+/** Every row at once, so not for a ledger of many years. */
 export function tablesOf({ store }: Pick<Ledger, "store">): Tables {
-	return {
-		settings: store.list("settings"),
-		devices: store.list("devices"),
-		photos: store.list("photos"),
-		rounds: store.list("rounds"),
-		checks: store.list("checks"),
-		roundNotes: store.list("roundNotes"),
-		roundResults: store.list("roundResults"),
-	};
+	return perTable((table) => store.list(table)) as Tables;
 }
 
 /** "2 devices, 1 photo and 0 rounds" */

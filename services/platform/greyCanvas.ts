@@ -1,5 +1,6 @@
 import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
 import { readGrey, type SkiaApi } from "@/services/platform/skia";
+import { Refusal } from "@/utils/failure";
 
 /** What `draw` puts on white, in pixels. */
 export type Drawing = {
@@ -11,8 +12,11 @@ export type Drawing = {
 // Skia's `ColorType.Gray_8` and `AlphaType.Opaque`. Importing them would start Skia at launch.
 const GREY = { colorType: 14, alphaType: 1 };
 
-function allocated<Thing>(thing: Thing | null): Thing {
-	if (!thing) throw new Error("there is not enough memory to draw.");
+export function allocated<Thing>(thing: Thing | null): Thing {
+	if (!thing)
+		throw new Refusal(
+			"There is not enough memory to draw. Close other apps, then try again.",
+		);
 	return thing;
 }
 

@@ -1,4 +1,4 @@
-import { File } from "expo-file-system";
+import { Directory, File } from "expo-file-system";
 import { openPhoto, photoFiles } from "@/services/platform/photoFiles";
 
 const PATH = "photos/a.jpg";
@@ -26,6 +26,13 @@ test("a photo lies in the document directory, under a relative path", async () =
 	expect(await photoFiles.list()).toEqual([]);
 });
 
+test("listing makes no object for each file", async () => {
+	await photoFiles.write(PATH, JPEG);
+	const list = jest.spyOn(Directory.prototype, "list");
+	expect(await photoFiles.list()).toEqual([PATH]);
+	expect(list).not.toHaveBeenCalled();
+});
+
 test("a file that already exists is never overwritten", async () => {
 	await photoFiles.write(PATH, JPEG);
 	await expect(photoFiles.write(PATH, new Uint8Array(9))).rejects.toThrow();
@@ -34,7 +41,5 @@ test("a file that already exists is never overwritten", async () => {
 
 test("a write that a full disk cuts short is an error", async () => {
 	jest.spyOn(File.prototype, "write").mockImplementation(() => {});
-	await expect(photoFiles.write(PATH, JPEG)).rejects.toThrow(
-		"could not be written in full",
-	);
+	await expect(photoFiles.write(PATH, JPEG)).rejects.toThrow("Storage is full");
 });

@@ -8,9 +8,9 @@ const fileAt = (path: string) => new File(Paths.document, path);
 export const photoFiles: PhotoFiles = {
 	async list() {
 		const folder = new Directory(Paths.document, PHOTO_FOLDER);
-		return folder.exists
-			? folder.list().map(({ name }) => `${PHOTO_FOLDER}/${name}`)
-			: [];
+		// `list` would parse two URLs for each file, which freezes a launch with many photos.
+		const names = folder.exists ? folder.info().files : [];
+		return (names ?? []).map((name) => `${PHOTO_FOLDER}/${name}`);
 	},
 	async sizeOf(path) {
 		const file = fileAt(path);

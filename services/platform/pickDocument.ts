@@ -1,26 +1,29 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
+import attempt from "lodash/attempt";
+import { Platform } from "react-native";
+import type { OnProgress } from "@/utils/progress";
 
 export type PickedDocument = {
 	name: string;
 	size: number;
+	/** Where there is one, it comes before the first read. */
+	prepare?(onProgress: OnProgress): Promise<void>;
 	read(offset: number, length: number): Promise<Uint8Array>;
-	/** Removes the picker's copy of the file. */
+	/** Removes the app's copy of the file, and never the original. */
 	release(): void;
 };
 
-/** Undefined means that the user cancelled. */
-export async function pickDocument(): Promise<PickedDocument | undefined> {
-	// Providers disagree on the types of CSV and zip files, and grey out what does not match.
-	const { assets } = await getDocumentAsync({
-		type: "*/*",
-		copyToCacheDirectory: true,
-	});
-	if (!assets?.[0]) return undefined;
-	const copy = new File(assets[0].uri);
+const PROGRESS_MS = 100;
+
+const inbox = () => new Directory(Paths.cache, "inbox");
+
+function remove(copy: File): void {
+	if (copy.exists) copy.delete();
+}
+
+function reading(copy: File): Pick<PickedDocument, "read" | "release"> {
 	return {
-		name: assets[0].name,
-		size: copy.size,
 		async read(offset, length) {
 			const handle = copy.open();
 			try {
@@ -30,8 +33,57 @@ export async function pickDocument(): Promise<PickedDocument | undefined> {
 				handle.close();
 			}
 		},
-		release() {
-			if (copy.exists) copy.delete();
-		},
+		release: () => remove(copy),
 	};
+}
+
+/** The copy runs on a thread of its own, so its progress is read from its size. It cannot be stopped, only dropped. */
+async function copyWithProgress(
+	original: File,
+	copy: File,
+	onProgress: OnProgress,
+): Promise<void> {
+	const { size } = original;
+	inbox().create({ idempotent: true });
+	const copying = original.copy(copy).then(() => true);
+	const tick = () => new Promise((resolve) => setTimeout(resolve, PROGRESS_MS));
+	try {
+		while (!(await Promise.race([copying, tick()])))
+			await onProgress(copy.exists ? copy.size : 0, size);
+	} catch (error) {
+		const drop = () => attempt(remove, copy);
+		void copying.then(drop, drop);
+		throw error;
+	}
+}
+
+/** Undefined means that the user cancelled. */
+export async function pickDocument(): Promise<PickedDocument | undefined> {
+	// Android's picker would make its copy on the main thread.
+	const copiesItself = Platform.OS !== "android";
+	// Providers disagree on the types of CSV and zip files, and grey out what does not match.
+	const { assets } = await getDocumentAsync({
+		type: "*/*",
+		copyToCacheDirectory: copiesItself,
+	});
+	if (!assets?.[0]) return undefined;
+	const { name, uri } = assets[0];
+	const picked = new File(uri);
+	if (copiesItself) return { name, size: picked.size, ...reading(picked) };
+
+	const copy = new File(inbox(), String(Date.now()));
+	const size = assets[0].size || picked.size;
+	if (size > 0) {
+		const prepare = (onProgress: OnProgress) =>
+			copyWithProgress(picked, copy, onProgress);
+		return { name, size, prepare, ...reading(copy) };
+	}
+	// A cloud provider may not know the size until the file has been fetched.
+	await copyWithProgress(picked, copy, () => {});
+	return { name, size: copy.size, ...reading(copy) };
+}
+
+/** For launch: removes a copy that was left when the app died. */
+export function clearInbox(): void {
+	if (inbox().exists) inbox().delete();
 }

@@ -14,3 +14,5 @@ export async function pickDocument(): Promise<PickedDocument | undefined> {
 		}
 	);
 }
+
+export function clearInbox(): void {}

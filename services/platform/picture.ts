@@ -1,5 +1,10 @@
-import { ImageManipulator } from "expo-image-manipulator";
+import {
+	ImageManipulator,
+	type ImageRef,
+	SaveFormat,
+} from "expo-image-manipulator";
 import { dropCachedImage } from "@/services/platform/cachedImage";
+import { saveOnWhite } from "@/services/platform/onWhite";
 
 /** A rectangle of a picture, in its pixels, and how much to enlarge it. */
 export type PictureView = {
@@ -13,10 +18,11 @@ export type PictureView = {
 export type Picture = {
 	width: number;
 	height: number;
-	/** Lends `use` a copy of the view, which is gone afterwards. */
+	/** Lends `use` a JPEG of the view on white, with no metadata, which is gone afterwards. */
 	withCopy<Result>(
 		view: PictureView,
 		use: (uri: string) => Promise<Result>,
+		quality?: number,
 	): Promise<Result>;
 	close(): void;
 };
@@ -31,22 +37,38 @@ async function rendered(
 	}
 }
 
+const OPAQUE = /\.(?:jpe?g|hei[cf])$/i;
+
+/** The library's own JPEG has no backdrop, so what is transparent would turn black. */
+async function saveJpeg(
+	image: ImageRef,
+	sourceUri: string,
+	quality: number,
+): Promise<string> {
+	if (OPAQUE.test(sourceUri))
+		return (
+			await image.saveAsync({ format: SaveFormat.JPEG, compress: quality })
+		).uri;
+	const png = await image.saveAsync({ format: SaveFormat.PNG });
+	return saveOnWhite(png.uri, quality).finally(() => dropCachedImage(png.uri));
+}
+
 /** Decodes a picture once, upright, so that parts of it can be copied. */
 export async function openPicture(uri: string): Promise<Picture> {
 	const whole = await rendered(ImageManipulator.manipulate(uri));
 	return {
 		width: whole.width,
 		height: whole.height,
-		async withCopy({ x, y, width, height, scale }, use) {
+		async withCopy({ x, y, width, height, scale }, use, quality = 0.95) {
 			const part = await rendered(
 				ImageManipulator.manipulate(whole)
 					.crop({ originX: x, originY: y, width, height })
 					.resize({ width: Math.round(width * scale) }),
 			);
-			const copy = await part
-				.saveAsync({ compress: 0.95 })
-				.finally(() => part.release());
-			return use(copy.uri).finally(() => dropCachedImage(copy.uri));
+			const copy = await saveJpeg(part, uri, quality).finally(() =>
+				part.release(),
+			);
+			return use(copy).finally(() => dropCachedImage(copy));
 		},
 		close: () => whole.release(),
 	};

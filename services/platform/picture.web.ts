@@ -7,8 +7,11 @@ export async function openPicture(uri: string): Promise<Picture> {
 	return {
 		width: whole.naturalWidth,
 		height: whole.naturalHeight,
-		async withCopy({ x, y, width, height, scale }, use) {
-			const canvas = new OffscreenCanvas(width * scale, height * scale);
+		async withCopy({ x, y, width, height, scale }, use, quality = 0.95) {
+			const canvas = new OffscreenCanvas(
+				Math.round(width * scale),
+				Math.round(height * scale),
+			);
 			const pen = canvas.getContext("2d") as OffscreenCanvasRenderingContext2D;
 			pen.fillStyle = "white";
 			pen.fillRect(0, 0, canvas.width, canvas.height);
@@ -16,7 +19,7 @@ export async function openPicture(uri: string): Promise<Picture> {
 			pen.scale(scale, scale);
 			pen.drawImage(whole, -x, -y);
 			const copy = URL.createObjectURL(
-				await canvas.convertToBlob({ type: "image/jpeg", quality: 0.95 }),
+				await canvas.convertToBlob({ type: "image/jpeg", quality }),
 			);
 			return use(copy).finally(() => URL.revokeObjectURL(copy));
 		},

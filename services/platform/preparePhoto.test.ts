@@ -18,7 +18,7 @@ test.each([
 	["1600x1600", "1600x1600"],
 	["640x480", "640x480"],
 ])("%s is encoded anew at %s", async (original, stored) => {
-	const bytes = await preparePhoto(cachedPicture(`${original} heic gps`).uri);
+	const bytes = await preparePhoto(cachedPicture(original).uri);
 	expect(new TextDecoder().decode(bytes)).toBe(`${stored} jpeg`);
 });
 

@@ -45,7 +45,7 @@ jest.mock("expo-image-manipulator", () => {
 		});
 		return context;
 	};
-	return { ImageManipulator: { manipulate } };
+	return { ImageManipulator: { manipulate }, SaveFormat: {} };
 });
 
 const PHOTO = "file:///photo.heic";

@@ -33,7 +33,7 @@ test("a shared file replaces its namesake, and stays until the outbox is cleared
 test("a file that a full disk cut short is not shared", async () => {
 	jest.spyOn(File.prototype, "write").mockImplementation(() => {});
 	await expect(shareFile({ ...ZIP, bytes: bytes(1) })).rejects.toThrow(
-		"could not be written in full",
+		"Storage is full",
 	);
 	expect(shareAsync).not.toHaveBeenCalled();
 });
@@ -53,7 +53,7 @@ test("a streamed file holds its parts in order, and nothing of its namesake", as
 
 test.each([
 	["throws", () => Promise.reject(new Error("No space")), "No space"],
-	["drops the bytes", () => {}, "could not be written in full"],
+	["drops the bytes", () => {}, "Storage is full"],
 ])(
 	"a stream on a full disk that %s is closed and removed",
 	async (_how, writeBytes, cause) => {

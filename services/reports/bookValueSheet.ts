@@ -7,7 +7,7 @@ import {
 	type ValuationDate,
 	wasDiscardedBy,
 } from "@/domain/valuation";
-import type { OutgoingSheet } from "@/services/xlsx/workbook";
+import type { OutgoingSheet } from "@/services/xlsx/outgoingSheet";
 
 /** A row for each device owned at the date. One that cannot be valued is there too, and says why. */
 export function bookValueSheet(
@@ -44,8 +44,8 @@ export function bookValueSheet(
 					device.name,
 					device.type,
 					device.location,
-					device.discardedAt && wasDiscardedBy(device, date)
-						? { moment: device.discardedAt }
+					device.discardedOn && wasDiscardedBy(device, date)
+						? { day: device.discardedOn }
 						: null,
 					device.purchaseDate === null ? null : { day: device.purchaseDate },
 					device.usefulLifeYears,

@@ -37,7 +37,7 @@ test("an export has a heading for each field, and the book value", async () => {
 	});
 	const [headings, row] = await readSheet(Buffer.from(await exportOf(ledger)));
 	expect(headings.join(" ")).toBe(
-		"id qrId type name manufacturer model serial os ip mac port user location status purchaseDate purchasePrice usefulLifeYears notes createdAt updatedAt bookValue",
+		"id qrId type name manufacturer model serial os ip mac port user location status purchaseDate purchasePrice usefulLifeYears notes createdAt updatedAt bookValue discardedOn",
 	);
 	expect(
 		Object.fromEntries(headings.map((heading, index) => [heading, row[index]])),

@@ -1,10 +1,17 @@
 import type { Day } from "@/domain/days";
 import { depreciationOn } from "@/domain/depreciation";
 import type { Device } from "@/domain/device";
-import { FIELD_KEYS, type FieldKey } from "@/domain/fields";
+import { FIELD_KEYS, FIELDS, type FieldKey } from "@/domain/fields";
 import { STATUS_LABELS } from "@/domain/statuses";
-import type { OutgoingCell, OutgoingSheet } from "@/services/xlsx/workbook";
-import { eachPaced } from "@/services/zip/drainPaced";
+import type {
+	OutgoingCell,
+	OutgoingSheet,
+} from "@/services/xlsx/outgoingSheet";
+import { eachPaced } from "@/utils/progress";
+
+// Users' formulas point at the first release's columns, so a field added since goes after them all.
+const FIRST_KEYS = FIELD_KEYS.slice(0, FIELD_KEYS.indexOf("notes") + 1);
+const LATER_KEYS = FIELD_KEYS.slice(FIRST_KEYS.length);
 
 /** One row for each device: its fields, then its book value on `today`. */
 export async function deviceSheet(
@@ -16,15 +23,17 @@ export async function deviceSheet(
 		minorUnits === null ? null : { minorUnits, decimals };
 
 	function cellOf(device: Device, key: FieldKey): OutgoingCell {
-		switch (key) {
+		const value = device[key];
+		if (value === null) return null;
+		switch (FIELDS[key].input) {
 			case "status":
 				return STATUS_LABELS[device.status];
-			case "purchaseDate":
-				return device.purchaseDate && { day: device.purchaseDate };
-			case "purchasePrice":
-				return amount(device.purchasePrice);
+			case "day":
+				return { day: String(value) };
+			case "amount":
+				return amount(Number(value));
 			default:
-				return device[key];
+				return value;
 		}
 	}
 
@@ -32,12 +41,20 @@ export async function deviceSheet(
 	await eachPaced(devices, (device) =>
 		rows.push([
 			device.id,
-			...FIELD_KEYS.map((key) => cellOf(device, key)),
+			...FIRST_KEYS.map((key) => cellOf(device, key)),
 			{ moment: device.createdAt },
 			{ moment: device.updatedAt },
 			amount(depreciationOn(device, today)?.bookValue ?? null),
+			...LATER_KEYS.map((key) => cellOf(device, key)),
 		]),
 	);
-	const headings = ["id", ...FIELD_KEYS, "createdAt", "updatedAt", "bookValue"];
+	const headings = [
+		"id",
+		...FIRST_KEYS,
+		"createdAt",
+		"updatedAt",
+		"bookValue",
+		...LATER_KEYS,
+	];
 	return { name: "Devices", headings, rows };
 }

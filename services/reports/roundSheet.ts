@@ -5,7 +5,7 @@ import {
 	isFoundElsewhere,
 	outcomeLabel,
 } from "@/domain/roundResults";
-import type { OutgoingSheet } from "@/services/xlsx/workbook";
+import type { OutgoingSheet } from "@/services/xlsx/outgoingSheet";
 
 function resultOf(row: ResultRow, round: Round): string {
 	if (!isCheckedRow(row))

@@ -1,5 +1,7 @@
 import type { SortKey } from "@/domain/sort";
-import { FORMAT_VERSION } from "@/services/storage/format";
+import { isIntact, seal, unseal } from "@/services/storage/seal";
+import { WHOLE_TABLES } from "@/services/storage/tables";
+import { ADDED_IN, FORMAT_VERSION } from "@/services/storage/upgrades";
 import { Refusal } from "@/utils/failure";
 
 /** The part of an MMKV instance that the ledger uses. */
@@ -12,12 +14,13 @@ export type Instance = {
 
 /** Names the keys that make up the ledger as of `sequence`. Journal entries carry on from there. */
 export type Head = {
-	format: number;
 	sequence: number;
-	/** The key of each table, and of each finished round's results. */
+	/** The key of each part. One that is not named has no rows. */
 	parts: Record<string, string>;
 	/** The sort in which the devices were written, if any. */
 	sortKey: SortKey | null;
+	/** Keys up to this sequence belong to a ledger that could not be read, and are left alone. */
+	setAsideUpTo?: number;
 };
 
 export const HEAD_KEY = "head";
@@ -30,36 +33,44 @@ export const partKey = (part: string, sequence: number): string =>
 export const sequenceIn = (key: string): number =>
 	Number(key.split("@")[1]) || 0;
 
+export const encodeHead = (head: Head): string => seal([head]);
+
 export class NewerFormat extends Refusal {}
 
-/** An instance's head and the sequence number of its last journal entry. Throws unless every key is there. */
-export function inspectInstance(instance: Instance): {
-	head: Head;
-	sequence: number;
-} {
-	const head: Head = JSON.parse(readKey(instance, HEAD_KEY));
-	if (head.format > FORMAT_VERSION) {
+function decodeHead(value: string): { head: Head; format: number } {
+	const intact = isIntact(value);
+	if (intact === false) throw new Error("The head is damaged.");
+	const { format, items } = unseal(value);
+	if (format > FORMAT_VERSION) {
 		throw new NewerFormat(
 			"A newer version of this app saved it. Update the app to open it.",
 		);
 	}
-	if (head.format !== FORMAT_VERSION || !Number.isInteger(head.sequence))
-		throw new Error("The head is damaged.");
+	const head = items[0] as Head;
+	const isWholeFormat1 = () =>
+		format === 1 &&
+		Number.isInteger(head.sequence) &&
+		WHOLE_TABLES.every((table) => table in ADDED_IN || table in head.parts);
+	if (!intact && !isWholeFormat1()) throw new Error("The head is damaged.");
+	return { head, format };
+}
+
+/** An instance's head and the sequence number of its last journal entry. Throws unless every key is there. */
+export function inspectInstance(instance: Instance) {
+	const headText = instance.getString(HEAD_KEY) ?? "";
+	const { head, format } = decodeHead(headText);
 	const keys = new Set(instance.getAllKeys());
 	let sequence = head.sequence;
 	for (const key of keys) {
 		if (key.startsWith("journal@"))
 			sequence = Math.max(sequence, sequenceIn(key));
 	}
-	if (!keysOf(head, sequence).every((key) => keys.has(key)))
+	if (
+		sequence - head.sequence > keys.size ||
+		!keysOf(head, sequence).every((key) => keys.has(key))
+	)
 		throw new Error("A key is missing.");
-	return { head, sequence };
-}
-
-export function readKey(instance: Instance, key: string): string {
-	const text = instance.getString(key);
-	if (text === undefined) throw new Error(`The key ${key} is missing.`);
-	return text;
+	return { instance, head, headText, format, sequence };
 }
 
 export function journalKeysOf(head: Head, sequence: number): string[] {
@@ -77,29 +88,15 @@ export function keysOf(head: Head, sequence: number): string[] {
 	];
 }
 
-export function removeAllBut(
+/** The keys of an instance that are neither in use nor set aside. */
+export function leftoversIn(
 	instance: Instance,
-	keys: readonly string[],
-): void {
-	const kept = new Set(keys);
-	for (const key of instance.getAllKeys()) {
-		if (!kept.has(key)) instance.remove(key);
-	}
-}
-
-/** Makes `stale` the same as `good`. It has no head meanwhile, so half a repair never loads. */
-export function repair(
-	stale: Instance,
-	good: Instance,
-	keys: readonly string[],
-): void {
-	const differing = keys.filter(
-		(key) => stale.getString(key) !== readKey(good, key),
-	);
-	const hasExtraKeys = stale.getAllKeys().length > keys.length;
-	if (differing.length === 0 && !hasExtraKeys) return;
-	stale.remove(HEAD_KEY);
-	removeAllBut(stale, keys);
-	for (const key of new Set([...differing, HEAD_KEY]))
-		stale.set(key, readKey(good, key));
+	head: Head,
+	sequence: number,
+): string[] {
+	const inUse = new Set(keysOf(head, sequence));
+	const { setAsideUpTo = -1 } = head;
+	return instance
+		.getAllKeys()
+		.filter((key) => !inUse.has(key) && sequenceIn(key) > setAsideUpTo);
 }

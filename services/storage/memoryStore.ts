@@ -1,14 +1,18 @@
 import {
-	type Change,
+	createPartedRows,
+	type PartedRows,
+	type PartSource,
+} from "@/services/storage/partedRows";
+import type { Change, LedgerStore, Listener } from "@/services/storage/store";
+import {
 	idOf,
-	type LedgerStore,
-	type Listener,
+	perTable,
+	type Row,
 	type Rows,
+	specOf,
 	type Table,
 	type Tables,
-} from "@/services/storage/store";
-
-type Row = Rows[Table];
+} from "@/services/storage/tables";
 
 /** What the store needs of a table. A `Map` is one. */
 export type RowMap = Pick<Map<string, Row>, "get" | "size"> & {
@@ -27,12 +31,19 @@ export function rowMapOf(rows: readonly Row[]): Map<string, Row> {
 	return map;
 }
 
+const NOTHING_STORED: PartSource = {
+	names: () => [],
+	read: () => ({ rows: [], characters: 0 }),
+};
+
+/** Every row in memory. */
 export function rowMapsOf(tables: Tables): RowMaps {
-	const maps = Object.entries(tables).map(([table, rows]) => [
-		table,
-		rowMapOf(rows),
-	]);
-	return Object.fromEntries(maps);
+	return perTable((table) => {
+		if (!specOf(table).partOf) return rowMapOf(tables[table]);
+		const rows = createPartedRows(table, NOTHING_STORED);
+		for (const row of tables[table]) rows.set(idOf(row), row);
+		return rows;
+	});
 }
 
 /** Where the rows are kept between launches. If either call throws, memory stays as it was. */
@@ -56,8 +67,13 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 	const subscribers = new Set<Listener>();
 	const watchers: Listener[] = [];
 
-	function apply(table: Table, id: string, after: Row | undefined): Change {
-		const change = { table, id, before: maps[table].get(id), after } as Change;
+	function apply(
+		table: Table,
+		id: string,
+		before: Row | undefined,
+		after: Row | undefined,
+	): Change {
+		const change = { table, id, before, after } as Change;
 		if (after) maps[table].set(id, after);
 		else maps[table].delete(id);
 		lists[table] = undefined;
@@ -75,8 +91,10 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 			result = work();
 			if (!outer && changes.length > 0) keeper.commit(changes);
 		} catch (error) {
-			for (const { table, id, before } of changes.splice(start).reverse())
-				apply(table, id, before);
+			for (const { table, id, before, after } of changes
+				.splice(start)
+				.reverse())
+				apply(table, id, after, before);
 			throw error;
 		} finally {
 			pending = outer;
@@ -87,11 +105,18 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 		return result;
 	}
 
-	function write(table: Table, id: string, after: Row | undefined): void {
-		if (!pending) transaction(() => write(table, id, after));
-		else if (maps[table].get(id) !== after)
-			pending.push(apply(table, id, after));
+	function write(
+		table: Table,
+		id: string,
+		before: Row | undefined,
+		after: Row | undefined,
+	): void {
+		if (!pending) transaction(() => write(table, id, before, after));
+		else if (before !== after) pending.push(apply(table, id, before, after));
 	}
+
+	const replace = (table: Table, id: string, after: Row | undefined) =>
+		write(table, id, maps[table].get(id), after);
 
 	return {
 		list<Name extends Table>(table: Name) {
@@ -101,9 +126,19 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 		get: <Name extends Table>(table: Name, id: string) =>
 			maps[table].get(id) as Rows[Name] | undefined,
 		count: (table) => maps[table].size,
-		put: (table, row) => write(table, idOf(row), row),
-		delete: (table, id) => write(table, id, undefined),
+		partsOf: (table) => (maps[table] as PartedRows).parts(),
+		listPart: <Name extends Table>(table: Name, part: string) =>
+			(maps[table] as PartedRows).rowsIn(part) as readonly Rows[Name][],
+		put: (table, row) => replace(table, idOf(row), row),
+		add: (table, row) => write(table, idOf(row), undefined, row),
+		delete: (table, id) => replace(table, id, undefined),
 		transaction,
+		record: (work) =>
+			transaction(() => {
+				const changes = pending as Change[];
+				const start = changes.length;
+				return { result: work(), changes: changes.slice(start) };
+			}),
 		replaceAll(tables) {
 			maps = keeper.replaceAll(tables);
 			lists = {};

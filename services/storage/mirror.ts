@@ -1,43 +1,69 @@
-import { type Instance, repair } from "@/services/storage/instance";
+import { wholeCopy } from "@/services/storage/copies";
+import {
+	HEAD_KEY,
+	type Head,
+	type Instance,
+	keysOf,
+	leftoversIn,
+} from "@/services/storage/instance";
 
-type Write = (instance: Instance) => void;
+type WriteTo = (instance: Instance) => void;
 
 /**
  * Keeps the same keys in every instance. A crash during a write can empty the instance being written,
  * so they are written one at a time, and only while each of the others is whole.
- * `keysInUse` is undefined while no instance can be read, and there is nothing to repair from.
+ * `inUse` is undefined while no instance can be read, and there is nothing to repair from.
  */
 export function createMirror(
 	instances: readonly Instance[],
-	loadedFrom: Instance,
-	keysInUse: () => string[] | undefined,
+	loaded: { instance: Instance; isSameEverywhere: boolean },
+	inUse: () => { head: Head; sequence: number } | undefined,
 ) {
-	let good = loadedFrom;
-	// Nothing is known of the others until they have been compared.
-	const suspects = new Set(instances.filter((instance) => instance !== good));
+	let good = loaded.instance;
+	const others = () => instances.filter((instance) => instance !== good);
+	const suspects = new Set(loaded.isSameEverywhere ? [] : others());
+	const copyOf = (key: string) => wholeCopy([good, ...others()], key);
+
+	/** It has no head meanwhile, so half a repair never loads. */
+	function catchUp(stale: Instance, head: Head, sequence: number): void {
+		// Where no copy is whole, its own is no worse than another.
+		const wanted = (key: string) =>
+			copyOf(key).value ?? stale.getString(key) ?? good.getString(key) ?? "";
+		const headText = wanted(HEAD_KEY);
+		const differing = keysOf(head, sequence).filter(
+			(key) => stale.getString(key) !== wanted(key),
+		);
+		const leftovers = leftoversIn(stale, head, sequence);
+		if (differing.length + leftovers.length === 0) return;
+		for (const key of [HEAD_KEY, ...leftovers]) stale.remove(key);
+		for (const key of differing) {
+			if (key !== HEAD_KEY) stale.set(key, wanted(key));
+		}
+		stale.set(HEAD_KEY, headText);
+	}
 
 	function repairSuspects(): void {
 		for (const instance of suspects) {
-			const keys = keysInUse();
-			if (keys) repair(instance, good, keys);
+			const current = inUse();
+			if (current) catchUp(instance, current.head, current.sequence);
 			suspects.delete(instance);
 		}
 	}
 
 	/** Throws only if the first instance did not take the write. Once it has, the write is committed. */
-	function write(writeTo: Write): void {
+	function write(writeTo: WriteTo): void {
 		repairSuspects();
-		const others = instances.filter((instance) => instance !== good);
+		const rest = others();
 		try {
 			writeTo(good);
 		} catch (error) {
-			if (others[0]) {
+			if (rest[0]) {
 				suspects.add(good);
-				good = others[0];
+				good = rest[0];
 			}
 			throw error;
 		}
-		for (const other of others) {
+		for (const other of rest) {
 			try {
 				writeTo(other);
 			} catch {
@@ -47,13 +73,29 @@ export function createMirror(
 	}
 
 	/** A write that can wait: it is skipped while an instance is in doubt, and may fail. */
-	function tidy(writeTo: Write): void {
+	function tidy(writeTo: WriteTo): void {
 		try {
 			if (suspects.size === 0) write(writeTo);
 		} catch {
-			// The next repair or compact removes what is left.
+			// The next repair or compaction removes what is left.
 		}
 	}
 
-	return { good: () => good, repairSuspects, write, tidy };
+	/** Replaces a damaged copy of a value with a whole one, and never the other way round. */
+	function mend(key: string): void {
+		repairSuspects();
+		const { value, agree } = copyOf(key);
+		if (agree || value === undefined) return;
+		write((instance) => {
+			if (instance.getString(key) !== value) instance.set(key, value);
+		});
+	}
+
+	return {
+		good: () => good,
+		read: (key: string) => copyOf(key).value,
+		write,
+		tidy,
+		mend,
+	};
 }

@@ -1,37 +1,4 @@
-import type { Device } from "@/domain/device";
-import type { Photo } from "@/domain/photo";
-import type { Check, Round, RoundNote, RoundResult } from "@/domain/round";
-import type { Settings } from "@/domain/settings";
-
-export type Rows = {
-	settings: Settings;
-	devices: Device;
-	photos: Photo;
-	rounds: Round;
-	checks: Check;
-	roundNotes: RoundNote;
-	roundResults: RoundResult;
-};
-
-export type Table = keyof Rows;
-
-export type Tables = { [Name in Table]: readonly Rows[Name][] };
-
-export function emptyTables(settings: Settings): Tables {
-	return {
-		settings: [settings],
-		devices: [],
-		photos: [],
-		rounds: [],
-		checks: [],
-		roundNotes: [],
-		roundResults: [],
-	};
-}
-
-export function idOf(row: Rows[Table]): string {
-	return "id" in row ? row.id : row.deviceId;
-}
+import type { Rows, Table, Tables } from "@/services/storage/tables";
 
 /** A row before and after a write. Undefined is a row that is not there. */
 export type Change = {
@@ -48,13 +15,27 @@ export type Listener = (changes: readonly Change[] | "replaced") => void;
 
 /** Rows are never changed in place, and `list` gives the same array until its table changes. */
 export interface LedgerStore {
+	/** Of a table in parts, this and `count` read every part. */
 	list<Name extends Table>(table: Name): readonly Rows[Name][];
+	/** The parts that a table has, and the rows of one. Only the parts that were read last stay in memory. */
+	partsOf(table: Table): string[];
+	listPart<Name extends Table>(
+		table: Name,
+		part: string,
+	): readonly Rows[Name][];
 	get<Name extends Table>(table: Name, id: string): Rows[Name] | undefined;
 	count(table: Table): number;
 	put<Name extends Table>(table: Name, row: Rows[Name]): void;
+	/** `put` for a row that is known to be new. It reads nothing. */
+	add<Name extends Table>(table: Name, row: Rows[Name]): void;
 	delete(table: Table, id: string): void;
 	/** Stores every write of `work`, or none. One inside another joins it. */
 	transaction<Result>(work: () => Result): Result;
+	/** Runs `work` as a transaction, and says what it changed. */
+	record<Result>(work: () => Result): {
+		result: Result;
+		changes: readonly Change[];
+	};
 	/** Swaps the whole ledger in one write. It alone may replace data that cannot be read. */
 	replaceAll(tables: Tables): void;
 	/** Hears of each transaction once it is stored. */

@@ -1,37 +1,43 @@
+import attempt from "lodash/attempt";
 import type { Device } from "@/domain/device";
 import type { Settings } from "@/domain/settings";
-import type { SortKey } from "@/domain/sort";
 import {
-	encodeJournalEntry,
-	encodeRows,
-	FORMAT_VERSION,
-} from "@/services/storage/format";
+	type DeviceOrder,
+	type PartTexts,
+	textOfPart,
+	textsOfTables,
+} from "@/services/storage/compaction";
+import { damagedData } from "@/services/storage/copies";
+import { decodeRows, encodeJournalEntry } from "@/services/storage/format";
+import { type Instance, partKey } from "@/services/storage/instance";
+import { createKeySpace } from "@/services/storage/keySpace";
+import { type Loaded, loadNewest } from "@/services/storage/load";
 import {
-	HEAD_KEY,
-	type Head,
-	type Instance,
-	journalKey,
-	keysOf,
-	partKey,
-	readKey,
-	removeAllBut,
-	sequenceIn,
-} from "@/services/storage/instance";
+	createStore,
+	type RowMaps,
+	rowMapOf,
+	rowMapsOf,
+} from "@/services/storage/memoryStore";
 import {
-	type Journal,
-	type Loaded,
-	loadNewest,
-	partOf,
-	WHOLE_TABLES,
-} from "@/services/storage/load";
-import { createStore, rowMapsOf } from "@/services/storage/memoryStore";
-import { createMirror } from "@/services/storage/mirror";
+	createPartedRows,
+	type PartedRows,
+	type PartSource,
+} from "@/services/storage/partedRows";
+import { highestCounterIn, rawDataOf } from "@/services/storage/rawData";
+import type { LedgerStore } from "@/services/storage/store";
 import {
 	emptyTables,
-	type LedgerStore,
+	idOf,
+	partOf,
+	perTable,
+	specOf,
+	type Table,
 	type Tables,
-} from "@/services/storage/store";
-import { describeFailure, Refusal } from "@/utils/failure";
+	tableOfPart,
+	WHOLE_TABLES,
+} from "@/services/storage/tables";
+import { derivedTables, FORMAT_VERSION } from "@/services/storage/upgrades";
+import { describeFailure, Refusal, StorageFull } from "@/utils/failure";
 
 export type Storage = {
 	instances: readonly [Instance, ...Instance[]];
@@ -39,27 +45,27 @@ export type Storage = {
 	marker: Instance;
 };
 
-/** Devices are stored in the list's order, so that the next start need not sort them. */
-export type DeviceOrder = { sortKey: SortKey; devices: readonly Device[] };
-
 export type StoredOrder = DeviceOrder & { unplaced: ReadonlySet<string> };
 
 type StoredLedger = {
 	store: LedgerStore;
 	storedOrder: StoredOrder | undefined;
-	/** Why the stored data cannot be read. Until `replaceAll`, the store is then empty and takes no write. */
+	/** Why the stored data cannot be read. Until it is replaced, the store is then empty and takes no write. */
 	problem(): string | undefined;
+	/** Begins an empty ledger, and keeps the data that cannot be read until the next `replaceAll`. */
+	startAfresh(): void;
+	hasDataSetAside(): boolean;
 	/** Every key and value as it is stored, for rescue by hand. */
 	rawData(): string;
-	/** Compares the two instances and mends a stale one. The first write would otherwise have to. */
-	repair(): void;
+	/** Compares the two copies of every value, and mends a damaged one. `pause` is awaited after each. */
+	repair(pause?: () => unknown): Promise<void>;
 	journalIsLong(): boolean;
-	/** Rewrites the tables that the journal touched, and drops the journal. */
+	/** Rewrites the parts that the journal touched, and drops the journal. */
 	compact(order: () => DeviceOrder): void;
 };
 
 const MARKER_KEY = "created";
-// The journal may grow in step with the tables, which keeps a compact's cost per write the same at any size.
+// The journal may grow in step with the tables, which keeps a compaction's cost per write the same at any size.
 const JOURNAL_SHARE = 1 / 8;
 const SHORT_JOURNAL_CHARACTERS = 30_000;
 
@@ -67,152 +73,139 @@ export function openStoredLedger(
 	{ instances, marker }: Storage,
 	firstSettings: Settings,
 ): StoredLedger {
-	let loaded: Loaded | undefined;
-	let problem: string | undefined;
-	const readPart = (part: string) =>
-		readKey(mirror.good(), String(head?.parts[part]));
-	const allKeys = instances.flatMap((instance) => instance.getAllKeys());
+	const sourceOf = (table: Table): PartSource => ({
+		names: () => keys.partNames().filter((part) => tableOfPart(part) === table),
+		read(part) {
+			const value = keys.read(part);
+			try {
+				return value === undefined
+					? { rows: [], characters: 0 }
+					: decodeRows(table, value);
+			} catch {
+				throw damagedData();
+			}
+		},
+	});
+
 	// Empty tables with no head are what a first launch leaves if it is cut short.
 	const isFirstLaunch =
 		marker.getString(MARKER_KEY) === undefined &&
-		allKeys.every((key) =>
-			WHOLE_TABLES.some((table) => key === partKey(table, 1)),
-		);
+		instances
+			.flatMap((instance) => instance.getAllKeys())
+			.every((key) => WHOLE_TABLES.some((table) => key === partKey(table, 1)));
+	let loaded: Loaded | undefined;
+	let problem: string | undefined;
 	try {
-		if (!isFirstLaunch) loaded = loadNewest(instances, readPart);
+		if (!isFirstLaunch) loaded = loadNewest(instances, sourceOf);
 	} catch (error) {
 		problem = describeFailure(error);
 	}
 
-	const emptyJournal = (sequence: number): Journal => ({
-		sequence,
-		characters: 0,
-		touchedParts: new Set(),
-	});
-	const highestSequence = () =>
-		allKeys.reduce((highest, key) => Math.max(highest, sequenceIn(key)), 0);
-	let head = loaded?.head;
-	let headText = loaded?.instance.getString(HEAD_KEY);
-	let journal =
-		loaded?.journal ?? emptyJournal(isFirstLaunch ? 0 : highestSequence());
+	const keys = createKeySpace(instances, loaded, isFirstLaunch);
+	let maps = loaded?.maps ?? rowMapsOf(emptyTables(firstSettings));
 	let tableCharacters = loaded?.tableCharacters ?? 0;
-	const mirror = createMirror(
-		instances,
-		loaded?.instance ?? instances[0],
-		() => head && keysOf(head, journal.sequence),
-	);
+	let hasOlderTables = loaded?.hasOlderTables ?? false;
+	let isSettingAside = false;
 
-	function refuseIfWrittenElsewhere(): void {
-		const instance = mirror.good();
-		if (
-			instance.getString(HEAD_KEY) !== headText ||
-			instance.getString(journalKey(journal.sequence + 1))
-		) {
-			throw new Refusal(
-				"The ledger was changed in another window. Reload this one, then try again.",
-			);
-		}
-	}
-
-	/** Stages `texts` under new keys, then switches to them by writing the head. */
-	function switchTo(
-		texts: Map<string, string>,
-		keptParts: Head["parts"],
-		sortKey: SortKey | null,
-	): void {
-		if (head) refuseIfWrittenElsewhere();
-		const sequence = journal.sequence + 1;
-		const next: Head = {
-			format: FORMAT_VERSION,
-			sequence,
-			parts: { ...keptParts },
-			sortKey,
-		};
-		for (const part of texts.keys()) next.parts[part] = partKey(part, sequence);
-		const nextText = JSON.stringify(next);
+	function switchWhole(tables: Tables): void {
+		const texts = textsOfTables(tables);
 		try {
-			mirror.write((instance) => {
-				for (const [part, text] of texts)
-					instance.set(partKey(part, sequence), text);
-				instance.set(HEAD_KEY, nextText);
-			});
-			[head, headText, journal] = [next, nextText, emptyJournal(sequence)];
-			tableCharacters = texts.get("devices")?.length ?? tableCharacters;
-		} finally {
-			// Frees the old keys or, after a failure, the staged ones.
-			if (head)
-				mirror.tidy((instance) =>
-					removeAllBut(instance, keysOf(head as Head, journal.sequence)),
-				);
+			keys.switchTo(texts, { keeps: [], setsAside: isSettingAside });
+		} catch (error) {
+			// Deleting everything must work when there is no room even for the settings.
+			if (!(error instanceof StorageFull) || problem || texts.size > 1)
+				throw error;
+			keys.switchTo(new Map(), { keeps: ["settings"] });
+			keys.journal().touchedParts.add("settings");
+			attempt(() => keys.switchTo(texts, { keeps: [] }));
 		}
+		tableCharacters = texts.get("devices")?.length ?? 0;
 	}
 
-	function replaceAll(tables: Tables) {
-		const texts = new Map<string, string>(
-			WHOLE_TABLES.map((table) => [table, encodeRows(table, tables[table])]),
-		);
-		for (const result of tables.roundResults) {
-			texts.set(
-				partOf("roundResults", result.id),
-				encodeRows("roundResults", [result]),
-			);
-		}
-		switchTo(texts, {}, null);
+	function replaceAll(tables: Tables): RowMaps {
+		switchWhole(tables);
 		problem = undefined;
-		return rowMapsOf(tables);
+		hasOlderTables = false;
+		maps = perTable((table) =>
+			specOf(table).partOf
+				? createPartedRows(table, sourceOf(table))
+				: rowMapOf(tables[table]),
+		);
+		return maps;
 	}
 
-	const store = createStore(
-		loaded?.maps ?? rowMapsOf(emptyTables(firstSettings)),
-		{
-			replaceAll,
-			commit(changes) {
-				if (!head) throw new Refusal(problem);
-				refuseIfWrittenElsewhere();
-				const text = encodeJournalEntry(changes);
-				mirror.write((instance) =>
-					instance.set(journalKey(journal.sequence + 1), text),
-				);
-				journal.sequence++;
-				journal.characters += text.length;
-				for (const { table, id } of changes)
-					journal.touchedParts.add(partOf(table, id));
-			},
+	const store = createStore(maps, {
+		replaceAll,
+		commit(changes) {
+			if (problem) throw new Refusal(problem);
+			keys.append(encodeJournalEntry(changes));
+			for (const { table, id } of changes)
+				keys.journal().touchedParts.add(partOf(table, id));
 		},
-	);
+	});
+
+	function textsOf(
+		parts: Iterable<string>,
+		hint?: readonly Device[],
+	): PartTexts {
+		return new Map(
+			Array.from(parts, (part) => [
+				part,
+				textOfPart(part, maps, () => keys.read(part), hint),
+			]),
+		);
+	}
+
+	function markStored(texts: PartTexts): void {
+		for (const part of texts.keys()) {
+			const table = tableOfPart(part);
+			if (part !== table) (maps[table] as PartedRows).markStored(part);
+			keys.journal().touchedParts.delete(part);
+		}
+	}
 
 	function compact(order: () => DeviceOrder): void {
-		if (!head || journal.characters === 0) return;
+		const parts = new Set(keys.journal().touchedParts);
+		if (problem || parts.size === 0) return;
 		const { sortKey, devices } = order();
-		if (sortKey !== head.sortKey) journal.touchedParts.add("devices");
-		const texts = new Map<string, string>();
-		for (const table of WHOLE_TABLES.filter((name) =>
-			journal.touchedParts.has(name),
-		)) {
-			texts.set(
-				table,
-				encodeRows(table, table === "devices" ? devices : store.list(table)),
-			);
-		}
-		for (const { id } of store.list("rounds")) {
-			const part = partOf("roundResults", id);
-			const result =
-				journal.touchedParts.has(part) && store.get("roundResults", id);
-			if (result) texts.set(part, encodeRows("roundResults", [result]));
-		}
-		const untouched = Object.entries(head.parts).filter(
-			([part]) => !journal.touchedParts.has(part),
+		if (sortKey !== keys.sortKey()) parts.add("devices");
+		const texts = textsOf(parts, devices);
+		keys.switchTo(texts, { sortKey });
+		markStored(texts);
+		tableCharacters = texts.get("devices")?.length ?? tableCharacters;
+		hasOlderTables = false;
+	}
+
+	/**
+	 * Older rows are upgraded as they are read, so only the derived tables and the head need writing. Without
+	 * room for those, the ledger runs as it is, and the next launch tries again.
+	 */
+	function upgrade(): void {
+		const derived = derivedTables(
+			{ devices: store.list("devices"), rounds: store.list("rounds") },
+			(roundId) => store.get("roundResults", roundId)?.rows,
 		);
-		switchTo(texts, Object.fromEntries(untouched), sortKey);
+		const parts = new Set<string>();
+		for (const table of Object.keys(derived) as (keyof typeof derived)[]) {
+			for (const row of derived[table]) {
+				maps[table].set(idOf(row), row);
+				parts.add(partOf(table, idOf(row)));
+			}
+		}
+		for (const part of parts) keys.journal().touchedParts.add(part);
+		const texts = textsOf(parts);
+		keys.switchTo(texts, { keepsJournal: true });
+		markStored(texts);
 	}
 
 	try {
 		if (isFirstLaunch) store.replaceAll(emptyTables(firstSettings));
-		if (head && marker.getString(MARKER_KEY) === undefined)
-			marker.set(MARKER_KEY, "yes");
 	} catch (error) {
-		if (!head) problem = describeFailure(error);
+		problem = describeFailure(error);
 	}
+	if (loaded && loaded.format < FORMAT_VERSION) attempt(upgrade);
+	if (!problem && marker.getString(MARKER_KEY) === undefined)
+		attempt(() => marker.set(MARKER_KEY, "yes"));
 
 	return {
 		store,
@@ -224,18 +217,23 @@ export function openStoredLedger(
 				}
 			: undefined,
 		problem: () => problem,
-		rawData: () =>
-			JSON.stringify(
-				instances.map((instance) =>
-					Object.fromEntries(
-						instance.getAllKeys().map((key) => [key, instance.getString(key)]),
-					),
-				),
-			),
+		startAfresh() {
+			// Printed labels outlive the ledger, so the numbering goes on from whatever can still be read.
+			const lastQrSeq = highestCounterIn(instances);
+			isSettingAside = true;
+			try {
+				store.replaceAll(emptyTables({ ...firstSettings, lastQrSeq }));
+			} finally {
+				isSettingAside = false;
+			}
+		},
+		hasDataSetAside: keys.hasDataSetAside,
+		rawData: () => rawDataOf(instances),
 		journalIsLong: () =>
-			journal.characters >
-			Math.max(SHORT_JOURNAL_CHARACTERS, tableCharacters * JOURNAL_SHARE),
-		repair: mirror.repairSuspects,
+			hasOlderTables ||
+			keys.journal().characters >
+				Math.max(SHORT_JOURNAL_CHARACTERS, tableCharacters * JOURNAL_SHARE),
+		repair: keys.repair,
 		compact,
 	};
 }

@@ -1,11 +1,12 @@
-import { damaged, unreadable } from "@/services/xlsx/limits";
+import { damaged, MAX_UNPACKED_MB, unreadable } from "@/services/xlsx/limits";
 import { numberFormatsIn } from "@/services/xlsx/numberFormats";
 import { scanCells, scanStrings } from "@/services/xlsx/scanCells";
 import type { IncomingSheet, SheetRow } from "@/services/xlsx/workbook";
 import { openXlsxPackage, type XlsxPackage } from "@/services/xlsx/xlsxPackage";
 import { elementsIn, type XmlSink } from "@/services/xlsx/xmlScan";
-import type { OnProgress } from "@/services/zip/drainPaced";
+import { ZipFault } from "@/services/zip/zipFault";
 import { Refusal } from "@/utils/failure";
+import { Cancelled, type OnProgress } from "@/utils/progress";
 
 type Link = { id: string | undefined; type: string | undefined; path: string };
 
@@ -85,7 +86,12 @@ export async function readXlsx(
 	try {
 		return await readFirstSheet(await openXlsxPackage(bytes), onProgress);
 	} catch (error) {
-		// jszip and the decoder each have their own words for a broken file.
-		throw error instanceof Refusal ? error : damaged();
+		if (error instanceof Refusal || error instanceof Cancelled) throw error;
+		if (error instanceof ZipFault && error.kind === "overflows") {
+			throw unreadable(
+				`It holds more than it declares, so it is damaged or over the limit of ${MAX_UNPACKED_MB} MB once unpacked. Save it again as .xlsx.`,
+			);
+		}
+		throw damaged();
 	}
 }

@@ -6,7 +6,10 @@ import {
 	serialOfDay,
 	serialOfMoment,
 } from "@/services/xlsx/dateSerials";
-import type { OutgoingCell, OutgoingSheet } from "@/services/xlsx/workbook";
+import type {
+	OutgoingCell,
+	OutgoingSheet,
+} from "@/services/xlsx/outgoingSheet";
 import {
 	fixedParts,
 	MAIN_NAMESPACE,
@@ -16,12 +19,9 @@ import {
 	XML_START,
 } from "@/services/xlsx/workbookParts";
 import { escapeText } from "@/services/xlsx/xmlText";
-import {
-	drainPaced,
-	eachPaced,
-	type OnProgress,
-} from "@/services/zip/drainPaced";
+import { drainPaced } from "@/services/zip/drainPaced";
 import { joinBytes } from "@/utils/joinBytes";
+import { eachPaced, type OnProgress, restIfDue } from "@/utils/progress";
 
 /** Compressing takes several times as long as the rest, so only a file too large for a 25 MB mail gets it. */
 const MAILABLE_BYTES = 18_000_000;
@@ -115,11 +115,10 @@ function createSheetWriter(headings: readonly string[]) {
 /** An .xlsx file of one sheet, with its headings bold and frozen. */
 export async function writeXlsx(
 	{ name, headings, rows }: OutgoingSheet,
-	onProgress?: OnProgress,
+	onProgress: OnProgress = restIfDue,
 ): Promise<Uint8Array> {
 	const writer = createSheetWriter(headings);
 	await eachPaced(rows, writer.addRow, onProgress);
-	onProgress?.(rows.length, rows.length);
 
 	const zip = new JSZip();
 	const options = { createFolders: false };
@@ -139,6 +138,7 @@ export async function writeXlsx(
 			compressionOptions: { level: 1 },
 		}),
 		(chunk) => chunks.push(chunk),
+		() => onProgress(1, 1),
 	);
 	return joinBytes(chunks);
 }

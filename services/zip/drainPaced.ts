@@ -1,36 +1,15 @@
 import type { JSZipStreamHelper } from "jszip";
-import { createPace } from "@/utils/pace";
-
-export type OnProgress = (done: number, total: number) => void;
-
-/** `forEach` for long lists: the screen draws between turns. */
-export async function eachPaced<Item>(
-	items: readonly Item[],
-	work: (item: Item, index: number) => void,
-	onProgress?: OnProgress,
-): Promise<void> {
-	const pace = createPace();
-	await pace.rest();
-	for (let index = 0; index < items.length; index++) {
-		work(items[index] as Item, index);
-		if (index % 16 === 0 && pace.isDue()) {
-			onProgress?.(index, items.length);
-			await pace.rest();
-		}
-	}
-}
 
 /**
- * Runs a jszip stream to its end, or until `onChunk` throws. jszip steps with `setImmediate`, which never lets
- * the screen draw on Hermes, so a watch in the same queue pauses it between turns.
+ * Runs a jszip stream to its end, or until either callback throws. jszip steps with `setImmediate`, which never
+ * lets the screen draw on Hermes, so a watch in the same queue holds it for as long as `pause` asks.
  */
 export function drainPaced(
 	stream: JSZipStreamHelper<Uint8Array>,
 	onChunk: (chunk: Uint8Array) => void,
-	onRest?: () => void,
+	pause: () => unknown,
 ): Promise<void> {
 	return new Promise((resolve, reject) => {
-		const pace = createPace();
 		let isOver = false;
 		function fail(error: unknown) {
 			isOver = true;
@@ -38,14 +17,15 @@ export function drainPaced(
 			reject(error);
 		}
 		async function watch() {
-			if (!isOver && pace.isDue()) {
+			const rest = !isOver && pause();
+			if (rest) {
 				stream.pause();
-				onRest?.();
-				await pace.rest();
+				await rest;
 				if (!isOver) stream.resume();
 			}
-			if (!isOver) setImmediate(watch);
+			if (!isOver) watchSoon();
 		}
+		const watchSoon = () => setImmediate(() => watch().catch(fail));
 		stream
 			.on("data", (chunk) => {
 				try {
@@ -54,12 +34,15 @@ export function drainPaced(
 					fail(error);
 				}
 			})
-			.on("error", fail)
+			.on("error", (cause) => fail(new StreamBroke("", { cause })))
 			.on("end", () => {
 				isOver = true;
 				resolve();
 			})
 			.resume();
-		setImmediate(watch);
+		watchSoon();
 	});
 }
+
+/** jszip's own failure, as against one that a callback threw. */
+export class StreamBroke extends Error {}

@@ -1,8 +1,11 @@
+import { ZipFault } from "@/services/zip/zipFault";
 import { END, HEADER, numbersIn, RECORD } from "@/services/zip/zipLayout";
-import { Refusal } from "@/utils/failure";
+import type { OnProgress } from "@/utils/progress";
 
 export type ZipSource = {
 	size: number;
+	/** Where there is one, it comes before the first read. */
+	prepare?(onProgress: OnProgress): Promise<void>;
 	read(offset: number, length: number): Promise<Uint8Array>;
 };
 
@@ -28,10 +31,7 @@ const ZIP64 = {
 	end: { length: 56, count: 32, directorySize: 40, directoryOffset: 48 },
 };
 
-export const damaged = (cause: string) =>
-	new Refusal(`This backup is damaged. ${cause}`);
-
-const badDirectory = () => damaged("Its list of files cannot be read.");
+const badDirectory = () => new ZipFault("badDirectory");
 
 /** Windows tools may separate folders with a backslash. */
 export const nameFrom = (bytes: Uint8Array): string =>
@@ -46,19 +46,15 @@ export async function readExactly(
 	return source.read(offset, length);
 }
 
-async function refusalWithoutEnd(source: ZipSource): Promise<Refusal> {
+async function faultWithoutEnd(source: ZipSource): Promise<ZipFault> {
 	const startsAsZip =
 		source.size >= 4 &&
 		numbersIn(await source.read(0, 4)).get32(0) === HEADER.signature;
-	return new Refusal(
-		startsAsZip
-			? "This backup is cut short. Copy it to this phone again."
-			: "This file is not a backup: it is no zip archive.",
-	);
+	return new ZipFault(startsAsZip ? "cutShort" : "notAZip");
 }
 
 async function locateDirectory(source: ZipSource) {
-	if (source.size < END.length) throw await refusalWithoutEnd(source);
+	if (source.size < END.length) throw await faultWithoutEnd(source);
 	const length = Math.min(
 		source.size,
 		ZIP64.locator.length + END.length + MAX_COMMENT_BYTES,
@@ -66,7 +62,7 @@ async function locateDirectory(source: ZipSource) {
 	const tail = numbersIn(await source.read(source.size - length, length));
 	let at = length - END.length;
 	while (at >= 0 && tail.get32(at) !== END.signature) at--;
-	if (at < 0) throw await refusalWithoutEnd(source);
+	if (at < 0) throw await faultWithoutEnd(source);
 
 	const { locator, end } = ZIP64;
 	const locatorAt = at - locator.length;

@@ -1,20 +1,21 @@
 import { buf as crc32 } from "crc-32";
 import JSZip from "jszip";
+import { drainPaced, StreamBroke } from "@/services/zip/drainPaced";
 import {
-	damaged,
 	nameFrom,
 	readExactly,
 	type ZipEntry,
 	type ZipSource,
 } from "@/services/zip/zipDirectory";
+import { ZipFault } from "@/services/zip/zipFault";
 import {
 	directoryOf,
 	HEADER,
 	numbersIn,
 	RECORD,
 } from "@/services/zip/zipLayout";
-import { Refusal } from "@/utils/failure";
 import { joinBytes } from "@/utils/joinBytes";
+import { restIfDue } from "@/utils/progress";
 
 const ENCRYPTED_FLAG = 1;
 const [STORE, DEFLATE] = [0, 8];
@@ -24,8 +25,8 @@ type Streamable = JSZip.JSZipObject & {
 	internalStream(type: "uint8array"): JSZip.JSZipStreamHelper<Uint8Array>;
 };
 
-const altered = ({ name }: ZipEntry) =>
-	damaged(`${name} in it has been altered.`);
+const altered = ({ name }: ZipEntry) => new ZipFault("altered", name);
+const CHUNK_BYTES = 262_144;
 
 const isStored = ({ record }: ZipEntry) =>
 	numbersIn(record).get16(RECORD.method) === STORE;
@@ -34,17 +35,14 @@ const isStored = ({ record }: ZipEntry) =>
 async function cutOut(source: ZipSource, entry: ZipEntry): Promise<Uint8Array> {
 	const fields = numbersIn(entry.record);
 	if (fields.get16(RECORD.flags) & ENCRYPTED_FLAG) {
-		throw new Refusal(
-			"This archive has a password. Unpack it, and zip it again without one.",
-		);
+		throw new ZipFault("password");
 	}
 	if (![STORE, DEFLATE].includes(fields.get16(RECORD.method))) {
-		throw new Refusal(
-			"This archive uses a compression that the app cannot read. Unpack it, and zip it again with the usual settings.",
-		);
+		throw new ZipFault("compression");
 	}
 	// No compression grows a file this much.
-	if (entry.storedSize > entry.size * 1.2 + 1000) throw altered(entry);
+	if (entry.storedSize > entry.size * 1.2 + 1000)
+		throw new ZipFault("overflows", entry.name);
 
 	const { get16 } = numbersIn(
 		await readExactly(source, entry.offset, HEADER.length),
@@ -68,51 +66,72 @@ function zipOf(entry: ZipEntry, bytes: Uint8Array): Uint8Array {
 	return joinBytes([bytes, directoryOf([record], bytes.length)]);
 }
 
-/** Counts while it inflates, because the declared size may lie. */
-async function inflate(zip: Uint8Array, size: number): Promise<Uint8Array> {
-	const [file] = Object.values((await JSZip.loadAsync(zip)).files);
-	const stream = (file as Streamable).internalStream("uint8array");
-	const content = new Uint8Array(size);
-	let offset = 0;
-	return new Promise((resolve, reject) => {
-		stream
-			.on("data", (chunk) => {
-				if (offset + chunk.length <= size) content.set(chunk, offset);
-				else reject(stream.pause());
-				offset += chunk.length;
-			})
-			.on("error", reject)
-			.on("end", () => (offset === size ? resolve(content) : reject()))
-			.resume();
-	});
-}
-
-async function contentOf(
+async function inflate(
 	entry: ZipEntry,
 	bytes: Uint8Array,
-): Promise<Uint8Array> {
-	if (isStored(entry)) return bytes.subarray(bytes.length - entry.storedSize);
-	return inflate(zipOf(entry, bytes), entry.size).catch(() => {
+	onChunk: (chunk: Uint8Array) => void,
+	pause: () => unknown,
+): Promise<void> {
+	const zip = await JSZip.loadAsync(zipOf(entry, bytes)).catch(() => {
 		throw altered(entry);
 	});
+	const [file] = Object.values(zip.files) as [Streamable];
+	await drainPaced(file.internalStream("uint8array"), onChunk, pause).catch(
+		(error) => {
+			throw error instanceof StreamBroke ? altered(entry) : error;
+		},
+	);
 }
 
-/** The entry's content. Throws unless it has the size and the checksum that the directory gives. */
-export async function verifyEntry(
+/**
+ * Unpacks an entry a chunk at a time, and throws unless it has the size and the checksum that the directory
+ * gives. Bytes are counted as they come, because the size may lie. jszip's own check would unpack all first.
+ */
+export async function streamEntry(
 	source: ZipSource,
 	entry: ZipEntry,
-): Promise<Uint8Array> {
-	const content = await readEntry(source, entry);
-	const checksum = numbersIn(entry.record).get32(RECORD.checksum);
-	if (content.length !== entry.size || crc32(content) >>> 0 !== checksum)
+	onChunk: (chunk: Uint8Array) => void,
+	pause: () => unknown = restIfDue,
+): Promise<void> {
+	let size = 0;
+	let checksum = 0;
+	function take(chunk: Uint8Array): void {
+		size += chunk.length;
+		if (size > entry.size) throw new ZipFault("overflows", entry.name);
+		checksum = crc32(chunk, checksum);
+		onChunk(chunk);
+	}
+
+	const bytes = await cutOut(source, entry);
+	if (isStored(entry)) {
+		for (
+			let at = bytes.length - entry.storedSize;
+			at < bytes.length;
+			at += CHUNK_BYTES
+		) {
+			take(bytes.subarray(at, at + CHUNK_BYTES));
+			await pause();
+		}
+	} else await inflate(entry, bytes, take, pause);
+	if (
+		size !== entry.size ||
+		checksum >>> 0 !== numbersIn(entry.record).get32(RECORD.checksum)
+	)
 		throw altered(entry);
-	return content;
 }
 
-/** The entry's content, unchecked. */
+/** An entry's content, whole and checked. */
 export async function readEntry(
 	source: ZipSource,
 	entry: ZipEntry,
+	pause?: () => unknown,
 ): Promise<Uint8Array> {
-	return contentOf(entry, await cutOut(source, entry));
+	const content = new Uint8Array(entry.size);
+	let filled = 0;
+	function fill(chunk: Uint8Array): void {
+		content.set(chunk, filled);
+		filled += chunk.length;
+	}
+	await streamEntry(source, entry, fill, pause);
+	return content;
 }

@@ -135,7 +135,7 @@ test("an edit asks before it is dropped, and a failed write keeps the form", asy
 		};
 	});
 	await app.tap("Save");
-	await expect(page.getByRole("alert")).toContainText("The disk is full.");
+	await expect(page.getByRole("alert")).toContainText("Storage is full");
 	await expect(app.field("User")).toHaveValue("Front desk");
 	await app.tap("Save");
 	await expect(app.heading("Sales-01")).toBeVisible();
@@ -224,7 +224,7 @@ test("unreadable data is neither shown as empty nor overwritten", async ({
 		const key = String(
 			Object.keys(localStorage).find((name) => name.includes("devices@")),
 		);
-		localStorage[key] = localStorage[key].slice(0, 90);
+		localStorage[key] = localStorage[key].slice(0, 140);
 		return { ...localStorage };
 	});
 	await page.reload();

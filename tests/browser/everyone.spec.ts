@@ -4,44 +4,49 @@ import {
 	DOUBLE_TEXT,
 	layoutFaults,
 } from "@/tests/support/pageFaults";
-import { tour } from "@/tests/support/tour";
+import { guideFor } from "@/tests/tour/guide";
+import { LEGS } from "@/tests/tour/legs";
 
 const VIEWS = [
 	{ name: "at 320 px", width: 320, height: 568, runsAxe: true },
 	{ name: "on a tablet", width: 1024, height: 768 },
 	{
 		name: "with text at 200%",
-		width: 390,
-		height: 844,
+		width: 360,
+		height: 640,
 		doublesText: true,
 		runsAxe: true,
 	},
 ];
 
-for (const { name, width, height, runsAxe, doublesText } of VIEWS) {
-	test(`every screen and dialog is whole and accessible ${name}`, async ({
-		app,
-		page,
-	}, info) => {
-		test.slow();
-		await page.setViewportSize({ width, height });
-		const faults: string[] = [];
-		let step = 0;
-		await tour(app, async (place) => {
-			if (doublesText) await page.evaluate(DOUBLE_TEXT);
-			await page.waitForTimeout(300);
-			await page.screenshot({
-				path: info.outputPath(`${String(step++).padStart(2, "0")}.png`),
+for (const { name, width, height, runsAxe, doublesText } of VIEWS)
+	for (const [feature, leg] of LEGS) {
+		test(`${feature}: every screen and dialog is whole and accessible ${name}`, async ({
+			app,
+			page,
+		}, info) => {
+			test.slow();
+			await page.setViewportSize({ width, height });
+			const faults: string[] = [];
+			let step = 0;
+			const guide = await guideFor(app, async (place) => {
+				if (doublesText) await page.evaluate(DOUBLE_TEXT);
+				await page.waitForTimeout(300);
+				await page.screenshot({
+					path: info.outputPath(
+						`${String(step++).padStart(2, "0")} ${place.replace(/\W+/g, " ").slice(0, 30)}.png`,
+					),
+				});
+				const found = [
+					...(await layoutFaults(page)),
+					...(runsAxe ? await accessFaults(page) : []),
+				];
+				faults.push(...found.map((fault) => `${place}: ${fault}`));
 			});
-			const found = [
-				...(await layoutFaults(page)),
-				...(runsAxe ? await accessFaults(page) : []),
-			];
-			faults.push(...found.map((fault) => `${place}: ${fault}`));
+			await leg(guide);
+			expect(faults).toEqual([]);
 		});
-		expect(faults).toEqual([]);
-	});
-}
+	}
 
 test("the layout check sees text that is cut off or overlaps", async ({
 	page,

@@ -1,12 +1,12 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, render, screen } from "@testing-library/react-native";
-import { DeviceEventEmitter, Platform } from "react-native";
+import { render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { ScreenFrame } from "@/components/ui/ScreenFrame";
 import { ledger } from "@/config/ledger";
 import { add } from "@/tests/support/ledgers";
-import { openApp, scan, tap, type } from "@/tests/support/phoneApp";
+import { openApp, pressBack, scan, tap, type } from "@/tests/support/phoneApp";
 
 const withTwo = (target) => {
 	add(target, "Sales-01");
@@ -101,18 +101,16 @@ test("a screen that crashes offers a way on", async () => {
 
 if (Platform.OS === "android") {
 	test("the hardware back button closes a panel, asks about changes, and goes back", async () => {
-		const back = () =>
-			act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
 		await openApp(withTwo);
 		await tap("Add");
 		await type("Name", "Unsaved");
-		await back();
+		await pressBack();
 		expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
-		await back();
+		await pressBack();
 		expect(screen.queryByText("Discard your changes?")).toBeNull();
 		expect(screen.getByLabelText("Name")).toHaveDisplayValue("Unsaved");
 		await type("Name", "");
-		await back();
+		await pressBack();
 		expect(
 			screen.getByRole("heading", { name: "Equipment" }),
 		).toBeOnTheScreen();

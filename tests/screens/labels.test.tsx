@@ -42,7 +42,7 @@ test("a share that fails is shown, and can be tried again", async () => {
 	await openPrint(withDevices(1));
 	share.mockRejectedValue(new Error("No space left on device"));
 	await tap("Share PDF");
-	expect(await screen.findByText(/No space left/)).toBeOnTheScreen();
+	expect(await screen.findByText(/^Storage is full/)).toBeOnTheScreen();
 	expect(
 		await screen.findByRole("button", { name: "Share PDF" }),
 	).toBeEnabled();

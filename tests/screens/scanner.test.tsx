@@ -1,6 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useKeepAwake } from "expo-keep-awake";
 import { Linking, Platform } from "react-native";
+import {
+	fireGestureHandler,
+	getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
 import { ledger } from "@/config/ledger";
 import { pickImage } from "@/services/platform/pickImage";
 import { readCodesIn } from "@/services/platform/readImage";
@@ -127,11 +131,14 @@ test("torch, zoom and side reach the camera, and are remembered", async () => {
 	await openScanner();
 	expect(camera().props).toMatchObject({ zoom: 0, enableTorch: false });
 	await tap("Torch", "switch");
-	fireEvent(screen.getByRole("slider"), "accessibilityAction", {
+	fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {
 		nativeEvent: { actionName: "increment" },
 	});
 	await tap("Back");
 	await tap("Scan");
+	// iOS drops a torch that is asked for before its session runs.
+	expect(camera().props.enableTorch).toBe(false);
+	fireEvent(camera(), "cameraReady");
 	expect(camera().props).toMatchObject({
 		facing: "back",
 		enableTorch: true,
@@ -141,6 +148,41 @@ test("torch, zoom and side reach the camera, and are remembered", async () => {
 	await tap("Back");
 	await tap("Scan");
 	expect(camera().props).toMatchObject({ facing: "front", enableTorch: false });
+});
+
+test("after a flip and back, the torch waits for the new session", async () => {
+	await openScanner();
+	fireEvent(camera(), "cameraReady");
+	await tap("Torch", "switch");
+	expect(camera().props.enableTorch).toBe(true);
+	await tap("Front camera", "switch");
+	await tap("Front camera", "switch");
+	expect(camera().props.enableTorch).toBe(false);
+	fireEvent(camera(), "cameraReady");
+	expect(camera().props.enableTorch).toBe(true);
+});
+
+test("a drag of the zoom is saved once, on release", async () => {
+	await openScanner();
+	const set = jest.spyOn(preferences, "set");
+	fireEvent(screen.getByRole("adjustable"), "layout", {
+		nativeEvent: { layout: { width: 124 } },
+	});
+	await act(async () =>
+		fireGestureHandler(
+			getByGestureTestId("Zoom"),
+			[12, 22, 32, 42, 62].map((x) => ({ x })),
+		),
+	);
+	expect(set.mock.calls).toEqual([["camera.zoom", "0.5"]]);
+	set.mockRestore();
+});
+
+test("a camera that is already allowed is not asked for", async () => {
+	Camera.requestCameraPermissionsAsync.mockClear();
+	await openScanner();
+	await screen.findByTestId("camera");
+	expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test("an unknown code goes to an existing device only once confirmed, on a camera that never stops", async () => {

@@ -1,12 +1,12 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { ledger } from "@/config/ledger";
 import { formatMoment } from "@/domain/days";
 import { photoFiles } from "@/services/platform/photoFiles";
 import { typeSearch } from "@/stores/listFilter";
 import { fillEveryTable } from "@/tests/support/backups";
+import { offerDocument } from "@/tests/support/fakeDocuments";
 import { add, contentsOf } from "@/tests/support/ledgers";
 import { openApp, tap, type } from "@/tests/support/phoneApp";
 
@@ -27,13 +27,8 @@ async function createBackup() {
 	return new File(jest.mocked(shareAsync).mock.lastCall[0]).bytes();
 }
 
-/** Answers the picker with a copy in the cache, as a phone does. */
 async function pickToRestore(bytes: Uint8Array) {
-	const copy = new File(Paths.cache, "picked");
-	copy.write(bytes);
-	jest
-		.mocked(getDocumentAsync)
-		.mockResolvedValue({ assets: [{ name: "backup.zip", uri: copy.uri }] });
+	const copy = offerDocument("backup.zip", bytes);
 	await tap("Restore a backup");
 	return copy;
 }
@@ -65,14 +60,16 @@ test("back up, delete all data and restore, through the phone's files", async ()
 	await screen.findByRole("button", { name: /^Printer-01/ });
 	expect(contentsOf(ledger).devices).toEqual(devices);
 	expect(await photoBytes()).toEqual(bytes);
-	expect(copy.exists).toBe(false);
+	expect([copy.copies(), copy.original.exists]).toEqual([0, true]);
 });
 
 test("a restore that is refused, declined, cancelled or out of space changes nothing", async () => {
 	const archive = await createBackup();
 	const [before, paths] = [contentsOf(ledger), await photoFiles.list()];
-	async function expectNoTrace(copy: File) {
-		await waitFor(() => expect(copy.exists).toBe(false));
+	async function expectNoTrace(copy) {
+		await waitFor(() =>
+			expect([copy.copies(), copy.original.exists]).toEqual([0, true]),
+		);
 		expect(contentsOf(ledger)).toEqual(before);
 		expect(await photoFiles.list()).toEqual(paths);
 	}
@@ -98,13 +95,14 @@ test("a restore that is refused, declined, cancelled or out of space changes not
 	await waitFor(() => expect(write).toHaveBeenCalled());
 	await tap("Cancel");
 	finishWrite();
+	await screen.findByText("Restoring was cancelled");
 	await expectNoTrace(copy);
 	expect(write).toHaveBeenCalledTimes(1);
 
 	write.mockRejectedValue(new Error("No space left on device"));
 	copy = await pickToRestore(archive);
 	await tap("Replace all data");
-	await screen.findByText(/No space left/);
+	await screen.findByText(/^Storage is full/);
 	await expectNoTrace(copy);
 });
 

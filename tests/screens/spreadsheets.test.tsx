@@ -52,7 +52,7 @@ test("a failed save is shown, and the preview stays for another try", async () =
 		throw new Error("disk full");
 	});
 	await tap("Confirm");
-	await screen.findByText(/disk full/);
+	await screen.findByText(/^Storage is full/);
 	expect(ledger.store.count("devices")).toBe(0);
 	await tap("Confirm");
 	await heading("Import finished");

@@ -1,7 +1,8 @@
 import { resultRowOf } from "@/domain/round";
 import { checkBackup, restoreBackup } from "@/services/backup/restoreBackup";
 import { writeBackup } from "@/services/backup/writeBackup";
-import { deleteDevice } from "@/services/ledger/devices";
+import { deleteDevice, editDevice } from "@/services/ledger/devices";
+import { rebuildLastSeen } from "@/services/ledger/lastSeen";
 import type { Ledger } from "@/services/ledger/ledger";
 import type { PhotoFiles } from "@/services/ledger/photoFiles";
 import { addPhoto, setCaption } from "@/services/ledger/photos";
@@ -44,7 +45,7 @@ export async function restore(
 
 /** What a backup must carry over: every table, with each photo's bytes in place of its path. */
 export function keptBy(ledger: Ledger, files: ReturnType<typeof mapFiles>) {
-	const { settings, photos, ...others } = contentsOf(ledger) as any;
+	const { settings, photos, keptUndos, ...others } = contentsOf(ledger) as any;
 	return {
 		...others,
 		settings: { ...settings[0], lastBackupAt: null },
@@ -78,6 +79,7 @@ export async function fillEveryTable(
 		notes: 'Two lines,\nwith "quotes" and a \\',
 	});
 	const printer = add(ledger, "Printer-01", { type: "Printer" });
+	editDevice(ledger, printer.id, { user: "Post room" });
 	const lost = add(ledger, "Dock-01", { type: "Peripheral" });
 	add(ledger, "Old switch", { type: "Network", status: "Discarded" });
 
@@ -105,6 +107,7 @@ export async function fillEveryTable(
 			resultRowOf(lost, "NotFound", { foundAt: null, reason: null, at: null }),
 		],
 	});
+	rebuildLastSeen(ledger);
 	store.put("rounds", {
 		id: open,
 		name: "Winter",

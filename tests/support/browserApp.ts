@@ -45,6 +45,21 @@ const CAMERA = `{
 	};
 }`;
 
+// Tests tap faster than anyone, and at the machine's whim. So each touch is stamped half a second later than it
+// came or, where a test sets `nextTapAfter`, that long after the one before.
+const UNHURRIED = `{
+	const { get } = Object.getOwnPropertyDescriptor(Event.prototype, "timeStamp");
+	let offset = 0;
+	addEventListener("pointerdown", (event) => {
+		const real = get.call(event);
+		offset = window.nextTapAfter ? window.lastTap.at + window.nextTapAfter - real : offset + 500;
+		window.nextTapAfter = 0;
+		window.lastTap = { at: real + offset, x: event.clientX, y: event.clientY };
+	}, true);
+	for (const kind of [MouseEvent, TouchEvent])
+		Object.defineProperty(kind.prototype, "timeStamp", { get() { return get.call(this) + offset; } });
+}`;
+
 export const qrPicture = (text: string) => toDataURL(text, { scale: 5 });
 
 const PREFIX = "ledger-a\\";
@@ -92,7 +107,8 @@ export function browserApp(page: Page) {
 
 		/** Opens the app, on a ledger that the app's own store wrote beforehand if one is asked for. */
 		async open(devices?: Device[], fill?: (ledger: Ledger) => void) {
-			if (page.url() === "about:blank") await page.addInitScript(CAMERA);
+			if (page.url() === "about:blank")
+				await page.addInitScript(CAMERA + UNHURRIED);
 			if (devices) {
 				const storage = mapStorage(1);
 				const { ledger, compact } = launch(storage);
@@ -141,6 +157,16 @@ export function browserApp(page: Page) {
 		/** Holds labels in front of the camera until the next call. With none, the view is empty. */
 		showCodes: async (...texts: string[]) =>
 			showPictures(...(await Promise.all(texts.map(qrPicture)))),
+
+		/** Touches the place of the last tap again, or `shift` pixels beside it, `ms` after it. */
+		async tapAgain(ms: number, shift = 0) {
+			const { x, y } = await page.evaluate(
+				(after) =>
+					Object.assign(window as any, { nextTapAfter: after }).lastTap,
+				ms,
+			);
+			await page.touchscreen.tap(x + shift, y);
+		},
 
 		async fill(values: Record<string, string>) {
 			for (const [name, value] of Object.entries(values))

@@ -16,12 +16,12 @@ function cachedPicture(content, folder = Paths.cache) {
 	return file;
 }
 
-function manipulate(uri) {
-	let size = /^(\d+)x(\d+)/
-		.exec(new File(uri).textSync())
-		?.slice(1)
-		.map(Number);
+function manipulate(source) {
+	let size = source.width
+		? [source.width, source.height]
+		: /^(\d+)x(\d+)/.exec(new File(source).textSync())?.slice(1).map(Number);
 	const context = sharedObject({
+		crop: () => context,
 		// Like the library, it also enlarges.
 		resize({ width, height }) {
 			const scale = width ? width / size[0] : height / size[1];
@@ -42,7 +42,7 @@ function manipulate(uri) {
 
 module.exports = {
 	ImageManipulator: { manipulate },
-	SaveFormat: { JPEG: "jpeg" },
+	SaveFormat: { JPEG: "jpeg", PNG: "png" },
 	cachedPicture,
 	unreleased,
 };

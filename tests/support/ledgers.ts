@@ -1,19 +1,17 @@
 import { BLANK_INPUT, type Device, type DeviceInput } from "@/domain/device";
 import { initialSettings } from "@/domain/settings";
-import { addDevice } from "@/services/ledger/devices";
+import { addDevice, editDevice } from "@/services/ledger/devices";
 import { createLedger, type Ledger } from "@/services/ledger/ledger";
+import { recordAct, undoAct } from "@/services/ledger/undo";
 import type { Instance } from "@/services/storage/instance";
 import { createMemoryStore } from "@/services/storage/memoryStore";
-import {
-	emptyTables,
-	type LedgerStore,
-	type Tables,
-} from "@/services/storage/store";
+import type { LedgerStore } from "@/services/storage/store";
 import {
 	openStoredLedger,
 	type Storage,
 	type StoredOrder,
 } from "@/services/storage/storedLedger";
+import { emptyTables, type Tables } from "@/services/storage/tables";
 
 export const DOLLARS = { currencySymbol: "$", currencyDecimals: 2 };
 const SETTINGS = initialSettings(DOLLARS);
@@ -48,6 +46,18 @@ export const add = (
 	fields: Partial<DeviceInput> = {},
 ) => addDevice(ledger, { ...BLANK_INPUT, name, ...fields });
 
+/** Does an act, and gives the function that undoes it. */
+export function undoable(ledger: Ledger, act: () => unknown) {
+	const { undo } = recordAct(ledger, act);
+	return undo && (() => undoAct(ledger, undo));
+}
+
+export const setStatus = (
+	ledger: Ledger,
+	id: string,
+	status: Device["status"],
+) => editDevice(ledger, id, { status });
+
 export function mapInstance(
 	values = new Map<string, string>(),
 ): Instance & { values: Map<string, string> } {
@@ -57,6 +67,25 @@ export function mapInstance(
 		set: (key, value) => void values.set(key, value),
 		remove: (key) => values.delete(key),
 		getAllKeys: () => [...values.keys()],
+	};
+}
+
+/** The same instance, which like a browser's refuses to grow by more than `room` characters. */
+export function withRoom(
+	instance: ReturnType<typeof mapInstance>,
+	room: number,
+) {
+	const size = () => [...instance.values].flat().join("").length;
+	const quota = size() + room;
+	return {
+		...instance,
+		set(key: string, value: string) {
+			const growth =
+				value.length - (instance.getString(key)?.length ?? -key.length);
+			if (size() + growth > quota)
+				throw new Error("Failed to execute 'setItem'");
+			instance.set(key, value);
+		},
 	};
 }
 

@@ -5,6 +5,7 @@ import {
 	render,
 	screen,
 } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
 import Root from "@/app/root";
 import { ledger } from "@/config/ledger";
 import type { Ledger } from "@/services/ledger/ledger";
@@ -36,9 +37,15 @@ export async function type(label: string, text: string) {
 	await act(async () => fireEvent.changeText(inputs[inputs.length - 1], text));
 }
 
+/** Android's own button. */
+export const pressBack = () =>
+	act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+
 /** Sends events as the phone's camera does. */
 export async function scan(...events: (string | object)[]) {
-	const { onBarcodeScanned } = (await screen.findByTestId("camera")).props;
+	const { onBarcodeScanned } = (
+		await screen.findByTestId("camera", { includeHiddenElements: true })
+	).props;
 	await act(async () => {
 		for (const event of events)
 			onBarcodeScanned(

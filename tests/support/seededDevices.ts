@@ -105,7 +105,9 @@ export function seededDevices(count: number, seed = 1): Device[] {
 					: null,
 			createdAt: "2026-01-01T09:00:00.000Z",
 			updatedAt,
-			discardedAt: status === "Discarded" ? updatedAt : null,
+			discardedOn: status === "Discarded" ? updatedAt.slice(0, 10) : null,
+			statusSince: null,
+			revision: 0,
 		};
 	});
 }

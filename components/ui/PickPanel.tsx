@@ -1,0 +1,128 @@
+import Check from "lucide-react-native/icons/check";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { ActionRow } from "@/components/ui/ActionRow";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { Panel } from "@/components/ui/Panel";
+import { SearchField } from "@/components/ui/SearchField";
+import { SpokenText } from "@/components/ui/SpokenText";
+import { colors, RADIUS } from "@/constants/theme";
+import type { Parsed } from "@/utils/parsed";
+import { groupDigits, looseKey } from "@/utils/text";
+
+/** Null is the choice of none, such as "Nobody". */
+export type Pickable = { value: string | null; label: string; count?: string };
+
+type PickPanelProps = {
+	title: string;
+	message?: string;
+	options: readonly Pickable[];
+	value?: string | null;
+	/** Given, typed text that is not among the options is offered as new. */
+	parseNew?: (typed: string) => Parsed<string | null>;
+	/** Called after `onClose`. */
+	onPick: (value: string | null) => void;
+	onClose: () => void;
+};
+
+const SHOWN = 12;
+
+/** One of many names, such as rooms or people: a list with a search, whole names and counts. */
+export function PickPanel({
+	options,
+	value,
+	parseNew,
+	onPick,
+	...panel
+}: PickPanelProps) {
+	const [typed, setTyped] = useState("");
+	const [limit, setLimit] = useState(SHOWN);
+	const wanted = looseKey(typed.trim());
+	const matches = wanted
+		? options.filter(({ label }) => looseKey(label).includes(wanted))
+		: options;
+	const exact = wanted
+		? matches.find(({ label }) => looseKey(label) === wanted)
+		: undefined;
+	const listed = exact
+		? [exact, ...matches.filter((option) => option !== exact)]
+		: matches;
+	const fresh = wanted && !exact ? parseNew?.(typed) : undefined;
+	const problem =
+		fresh?.problem ?? (listed.length === 0 && !fresh && "Nothing matches.");
+
+	function pick(picked: string | null) {
+		panel.onClose();
+		onPick(picked);
+	}
+	const submitted = exact ? exact.value : (fresh?.value ?? undefined);
+
+	return (
+		<Panel {...panel}>
+			<View style={styles.field}>
+				<SearchField
+					value={typed}
+					onChange={setTyped}
+					onSubmit={() => submitted !== undefined && pick(submitted)}
+					placeholder={parseNew ? "Search, or type a new one" : "Search"}
+					autoCapitalize={parseNew && "words"}
+				/>
+			</View>
+			{problem ? (
+				<SpokenText isNews variant="note" color={colors.onSelected}>
+					{problem}
+				</SpokenText>
+			) : null}
+			<View>
+				{fresh?.value ? (
+					<ActionRow
+						label={fresh.value}
+						caption="New"
+						icon={Plus}
+						color={colors.link}
+						onPress={() => pick(fresh.value)}
+					/>
+				) : null}
+				{listed.slice(0, limit).map(({ value: own, label, count }) => (
+					<ActionRow
+						key={own ?? ""}
+						label={label}
+						aria-label={count ? `${label}, ${count}` : label}
+						trailing={
+							<>
+								{own === value && <Icon of={Check} color={colors.link} />}
+								<AppText
+									variant="note"
+									color={colors.onSelected}
+									tabular
+									style={styles.count}
+								>
+									{count}
+								</AppText>
+							</>
+						}
+						onPress={() => pick(own)}
+					/>
+				))}
+				{listed.length > limit && (
+					<ActionRow
+						label={`Show more (${groupDigits(listed.length - limit)})`}
+						color={colors.link}
+						onPress={() => setLimit(limit * 4)}
+					/>
+				)}
+			</View>
+		</Panel>
+	);
+}
+
+const styles = StyleSheet.create({
+	field: {
+		borderRadius: RADIUS,
+		borderWidth: 1,
+		borderColor: colors.inputLine,
+	},
+	count: { flexShrink: 0, maxWidth: "40%" },
+});

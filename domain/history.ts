@@ -1,0 +1,40 @@
+import type { Moment } from "@/domain/days";
+import type { Device } from "@/domain/device";
+import { FIELD_KEYS, type FieldKey } from "@/domain/fields";
+
+export const WAYS = ["edit", "batch", "import", "round"] as const;
+
+/** By which way a device was changed. */
+export type Way = (typeof WAYS)[number];
+
+type FieldValue = string | number | null;
+
+export type FieldChange = [field: FieldKey, from: FieldValue, to: FieldValue];
+
+/** What one act changed in one device. */
+export type HistoryEntry = {
+	/** The device's ID and the revision that this change gave it, which orders entries whatever the clock said. */
+	id: string;
+	at: Moment;
+	way: Way;
+	changes: FieldChange[];
+	/** The currency's decimals at the time, for reading a price. */
+	decimals: number;
+};
+
+export const entryIdOf = ({ id, revision }: Pick<Device, "id" | "revision">) =>
+	`${id}:${revision}`;
+
+export const deviceIdOfEntry = ({ id }: Pick<HistoryEntry, "id">) =>
+	id.slice(0, id.indexOf(":"));
+
+export const revisionOfEntry = ({ id }: HistoryEntry) =>
+	Number(id.slice(id.indexOf(":") + 1));
+
+export function changesBetween(before: Device, after: Device): FieldChange[] {
+	return FIELD_KEYS.filter((key) => before[key] !== after[key]).map((key) => [
+		key,
+		before[key],
+		after[key],
+	]);
+}

@@ -1,0 +1,39 @@
+import type { Moment } from "@/domain/days";
+import type { Device } from "@/domain/device";
+import type { ResultRow, Round } from "@/domain/round";
+import { wasChecked } from "@/domain/roundResults";
+
+/** What the finished rounds say of one device, so that opening it reads none of them. */
+export type LastSeen = {
+	deviceId: string;
+	checkedAt: Moment | null;
+	/** The latest round that covered it, if that did not find it. */
+	missingIn: Round["id"] | null;
+};
+
+/** The summary once one more round has finished. It is `before` where the row adds nothing. */
+export function lastSeenAfter(
+	before: LastSeen | undefined,
+	roundId: string,
+	row: ResultRow,
+): LastSeen | undefined {
+	const { deviceId } = row;
+	if (deviceId === null) return before;
+	if (wasChecked(row)) return { deviceId, checkedAt: row.at, missingIn: null };
+	if (row.outcome !== "NotFound") return before;
+	return { deviceId, checkedAt: before?.checkedAt ?? null, missingIn: roundId };
+}
+
+/** `rounds` are in the order that they were started, which holds even where the clock was wrong. */
+export function lastSeenIn(
+	devices: readonly Pick<Device, "id">[],
+	rounds: readonly Round[],
+	rowsOfRound: (roundId: string) => readonly ResultRow[],
+): LastSeen[] {
+	const seen = new Map<string | null, LastSeen | undefined>();
+	for (const { id, state } of rounds) {
+		for (const row of state === "Finished" ? rowsOfRound(id) : [])
+			seen.set(row.deviceId, lastSeenAfter(seen.get(row.deviceId), id, row));
+	}
+	return devices.flatMap(({ id }) => seen.get(id) ?? []);
+}

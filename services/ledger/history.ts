@@ -1,0 +1,17 @@
+import sortBy from "lodash/sortBy";
+import {
+	deviceIdOfEntry,
+	type HistoryEntry,
+	revisionOfEntry,
+} from "@/domain/history";
+import type { Ledger } from "@/services/ledger/ledger";
+import { partOf } from "@/services/storage/tables";
+
+/** A device's history, the newest first. */
+export function historyOf({ store }: Ledger, deviceId: string): HistoryEntry[] {
+	if (!store.get("devices", deviceId)?.revision) return [];
+	const entries = store
+		.listPart("history", partOf("history", deviceId))
+		.filter((entry) => deviceIdOfEntry(entry) === deviceId);
+	return sortBy(entries, (entry) => -revisionOfEntry(entry));
+}

@@ -1,0 +1,133 @@
+import groupBy from "lodash/groupBy";
+import isEqual from "lodash/isEqual";
+import pick from "lodash/pick";
+import pickBy from "lodash/pickBy";
+import uniqBy from "lodash/uniqBy";
+import type { Device } from "@/domain/device";
+import { deviceIdOfEntry } from "@/domain/history";
+import type { Ledger } from "@/services/ledger/ledger";
+import { openRound } from "@/services/ledger/roundMembership";
+import type { Write } from "@/services/storage/format";
+import type { Change } from "@/services/storage/store";
+import type { Row, Rows } from "@/services/storage/tables";
+
+/** What takes back one device's share of an act or, without a device, all the rest of it. */
+export type UndoStep = {
+	deviceId: string | null;
+	/** How it stood after the act. With another stamp, it has changed since. */
+	stamp: string;
+	/** A device that shared its QR ID before the act, and so does not stand in its way. */
+	twinId?: string;
+	/** A write to the settings holds only the ones that changed. */
+	writes: Write[];
+};
+
+function ownerOf(change: Change): string | null {
+	if (change.table === "devices") return change.id;
+	if (change.table === "history") return deviceIdOfEntry(change);
+	const row = (change.after ?? change.before) as Row;
+	const owned = "row" in row ? row.row : row;
+	return "deviceId" in owned ? owned.deviceId : null;
+}
+
+// Keyed by the store's array of rows, which is replaced whenever one changes.
+const grouped = new WeakMap<object, Record<string, unknown[]>>();
+
+function rowsOwnedBy<Owned>(
+	rows: readonly Owned[],
+	owner: (row: Owned) => string | null,
+	deviceId: string,
+) {
+	const groups = grouped.get(rows) ?? groupBy(rows, owner);
+	grouped.set(rows, groups);
+	return groups[deviceId];
+}
+
+/** A device's revision stands for its fields and its history. */
+function deviceStamp({ store }: Ledger, deviceId: string): unknown[] {
+	return [
+		store.get("devices", deviceId)?.revision,
+		store.get("checks", deviceId),
+		rowsOwnedBy(store.list("photos"), (photo) => photo.deviceId, deviceId),
+		rowsOwnedBy(store.list("roundNotes"), ({ row }) => row.deviceId, deviceId),
+	];
+}
+
+function restStamp(ledger: Ledger, writes: readonly Write[]): unknown[] {
+	const { store } = ledger;
+	return writes.map(({ table, id, row }) => {
+		if (table === "settings")
+			return pick(ledger.settings(), Object.keys(row ?? {}));
+		// A round cannot be taken back once it holds anything new.
+		const contents = table === "rounds" && [
+			store.count("checks"),
+			store.list("roundNotes"),
+		];
+		return [store.get(table, id), contents];
+	});
+}
+
+export function stampOf(
+	ledger: Ledger,
+	{ deviceId, writes }: Pick<UndoStep, "deviceId" | "writes">,
+): string {
+	const isOfRound = writes.some(
+		({ table }) => table === "checks" || table === "roundNotes",
+	);
+	const state =
+		deviceId === null
+			? restStamp(ledger, writes)
+			: deviceStamp(ledger, deviceId);
+	return JSON.stringify([isOfRound && openRound(ledger)?.id, state]);
+}
+
+/** The ID counter alone stays up: a label may have been printed meanwhile. */
+function changedSettings(ledger: Ledger, before: Rows["settings"]) {
+	const now: Record<string, unknown> = ledger.settings();
+	return pickBy(
+		before,
+		(value, key) => key !== "lastQrSeq" && !isEqual(value, now[key]),
+	);
+}
+
+/** The device as the step would put it back, if it writes one. */
+export const deviceIn = ({ writes }: Pick<UndoStep, "writes">) =>
+	writes.find(({ table }) => table === "devices")?.row as Device | undefined;
+
+/** The steps that take back `changes`, which have just been made. The device that was written last comes first. */
+export function inverseOf(
+	ledger: Ledger,
+	changes: readonly Change[],
+): UndoStep[] {
+	const byOwner = new Map<string | null, Write[]>();
+	for (const change of changes) {
+		const { table, id } = change;
+		const owner = ownerOf(change);
+		const writes = byOwner.get(owner) ?? [];
+		byOwner.set(owner, writes);
+		writes.push({ table, id, row: change.before });
+	}
+
+	const steps: UndoStep[] = [];
+	for (const [deviceId, all] of byOwner) {
+		// A row that was written twice goes back to how it was first.
+		const writes = uniqBy(all, ({ table, id }) => table + id).flatMap(
+			(write) => {
+				if (write.table !== "settings") return write;
+				const row = changedSettings(ledger, write.row as Rows["settings"]);
+				return Object.keys(row).length > 0 ? { ...write, row: row as Row } : [];
+			},
+		);
+		if (writes.length === 0) continue;
+		const step: UndoStep = {
+			deviceId,
+			writes,
+			stamp: stampOf(ledger, { deviceId, writes }),
+		};
+		const qrId = deviceIn(step)?.qrId;
+		const holder = qrId === undefined ? undefined : ledger.index.byQrId(qrId);
+		if (holder && !byOwner.has(holder.id)) step.twinId = holder.id;
+		steps.push(step);
+	}
+	return steps.reverse();
+}

@@ -1,0 +1,66 @@
+import isEqual from "lodash/isEqual";
+import type { Moment } from "@/domain/days";
+import { lastSeenAfter } from "@/domain/lastSeen";
+import type { ResultRow, Round } from "@/domain/round";
+import type { Ledger } from "@/services/ledger/ledger";
+import { noteId } from "@/services/ledger/roundMembership";
+import { derivedTables } from "@/services/storage/upgrades";
+
+/** Adds a round that is being finished to each device's summary. */
+export function noteLastSeen(
+	{ store }: Ledger,
+	roundId: string,
+	rows: readonly ResultRow[],
+): void {
+	for (const row of rows) {
+		if (row.deviceId === null || !store.get("devices", row.deviceId)) continue;
+		const seen = lastSeenAfter(
+			store.get("lastSeen", row.deviceId),
+			roundId,
+			row,
+		);
+		if (seen) store.put("lastSeen", seen);
+	}
+}
+
+/** Reads every finished round, so it is for when one has been deleted. */
+export function rebuildLastSeen({ store }: Ledger): void {
+	const { lastSeen } = derivedTables(
+		{ devices: store.list("devices"), rounds: store.list("rounds") },
+		(roundId) => store.get("roundResults", roundId)?.rows,
+	);
+	const kept = new Set(lastSeen.map(({ deviceId }) => deviceId));
+	for (const { deviceId } of store.list("lastSeen")) {
+		if (!kept.has(deviceId)) store.delete("lastSeen", deviceId);
+	}
+	for (const seen of lastSeen) {
+		if (!isEqual(seen, store.get("lastSeen", seen.deviceId)))
+			store.put("lastSeen", seen);
+	}
+}
+
+/** The device's check in the open round, also where it has left that round since. */
+function openCheckOf({ store }: Ledger, deviceId: string) {
+	return (
+		store.get("checks", deviceId) ??
+		store.get("roundNotes", noteId("Removed", deviceId))?.check
+	);
+}
+
+export function lastCheckedAt(ledger: Ledger, deviceId: string): Moment | null {
+	return (
+		(openCheckOf(ledger, deviceId) ?? ledger.store.get("lastSeen", deviceId))
+			?.checkedAt ?? null
+	);
+}
+
+/** The latest finished round that covered the device, if that did not find it and it has not been checked since. */
+export function roundThatMissed(
+	ledger: Ledger,
+	deviceId: string,
+): Round | undefined {
+	const missingIn = ledger.store.get("lastSeen", deviceId)?.missingIn;
+	return missingIn && !openCheckOf(ledger, deviceId)
+		? ledger.store.get("rounds", missingIn)
+		: undefined;
+}

@@ -1,0 +1,146 @@
+import { MAX_DEVICES } from "@/domain/device";
+import {
+	deviceIn,
+	inverseOf,
+	stampOf,
+	type UndoStep,
+} from "@/services/ledger/inverse";
+import type { Ledger } from "@/services/ledger/ledger";
+import { packWrite, unpackWrite, type Write } from "@/services/storage/format";
+import { FORMAT_VERSION } from "@/services/storage/upgrades";
+import { Refusal } from "@/utils/failure";
+
+/** The exact inverse of one act. Run it at most once. */
+export type Undo = { era: number; steps: readonly UndoStep[] };
+
+/** In devices. An act that touched none counts as one. */
+export type Undone = { undone: number; skipped: number };
+
+/** Runs one act of the user's as one transaction. `undo` is undefined where it changed nothing. */
+export function recordAct<Result>(
+	ledger: Ledger,
+	act: () => Result,
+): { result: Result; undo: Undo | undefined } {
+	const { result, changes } = ledger.store.record(act);
+	const steps = inverseOf(ledger, changes);
+	return {
+		result,
+		undo: steps.length > 0 ? { era: ledger.undoEra, steps } : undefined,
+	};
+}
+
+export const canUndo = (ledger: Ledger, { era }: Undo) =>
+	era === ledger.undoEra;
+
+/** For an act that has no Undo, and after which the earlier ones would be wrong. */
+export function endUndos(ledger: Ledger): void {
+	ledger.undoEra++;
+	for (const { id } of ledger.store.list("keptUndos"))
+		ledger.store.delete("keptUndos", id);
+}
+
+/** Whether putting a device back would break a rule of the ledger. */
+function isBlocked({ store, index }: Ledger, step: UndoStep): boolean {
+	const device = deviceIn(step);
+	if (!device) return false;
+	const present = store.get("devices", device.id);
+	if (!present && store.count("devices") >= MAX_DEVICES) return true;
+	const holder =
+		present?.qrId === device.qrId ? undefined : index.byQrId(device.qrId);
+	return (
+		holder !== undefined && holder.id !== device.id && holder.id !== step.twinId
+	);
+}
+
+/** Other decimals would change the meaning of every price that has been entered since. */
+function wouldRescale({ store }: Ledger, { writes }: UndoStep): boolean {
+	return (
+		writes.some(({ row }) => row && "currencyDecimals" in row) &&
+		store.list("devices").some(({ purchasePrice }) => purchasePrice !== null)
+	);
+}
+
+function apply(ledger: Ledger, { table, id, row }: Write): void {
+	if (!row) ledger.store.delete(table, id);
+	else
+		ledger.store.put(
+			table,
+			table === "settings" ? { ...ledger.settings(), ...row } : row,
+		);
+}
+
+/** Takes an act back in one transaction. A device that has changed since, or whose ID is now taken, is skipped. */
+export function undoAct(ledger: Ledger, undo: Undo): Undone {
+	if (!canUndo(ledger, undo))
+		throw new Refusal("This can no longer be undone.");
+	const unchanged = new Set(
+		undo.steps.filter((step) => stampOf(ledger, step) === step.stamp),
+	);
+	const devices = undo.steps.filter(({ deviceId }) => deviceId !== null);
+	const rest = undo.steps.find(({ deviceId }) => deviceId === null);
+
+	return ledger.store.transaction(() => {
+		function take(step: UndoStep): boolean {
+			if (
+				!unchanged.has(step) ||
+				isBlocked(ledger, step) ||
+				wouldRescale(ledger, step)
+			)
+				return false;
+			for (const write of step.writes) apply(ledger, write);
+			return true;
+		}
+		const undone = devices.filter(take).length;
+		const skipped = devices.length - undone;
+		const isRestUndone = rest !== undefined && skipped === 0 && take(rest);
+		return devices.length > 0
+			? { undone, skipped }
+			: { undone: Number(isRestUndone), skipped: Number(!isRestUndone) };
+	});
+}
+
+/** The files of the photos that an act deleted. They stay for as long as it can be undone. */
+export function filesHeldBy({ steps }: Undo): string[] {
+	return steps.flatMap(({ writes }) =>
+		writes.flatMap(({ row }) => (row && "filePath" in row ? row.filePath : [])),
+	);
+}
+
+/** Runs an act, and stores its Undo with it under `name`, in place of the last. It must delete no photo. */
+export function recordKeptAct<Result>(
+	ledger: Ledger,
+	name: string,
+	act: () => Result,
+	summarise: (result: Result) => string,
+): Result {
+	return ledger.store.transaction(() => {
+		ledger.store.delete("keptUndos", name);
+		const { result, undo } = recordAct(ledger, act);
+		if (undo) {
+			ledger.store.put("keptUndos", {
+				id: name,
+				summary: summarise(result),
+				at: ledger.now().toISOString(),
+				format: FORMAT_VERSION,
+				steps: undo.steps.map((step) => ({
+					...step,
+					writes: step.writes.map(packWrite),
+				})),
+			});
+		}
+		return result;
+	});
+}
+
+export function undoKeptAct(ledger: Ledger, name: string): Undone {
+	const kept = ledger.store.get("keptUndos", name);
+	if (!kept) throw new Refusal("This can no longer be undone.");
+	const steps = kept.steps.map((step) => ({
+		...step,
+		writes: step.writes.map((write) => unpackWrite(write, kept.format)),
+	}));
+	return ledger.store.transaction(() => {
+		ledger.store.delete("keptUndos", name);
+		return undoAct(ledger, { era: ledger.undoEra, steps });
+	});
+}

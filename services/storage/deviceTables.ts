@@ -1,0 +1,108 @@
+import mapValues from "lodash/mapValues";
+import { z } from "zod";
+import { isDay } from "@/domain/days";
+import type { Device } from "@/domain/device";
+import { FIELD_KEYS, FIELDS, type Field } from "@/domain/fields";
+import { type HistoryEntry, WAYS } from "@/domain/history";
+import { KINDS } from "@/domain/kinds";
+import { MAX_PRICE } from "@/domain/money";
+import { normaliseIp } from "@/domain/network";
+import type { Photo } from "@/domain/photo";
+import { STATUSES } from "@/domain/statuses";
+import {
+	asColumns,
+	blank,
+	count,
+	id,
+	kind,
+	life,
+	moment,
+	shardOfDevice,
+	type TableSpec,
+	text,
+} from "@/services/storage/tableSpec";
+
+const STORED_AS: Record<Field["input"], z.ZodType> = {
+	words: text,
+	code: text,
+	paragraph: text,
+	qrId: z.string().min(1),
+	kind,
+	status: z.enum(STATUSES),
+	ip: blank(z.string().refine((ip) => normaliseIp(ip) !== undefined)),
+	mac: blank(z.mac()),
+	day: blank(z.string().refine(isDay)),
+	amount: blank(count.max(MAX_PRICE)),
+	years: blank(life),
+};
+
+export const devices: TableSpec<Device> = {
+	schema: z.object({
+		id,
+		...mapValues(FIELDS, ({ input }) => STORED_AS[input]),
+		name: z.string().min(1),
+		createdAt: moment,
+		updatedAt: moment,
+		statusSince: blank(moment),
+		revision: count,
+	}) as z.ZodType<Device>,
+	packing: asColumns<Device>(
+		(cells) => ({
+			id: cells[0],
+			qrId: cells[1],
+			type: cells[2],
+			name: cells[3],
+			manufacturer: cells[4],
+			model: cells[5],
+			serial: cells[6],
+			os: cells[7],
+			ip: cells[8],
+			mac: cells[9],
+			port: cells[10],
+			user: cells[11],
+			location: cells[12],
+			status: cells[13],
+			purchaseDate: cells[14],
+			purchasePrice: cells[15],
+			usefulLifeYears: cells[16],
+			notes: cells[17],
+			createdAt: cells[18],
+			updatedAt: cells[19],
+			discardedOn: cells[20],
+			statusSince: cells[21],
+			revision: cells[22],
+		}),
+		({ type, status }) => KINDS.includes(type) && STATUSES.includes(status),
+	),
+};
+
+export const photos: TableSpec<Photo> = {
+	schema: z.object({
+		id,
+		deviceId: id,
+		filePath: z.string(),
+		caption: text,
+		takenAt: moment,
+	}),
+};
+
+const fieldValue = z.union([z.string(), z.number(), z.null()]);
+
+export const history: TableSpec<HistoryEntry> = {
+	schema: z.object({
+		id: z.string().regex(/^[\w-]{1,64}:\d+$/),
+		at: moment,
+		way: z.enum(WAYS),
+		changes: z.array(z.tuple([z.enum(FIELD_KEYS), fieldValue, fieldValue])),
+		decimals: count,
+	}),
+	packing: asColumns<HistoryEntry>((cells) => ({
+		id: cells[0],
+		at: cells[1],
+		way: cells[2],
+		changes: cells[3],
+		decimals: cells[4],
+	})),
+	partOf: shardOfDevice,
+	isAppendOnly: true,
+};

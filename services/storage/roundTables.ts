@@ -1,0 +1,110 @@
+import { z } from "zod";
+import { KINDS } from "@/domain/kinds";
+import type { LastSeen } from "@/domain/lastSeen";
+import {
+	type Check,
+	OUTCOMES,
+	type ResultRow,
+	type Round,
+	type RoundNote,
+	type RoundResult,
+} from "@/domain/round";
+import {
+	asColumns,
+	blank,
+	count,
+	id,
+	kind,
+	moment,
+	shardOfDevice,
+	type TableSpec,
+	text,
+} from "@/services/storage/tableSpec";
+
+export const rounds: TableSpec<Round> = {
+	schema: z.object({
+		id,
+		name: z.string(),
+		startedAt: moment,
+		finishedAt: blank(moment),
+		state: z.enum(["Open", "Finished"]),
+		progress: blank(z.object({ checked: count, total: count })),
+	}),
+};
+
+export const checks: TableSpec<Check> = {
+	schema: z.object({
+		roundId: id,
+		deviceId: id,
+		checkedAt: moment,
+		method: z.enum(["Scan", "Manual"]),
+		reason: text,
+		foundAt: text,
+	}),
+};
+
+const resultRow = z.object({
+	deviceId: blank(id),
+	qrId: z.string(),
+	name: text,
+	type: blank(kind),
+	user: text,
+	location: text,
+	foundAt: text,
+	outcome: z.enum(OUTCOMES),
+	reason: text,
+	at: blank(moment),
+});
+
+const resultColumns = asColumns<ResultRow>(
+	(cells) => ({
+		deviceId: cells[0],
+		qrId: cells[1],
+		name: cells[2],
+		type: cells[3],
+		user: cells[4],
+		location: cells[5],
+		foundAt: cells[6],
+		outcome: cells[7],
+		reason: cells[8],
+		at: cells[9],
+	}),
+	({ type, outcome }) =>
+		(type === null || KINDS.includes(type)) && OUTCOMES.includes(outcome),
+);
+
+export const roundNotes: TableSpec<RoundNote> = {
+	schema: z.object({
+		id: z.string(),
+		row: resultRow,
+		check: blank(checks.schema),
+	}),
+};
+
+export const roundResults: TableSpec<RoundResult> = {
+	schema: z.object({ id, rows: z.array(resultRow) }),
+	packing: {
+		pack: ({ id, rows }) => ({ id, rows: rows.map(resultColumns.pack) }),
+		unpack(stored) {
+			const { id, rows } = stored as { id: string; rows: unknown[] };
+			return { id, rows: rows.map(resultColumns.unpack) };
+		},
+	},
+	partOf: (roundId) => roundId,
+};
+
+export const lastSeen: TableSpec<LastSeen> = {
+	schema: z.object({
+		deviceId: id,
+		checkedAt: blank(moment),
+		missingIn: blank(id),
+	}),
+	packing: asColumns<LastSeen>((cells) => ({
+		deviceId: cells[0],
+		checkedAt: cells[1],
+		missingIn: cells[2],
+	})),
+	partOf: shardOfDevice,
+	// A restore builds it from the finished rounds.
+	staysOnPhone: true,
+};

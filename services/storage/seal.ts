@@ -1,0 +1,63 @@
+import { bstr as crc32 } from "crc-32";
+import { FORMAT_VERSION } from "@/services/storage/upgrades";
+
+/** A stored value: a list, and the format that wrote it. */
+export type Unsealed = { format: number; items: unknown[] };
+
+// A value is JSON, so that 1.0.0 can tell that a head is newer. The checksum covers the items.
+const START = /^\{"format":(\d+),"crc":(-?\d+),"items":\[/;
+const END = "]}";
+
+const escapeUnit = (unit: string) =>
+	`\\u${unit.charCodeAt(0).toString(16).padStart(4, "0")}`;
+
+/** The items without their brackets. One non-ASCII character would make the engine hold them all at two bytes each. */
+const textOf = (items: readonly unknown[]) =>
+	JSON.stringify(items)
+		.slice(1, -1)
+		.replace(/[\u0080-\uffff]/g, escapeUnit);
+
+const wrap = (crc: number, text: string) =>
+	`{"format":${FORMAT_VERSION},"crc":${crc},"items":[${text}${END}`;
+
+export function seal(items: readonly unknown[]): string {
+	const text = textOf(items);
+	return wrap(crc32(text, FORMAT_VERSION), text);
+}
+
+function partsOf(sealed: string) {
+	const [start, format, crc] = START.exec(sealed) ?? [];
+	if (!start) return undefined;
+	const text = sealed.slice(start.length, -END.length);
+	return { format: Number(format), crc: Number(crc), text };
+}
+
+/** A whole value with more items, at the cost of those alone. Undefined where it is of another format. */
+export function extend(
+	sealed: string,
+	items: readonly unknown[],
+): string | undefined {
+	const parts = partsOf(sealed);
+	if (parts?.format !== FORMAT_VERSION) return undefined;
+	const added = `,${textOf(items)}`;
+	return wrap(crc32(added, parts.crc), parts.text + added);
+}
+
+/** Whether a value is as it was written. Undefined for one of format 1, which cannot tell. */
+export function isIntact(value: string): boolean | undefined {
+	const parts = partsOf(value);
+	return (
+		parts &&
+		value.endsWith(END) &&
+		crc32(parts.text, parts.format) === parts.crc
+	);
+}
+
+export function unseal(value: string): Unsealed {
+	const parsed = JSON.parse(value);
+	if (START.test(value)) return parsed;
+	// Format 1 stored bare lists, and a bare head that names its format.
+	return Array.isArray(parsed)
+		? { format: 1, items: parsed }
+		: { format: parsed.format, items: [parsed] };
+}

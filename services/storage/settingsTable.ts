@@ -1,0 +1,26 @@
+import { z } from "zod";
+import { DECIMAL_CHOICES, SETTINGS_ID, type Settings } from "@/domain/settings";
+import { SORT_KEYS } from "@/domain/sort";
+import {
+	blank,
+	count,
+	kind,
+	life,
+	moment,
+	type TableSpec,
+} from "@/services/storage/tableSpec";
+
+export const settings: TableSpec<Settings> = {
+	schema: z.object({
+		id: z.literal(SETTINGS_ID),
+		currencySymbol: z.string(),
+		currencyDecimals: z.literal(DECIMAL_CHOICES),
+		qrPrefix: z.string().regex(/^\P{Cc}*$/u),
+		// Far enough below 2^53 that counting on always ends.
+		lastQrSeq: count.max(1e15),
+		defaultLife: z.record(kind, life),
+		sortKey: z.enum(SORT_KEYS),
+		lastBackupAt: blank(moment),
+		yearEndMonth: z.int().min(1).max(12),
+	}),
+};

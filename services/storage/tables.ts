@@ -1,0 +1,75 @@
+import type { Settings } from "@/domain/settings";
+import { devices, history, photos } from "@/services/storage/deviceTables";
+import {
+	checks,
+	lastSeen,
+	roundNotes,
+	roundResults,
+	rounds,
+} from "@/services/storage/roundTables";
+import { settings } from "@/services/storage/settingsTable";
+import type { TableSpec } from "@/services/storage/tableSpec";
+import { keptUndos } from "@/services/storage/undoTable";
+
+/** The one list of the tables. The store, the journal, backups and their checks all follow it. */
+const TABLES = {
+	settings,
+	devices,
+	photos,
+	rounds,
+	checks,
+	roundNotes,
+	roundResults,
+	history,
+	lastSeen,
+	keptUndos,
+};
+
+export type Table = keyof typeof TABLES;
+
+export type Rows = {
+	[Name in Table]: (typeof TABLES)[Name] extends TableSpec<infer Row>
+		? Row
+		: never;
+};
+
+export type Row = Rows[Table];
+
+export type Tables = { [Name in Table]: readonly Rows[Name][] };
+
+export const specOf = (table: Table) => TABLES[table] as TableSpec<Row>;
+
+export const TABLE_NAMES = Object.keys(TABLES) as Table[];
+
+/** Those that a launch reads. */
+export const WHOLE_TABLES = TABLE_NAMES.filter(
+	(table) => !specOf(table).partOf,
+);
+
+export const BACKED_UP_TABLES = TABLE_NAMES.filter(
+	(table) => !specOf(table).staysOnPhone,
+);
+
+export function perTable<Value>(
+	valueFor: (table: Table) => Value,
+): Record<Table, Value> {
+	return Object.fromEntries(
+		TABLE_NAMES.map((table) => [table, valueFor(table)]),
+	) as Record<Table, Value>;
+}
+
+export function emptyTables(firstSettings: Settings): Tables {
+	return { ...perTable<never[]>(() => []), settings: [firstSettings] };
+}
+
+export function idOf(row: Row): string {
+	return "id" in row ? row.id : row.deviceId;
+}
+
+/** The name under which a row is stored: its table's, or `table/piece` where that is split. */
+export function partOf(table: Table, id: string): string {
+	const piece = specOf(table).partOf?.(id);
+	return piece === undefined ? table : `${table}/${piece}`;
+}
+
+export const tableOfPart = (part: string) => part.split("/")[0] as Table;

@@ -1,0 +1,7 @@
+import type { Guide } from "@/tests/tour/guide";
+
+export async function labelsLeg({ app, look }: Guide) {
+	await app.menu("Print labels");
+	await look("Print labels");
+	await app.tap("Back");
+}

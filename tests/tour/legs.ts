@@ -1,0 +1,24 @@
+import { backupLeg } from "@/tests/tour/backup";
+import { deviceLeg } from "@/tests/tour/device";
+import { importLeg } from "@/tests/tour/import";
+import { labelsLeg } from "@/tests/tour/labels";
+import { listLeg } from "@/tests/tour/list";
+import { photoLeg } from "@/tests/tour/photo";
+import { roundLeg } from "@/tests/tour/round";
+import { scanLeg } from "@/tests/tour/scan";
+import { settingsLeg } from "@/tests/tour/settings";
+import { valueLeg } from "@/tests/tour/value";
+
+/** Together they visit every screen and dialog. */
+export const LEGS = Object.entries({
+	list: listLeg,
+	device: deviceLeg,
+	photo: photoLeg,
+	scan: scanLeg,
+	round: roundLeg,
+	value: valueLeg,
+	labels: labelsLeg,
+	import: importLeg,
+	settings: settingsLeg,
+	backup: backupLeg,
+});
