@@ -34,7 +34,8 @@ export type StackRoutes = {
 		monthEnd: Month | undefined;
 	};
 	ImportExport: undefined;
-	PrintLabels: undefined;
+	/** Without `deviceIds`, the devices that the list shows. */
+	PrintLabels: { deviceIds?: string[] } | undefined;
 	Settings: undefined;
 	PhotoCamera: { deviceId: string };
 	PhotoViewer: { deviceId: string; photoId: string };
