@@ -8,6 +8,7 @@ import { colors } from "@/constants/theme";
 
 type ChoicePanelProps<Value> = {
 	title: string;
+	message?: string;
 	options: readonly Option<Value>[];
 	value: Value | undefined;
 	onChoose: (value: Value) => void;
@@ -17,13 +18,14 @@ type ChoicePanelProps<Value> = {
 /** One of a list, chosen with one tap. */
 export function ChoicePanel<Value extends string | number>({
 	title,
+	message,
 	options,
 	value,
 	onChoose,
 	onClose,
 }: ChoicePanelProps<Value>) {
 	return (
-		<Panel title={title} onClose={onClose}>
+		<Panel title={title} message={message} onClose={onClose}>
 			<View role="radiogroup" aria-label={title}>
 				{options.map((option) => (
 					<ActionRow

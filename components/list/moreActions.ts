@@ -1,0 +1,21 @@
+import type { LucideIcon } from "lucide-react-native";
+import Share from "lucide-react-native/icons/share";
+import type { ComponentType } from "react";
+import type { Device } from "@/domain/device";
+import { shareDevices } from "@/hooks/shareSheet";
+
+export type MoreAction = {
+	label: string;
+	icon: LucideIcon;
+	/** Without it, the action is always offered. */
+	isOffered?: (devices: readonly Device[]) => boolean;
+} & (
+	| { job: (devices: readonly Device[]) => Promise<unknown> }
+	/** Mounted on the screen until it calls `onClose`. It changes devices through `changeSelection`. */
+	| { Panel: ComponentType<{ deviceIds: string[]; onClose: () => void }> }
+);
+
+/** What a selection's More offers, on the list and on the Scanner. */
+export const MORE_ACTIONS: readonly MoreAction[] = [
+	{ label: "Export", icon: Share, job: shareDevices },
+];
