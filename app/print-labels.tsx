@@ -7,6 +7,11 @@ import { useMemo } from "react";
 import { ActivityIndicator, Image, StyleSheet, View } from "react-native";
 import { SheetPreview } from "@/components/labels/SheetPreview";
 import { StockPicker } from "@/components/labels/StockPicker";
+import {
+	type LabelledDevices,
+	useChosenForLabels,
+	useListedForLabels,
+} from "@/components/labels/useLabelledDevices";
 import { useLabelPictures } from "@/components/labels/useLabelPictures";
 import { useLabelSheet } from "@/components/labels/useLabelSheet";
 import { AppText } from "@/components/ui/AppText";
@@ -24,50 +29,70 @@ import {
 	type Size,
 	sheetsFor,
 } from "@/domain/labelStock";
-import { SORT_ORDERS } from "@/domain/sort";
-import { useSettings } from "@/hooks/useLedger";
-import { useListedDevices } from "@/hooks/useListedDevices";
-import { useListFilter } from "@/stores/listFilter";
-import { countOf, dotted, groupDigits } from "@/utils/text";
+import { countOf, groupDigits } from "@/utils/text";
 
 const TITLE = "Print labels";
 
 export default function PrintLabelsScreen({
 	navigation,
+	route,
 }: ScreenProps<"PrintLabels">) {
-	const rows = useListedDevices();
-	const labels = useMemo(() => rows.map(({ device }) => device), [rows]);
-	if (labels.length > 0 && labels.length <= MAX_LABELS_PER_PDF)
-		return <LabelRun labels={labels} onBack={navigation.goBack} />;
+	const ids = route.params?.deviceIds;
+	return ids ? (
+		<ChosenLabels ids={ids} onBack={navigation.goBack} />
+	) : (
+		<ListedLabels onBack={navigation.goBack} />
+	);
+}
+
+type WayBack = { onBack: () => void };
+
+function ChosenLabels({ ids, onBack }: WayBack & { ids: string[] }) {
+	return <Labels {...useChosenForLabels(ids)} onBack={onBack} />;
+}
+
+function ListedLabels({ onBack }: WayBack) {
+	return <Labels {...useListedForLabels()} onBack={onBack} />;
+}
+
+const leftOut = (discarded: number) =>
+	`${countOf(discarded, "Discarded device")} left out`;
+
+function Labels(props: LabelledDevices & WayBack) {
+	const { devices, discarded, onBack } = props;
+	if (devices.length > 0 && devices.length <= MAX_LABELS_PER_PDF)
+		return <LabelRun {...props} />;
 
 	const refusal =
-		labels.length === 0
+		devices.length === 0
 			? {
 					title: "No labels to print",
-					message:
-						"Labels are made for the devices that the list shows, and it shows none.",
+					message: discarded
+						? `${leftOut(discarded)}. To label them all the same, select them in the list and choose Labels.`
+						: "Labels are made for the devices that the list shows, and it shows none.",
 				}
 			: {
 					title: "Too many labels at once",
-					message: `One PDF holds up to ${groupDigits(MAX_LABELS_PER_PDF)} labels, and the list shows ${groupDigits(labels.length)}. Search or filter it, and print it in parts.`,
+					message: `One PDF holds up to ${groupDigits(MAX_LABELS_PER_PDF)} labels, and these are ${groupDigits(devices.length)}. Search or filter the list, and print it in parts.`,
 				};
 	return (
-		<Screen title={TITLE} onBack={navigation.goBack}>
+		<Screen title={TITLE} onBack={onBack}>
 			<EmptyState icon={Tags} {...refusal}>
-				<Button label="Back to the list" onPress={navigation.goBack} />
+				<Button label="Back to the list" onPress={onBack} />
 			</EmptyState>
 		</Screen>
 	);
 }
 
-type LabelRunProps = { labels: readonly Label[]; onBack: () => void };
-
-function LabelRun({ labels, onBack }: LabelRunProps) {
+function LabelRun({
+	devices: labels,
+	discarded,
+	caption,
+	onBack,
+}: LabelledDevices & WayBack) {
 	const sheet = useLabelSheet(labels);
 	const { stock, skipped, skip, isBusy } = sheet;
 	const pictures = useLabelPictures(labels, stock, isBusy);
-	const { query, kind } = useListFilter();
-	const { sortKey } = useSettings();
 	const hasFineCodes = useMemo(() => {
 		const longest = maxBy(labels, ({ qrId }) => qrId.length);
 		return longest !== undefined && isTooFine(longest.qrId, stock.label);
@@ -95,13 +120,19 @@ function LabelRun({ labels, onBack }: LabelRunProps) {
 					<AppText role="heading" variant="subtitle" centered>
 						{`${countOf(labels.length, "label")} on ${countOf(sheetsFor(stock, labels.length, skipped), "sheet")}`}
 					</AppText>
-					<AppText variant="note" centered color={colors.muted}>
-						{dotted(
-							kind ?? "All kinds",
-							query.trim() && `Matching “${query.trim()}”`,
-							`Sorted by ${SORT_ORDERS[sortKey].label}`,
-						)}
-					</AppText>
+					{[caption, discarded > 0 && leftOut(discarded)].map(
+						(note) =>
+							note && (
+								<AppText
+									key={note}
+									variant="note"
+									centered
+									color={colors.muted}
+								>
+									{note}
+								</AppText>
+							),
+					)}
 					{hasFineCodes && (
 						<AppText
 							role="status"

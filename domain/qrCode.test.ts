@@ -10,3 +10,9 @@ test("an ID of up to 24 characters gets level H, and a longer one keeps its modu
 	expect(qrCodeOf(usual).size).toBe(sizeAt("H", usual));
 	expect(qrCodeOf(long).size).toBe(sizeAt("M", long));
 });
+
+test("half of a surrogate pair is coded as the replacement character, and a whole pair as itself", () => {
+	expect(qrCodeOf("EQ-\ud83d")).toEqual(qrCodeOf("EQ-\ufffd"));
+	expect(qrCodeOf("\ude00EQ")).toEqual(qrCodeOf("\ufffdEQ"));
+	expect(qrCodeOf("EQ-😀")).not.toEqual(qrCodeOf("EQ-\ufffd\ufffd"));
+});

@@ -1,4 +1,5 @@
 import { create } from "qrcode";
+import { wellFormed } from "@/utils/wellFormed";
 
 const QUIET_ZONE_MODULES = 4;
 
@@ -13,11 +14,12 @@ const LARGEST_STURDY_VERSION = 3;
 
 /** The ID as plain text. An ID of usual length gets the highest error level, so that a scuffed label still reads. */
 export function qrCodeOf(qrId: string): QrCode {
-	const sturdy = create(qrId, { errorCorrectionLevel: "H" });
+	const text = wellFormed(qrId);
+	const sturdy = create(text, { errorCorrectionLevel: "H" });
 	const { modules } =
 		sturdy.version <= LARGEST_STURDY_VERSION
 			? sturdy
-			: create(qrId, { errorCorrectionLevel: "M" });
+			: create(text, { errorCorrectionLevel: "M" });
 	const runs: Run[] = [];
 	for (let row = 0; row < modules.size; row++) {
 		let run: Run | undefined;

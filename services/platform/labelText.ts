@@ -6,6 +6,7 @@ import type { Box } from "@/domain/labelStock";
 import type { Drawing } from "@/services/platform/greyCanvas";
 import { loadFontUris, loadSkia } from "@/services/platform/skia";
 import { letScreenDraw } from "@/utils/letScreenDraw";
+import { wellFormed } from "@/utils/wellFormed";
 
 /** A label's name and ID, and where on the label they lie. Draw it once: that frees it. */
 type LabelText = Drawing & { box: Box };
@@ -57,7 +58,7 @@ export const loadTypesetter = once(async () => {
 			heightMultiplier: LINE_HEIGHT,
 			halfLeading: true,
 		});
-		builder.addText(text);
+		builder.addText(wellFormed(text));
 		const paragraph = builder.build();
 		paragraph.layout(width);
 		return paragraph;

@@ -217,7 +217,7 @@ test("a list past the limit is refused at once", async ({ app }) => {
 	await app.open(seededDevices(5001));
 	await app.menu("Print labels");
 	await expect(
-		app.text(/up to 5,000 labels, and the list shows 5,001/),
+		app.text(/up to 5,000 labels, and these are 5,001/),
 	).toBeVisible();
 	await expect(app.button("Share PDF")).toBeHidden();
 });

@@ -19,7 +19,15 @@ async function openPrint(fill) {
 }
 
 const withDevices = (count: number) => (ledger) =>
-	ledger.store.replaceAll(tablesWith(seededDevices(count)));
+	ledger.store.replaceAll(
+		tablesWith(
+			seededDevices(count).map((device) => ({
+				...device,
+				status: "InOperation",
+				discardedOn: null,
+			})),
+		),
+	);
 
 test("a start position spills onto a second A4 sheet, which reaches the share sheet", async () => {
 	await openPrint(withDevices(21));
@@ -62,4 +70,14 @@ test("an empty list has nothing to print, and a way back", async () => {
 	expect(screen.getByText("No labels to print")).toBeOnTheScreen();
 	await tap("Back to the list");
 	expect(screen.getByRole("heading", { name: "Equipment" })).toBeOnTheScreen();
+});
+
+test("Discarded devices are left out, and counted", async () => {
+	await openPrint((ledger) => {
+		add(ledger, "Kept");
+		add(ledger, "Old 1", { status: "Discarded" });
+		add(ledger, "Old 2", { status: "Discarded" });
+	});
+	expect(screen.getByText("1 label on 1 sheet")).toBeOnTheScreen();
+	expect(screen.getByText("2 Discarded devices left out")).toBeOnTheScreen();
 });

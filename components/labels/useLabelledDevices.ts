@@ -1,0 +1,51 @@
+import { useMemo } from "react";
+import { ledger } from "@/config/ledger";
+import { type Device, isActive } from "@/domain/device";
+import { SORT_ORDERS } from "@/domain/sort";
+import { useSettings } from "@/hooks/useLedger";
+import { useListedDevices } from "@/hooks/useListedDevices";
+import { useListFilter } from "@/stores/listFilter";
+import { dotted } from "@/utils/text";
+
+export type LabelledDevices = {
+	devices: readonly Device[];
+	/** How many Discarded devices were left out. */
+	discarded: number;
+	/** Which devices these are, in the user's words. */
+	caption: string | undefined;
+};
+
+function inUse(all: readonly Device[], caption?: string): LabelledDevices {
+	const devices = all.filter(isActive);
+	return { devices, discarded: all.length - devices.length, caption };
+}
+
+/** The devices that the list shows, in its order. */
+export function useListedForLabels(): LabelledDevices {
+	const rows = useListedDevices();
+	const { query, kind } = useListFilter();
+	const { sortKey } = useSettings();
+	const caption = dotted(
+		kind ?? "All kinds",
+		query.trim() && `Matching “${query.trim()}”`,
+		`Sorted by ${SORT_ORDERS[sortKey].label}`,
+	);
+	return useMemo(
+		() =>
+			inUse(
+				rows.map(({ device }) => device),
+				caption,
+			),
+		[rows, caption],
+	);
+}
+
+/** These devices, in this order. Whoever picks only Discarded ones means them. */
+export function useChosenForLabels(ids: readonly string[]): LabelledDevices {
+	return useMemo(() => {
+		const devices = ids.flatMap((id) => ledger.store.get("devices", id) ?? []);
+		return devices.some(isActive)
+			? inUse(devices)
+			: { devices, discarded: 0, caption: undefined };
+	}, [ids]);
+}
