@@ -1,9 +1,12 @@
 import { randomUUID } from "expo-crypto";
 import { initialSettings } from "@/domain/settings";
 import { createLedger } from "@/services/ledger/ledger";
-import { regionCurrency } from "@/services/platform/region";
+import { phoneRegion, regionCurrency } from "@/services/platform/region";
 import { openLedgerStorage } from "@/services/platform/storage";
 import { openStoredLedger } from "@/services/storage/storedLedger";
+import { setRegion } from "@/utils/region";
+
+setRegion(phoneRegion());
 
 export const storedLedger = openStoredLedger(
 	openLedgerStorage(),

@@ -74,7 +74,8 @@ const RULES: Record<
 	amount: (text, currency) => parseAmount(text, currency),
 	years: (text) =>
 		wanted(
-			life.safeParse(narrow(text)).data,
+			// Narrowing would turn 4² into 42.
+			/\p{No}/u.test(text) ? undefined : life.safeParse(narrow(text)).data,
 			`Enter whole years from 1 to ${MAX_LIFE_YEARS}.`,
 		),
 };

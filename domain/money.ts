@@ -1,5 +1,7 @@
+import { isCurrencySign, meansCurrency } from "@/domain/currencySigns";
 import type { Parsed } from "@/utils/parsed";
-import { groupDigits, narrow } from "@/utils/text";
+import { type Region, region } from "@/utils/region";
+import { narrow, visibleIn } from "@/utils/text";
 
 export type Currency = {
 	currencySymbol: string;
@@ -7,81 +9,168 @@ export type Currency = {
 	currencyDecimals: number;
 };
 
-export type DecimalMark = "." | ",";
+export type DecimalMark = Region["decimalMark"];
 
 /** In minor units. */
 export const MAX_PRICE = 99_999_999_999;
 
-/** `1299.99`, with no symbol or grouping. Whole amounts have no `.00`. */
-export function plainAmount(minorUnits: number, decimals: number): string {
+const hasFraction = (minorUnits: number, decimals: number) =>
+	minorUnits % 10 ** decimals !== 0;
+
+/** As a form holds it: `1299.99` or `1299,99`, with no symbol or grouping. */
+export function plainAmount(
+	minorUnits: number,
+	decimals: number,
+	showsFraction = hasFraction(minorUnits, decimals),
+): string {
 	const digits = String(minorUnits).padStart(decimals + 1, "0");
 	const whole = digits.slice(0, digits.length - decimals);
-	const fraction = digits.slice(whole.length);
-	return Number(fraction) === 0 ? whole : `${whole}.${fraction}`;
+	return showsFraction
+		? `${whole}${region().decimalMark}${digits.slice(whole.length)}`
+		: whole;
 }
 
-export function formatAmount(
+function written(
 	minorUnits: number,
 	{ currencySymbol, currencyDecimals }: Currency,
+	showsFraction?: boolean,
 ): string {
-	const amount = plainAmount(minorUnits, currencyDecimals).replace(
-		/^\d+/,
-		(whole) => groupDigits(whole),
+	const amount = plainAmount(
+		minorUnits,
+		currencyDecimals,
+		showsFraction,
+	).replace(/^\d+/, (whole) =>
+		whole.replace(/\B(?=(\d{3})+$)/g, region().groupMark),
 	);
-	const gap = /\p{L}$/u.test(currencySymbol) ? "\u00a0" : "";
+	const gap = /\p{L}\.?$/u.test(currencySymbol) ? "\u00a0" : "";
 	return `${currencySymbol}${gap}${amount}`;
 }
 
-// Only signs and codes of money: dropping any other word would read "12k" or "12万" as 12.
-const SYMBOL = String.raw`(?:[A-Za-z]{0,3}\p{Sc}|[A-Z]{3}|(?:eur|usd|gbp|kr|Kr|Fr|Rs|Rp|RM|zł|Kč|Ft|lei)\.?|[円元원])`;
-const AMOUNT = new RegExp(
-	String.raw`^${SYMBOL}?\s*([\d.,][\d.,'’\s]*?)(?:[.,]-+)?\s*${SYMBOL}?$`,
-	"u",
-);
+/** With the separators of the phone's region. A whole amount has no `.00`. */
+export function formatAmount(minorUnits: number, currency: Currency): string {
+	return written(minorUnits, currency);
+}
+
+export type Money = (minorUnits: number) => string;
+
+/** For the amounts of one card or column: if any of them has a fraction, they all show one. */
+export function moneyAmong(
+	amounts: readonly number[],
+	currency: Currency,
+): Money {
+	const showsFraction = amounts.some((amount) =>
+		hasFraction(amount, currency.currencyDecimals),
+	);
+	return (amount) => written(amount, currency, showsFraction || undefined);
+}
+
+// The point of "Fr.12" ends a word, and that of "$.50" starts the number.
+const AMOUNT =
+	/^(\D*?)((?:\d|(?<![\p{L}/])[.,]\d)(?:[\d.,'’\s]*\d)?)(?:([.,][-–—]+)|[.,])?(\D*)$/u;
 const GROUPED = /^(?:\d*|[1-9]\d{0,2}(?:(?:\D\d{2,3})*\D\d{3}))$/;
-const NOT_AN_AMOUNT = "Enter an amount, such as 1,299.99.";
+
+function partsOf(text: string) {
+	// Narrowing would turn 1200² into 12002.
+	const parts = !/\p{No}/u.test(text) && AMOUNT.exec(narrow(visibleIn(text)));
+	if (!parts) return undefined;
+	const [, before = "", number = "", ending = "", after = ""] = parts;
+	return {
+		number,
+		ending,
+		words: [before.trim(), after.trim()].filter(Boolean),
+	};
+}
+
+/** The sign or code of a currency in an amount, as written: `€` in `1.299 €`, and `CAD` in `$12 CAD`. */
+export function currencyNamedIn(text: string): string | undefined {
+	return partsOf(text)?.words.filter(isCurrencySign).pop();
+}
 
 /** The decimal mark that an amount shows by itself. `1,299` and `1299` show none. */
 export function evidentDecimalMark(text: string): DecimalMark | undefined {
-	const marks = [...narrow(text).matchAll(/([.,])(\d+)/g)];
+	const { number: digits = "", ending = "" } = partsOf(text) ?? {};
+	const number = digits + ending;
+	const marks = [...number.matchAll(/([.,])(\d+)/g)];
 	const last = marks[marks.length - 1];
 	if (!last) return undefined;
 	const mark = last[1] as DecimalMark;
-	if (marks.length > 1) {
-		const otherMark = mark === "." ? "," : ".";
-		return marks[0]?.[1] === mark ? otherMark : mark;
-	}
-	const couldBeThousands = /(?:^|[^\d\s'’]\s*)[1-9]\d{0,2}[.,]\d{3}(?!\d)/;
-	return couldBeThousands.test(narrow(text).trim()) ? undefined : mark;
+	const otherMark = mark === "." ? "," : ".";
+	if (marks.length > 1) return marks[0]?.[1] === mark ? otherMark : mark;
+	// The dash of 1.299,- stands for the fraction.
+	if (/[.,]\d{3}[.,][-–—]/.test(number)) return otherMark;
+	const couldBeThousands = /^[1-9]\d{0,2}[.,]\d{3}$/;
+	return couldBeThousands.test(number) ? undefined : mark;
+}
+
+/** The decimal mark of what is typed into a form. Undefined where it can be read two ways. */
+function typedDecimalMark(
+	number: string,
+	decimals: number,
+): DecimalMark | undefined {
+	const { decimalMark, groupMark } = region();
+	const evident = evidentDecimalMark(number);
+	if (evident) return evident;
+	if (!/[.,]\d/.test(number)) return decimalMark;
+	// What is left is one mark before three digits.
+	if (number.includes(",")) return decimals < 3 ? "." : decimalMark;
+	if (groupMark === ".") return ",";
+	return decimals < 3 ? undefined : ".";
+}
+
+/** Without decimals, `120,00` is a slip for `120,000`, and so is `120.00` where a point groups. */
+function isSlipInGrouping(number: string, mark: DecimalMark): boolean {
+	return mark === ","
+		? number.includes(",")
+		: region().groupMark === "." && /^\d{1,3}\./.test(number);
+}
+
+function exampleIn(decimals: number): string {
+	const example = 1300 * 10 ** decimals - 1;
+	return formatAmount(example, {
+		currencySymbol: "",
+		currencyDecimals: decimals,
+	});
 }
 
 /**
- * Reads an amount as people type it, into minor units and never through a float.
- * Without a `decimalMark` the text decides, and `1,299` is thousands, as the app writes it.
+ * Reads an amount into minor units, never through a float. One that names another currency is refused.
+ * A file's column gives its `decimalMark`. Without one, the text and then the phone's region decide.
  */
 export function parseAmount(
 	text: string,
 	{ currencySymbol, currencyDecimals: decimals }: Currency,
 	decimalMark?: DecimalMark,
 ): Parsed<number> {
-	const typed = narrow(text).trim();
-	if (/^\D*[-−(]\D*\d/.test(typed)) return { problem: "Enter 0 or more." };
-	const ownSymbol = narrow(currencySymbol);
-	const number =
-		AMOUNT.exec(typed)?.[1] ?? AMOUNT.exec(typed.replace(ownSymbol, "$$"))?.[1];
-	if (!number || !/\d/.test(number)) return { problem: NOT_AN_AMOUNT };
+	if (/^\D*[-−(]\D*\d/.test(narrow(text)))
+		return { problem: "Enter 0 or more." };
+	const notAnAmount = (cause = "") => ({
+		problem: `${cause}Enter an amount, such as ${exampleIn(decimals)}.`,
+	});
+	const parts = partsOf(text);
+	if (!parts) return notAnAmount();
+	const { number, ending, words } = parts;
+	const stranger = words.find((word) => !meansCurrency(word, currencySymbol));
+	if (stranger !== undefined) {
+		return isCurrencySign(stranger)
+			? {
+					problem: `This is in ${stranger}, and the ledger is in ${currencySymbol}. Convert it first.`,
+				}
+			: notAnAmount(`“${stranger}” is not a currency. `);
+	}
 
-	const mark = decimalMark ?? evidentDecimalMark(number);
-	if (!mark && (decimals < 3 ? /\.\d/ : /,\d/).test(number)) {
+	const mark = decimalMark ?? typedDecimalMark(number + ending, decimals);
+	if (!mark) {
 		return {
 			problem: `${number} can be read two ways. Write it without a thousands separator.`,
 		};
 	}
-	const [whole = "", fraction = "", extra] = number.split(mark ?? ".");
-	if (extra !== undefined || !GROUPED.test(whole) || /\D/.test(fraction)) {
-		return { problem: NOT_AN_AMOUNT };
-	}
-	if (/[1-9]/.test(fraction.slice(decimals))) {
+	const [whole = "", fraction = "", extra] = number.split(mark);
+	if (extra !== undefined || !GROUPED.test(whole) || /\D/.test(fraction))
+		return notAnAmount();
+	if (
+		/[1-9]/.test(fraction.slice(decimals)) ||
+		(decimals === 0 && !decimalMark && isSlipInGrouping(number, mark))
+	) {
 		return {
 			problem:
 				decimals === 0

@@ -55,9 +55,9 @@ function parseShortText(typed: string, maxLength: number): Parsed<string> {
 		: { value: text };
 }
 
-/** A digit in the symbol would read as part of every amount. */
+/** A digit, or a symbol of nothing but marks and dashes, would read as part of every amount. */
 export function parseCurrencySymbol(typed: string): Parsed<string> {
-	return typed.trim() === "" || /\p{Nd}/u.test(typed)
+	return !/[\p{L}\p{Sc}]/u.test(typed) || /^\s*[-−(]|\p{N}/u.test(typed)
 		? { problem: "Enter a sign or a code without digits, such as € or CHF." }
 		: parseShortText(typed, MAX_SYMBOL_LENGTH);
 }

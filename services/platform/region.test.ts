@@ -1,5 +1,5 @@
 import { getLocales } from "expo-localization";
-import { regionCurrency } from "@/services/platform/region";
+import { phoneRegion, regionCurrency } from "@/services/platform/region";
 
 test.each([
 	["JPY", "¥", "¥", 0],
@@ -11,5 +11,21 @@ test.each([
 	(currencyCode, symbol, currencySymbol, currencyDecimals) => {
 		getLocales.mockReturnValueOnce([{ currencyCode, currencySymbol: symbol }]);
 		expect(regionCurrency()).toEqual({ currencySymbol, currencyDecimals });
+	},
+);
+
+test.each([
+	[",", ".", ",", "."],
+	[",", "\u202f", ",", "\u00a0"],
+	[".", "’", ".", "’"],
+	["٫", "٬", ".", ","],
+	[null, null, ".", ","],
+])(
+	"the separators %s and %s are written as %s and %s",
+	(decimalSeparator, digitGroupingSeparator, decimalMark, groupMark) => {
+		getLocales.mockReturnValueOnce([
+			{ decimalSeparator, digitGroupingSeparator },
+		]);
+		expect(phoneRegion()).toMatchObject({ decimalMark, groupMark });
 	},
 );

@@ -1,5 +1,6 @@
 import { getLocales } from "expo-localization";
 import type { Currency } from "@/domain/money";
+import { PLAIN_REGION, type Region } from "@/utils/region";
 
 /** The currency of the phone's region. A browser names none, and starts with dollars. */
 export function regionCurrency(): Currency {
@@ -11,5 +12,20 @@ export function regionCurrency(): Currency {
 	return {
 		currencySymbol: currencySymbol ?? "$",
 		currencyDecimals: maximumFractionDigits,
+	};
+}
+
+/** Amounts are written in Latin digits, so a region with marks of another script gets the plain ones. */
+export function phoneRegion(): Region {
+	const { decimalSeparator, digitGroupingSeparator, currencyCode } =
+		getLocales()[0];
+	if (decimalSeparator !== "." && decimalSeparator !== ",")
+		return { ...PLAIN_REGION, currencyCode };
+	const group = digitGroupingSeparator ?? "";
+	return {
+		decimalMark: decimalSeparator,
+		groupMark:
+			/^[.,'’]$/.test(group) && group !== decimalSeparator ? group : "\u00a0",
+		currencyCode,
 	};
 }
