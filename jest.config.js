@@ -12,7 +12,11 @@ const shippedAsSource = [
 const project = (platform) => ({
 	preset: `jest-expo/${platform}`,
 	testMatch: ["**/*.test.ts?(x)"],
-	modulePathIgnorePatterns: ["<rootDir>/bench/", "<rootDir>/dist/"],
+	modulePathIgnorePatterns: [
+		"<rootDir>/bench/",
+		"<rootDir>/dist/",
+		"<rootDir>/tests/hermes/",
+	],
 	resolver: "react-native-worklets/jest/resolver.js",
 	setupFiles: [
 		"react-native-gesture-handler/jestSetup.js",

@@ -1,0 +1,2 @@
+require("./standIns");
+require("./journey");
