@@ -8,10 +8,18 @@ export type OutgoingCell =
 	| { day: Day }
 	/** Written in the phone's local time. */
 	| { moment: Moment }
-	| { minorUnits: number; decimals: number };
+	| { minorUnits: number; decimals: number }
+	/** Bold, for a table that starts further down a sheet. */
+	| { heading: string }
+	/** A sentence that runs on over the empty cells beside it, and widens no column. */
+	| { remark: string };
 
 export type OutgoingSheet = {
 	name: string;
+	/** The first row. The others may be longer. */
 	headings: readonly string[];
 	rows: readonly (readonly OutgoingCell[])[];
 };
+
+/** One sheet, or several in the order of their tabs. */
+export type OutgoingBook = OutgoingSheet | readonly OutgoingSheet[];

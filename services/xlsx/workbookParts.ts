@@ -6,7 +6,8 @@ const SCHEMAS = "http://schemas.openxmlformats.org";
 export const MAIN_NAMESPACE = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
 const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
 
-export const SHEET_PATH = "xl/worksheets/sheet1.xml";
+const sheetFile = (index: number) => `worksheets/sheet${index + 1}.xml`;
+export const sheetPath = (index: number) => `xl/${sheetFile(index)}`;
 export const STRINGS_PATH = "xl/sharedStrings.xml";
 
 /** Positions in the list of cell formats. An amount's is `amount` plus its decimals. */
@@ -56,8 +57,8 @@ const STYLES = [
 	list("cellStyles", ['<cellStyle name="Normal" xfId="0" builtinId="0"/>']),
 ].join("");
 
-function relationships(targets: Record<string, string>): string {
-	const links = Object.entries(targets).map(
+function relationships(targets: [type: string, target: string][]): string {
+	const links = targets.map(
 		([type, target], index) =>
 			`<Relationship Id="rId${index + 1}" Type="${RELATIONS}/${type}" Target="${target}"/>`,
 	);
@@ -73,26 +74,46 @@ function tabName(name: string): string {
 	return allowed.slice(0, 31).replace(/\p{Cs}/gu, "") || "Sheet1";
 }
 
-/** The files of a one-sheet workbook, other than its cells and their text. */
-export function fixedParts(sheetName: string): Record<string, string> {
+/** Nor may two tabs share a name, in any case. */
+function tabNames(names: readonly string[]): string[] {
+	const taken = new Set<string>();
+	return names.map((name, index) => {
+		let tab = tabName(name);
+		while (taken.has(tab.toLowerCase())) tab = tabName(`${index + 1} ${tab}`);
+		taken.add(tab.toLowerCase());
+		return tab;
+	});
+}
+
+/** The files of a workbook, other than its cells and their text. */
+export function fixedParts(
+	sheetNames: readonly string[],
+): Record<string, string> {
+	const tabs = tabNames(sheetNames).map(
+		(name, index) =>
+			`<sheet name="${escapeText(name)}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`,
+	);
 	return {
 		"[Content_Types].xml": [
 			`<Types xmlns="${SCHEMAS}/package/2006/content-types">`,
 			'<Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>',
 			'<Default Extension="xml" ContentType="application/xml"/>',
 			contentType("xl/workbook.xml", "sheet.main"),
-			contentType(SHEET_PATH, "worksheet"),
+			...tabs.map((_tab, index) => contentType(sheetPath(index), "worksheet")),
 			contentType(STRINGS_PATH, "sharedStrings"),
 			contentType("xl/styles.xml", "styles"),
 			"</Types>",
 		].join(""),
-		"_rels/.rels": relationships({ officeDocument: "xl/workbook.xml" }),
-		"xl/workbook.xml": `<workbook ${MAIN_NAMESPACE} xmlns:r="${RELATIONS}"><bookViews><workbookView/></bookViews><sheets><sheet name="${escapeText(tabName(sheetName))}" sheetId="1" r:id="rId1"/></sheets></workbook>`,
-		"xl/_rels/workbook.xml.rels": relationships({
-			worksheet: "worksheets/sheet1.xml",
-			sharedStrings: "sharedStrings.xml",
-			styles: "styles.xml",
-		}),
+		"_rels/.rels": relationships([["officeDocument", "xl/workbook.xml"]]),
+		"xl/workbook.xml": `<workbook ${MAIN_NAMESPACE} xmlns:r="${RELATIONS}"><bookViews><workbookView/></bookViews><sheets>${tabs.join("")}</sheets></workbook>`,
+		"xl/_rels/workbook.xml.rels": relationships([
+			...tabs.map((_tab, index): [string, string] => [
+				"worksheet",
+				sheetFile(index),
+			]),
+			["sharedStrings", "sharedStrings.xml"],
+			["styles", "styles.xml"],
+		]),
 		"xl/styles.xml": `<styleSheet ${MAIN_NAMESPACE}>${STYLES}</styleSheet>`,
 	};
 }

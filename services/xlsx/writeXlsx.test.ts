@@ -1,5 +1,5 @@
 import JSZip from "jszip";
-import { readSheet } from "read-excel-file/node";
+import readWorkbook, { readSheet } from "read-excel-file/node";
 import { writeXlsx } from "@/services/xlsx/writeXlsx";
 
 const partOf = async (bytes, path) =>
@@ -43,4 +43,34 @@ test("the headings are frozen, and columns fit their text up to a width", async 
 	const sheet = await partOf(bytes, "xl/worksheets/sheet1.xml");
 	expect(sheet).toMatch(/<pane ySplit="1"[^>]*state="frozen"/);
 	expect(sheet.match(/(?<= width=")\d+/g)).toEqual(["25", "25", "60"]);
+});
+
+test("several sheets keep their order and share their texts, under tabs that differ", async () => {
+	const progress = [];
+	const bytes = await writeXlsx(
+		[
+			{
+				name: "Rooms",
+				headings: ["Summary"],
+				rows: [[{ heading: "Room" }, 2], [{ remark: "x".repeat(90) }]],
+			},
+			{ name: "rooms", headings: ["Room"], rows: [["Summary"]] },
+		],
+		(done, total) => void progress.push(done / total),
+	);
+	expect(await readWorkbook(Buffer.from(bytes))).toEqual([
+		{
+			sheet: "Rooms",
+			data: [
+				["Summary", null],
+				["Room", 2],
+				["x".repeat(90), null],
+			],
+		},
+		{ sheet: "2 rooms", data: [["Room"], ["Summary"]] },
+	]);
+	expect(await partOf(bytes, "xl/worksheets/sheet1.xml")).toContain(
+		'max="1" width="11"',
+	);
+	expect(progress.slice(0, 2)).toEqual([0, 2 / 3]);
 });
