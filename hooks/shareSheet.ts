@@ -1,8 +1,8 @@
 import { ledger } from "@/config/ledger";
 import { localDay } from "@/domain/days";
 import type { Device } from "@/domain/device";
-import { shareFile } from "@/services/platform/share";
 import type { OutgoingSheet } from "@/services/xlsx/outgoingSheet";
+import { handOver } from "@/stores/handOver";
 import { withProgress } from "@/stores/job";
 import { fileNameFrom } from "@/utils/text";
 
@@ -17,7 +17,7 @@ export function fetchSpreadsheetCode(): void {
 
 export const loadImporter = () => import("@/services/import/importer");
 
-/** Writes a sheet as an .xlsx file and opens the share sheet. */
+/** Writes a sheet as an .xlsx file and hands it over. */
 export async function shareSheet(
 	fileTitle: string,
 	makeSheet: () => OutgoingSheet | Promise<OutgoingSheet>,
@@ -26,7 +26,7 @@ export async function shareSheet(
 		const { writeXlsx } = await import("@/services/xlsx/writeXlsx");
 		return writeXlsx(await makeSheet(), onProgress);
 	});
-	await shareFile({
+	await handOver({
 		name: fileNameFrom(fileTitle, "xlsx"),
 		mimeType: XLSX_TYPE,
 		bytes,

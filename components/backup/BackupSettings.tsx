@@ -1,8 +1,10 @@
 import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import DatabaseZap from "lucide-react-native/icons/database-zap";
+import FolderDown from "lucide-react-native/icons/folder-down";
 import { View } from "react-native";
 import { RestorePanel } from "@/components/backup/RestorePanel";
+import { SavedQuestion } from "@/components/backup/SavedQuestion";
 import { shareRawData } from "@/components/backup/shareRawData";
 import { useBackup } from "@/components/backup/useBackup";
 import { useRestore } from "@/components/backup/useRestore";
@@ -19,7 +21,7 @@ import { useSettings } from "@/hooks/useLedger";
 export function BackupSettings({ onRestored }: { onRestored: () => void }) {
 	const { lastBackupAt } = useSettings();
 	const job = useJob();
-	const backUp = useBackup(job);
+	const backup = useBackup(job);
 	const restore = useRestore(job, onRestored);
 	return (
 		<Card title="Backup">
@@ -28,7 +30,7 @@ export function BackupSettings({ onRestored }: { onRestored: () => void }) {
 				else.
 			</AppText>
 			<Fact
-				label="Last created"
+				label="Last backup"
 				value={lastBackupAt ? formatMoment(lastBackupAt) : "Never"}
 			/>
 			<View>
@@ -36,7 +38,13 @@ export function BackupSettings({ onRestored }: { onRestored: () => void }) {
 					label="Create backup"
 					icon={Archive}
 					disabled={job.isBusy}
-					onPress={backUp}
+					onPress={backup.share}
+				/>
+				<ActionRow
+					label="Save to folder"
+					icon={FolderDown}
+					disabled={job.isBusy}
+					onPress={backup.saveToFolder}
 				/>
 				<ActionRow
 					label="Restore a backup"
@@ -54,6 +62,7 @@ export function BackupSettings({ onRestored }: { onRestored: () => void }) {
 					/>
 				)}
 			</View>
+			<SavedQuestion {...backup} />
 			<RestorePanel {...restore} />
 		</Card>
 	);

@@ -116,7 +116,7 @@ test("a photo without its file keeps its row and caption, and is counted", async
 	files.values.delete(ledger.store.list("photos")[1].filePath);
 	expect(
 		await writeBackup(ledger, files, async () => {}, quietly),
-	).toMatchObject({ missingPhotos: 1 });
+	).toMatchObject({ lacks: "1 photo whose file is missing" });
 	const archive = await backupOf(ledger, files);
 	const checked = await checkBackup(sourceOf(archive), quietly);
 	expect(checked.photoEntries.size).toBe(2);

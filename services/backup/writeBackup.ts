@@ -13,6 +13,13 @@ import { tablesOf } from "@/services/ledger/wholeLedger";
 import { createZipWriter } from "@/services/zip/zipWriter";
 import { Refusal } from "@/utils/failure";
 import type { OnProgress } from "@/utils/progress";
+import { countOf } from "@/utils/text";
+
+export type WrittenBackup = {
+	createdAt: Moment;
+	/** What could not be read and is not in it, in words. */
+	lacks: string | undefined;
+};
 
 /** Streams the archive through `write`. Anything that a restore would refuse is refused before the first byte. */
 export async function writeBackup(
@@ -20,7 +27,7 @@ export async function writeBackup(
 	files: PhotoFiles,
 	write: (bytes: Uint8Array) => Promise<void>,
 	onProgress: OnProgress,
-): Promise<{ createdAt: Moment; missingPhotos: number }> {
+): Promise<WrittenBackup> {
 	const pause = () => onProgress(0, 1);
 	// Past results are parsed on first use, which for all rounds at once would freeze the screen.
 	for (const { id } of ledger.store.list("rounds")) {
@@ -55,5 +62,16 @@ export async function writeBackup(
 		zip.add(name, await read()),
 	);
 	await zip.finish();
-	return { createdAt, missingPhotos: tables.photos.length - photos.length };
+	const missing = tables.photos.length - photos.length;
+	return {
+		createdAt,
+		lacks:
+			missing > 0
+				? countOf(
+						missing,
+						"photo whose file is missing",
+						"photos whose files are missing",
+					)
+				: undefined,
+	};
 }

@@ -1,11 +1,18 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { confirmSize } from "@/services/platform/confirmSize";
+import { copyToFolder, type Folder } from "@/services/platform/folder";
 
 export type OutgoingFile = {
 	name: string;
 	mimeType: string;
 	bytes: Uint8Array;
+};
+
+/** A file that has been written, and the two ways out. `saveTo` gives the name that it has there. */
+export type ReadyFile = {
+	share(): Promise<void>;
+	saveTo(folder: Folder): Promise<string>;
 };
 
 const outbox = () => new Directory(Paths.cache, "outbox");
@@ -33,11 +40,18 @@ export async function shareFile(outgoing: OutgoingFile): Promise<void> {
 	await shareAsync(uri, { mimeType: outgoing.mimeType });
 }
 
-/** Writes a file too large for memory, and returns how to share it. A failure leaves nothing behind. */
+export async function saveFile(
+	outgoing: OutgoingFile,
+	folder: Folder,
+): Promise<string> {
+	return copyToFolder(await writeOutgoingFile(outgoing), folder);
+}
+
+/** Writes a file too large for memory. A failure leaves nothing behind. */
 export async function streamOutgoingFile<Result>(
 	{ name, mimeType }: Omit<OutgoingFile, "bytes">,
 	fill: (write: (bytes: Uint8Array) => Promise<void>) => Promise<Result>,
-): Promise<{ result: Result; share(): Promise<void> }> {
+): Promise<ReadyFile & { result: Result }> {
 	const file = createOutgoingFile(name);
 	let size = 0;
 	try {
@@ -47,7 +61,11 @@ export async function streamOutgoingFile<Result>(
 			size += bytes.length;
 		}).finally(() => handle.close());
 		confirmSize(file, size);
-		return { result, share: () => shareAsync(file.uri, { mimeType }) };
+		return {
+			result,
+			share: () => shareAsync(file.uri, { mimeType }),
+			saveTo: (folder) => copyToFolder(file, folder),
+		};
 	} catch (error) {
 		if (file.exists) file.delete();
 		throw error;

@@ -1,4 +1,4 @@
-import type { OutgoingFile } from "@/services/platform/share";
+import type { OutgoingFile, ReadyFile } from "@/services/platform/share";
 
 export function download(name: string, blob: Blob): void {
 	const link = document.createElement("a");
@@ -16,17 +16,21 @@ export async function shareFile({
 	download(name, new Blob([bytes as BlobPart], { type: mimeType }));
 }
 
+export const saveFile = (outgoing: OutgoingFile) =>
+	shareFile(outgoing).then(() => outgoing.name);
+
 export async function streamOutgoingFile<Result>(
 	{ name, mimeType }: Omit<OutgoingFile, "bytes">,
 	fill: (write: (bytes: Uint8Array) => Promise<void>) => Promise<Result>,
-): Promise<{ result: Result; share(): Promise<void> }> {
+): Promise<ReadyFile & { result: Result }> {
 	// The browser holds a Blob outside the page's memory.
 	const parts: Blob[] = [];
 	const result = await fill(async (bytes) => {
 		parts.push(new Blob([bytes as BlobPart]));
 	});
 	const file = new Blob(parts, { type: mimeType });
-	return { result, share: async () => download(name, file) };
+	const share = async () => download(name, file);
+	return { result, share, saveTo: () => share().then(() => name) };
 }
 
 export function clearOutbox(): void {}

@@ -100,6 +100,7 @@ test("check 11: devices and photos return after deleting all data, and in a seco
 
 	await app.menu("Settings");
 	const backup = await app.download("Create backup");
+	await app.tap("Yes");
 	expect(backup.name).toMatch(/^equipment-backup-[\d-]{10}\.zip$/);
 	expect(execFileSync("unzip", ["-t", backup.path]).toString()).toContain(
 		"No errors detected",
@@ -267,6 +268,6 @@ test("backup and restore work once the network is gone", async ({ app }) => {
 	await app.open([], withTwo);
 	await app.goOffline();
 	await app.menu("Settings");
-	await restore(app, (await app.download("Create backup")).path);
+	await restore(app, (await app.download("Save to folder")).path);
 	await expect(app.row("Sales-02")).toBeVisible();
 });

@@ -23,7 +23,8 @@ async function createBackup() {
 	await act(() => fillEveryTable(ledger, photoFiles));
 	await openSettings();
 	await tap("Create backup");
-	await screen.findByText("Backup created");
+	await tap("Yes");
+	await screen.findByText("Backup saved");
 	return new File(jest.mocked(shareAsync).mock.lastCall[0]).bytes();
 }
 

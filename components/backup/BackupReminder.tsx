@@ -1,0 +1,92 @@
+import X from "lucide-react-native/icons/x";
+import { StyleSheet, View } from "react-native";
+import { SavedQuestion } from "@/components/backup/SavedQuestion";
+import { useBackup } from "@/components/backup/useBackup";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { Touchable } from "@/components/ui/Touchable";
+import { ledger } from "@/config/ledger";
+import { colors, space } from "@/constants/theme";
+import { daysSince, isAtRisk, isBackupDue } from "@/domain/backupDue";
+import { useJob } from "@/hooks/useJob";
+import { useLedger } from "@/hooks/useLedger";
+import { useToday } from "@/hooks/useToday";
+import { updateBackupHabit, useBackupHabit } from "@/stores/backupHabit";
+import { showToast } from "@/stores/toast";
+
+type BackupReminderProps = {
+	/** Just after a finish: it then shows however recent the last backup is, and leaves the gutter to its parent. */
+	afterRound?: boolean;
+};
+
+function putOff(): void {
+	updateBackupHabit({ putOffAt: ledger.now().toISOString() });
+	showToast("Reminder put off for a week");
+}
+
+/** One quiet line while a backup is due, and nothing otherwise. */
+export function BackupReminder({ afterRound }: BackupReminderProps) {
+	const habit = useBackupHabit();
+	// Redraws when the app is back in front on another day.
+	useToday();
+	const line = useLedger(({ store, settings, now }) => {
+		const { lastBackupAt } = settings();
+		const facts = { ...habit, lastBackupAt, devices: store.list("devices") };
+		if (afterRound) return isAtRisk(facts) && "This round is in no backup yet";
+		if (!isBackupDue(facts, now())) return false;
+		return lastBackupAt
+			? `No backup for ${Math.floor(daysSince(lastBackupAt, now()))} days`
+			: "No backup yet";
+	});
+	return line ? <Reminder line={line} afterRound={afterRound} /> : null;
+}
+
+function Reminder({
+	line,
+	afterRound,
+}: BackupReminderProps & { line: string }) {
+	const job = useJob();
+	const backup = useBackup(job);
+	return (
+		<View style={[styles.line, !afterRound && styles.inGutter]}>
+			<AppText variant="note" color={colors.muted} style={styles.text}>
+				{line}
+			</AppText>
+			<Touchable
+				label="Back up"
+				disabled={job.isBusy}
+				onPress={backup.backUpAsLastTime}
+				style={styles.action}
+			>
+				<AppText variant="label" color={colors.link}>
+					Back up
+				</AppText>
+			</Touchable>
+			{!afterRound && (
+				<Touchable
+					label="Remind me in a week"
+					disabled={job.isBusy}
+					onPress={putOff}
+					style={styles.action}
+				>
+					<Icon of={X} size="medium" color={colors.muted} />
+				</Touchable>
+			)}
+			<SavedQuestion {...backup} />
+		</View>
+	);
+}
+
+const TARGET = 44;
+
+const styles = StyleSheet.create({
+	line: { flexDirection: "row", alignItems: "center", gap: space.small },
+	inGutter: { paddingLeft: space.gutter, paddingRight: space.small },
+	text: { flex: 1 },
+	action: {
+		minWidth: TARGET,
+		minHeight: TARGET,
+		alignItems: "center",
+		justifyContent: "center",
+	},
+});
