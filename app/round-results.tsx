@@ -1,4 +1,3 @@
-import groupBy from "lodash/groupBy";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import Trash2 from "lucide-react-native/icons/trash-2";
@@ -20,14 +19,9 @@ import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";
 import { colors, space } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
-import type { Outcome, ResultRow, Round } from "@/domain/round";
-import {
-	FOUND_ELSEWHERE,
-	isCheckedRow,
-	isFoundElsewhere,
-	OUTCOME_LABELS,
-	outcomeLabel,
-} from "@/domain/roundResults";
+import type { Round } from "@/domain/round";
+import { isFoundElsewhere } from "@/domain/roundResults";
+import { summariseRound } from "@/domain/roundSummary";
 import {
 	deleteFinishedRound,
 	openProgress,
@@ -36,23 +30,10 @@ import {
 import { showToast, tryOrReport } from "@/stores/toast";
 import { dotted, groupDigits } from "@/utils/text";
 
-function sectionsOf(
-	round: Round,
-): { title: string; items: readonly ResultRow[] }[] {
-	const rows = resultRows(ledger, round);
-	const byOutcome = groupBy(rows, (row) => row.outcome);
-	const sections = (Object.keys(OUTCOME_LABELS) as Outcome[]).map(
-		(outcome) => ({
-			title: outcomeLabel(outcome, round.state === "Open"),
-			items: byOutcome[outcome] ?? [],
-		}),
+const sectionsOf = (round: Round) =>
+	summariseRound(round, resultRows(ledger, round)).sections.map(
+		({ title, rows }) => ({ title, items: rows }),
 	);
-	sections.splice(1, 0, {
-		title: FOUND_ELSEWHERE,
-		items: rows.filter((row) => isCheckedRow(row) && isFoundElsewhere(row)),
-	});
-	return sections;
-}
 
 export default function RoundResultsScreen({
 	navigation,

@@ -1,33 +1,34 @@
 import sortBy from "lodash/sortBy";
-import { type Device, isActive } from "@/domain/device";
 import { textSortKey } from "@/domain/sort";
 import { looseKey } from "@/utils/text";
 
-/** The round's devices that are recorded at one location. */
-type Room = {
-	location: string | null;
-	checked: Device[];
-	unchecked: Device[];
-};
+export const NO_LOCATION = "No location";
 
-/** Rooms in natural order, with no location last. Spellings that differ only in case or accents are one room. */
-export function roomsOf(
-	rows: readonly { device: Device }[],
-	isChecked: (deviceId: string) => boolean,
-): Room[] {
-	const bySpelling = new Map<string | null, Room>();
-	const byPlace = new Map<string | null, Room>();
-	for (const { device } of rows) {
-		if (!isActive(device)) continue;
-		const { location } = device;
+/** Spellings that differ only in case or accents are one room. */
+export const placeKey = (location: string | null) =>
+	location === null ? null : looseKey(location);
+
+export const isSamePlace = (first: string | null, second: string | null) =>
+	first === second || placeKey(first) === placeKey(second);
+
+export type Room<Item> = { location: string | null; items: Item[] };
+
+/** Rooms in natural order, with no location last. */
+export function roomsOf<Item extends { location: string | null }>(
+	items: readonly Item[],
+): Room<Item>[] {
+	const bySpelling = new Map<string | null, Room<Item>>();
+	const byPlace = new Map<string | null, Room<Item>>();
+	for (const item of items) {
+		const { location } = item;
 		let room = bySpelling.get(location);
 		if (!room) {
-			const place = location && looseKey(location);
-			room = byPlace.get(place) ?? { location, checked: [], unchecked: [] };
+			const place = placeKey(location);
+			room = byPlace.get(place) ?? { location, items: [] };
 			byPlace.set(place, room);
 			bySpelling.set(location, room);
 		}
-		(isChecked(device.id) ? room.checked : room.unchecked).push(device);
+		room.items.push(item);
 	}
 	return sortBy(Array.from(byPlace.values()), ({ location }) =>
 		textSortKey(location),

@@ -1,6 +1,7 @@
 import type { Moment } from "@/domain/days";
 import type { Device } from "@/domain/device";
 import type { Kind } from "@/domain/kinds";
+import type { Scope } from "@/domain/roundScope";
 
 export type Progress = { checked: number; total: number };
 
@@ -12,6 +13,8 @@ export type Round = {
 	state: "Open" | "Finished";
 	/** Frozen at the finish, so that listing past rounds reads none of their rows. */
 	progress: Progress | null;
+	/** Blank for a round of everything. */
+	scope: Scope | null;
 };
 
 /** Only the open round has checks, so the device alone identifies one. */
@@ -23,6 +26,8 @@ export type Check = {
 	reason: string | null;
 	/** Where the user said they were. */
 	foundAt: string | null;
+	/** The location recorded at the check, once the device has been given another. */
+	moved: { from: string | null } | null;
 };
 
 /** How a device came to be checked. */
@@ -35,6 +40,7 @@ export const OUTCOMES = [
 	"Removed",
 	"DiscardedSeen",
 	"UnknownSeen",
+	"AlsoSeen",
 ] as const;
 
 export type Outcome = (typeof OUTCOMES)[number];
@@ -46,7 +52,10 @@ export type ResultRow = {
 	qrId: string;
 	name: string | null;
 	type: Kind | null;
+	/** Blank in a round that format 1 finished. */
+	serial: string | null;
 	user: string | null;
+	/** Of a device that was seen in a named room, the location recorded at that time. */
 	location: string | null;
 	foundAt: string | null;
 	outcome: Outcome;
@@ -54,7 +63,10 @@ export type ResultRow = {
 	at: Moment | null;
 };
 
-/** What the open round saw besides its checks: a removal, a discarded device or an unknown code. */
+/**
+ * What the open round knows besides its scope and checks: a removal, or a label that it does not count. A note
+ * whose outcome is "NotFound" is no result: it keeps a device in the round that no longer fits the scope.
+ */
 export type RoundNote = {
 	id: string;
 	row: ResultRow;
@@ -69,7 +81,7 @@ export function resultRowOf(
 	outcome: Outcome,
 	{ foundAt, reason, at }: Pick<ResultRow, "foundAt" | "reason" | "at">,
 ): ResultRow {
-	const { id: deviceId, qrId, name, type, user, location } = device;
+	const { id: deviceId, qrId, name, type, serial, user, location } = device;
 	return {
 		deviceId,
 		qrId,
@@ -81,5 +93,6 @@ export function resultRowOf(
 		outcome,
 		reason,
 		at,
+		serial,
 	};
 }

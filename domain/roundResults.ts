@@ -1,4 +1,6 @@
-import { type Device, isActive } from "@/domain/device";
+import type { Device } from "@/domain/device";
+import { qrKey } from "@/domain/qrId";
+import { isSamePlace } from "@/domain/rooms";
 import {
 	type Check,
 	type Outcome,
@@ -6,14 +8,17 @@ import {
 	type RoundNote,
 	resultRowOf,
 } from "@/domain/round";
-import { looseKey } from "@/utils/text";
+import { dotted } from "@/utils/text";
 
 export const DEFAULT_REASON = "manual";
 export const USUAL_REASONS = ["Label missing", "With remote user", "In repair"];
-
-export function isSamePlace(first: string, second: string): boolean {
-	return looseKey(first) === looseKey(second);
-}
+export const ID_TYPED = "ID typed";
+export const MATCHED_BY = {
+	serial: "Matched by serial",
+	mac: "Matched by MAC",
+};
+export const MISSING_AGAIN = "Also missing last time";
+const AFTER_A_CHECK = "after being checked";
 
 export function isFoundElsewhere({
 	location,
@@ -24,56 +29,83 @@ export function isFoundElsewhere({
 	);
 }
 
-/** The results as they stand: a row for each device in the round, then one for each note. */
-export function resultRowsOf(
-	devices: readonly Device[],
-	checkOf: (deviceId: string) => Check | undefined,
-	notes: readonly RoundNote[],
-): ResultRow[] {
-	const rows = devices.filter(isActive).map((device) => {
-		const check = checkOf(device.id);
-		return resultRowOf(
-			device,
-			!check ? "NotFound" : check.method === "Scan" ? "Scanned" : "Manual",
-			{
-				foundAt: check?.foundAt ?? null,
-				reason: check?.reason ?? null,
-				at: check?.checkedAt ?? null,
-			},
-		);
+/** A check is judged against the location recorded at the time, so later edits neither make nor erase a finding. */
+export function checkedRowOf(device: Device, check: Check): ResultRow {
+	const { foundAt, moved } = check;
+	const row = resultRowOf(
+		device,
+		check.method === "Scan" ? "Scanned" : "Manual",
+		{ foundAt, reason: check.reason, at: check.checkedAt },
+	);
+	if (!moved || foundAt === null) return row;
+	row.location = moved.from;
+	if (isFoundElsewhere(row) && !isSamePlace(moved.from, device.location))
+		row.reason = dotted(check.reason, `Moved from ${moved.from}`);
+	return row;
+}
+
+export function missingRowOf(device: Device, wasMissing: boolean): ResultRow {
+	return resultRowOf(device, "NotFound", {
+		foundAt: null,
+		reason: wasMissing ? MISSING_AGAIN : null,
+		at: null,
 	});
-	return [...rows, ...notes.map(({ row }) => row)];
+}
+
+/** Its time is that of its check, if it had one, which stays its last check. */
+export function removedRowOf(
+	device: Device,
+	how: "Discarded" | "Deleted",
+	check: Check | null,
+	now: Date,
+): ResultRow {
+	return resultRowOf(device, "Removed", {
+		foundAt: check?.foundAt ?? null,
+		reason: `${how} ${check ? AFTER_A_CHECK : "without being checked"}`,
+		at: check?.checkedAt ?? now.toISOString(),
+	});
+}
+
+/** Where several notes tell of one label, the first of these gives its row. */
+const NOTED: Outcome[] = [
+	"Removed",
+	"AlsoSeen",
+	"DiscardedSeen",
+	"UnknownSeen",
+];
+
+/** The notes' rows, one for each label: a removed device's may have been scanned again. */
+export function noteRowsOf(notes: readonly RoundNote[]): ResultRow[] {
+	const rows: ResultRow[] = [];
+	const byDevice = new Map<string | null, ResultRow>();
+	const byLabel = new Map<string, ResultRow>();
+	for (const outcome of NOTED) {
+		for (const note of notes) {
+			if (note.row.outcome !== outcome) continue;
+			const row = { ...note.row };
+			const label = qrKey(row.qrId);
+			const first = row.deviceId
+				? byDevice.get(row.deviceId)
+				: byLabel.get(label);
+			if (!first) rows.push(row);
+			else if (first.outcome === "Removed" && !wasChecked(first))
+				first.reason = dotted(first.reason, "Label seen since");
+			byDevice.set(row.deviceId, first ?? row);
+			byLabel.set(label, first ?? row);
+		}
+	}
+	return rows;
 }
 
 export function isCheckedRow({ outcome }: ResultRow): boolean {
 	return outcome === "Scanned" || outcome === "Manual";
 }
 
-export const AFTER_A_CHECK = "after being checked";
-
-/** Also true of a device that left the round after its check. */
+/** Also true of a device that was seen outside the scope, or left the round after its check. */
 export function wasChecked(row: ResultRow): boolean {
 	return (
 		isCheckedRow(row) ||
+		row.outcome === "AlsoSeen" ||
 		(row.outcome === "Removed" && Boolean(row.reason?.endsWith(AFTER_A_CHECK)))
 	);
-}
-
-/** In the order that results are shown: what needs attention first. */
-export const OUTCOME_LABELS: Record<Outcome, string> = {
-	NotFound: "Not found",
-	Removed: "Removed during round",
-	UnknownSeen: "Unknown code seen",
-	DiscardedSeen: "Discarded device seen",
-	Manual: "Checked by hand",
-	Scanned: "Checked by scan",
-};
-
-export const FOUND_ELSEWHERE = "Found elsewhere";
-
-/** An open round has not yet failed to find anything. */
-export function outcomeLabel(outcome: Outcome, isOpen: boolean): string {
-	return isOpen && outcome === "NotFound"
-		? "Not checked yet"
-		: OUTCOME_LABELS[outcome];
 }

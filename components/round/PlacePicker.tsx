@@ -6,7 +6,7 @@ import { Panel } from "@/components/ui/Panel";
 import { TextField } from "@/components/ui/TextField";
 import { ledger } from "@/config/ledger";
 import { parseField } from "@/domain/draft";
-import { isSamePlace } from "@/domain/roundResults";
+import { isSamePlace } from "@/domain/rooms";
 import { openRooms } from "@/services/ledger/rounds";
 import { useScanHold } from "@/stores/scanHold";
 import { looseKey } from "@/utils/text";

@@ -52,6 +52,11 @@ const LOOKS: Record<
 		fill: colors.cautionFill,
 	},
 	repeat: { verdict: "Already checked", icon: CheckCheck, color: colors.link },
+	outside: {
+		verdict: "Seen, but not in this round",
+		icon: MapPin,
+		color: colors.onSelected,
+	},
 	undone: {
 		verdict: "Undone",
 		icon: Undo2,

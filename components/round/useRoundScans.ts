@@ -23,6 +23,7 @@ export type ShownScan =
 const PULSES: Record<ShownScan["kind"], Pulse> = {
 	checked: "success",
 	repeat: "light",
+	outside: "warning",
 	undone: "light",
 	discarded: "heavy",
 	unknown: "warning",

@@ -1,7 +1,8 @@
 import { type Device, type DeviceInput, isActive } from "@/domain/device";
 import { qrKey } from "@/domain/qrId";
-import { type ResultRow, resultRowOf, type Sighting } from "@/domain/round";
-import { DEFAULT_REASON } from "@/domain/roundResults";
+import { isSamePlace } from "@/domain/rooms";
+import type { ResultRow, Sighting } from "@/domain/round";
+import { DEFAULT_REASON, isFoundElsewhere } from "@/domain/roundResults";
 import type { Scan } from "@/domain/scan";
 import {
 	addDevice,
@@ -9,10 +10,18 @@ import {
 	requireDevice,
 } from "@/services/ledger/devices";
 import type { Ledger } from "@/services/ledger/ledger";
-import { noteId } from "@/services/ledger/roundMembership";
-import { requireOpenRound } from "@/services/ledger/rounds";
+import {
+	isInRound,
+	noteId,
+	noteOn,
+	requireOpenRound,
+} from "@/services/ledger/roundMembership";
+import {
+	storeSighting,
+	storeStrayCode,
+	type Verdict,
+} from "@/services/ledger/sightings";
 import { Refusal } from "@/utils/failure";
-import { dotted } from "@/utils/text";
 
 export const byHand = (
 	reason: string,
@@ -29,37 +38,32 @@ export const byScan = (foundAt: string | null): Sighting => ({
 	foundAt,
 });
 
-/** Returns whether the count moved. A repeat keeps the first time, and a scan upgrades a check by hand. */
+/** Stores that a device was seen, whether or not the round counts it. */
+export function seeDevice(
+	ledger: Ledger,
+	deviceId: string,
+	sighting: Sighting,
+): { kind: Verdict; deviceId: string } {
+	const round = requireOpenRound(ledger);
+	const device = requireDevice(ledger, deviceId);
+	const at = ledger.now().toISOString();
+	return { kind: storeSighting(ledger, round, device, sighting, at), deviceId };
+}
+
+/** Checks a device of the round, and returns whether the count moved. */
 export function checkDevice(
 	ledger: Ledger,
 	deviceId: string,
 	sighting: Sighting,
 ): boolean {
-	const { store } = ledger;
-	const round = requireOpenRound(ledger);
 	const device = requireDevice(ledger, deviceId);
-	if (!isActive(device))
+	if (!isInRound(ledger, device, requireOpenRound(ledger)))
 		throw new Refusal(
-			`${device.name} is Discarded, so it is not in the round.`,
+			isActive(device)
+				? `${device.name} is not in this round.`
+				: `${device.name} is Discarded, so it is not in the round.`,
 		);
-	const earlier = store.get("checks", deviceId);
-	const foundAt = sighting.foundAt ?? earlier?.foundAt ?? null;
-	store.transaction(() => {
-		store.delete("roundNotes", noteId("UnknownSeen", qrKey(device.qrId)));
-		if (!earlier) {
-			store.put("checks", {
-				roundId: round.id,
-				deviceId,
-				checkedAt: ledger.now().toISOString(),
-				...sighting,
-			});
-		} else if (earlier.method === "Manual" && sighting.method === "Scan") {
-			store.put("checks", { ...earlier, ...sighting, foundAt });
-		} else if (foundAt !== earlier.foundAt) {
-			store.put("checks", { ...earlier, foundAt });
-		}
-	});
-	return !earlier;
+	return seeDevice(ledger, deviceId, sighting).kind === "checked";
 }
 
 export function uncheckDevice(ledger: Ledger, deviceId: string): void {
@@ -67,14 +71,7 @@ export function uncheckDevice(ledger: Ledger, deviceId: string): void {
 }
 
 export type RoundScan =
-	| { kind: "checked" | "repeat" | "discarded"; deviceId: string }
-	| Exclude<Scan, { kind: "device" }>;
-
-function noteOnce(ledger: Ledger, subject: string, row: ResultRow): void {
-	const id = noteId(row.outcome, subject);
-	if (!ledger.store.get("roundNotes", id))
-		ledger.store.put("roundNotes", { id, row, check: null });
-}
+	{ kind: Verdict; deviceId: string } | Exclude<Scan, { kind: "device" }>;
 
 /** Stores what a scan means for the open round, and says what that was. */
 export function recordScan(
@@ -83,42 +80,18 @@ export function recordScan(
 	sighting: Sighting,
 ): RoundScan {
 	requireOpenRound(ledger);
-	if (scan.kind === "device" && isActive(scan.device)) {
-		const deviceId = scan.device.id;
-		return {
-			kind: checkDevice(ledger, deviceId, sighting) ? "checked" : "repeat",
-			deviceId,
-		};
-	}
-	const seen = {
-		foundAt: sighting.foundAt,
-		reason: null,
-		at: ledger.now().toISOString(),
-	};
-	if (scan.kind === "device") {
-		noteOnce(
-			ledger,
-			scan.device.id,
-			resultRowOf(scan.device, "DiscardedSeen", seen),
-		);
-		return { kind: "discarded", deviceId: scan.device.id };
-	}
-	if (scan.kind === "unknown") {
-		const nobody = {
-			deviceId: null,
-			name: null,
-			type: null,
-			user: null,
-			location: null,
-		};
-		noteOnce(ledger, qrKey(scan.code), {
-			...nobody,
-			qrId: scan.code,
-			outcome: "UnknownSeen",
-			...seen,
-		});
-	}
+	if (scan.kind === "device")
+		return seeDevice(ledger, scan.device.id, sighting);
+	if (scan.kind !== "unknown") return scan;
+	// A scan that is stored at a second try may have found its device meanwhile.
+	const holder = ledger.index.byQrId(scan.code);
+	if (holder) return seeDevice(ledger, holder.id, sighting);
+	storeStrayCode(ledger, scan.code, sighting, ledger.now().toISOString());
 	return scan;
+}
+
+export function dismissCode(ledger: Ledger, code: string): void {
+	ledger.store.delete("roundNotes", noteId("UnknownSeen", qrKey(code)));
 }
 
 export function returnToRound(
@@ -128,11 +101,11 @@ export function returnToRound(
 ): void {
 	ledger.store.transaction(() => {
 		editDevice(ledger, deviceId, { status: "InOperation" }, "round");
-		checkDevice(ledger, deviceId, sighting);
+		seeDevice(ledger, deviceId, sighting);
 	});
 }
 
-/** A device registered from a scan joins the round checked. */
+/** A device registered from a scan joins the round checked, if it fits the scope. */
 export function registerInRound(
 	ledger: Ledger,
 	input: DeviceInput,
@@ -140,22 +113,47 @@ export function registerInRound(
 ): Device {
 	return ledger.store.transaction(() => {
 		const device = addDevice(ledger, input, "round");
-		recordScan(ledger, { kind: "device", device }, sighting);
+		seeDevice(ledger, device.id, sighting);
 		return device;
 	});
 }
 
-/** Records the device where it was found. Its check keeps the old location, for the auditor. */
+/** The room where the open round saw the device. */
+export function whereFound(ledger: Ledger, deviceId: string): string | null {
+	const seen =
+		ledger.store.get("checks", deviceId) ??
+		noteOn(ledger, "AlsoSeen", deviceId)?.row;
+	return seen?.foundAt ?? null;
+}
+
 export function moveToWhereFound(ledger: Ledger, deviceId: string): void {
-	const { location } = requireDevice(ledger, deviceId);
-	const check = ledger.store.get("checks", deviceId);
-	if (!check?.foundAt) return;
-	ledger.store.transaction(() => {
-		editDevice(ledger, deviceId, { location: check.foundAt }, "round");
-		if (location)
-			ledger.store.put("checks", {
-				...check,
-				reason: dotted(check.reason, `Moved from ${location}`),
-			});
-	});
+	const location = whereFound(ledger, deviceId);
+	if (location !== null) editDevice(ledger, deviceId, { location }, "round");
+}
+
+/** The device of a row that was found elsewhere, if it is still in use and has not been moved since. */
+export function deviceToMove(
+	{ store }: Ledger,
+	row: ResultRow,
+): Device | undefined {
+	if (row.deviceId === null || !isFoundElsewhere(row)) return undefined;
+	const device = store.get("devices", row.deviceId);
+	return device &&
+		isActive(device) &&
+		isSamePlace(device.location, row.location)
+		? device
+		: undefined;
+}
+
+/** Records each device where its row found it, in an open or a finished round. Returns how many moved. */
+export function moveFound(ledger: Ledger, rows: readonly ResultRow[]): number {
+	return ledger.store.transaction(
+		() =>
+			rows.filter((row) => {
+				const device = deviceToMove(ledger, row);
+				if (device)
+					editDevice(ledger, device.id, { location: row.foundAt }, "round");
+				return device;
+			}).length,
+	);
 }

@@ -3,7 +3,7 @@ import type { Moment } from "@/domain/days";
 import { lastSeenAfter } from "@/domain/lastSeen";
 import type { ResultRow, Round } from "@/domain/round";
 import type { Ledger } from "@/services/ledger/ledger";
-import { noteId } from "@/services/ledger/roundMembership";
+import { noteOn } from "@/services/ledger/roundMembership";
 import { derivedTables } from "@/services/storage/upgrades";
 
 /** Adds a round that is being finished to each device's summary. */
@@ -39,19 +39,36 @@ export function rebuildLastSeen({ store }: Ledger): void {
 	}
 }
 
-/** The device's check in the open round, also where it has left that round since. */
-function openCheckOf({ store }: Ledger, deviceId: string) {
-	return (
-		store.get("checks", deviceId) ??
-		store.get("roundNotes", noteId("Removed", deviceId))?.check
-	);
+/** When the open round saw the device, also where it is outside that round or has left it since. */
+function seenInOpenRoundAt(ledger: Ledger, deviceId: string) {
+	const check =
+		ledger.store.get("checks", deviceId) ??
+		noteOn(ledger, "Removed", deviceId)?.check;
+	return check?.checkedAt ?? noteOn(ledger, "AlsoSeen", deviceId)?.row.at;
 }
 
 export function lastCheckedAt(ledger: Ledger, deviceId: string): Moment | null {
 	return (
-		(openCheckOf(ledger, deviceId) ?? ledger.store.get("lastSeen", deviceId))
-			?.checkedAt ?? null
+		seenInOpenRoundAt(ledger, deviceId) ??
+		ledger.store.get("lastSeen", deviceId)?.checkedAt ??
+		null
 	);
+}
+
+/** When a device that a finished round did not find was last checked, if that was after the round. */
+export function turnedUpAt(
+	ledger: Ledger,
+	{ finishedAt }: Round,
+	deviceId: string,
+): Moment | undefined {
+	const seenNow = seenInOpenRoundAt(ledger, deviceId);
+	if (seenNow) return seenNow;
+	const seen = ledger.store.get("lastSeen", deviceId);
+	if (!seen?.checkedAt || !finishedAt) return undefined;
+	// The times decide only where it has gone missing again: the clock may have been wrong.
+	return !seen.missingIn || seen.checkedAt > finishedAt
+		? seen.checkedAt
+		: undefined;
 }
 
 /** The latest finished round that covered the device, if that did not find it and it has not been checked since. */
@@ -60,7 +77,7 @@ export function roundThatMissed(
 	deviceId: string,
 ): Round | undefined {
 	const missingIn = ledger.store.get("lastSeen", deviceId)?.missingIn;
-	return missingIn && !openCheckOf(ledger, deviceId)
+	return missingIn && !seenInOpenRoundAt(ledger, deviceId)
 		? ledger.store.get("rounds", missingIn)
 		: undefined;
 }

@@ -1,74 +1,151 @@
+import partition from "lodash/partition";
 import { formatDay, localDay } from "@/domain/days";
-import { roomsOf } from "@/domain/rooms";
+import { type Device, isActive } from "@/domain/device";
+import { isSamePlace, type Room, roomsOf } from "@/domain/rooms";
 import type { Progress, ResultRow, Round } from "@/domain/round";
-import { resultRowsOf } from "@/domain/roundResults";
-import { noteLastSeen, rebuildLastSeen } from "@/services/ledger/lastSeen";
+import { checkedRowOf, missingRowOf, noteRowsOf } from "@/domain/roundResults";
+import {
+	chosenScope,
+	finishedScope,
+	fitsScope,
+	type Scope,
+} from "@/domain/roundScope";
+import {
+	noteLastSeen,
+	rebuildLastSeen,
+	turnedUpAt,
+} from "@/services/ledger/lastSeen";
 import type { Ledger } from "@/services/ledger/ledger";
-import { openRound } from "@/services/ledger/roundMembership";
+import {
+	isInRound,
+	memberCount,
+	memberRooms,
+	openRound,
+	requireOpenRound,
+} from "@/services/ledger/roundMembership";
+import { claimStrayCodes } from "@/services/ledger/roundUpkeep";
 import { endUndos } from "@/services/ledger/undo";
 import { Refusal } from "@/utils/failure";
 
-function defaultRoundName(ledger: Ledger): string {
-	return formatDay(localDay(ledger.now()));
-}
+const todayInWords = (ledger: Ledger) => formatDay(localDay(ledger.now()));
 
-export function requireOpenRound(ledger: Ledger): Round {
-	const round = openRound(ledger);
-	if (!round) throw new Refusal("No round is open.");
-	return round;
-}
-
-export function startRound(ledger: Ledger, name: string): Round {
+export function startRound(
+	ledger: Ledger,
+	name: string,
+	scope: Scope | null = null,
+): Round {
 	if (openRound(ledger))
 		throw new Refusal("A round is already open. Finish it first.");
 	const round: Round = {
 		id: ledger.newId(),
-		name: name.trim() || defaultRoundName(ledger),
+		name: name.trim() || todayInWords(ledger),
 		startedAt: ledger.now().toISOString(),
 		finishedAt: null,
 		state: "Open",
 		progress: null,
+		scope,
 	};
 	ledger.store.put("rounds", round);
 	return round;
 }
 
-export function openProgress({ store, index }: Ledger): Progress {
-	return { checked: store.count("checks"), total: index.activeCount() };
+/** The devices that a round of this scope would start with. */
+export function devicesInScope({ store }: Ledger, scope: Scope | null) {
+	return store
+		.list("devices")
+		.filter((device) => isActive(device) && fitsScope(scope, device));
+}
+
+/** Those of the devices that a round can count. */
+export const countable = ({ store }: Ledger, deviceIds: readonly string[]) =>
+	deviceIds.filter((id) => isActive(store.get("devices", id)));
+
+/** The devices that a finished round did not find, which are still in use and have not turned up. */
+export function stillMissing(ledger: Ledger, round: Round): string[] {
+	const missing = resultRows(ledger, round).flatMap(({ outcome, deviceId }) =>
+		outcome === "NotFound" && deviceId ? deviceId : [],
+	);
+	return countable(ledger, missing).filter(
+		(id) => !turnedUpAt(ledger, round, id),
+	);
+}
+
+export function startFollowUp(ledger: Ledger, round: Round): Round {
+	return startRound(
+		ledger,
+		`Follow-up ${todayInWords(ledger)}`,
+		chosenScope(stillMissing(ledger, round), round.name),
+	);
+}
+
+export function openProgress(ledger: Ledger): Progress {
+	const round = openRound(ledger);
+	return {
+		checked: ledger.store.count("checks"),
+		total: round ? memberCount(ledger, round) : 0,
+	};
+}
+
+function devicesInRound(ledger: Ledger, query: string): Device[] {
+	const round = openRound(ledger);
+	const devices: Device[] = [];
+	if (!round) return devices;
+	for (const { device } of ledger.list.search(query))
+		if (isInRound(ledger, device, round)) devices.push(device);
+	return devices;
+}
+
+function splitByCheck({ store }: Ledger, { location, items }: Room<Device>) {
+	const [checked, unchecked] = partition(items, ({ id }) =>
+		store.get("checks", id),
+	);
+	return { location, checked, unchecked };
 }
 
 /** The open round's devices that match a search, room by room. */
-export function openRooms({ store, list }: Ledger, query = "") {
-	return roomsOf(
-		list.search(query),
-		(id) => store.get("checks", id) !== undefined,
+export function openRooms(ledger: Ledger, query = "") {
+	return roomsOf(devicesInRound(ledger, query)).map((room) =>
+		splitByCheck(ledger, room),
 	);
 }
 
+/** How many devices are still to be checked in a room. Undefined where the round has none there. */
+export function leftIn(ledger: Ledger, place: string): number | undefined {
+	const round = openRound(ledger);
+	const rooms = round ? memberRooms(ledger, round) : [];
+	const room = rooms.find(({ location }) => isSamePlace(location, place));
+	return room && splitByCheck(ledger, room).unchecked.length;
+}
+
 /** A finished round's frozen rows, or the open round's as they stand. */
-export function resultRows(
-	{ store, list }: Ledger,
-	round: Round,
-): readonly ResultRow[] {
+export function resultRows(ledger: Ledger, round: Round): readonly ResultRow[] {
+	const { store } = ledger;
 	if (round.state === "Finished")
 		return store.get("roundResults", round.id)?.rows ?? [];
-	return resultRowsOf(
-		list.order().devices,
-		(id) => store.get("checks", id),
-		store.list("roundNotes"),
-	);
+	return devicesInRound(ledger, "")
+		.map((device) => {
+			const check = store.get("checks", device.id);
+			if (check) return checkedRowOf(device, check);
+			const missedBefore = store.get("lastSeen", device.id)?.missingIn;
+			return missingRowOf(device, Boolean(missedBefore));
+		})
+		.concat(noteRowsOf(store.list("roundNotes")));
 }
 
 export function finishRound(ledger: Ledger): Round {
 	const { store } = ledger;
 	const open = requireOpenRound(ledger);
-	const finished: Round = {
-		...open,
-		state: "Finished",
-		finishedAt: ledger.now().toISOString(),
-		progress: openProgress(ledger),
-	};
-	store.transaction(() => {
+	// The clock may have been set back.
+	const end = Math.max(ledger.now().getTime(), Date.parse(open.startedAt));
+	return store.transaction(() => {
+		claimStrayCodes(ledger);
+		const finished: Round = {
+			...open,
+			state: "Finished",
+			finishedAt: new Date(end).toISOString(),
+			progress: openProgress(ledger),
+			scope: finishedScope(open.scope),
+		};
 		const rows = [...resultRows(ledger, open)];
 		store.add("roundResults", { id: open.id, rows });
 		noteLastSeen(ledger, open.id, rows);
@@ -78,8 +155,8 @@ export function finishRound(ledger: Ledger): Round {
 			store.delete("checks", deviceId);
 		for (const { id } of store.list("roundNotes"))
 			store.delete("roundNotes", id);
+		return finished;
 	});
-	return finished;
 }
 
 /** The newest first, by the order in which they were started: the clock may have been wrong. */

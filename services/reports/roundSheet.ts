@@ -1,22 +1,18 @@
-import type { ResultRow, Round } from "@/domain/round";
-import {
-	FOUND_ELSEWHERE,
-	isCheckedRow,
-	isFoundElsewhere,
-	outcomeLabel,
-} from "@/domain/roundResults";
+import type { Outcome, ResultRow, Round } from "@/domain/round";
+import { summariseRound } from "@/domain/roundSummary";
 import type { OutgoingSheet } from "@/services/xlsx/outgoingSheet";
 
-function resultOf(row: ResultRow, round: Round): string {
-	if (!isCheckedRow(row))
-		return outcomeLabel(row.outcome, round.state === "Open");
-	return isFoundElsewhere(row) ? FOUND_ELSEWHERE : "Checked";
-}
+const METHODS: Partial<Record<Outcome, string>> = {
+	Scanned: "Scan",
+	Manual: "Manual",
+};
 
+/** A row for each device or stray code, the exceptions first. */
 export function roundSheet(
 	round: Round,
 	rows: readonly ResultRow[],
 ): OutgoingSheet {
+	const { sections } = summariseRound(round, rows);
 	return {
 		name: "Round results",
 		headings: [
@@ -30,22 +26,22 @@ export function roundSheet(
 			"Method",
 			"Reason",
 			"Time",
+			"Serial",
 		],
-		rows: rows.map((row) => [
-			row.qrId,
-			row.name,
-			row.type,
-			row.user,
-			row.location,
-			row.foundAt,
-			resultOf(row, round),
-			row.outcome === "Scanned"
-				? "Scan"
-				: row.outcome === "Manual"
-					? "Manual"
-					: null,
-			row.reason,
-			row.at === null ? null : { moment: row.at },
-		]),
+		rows: sections.flatMap(({ title, isException, rows }) =>
+			rows.map((row) => [
+				row.qrId,
+				row.name,
+				row.type,
+				row.user,
+				row.location,
+				row.foundAt,
+				isException ? title : "Checked",
+				METHODS[row.outcome] ?? null,
+				row.reason,
+				row.at === null ? null : { moment: row.at },
+				row.serial,
+			]),
+		),
 	};
 }

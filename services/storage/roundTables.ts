@@ -21,6 +21,11 @@ import {
 	text,
 } from "@/services/storage/tableSpec";
 
+const scope = z.union([
+	z.object({ locations: z.array(z.string().nullable()), kinds: z.array(kind) }),
+	z.object({ deviceIds: z.array(id), chosen: count, followUpOf: text }),
+]);
+
 export const rounds: TableSpec<Round> = {
 	schema: z.object({
 		id,
@@ -29,6 +34,7 @@ export const rounds: TableSpec<Round> = {
 		finishedAt: blank(moment),
 		state: z.enum(["Open", "Finished"]),
 		progress: blank(z.object({ checked: count, total: count })),
+		scope: blank(scope),
 	}),
 };
 
@@ -40,6 +46,7 @@ export const checks: TableSpec<Check> = {
 		method: z.enum(["Scan", "Manual"]),
 		reason: text,
 		foundAt: text,
+		moved: blank(z.object({ from: text })),
 	}),
 };
 
@@ -54,6 +61,7 @@ const resultRow = z.object({
 	outcome: z.enum(OUTCOMES),
 	reason: text,
 	at: blank(moment),
+	serial: text,
 });
 
 const resultColumns = asColumns<ResultRow>(
@@ -68,6 +76,7 @@ const resultColumns = asColumns<ResultRow>(
 		outcome: cells[7],
 		reason: cells[8],
 		at: cells[9],
+		serial: cells[10],
 	}),
 	({ type, outcome }) =>
 		(type === null || KINDS.includes(type)) && OUTCOMES.includes(outcome),

@@ -1,0 +1,128 @@
+import { type Device, isActive } from "@/domain/device";
+import { qrKey } from "@/domain/qrId";
+import type { Round, RoundNote } from "@/domain/round";
+import {
+	ID_TYPED,
+	MATCHED_BY,
+	missingRowOf,
+	removedRowOf,
+} from "@/domain/roundResults";
+import { fitsScope } from "@/domain/roundScope";
+import type { Ledger } from "@/services/ledger/ledger";
+import {
+	isInRound,
+	noteId,
+	noteOn,
+	openRound,
+} from "@/services/ledger/roundMembership";
+import { storeSighting } from "@/services/ledger/sightings";
+
+/** Has the device's check remember the location that it was judged against. */
+function keepFinding({ store }: Ledger, device: Device, from: string | null) {
+	const check = store.get("checks", device.id);
+	if (check && !check.moved && from !== device.location)
+		store.put("checks", { ...check, moved: { from } });
+}
+
+function keepInRound(ledger: Ledger, round: Round, device: Device): void {
+	if (fitsScope(round.scope, device) || noteOn(ledger, "NotFound", device.id))
+		return;
+	ledger.store.put("roundNotes", {
+		id: noteId("NotFound", device.id),
+		row: missingRowOf(device, false),
+		check: null,
+	});
+}
+
+/** It is listed as removed, so that discarding what is missing cannot hide it. */
+function leave(ledger: Ledger, device: Device, how: "Discarded" | "Deleted") {
+	const { store } = ledger;
+	const check = store.get("checks", device.id) ?? null;
+	const row = removedRowOf(device, how, check, ledger.now());
+	store.put("roundNotes", { id: noteId("Removed", device.id), row, check });
+	store.delete("roundNotes", noteId("NotFound", device.id));
+	store.delete("checks", device.id);
+}
+
+/** Turns a note that a label was seen into what that now means for its device. */
+function claim(
+	ledger: Ledger,
+	round: Round,
+	device: Device,
+	{ id, row }: RoundNote,
+	reason = row.reason,
+): void {
+	ledger.store.delete("roundNotes", id);
+	const verdict = storeSighting(
+		ledger,
+		round,
+		device,
+		{
+			method: row.reason === ID_TYPED ? "Manual" : "Scan",
+			reason,
+			foundAt: row.foundAt,
+		},
+		row.at ?? round.startedAt,
+	);
+	if (verdict === "checked" && row.deviceId)
+		keepFinding(ledger, device, row.location);
+}
+
+/** For a device in use that the round did not count until now, and may still not. */
+function admit(ledger: Ledger, round: Round, device: Device): void {
+	const removal = noteOn(ledger, "Removed", device.id);
+	if (removal) {
+		ledger.store.delete("roundNotes", removal.id);
+		keepInRound(ledger, round, device);
+		if (removal.check) ledger.store.put("checks", removal.check);
+		keepFinding(ledger, device, removal.row.location);
+	}
+	const outside = noteOn(ledger, "AlsoSeen", device.id);
+	if (outside && isInRound(ledger, device, round))
+		claim(ledger, round, device, outside);
+	const discarded = noteOn(ledger, "DiscardedSeen", device.id);
+	if (discarded) claim(ledger, round, device, discarded);
+}
+
+function claimCodesOf(ledger: Ledger, round: Round, device: Device): void {
+	const codes: [code: string | null | undefined, reason?: string][] = [
+		[device.qrId],
+		[device.serial, MATCHED_BY.serial],
+		...[":", "-", ""].map((separator): [string | undefined, string] => [
+			device.mac?.replaceAll(":", separator),
+			MATCHED_BY.mac,
+		]),
+	];
+	for (const [code, reason] of codes) {
+		const stray = code && noteOn(ledger, "UnknownSeen", qrKey(code));
+		if (stray) claim(ledger, round, device, stray, reason);
+	}
+}
+
+/** Keeps the open round in step with a device that has just been added, edited or deleted. */
+export function followDeviceInRound(
+	ledger: Ledger,
+	before: Device | undefined,
+	after: Device | undefined,
+): void {
+	const round = openRound(ledger);
+	if (!round) return;
+	if (before && isInRound(ledger, before, round)) {
+		if (after) keepFinding(ledger, after, before.location);
+		if (after && isActive(after)) keepInRound(ledger, round, after);
+		else leave(ledger, after ?? before, after ? "Discarded" : "Deleted");
+	} else if (after && isActive(after)) admit(ledger, round, after);
+	if (after && ledger.store.count("roundNotes") > 0)
+		claimCodesOf(ledger, round, after);
+}
+
+/** Gives each unknown code that is now an ID to its device: for devices that came by an Undo or an upgrade. */
+export function claimStrayCodes(ledger: Ledger): void {
+	const round = openRound(ledger);
+	if (!round) return;
+	for (const note of ledger.store.list("roundNotes")) {
+		if (note.row.outcome !== "UnknownSeen") continue;
+		const device = ledger.index.byQrId(note.row.qrId);
+		if (device) claim(ledger, round, device, note);
+	}
+}
