@@ -5,12 +5,10 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { RowList } from "@/components/ui/RowList";
 import { useSpoken } from "@/components/ui/SpokenText";
-import { ledger } from "@/config/ledger";
-import { isActive } from "@/domain/device";
 import { useDevice, useLedger } from "@/hooks/useLedger";
 import { useListedDevices } from "@/hooks/useListedDevices";
 import type { ListRow } from "@/services/ledger/deviceList";
-import { openRound } from "@/services/ledger/roundMembership";
+import { tickOf } from "@/services/ledger/roundMembership";
 import { clearListFilter, useListFilter } from "@/stores/listFilter";
 import { countOf } from "@/utils/text";
 
@@ -60,11 +58,7 @@ const Row = memo(function Row({
 	onOpen,
 }: DeviceRowsProps & { deviceId: string }) {
 	const device = useDevice(deviceId);
-	const isChecked = useLedger(({ store }) =>
-		openRound(ledger) && isActive(device)
-			? store.get("checks", deviceId) !== undefined
-			: undefined,
-	);
+	const isChecked = useLedger((ledger) => tickOf(ledger, device));
 	return device ? (
 		<DeviceRow
 			device={device}

@@ -11,7 +11,7 @@ import { changesBetween, entryIdOf, type Way } from "@/domain/history";
 import { counterAfter, nextQrId } from "@/domain/qrId";
 import { historyOf } from "@/services/ledger/history";
 import type { Ledger } from "@/services/ledger/ledger";
-import { followDeviceInRound } from "@/services/ledger/roundMembership";
+import { followDeviceInRound } from "@/services/ledger/roundUpkeep";
 import { updateSettings } from "@/services/ledger/settings";
 import { Refusal } from "@/utils/failure";
 import { groupDigits } from "@/utils/text";

@@ -6,6 +6,7 @@ import {
 	type UndoStep,
 } from "@/services/ledger/inverse";
 import type { Ledger } from "@/services/ledger/ledger";
+import { claimStrayCodes } from "@/services/ledger/roundUpkeep";
 import { packWrite, unpackWrite, type Write } from "@/services/storage/format";
 import { FORMAT_VERSION } from "@/services/storage/upgrades";
 import { Refusal } from "@/utils/failure";
@@ -93,6 +94,8 @@ export function undoAct(ledger: Ledger, undo: Undo): Undone {
 		const undone = devices.filter(take).length;
 		const skipped = devices.length - undone;
 		const isRestUndone = rest !== undefined && skipped === 0 && take(rest);
+		// An ID that comes back may have been scanned meanwhile, as an unknown code.
+		claimStrayCodes(ledger);
 		return devices.length > 0
 			? { undone, skipped }
 			: { undone: Number(isRestUndone), skipped: Number(!isRestUndone) };

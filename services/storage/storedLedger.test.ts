@@ -28,6 +28,7 @@ const ROW = {
 	qrId: "営業",
 	name: null,
 	type: null,
+	serial: null,
 	user: null,
 	location: null,
 	foundAt: null,

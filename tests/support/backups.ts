@@ -99,6 +99,7 @@ export async function fillEveryTable(
 		finishedAt: at,
 		state: "Finished",
 		progress: { checked: 1, total: 2 },
+		scope: null,
 	});
 	store.put("roundResults", {
 		id: past,
@@ -115,6 +116,7 @@ export async function fillEveryTable(
 		finishedAt: null,
 		state: "Open",
 		progress: null,
+		scope: { locations: ["Köln", null], kinds: [] },
 	});
 	for (const { id: deviceId } of [laptop, lost]) {
 		store.put("checks", {
@@ -124,6 +126,7 @@ export async function fillEveryTable(
 			method: "Manual",
 			reason: "On loan",
 			foundAt: "Room 101",
+			moved: null,
 		});
 	}
 	deleteDevice(ledger, lost.id);
