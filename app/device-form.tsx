@@ -48,7 +48,7 @@ function newDeviceFor({
 	seenInRound,
 }: Params): DeviceInput {
 	const original = ledger.store.get("devices", likeDeviceId);
-	if (original) return anotherLike(original);
+	if (original) return anotherLike(original, ledger.store.list("devices"));
 	return {
 		...BLANK_INPUT,
 		qrId: qrId ?? null,

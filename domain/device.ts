@@ -1,5 +1,6 @@
 import type { Day, Moment } from "@/domain/days";
 import type { Kind } from "@/domain/kinds";
+import { nameSeries } from "@/domain/nameSeries";
 import type { Status } from "@/domain/statuses";
 
 /** With the highest price, this keeps every total an exact integer. */
@@ -75,13 +76,24 @@ export function discardDayOf(
 	return purchaseDate !== null && purchaseDate > today ? purchaseDate : today;
 }
 
+/** For dates that are being entered. A ledger may already hold such a pair. */
+export function isDiscardedBeforePurchase({
+	purchaseDate,
+	discardedOn,
+}: Pick<Device, "purchaseDate" | "discardedOn">): boolean {
+	return (
+		purchaseDate !== null && discardedOn !== null && discardedOn < purchaseDate
+	);
+}
+
 /** The start of "Add another like this": what a batch shares, and nothing that identifies one unit. */
-export function anotherLike(device: Device): DeviceInput {
+export function anotherLike(
+	device: DeviceInput,
+	devices: readonly Device[],
+): DeviceInput {
 	return {
 		...BLANK_INPUT,
-		name: device.name.replace(/\d{1,15}(?=\D*$)/, (digits) =>
-			String(Number(digits) + 1).padStart(digits.length, "0"),
-		),
+		name: nameSeries(device, devices)(),
 		type: device.type,
 		manufacturer: device.manufacturer,
 		model: device.model,
@@ -90,5 +102,6 @@ export function anotherLike(device: Device): DeviceInput {
 		purchaseDate: device.purchaseDate,
 		purchasePrice: device.purchasePrice,
 		usefulLifeYears: device.usefulLifeYears,
+		notes: device.notes,
 	};
 }

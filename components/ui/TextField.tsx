@@ -1,4 +1,4 @@
-import type { Ref } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { FieldFrame, type FieldFrameProps } from "@/components/ui/FieldFrame";
@@ -9,6 +9,8 @@ type TextFieldProps = FieldFrameProps &
 	Omit<TextInputProps, "style"> & {
 		/** Stands after the text, such as "years". */
 		unit?: string;
+		/** A control at the end of the box, such as a scan button. */
+		trailing?: ReactNode;
 		ref?: Ref<TextInput>;
 	};
 
@@ -19,6 +21,7 @@ export function TextField({
 	below,
 	revealKey,
 	unit,
+	trailing,
 	...input
 }: TextFieldProps) {
 	const text = useOwnText(input.value, input.onChangeText);
@@ -47,6 +50,7 @@ export function TextField({
 					{unit}
 				</AppText>
 			) : null}
+			{trailing}
 		</FieldFrame>
 	);
 }
