@@ -19,5 +19,10 @@ jest.mock("expo-media-library", () => ({
 }));
 jest.mock("expo-camera", () => require("./fakeCamera"));
 
+// Tests find things as a screen reader does, so a long screen mounts whole without being scrolled.
+require("react-native").AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(
+	true,
+);
+
 // Metro's own function, which jest lacks.
 globalThis.__prefetchImport = () => {};
