@@ -16,6 +16,10 @@ jest.mock("expo-localization", () => ({
 	getLocales: () => [{ currencyCode: "JPY", currencySymbol: "¥" }],
 }));
 
+// The tap guard listens on iOS, whose reader acts through touches.
+const followReader = jest
+	.mocked(AccessibilityInfo.addEventListener)
+	.mock.calls.find(([event]) => event === "screenReaderChanged")?.[1];
 const firstSettings = ledger.settings();
 const heading = (name: string) => screen.queryByRole("heading", { name });
 const spoken = () =>
@@ -172,6 +176,7 @@ test("the last rows of a list can be scrolled clear of the keyboard", async () =
 });
 
 test("the second touch of a double tap is ignored by its own time, but never a screen reader's act", async () => {
+	followReader?.(false);
 	await openApp(withLaptop);
 	await tap(/^Sales-01/);
 	async function touch(name: string, timestamp: number, pageX: number) {
