@@ -1,60 +1,130 @@
 import type { Device } from "@/domain/device";
 import { looseKey } from "@/utils/text";
 
+/** Beside the MAC, which is searched without its separators. */
+const SEARCHED = [
+	"name",
+	"user",
+	"ip",
+	"location",
+	"qrId",
+	"manufacturer",
+	"model",
+	"serial",
+	"os",
+	"port",
+	"notes",
+] as const;
+
+export type SearchedField = (typeof SEARCHED)[number] | "mac";
+
 /** Nobody can type it, so a match never spans two fields. */
 const BETWEEN_FIELDS = "\u001f";
 
-/** What a search looks through, prepared once per device. */
-export type Searchable = { searchText: string; macDigits: string };
+// iOS types these for the straight ones. `looseKey` has already split an inch mark in two.
+const CURLY = /′′|[‘’‚‛′ʼ“”„‟‐-―−]/g;
 
-export function searchTextOf({
-	name,
-	user,
-	ip,
-	model,
-	location,
-	serial,
-	qrId,
-}: Device): string {
-	return [name, user, ip, model, location, serial, qrId]
-		.map((text) => (text === null ? "" : looseKey(text)))
-		.join(BETWEEN_FIELDS);
+function straight(mark: string): string {
+	if (mark === "′′" || "“”„‟".includes(mark)) return '"';
+	return "‘’‚‛′ʼ".includes(mark) ? "'" : "-";
+}
+
+const straighten = (loose: string) => loose.replace(CURLY, straight);
+
+const searchKey = (text: string) => straighten(looseKey(text));
+
+/** What a search looks through, prepared once per device. */
+export type Searchable = {
+	device: Device;
+	searchText: string;
+	macDigits: string;
+};
+
+export function searchTextOf(device: Device): string {
+	return straighten(
+		SEARCHED.map((key) => looseKey(device[key] ?? "")).join(BETWEEN_FIELDS),
+	);
 }
 
 export function macDigitsOf({ mac }: Device): string {
 	return mac === null ? "" : mac.replaceAll(":", "").toLowerCase();
 }
 
-/** `macDigits` is blank where the text could not be part of a MAC address. */
-export type Query = { text: string; macDigits: string };
+/** Text to look for. The other two are how it reads as part of a MAC or a padded IP, or blank where it cannot. */
+export type Term = { text: string; macDigits: string; ipPart: string };
 
 // Dots count as separators only beside a full group of `aabb.ccdd.eeff`, so `10.0` stays an IP search.
 const MAC_PART =
 	/^[0-9a-f:\- ]+$|^(?=.*[0-9a-f]{4})[0-9a-f]{0,4}(?:\.[0-9a-f]{0,4}){1,2}$/;
+const PADDED_IP = /^(?=.*\b0\d)\d{1,3}\.\d{1,3}(?:\.\d{0,3}){1,2}$/;
 
-export function parseQuery(typed: string): Query {
-	const text = looseKey(typed).replaceAll(BETWEEN_FIELDS, " ").trim();
-	return {
-		text,
-		macDigits: MAC_PART.test(text) ? text.replace(/[:\-. ]/g, "") : "",
-	};
+/** Three digits are a whole number, so `.010` does not find `.100`. */
+const withoutPadding = (ip: string) =>
+	ip.replace(/\d{3}$/, "$&.").replace(/\b0+(?=\d)/g, "");
+
+const termOf = (text: string): Term => ({
+	text,
+	macDigits: MAC_PART.test(text) ? text.replace(/[:\-. ]/g, "") : "",
+	ipPart: PADDED_IP.test(text) ? withoutPadding(text) : "",
+});
+
+export function parseQuery(typed: string): Term {
+	return termOf(searchKey(typed).replaceAll(BETWEEN_FIELDS, " ").trim());
 }
 
-/** Whether whatever matches `query` also matched `earlier`, so that only those need a second look. */
-export function narrows(query: Query, earlier: Query): boolean {
+export const wordsOf = ({ text }: Term): Term[] =>
+	text.split(/\s+/).map(termOf);
+
+/** Whether whatever matches `term` also matched `earlier`, so that only those need a second look. */
+export function narrows(term: Term, earlier: Term): boolean {
 	return (
-		query.text.includes(earlier.text) &&
-		(query.macDigits === "" || earlier.macDigits !== "")
+		term.text.includes(earlier.text) &&
+		term.ipPart === "" &&
+		(term.macDigits === "" || earlier.macDigits !== "")
 	);
 }
 
+const hasIpPart = ({ ip }: Device, ipPart: string) =>
+	ipPart !== "" && `${ip}.`.includes(ipPart);
+
 export function matching<Item extends Searchable>(
 	items: readonly Item[],
-	{ text, macDigits }: Query,
+	{ text, macDigits, ipPart }: Term,
 ): Item[] {
 	return items.filter(
 		(item) =>
 			item.searchText.includes(text) ||
-			(macDigits !== "" && item.macDigits.includes(macDigits)),
+			(macDigits !== "" && item.macDigits.includes(macDigits)) ||
+			hasIpPart(item.device, ipPart),
 	);
+}
+
+/** The field in which a term was found. Those that a row always shows come first. */
+export function fieldWith(
+	device: Device,
+	{ text, macDigits, ipPart }: Term,
+): SearchedField | undefined {
+	if (hasIpPart(device, ipPart)) return "ip";
+	return (
+		SEARCHED.find((key) => searchKey(device[key] ?? "").includes(text)) ??
+		(macDigits !== "" && macDigitsOf(device).includes(macDigits)
+			? "mac"
+			: undefined)
+	);
+}
+
+const LEAD_IN = 16;
+const EXCERPT_LENGTH = 80;
+
+/** A long value from shortly before the term, on one line. */
+export function excerptOf(value: string, { text }: Term): string {
+	const key = searchKey(value);
+	const at = [...key.slice(0, Math.max(0, key.indexOf(text)))].length;
+	const letters = [...value];
+	const start =
+		at > 2 * LEAD_IN
+			? Math.max(letters.lastIndexOf(" ", at - LEAD_IN) + 1, at - 2 * LEAD_IN)
+			: 0;
+	const shown = letters.slice(start, start + EXCERPT_LENGTH).join("");
+	return (start > 0 ? "…" : "") + shown.replace(/\s+/g, " ");
 }

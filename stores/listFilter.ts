@@ -1,39 +1,43 @@
 import debounce from "lodash/debounce";
 import { create } from "zustand";
-import type { Kind } from "@/domain/kinds";
+import { ledger } from "@/config/ledger";
+import { type ListFilter, NO_FILTER } from "@/domain/listFilter";
+import { endSelection } from "@/stores/selection";
 
-type ListFilter = {
-	/** What the search field shows. */
+type ListState = {
+	/** What the search field shows. The filter's query follows it, a moment later while the typing is fast. */
 	typed: string;
-	/** What the list is searched for: `typed`, a moment later while the typing is fast. */
-	query: string;
-	kind: Kind | undefined;
+	filter: ListFilter;
 };
 
-const UNFILTERED: ListFilter = { typed: "", query: "", kind: undefined };
+const UNFILTERED: ListState = { typed: "", filter: NO_FILTER };
 const SETTLE_MS = 40;
 
-export const useListFilter = create<ListFilter>(() => UNFILTERED);
+export const useListFilter = create<ListState>(() => UNFILTERED);
 
-const searchFor = debounce(
-	(query: string) => useListFilter.setState({ query }),
-	SETTLE_MS,
-	{
-		leading: true,
-		maxWait: SETTLE_MS,
-	},
-);
+/** Sets the parts that are given. Undefined takes one away. */
+export function filterBy(parts: Partial<ListFilter>): void {
+	useListFilter.setState(({ filter }) => ({ filter: { ...filter, ...parts } }));
+}
+
+const searchFor = debounce((query: string) => filterBy({ query }), SETTLE_MS, {
+	leading: true,
+	maxWait: SETTLE_MS,
+});
 
 export function typeSearch(typed: string): void {
 	useListFilter.setState({ typed });
 	searchFor(typed);
 }
 
-export function filterByKind(kind: Kind | undefined): void {
-	useListFilter.setState({ kind });
-}
-
 export function clearListFilter(): void {
 	searchFor.cancel();
 	useListFilter.setState(UNFILTERED);
 }
+
+// An empty list has no controls, so a search that outlived its devices would hide the next one.
+ledger.store.subscribe((changes) => {
+	if (changes !== "replaced" && ledger.store.count("devices") > 0) return;
+	clearListFilter();
+	endSelection();
+});

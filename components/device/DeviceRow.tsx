@@ -6,7 +6,8 @@ import { ListRow } from "@/components/ui/ListRow";
 import { STATUS_LOOKS } from "@/constants/looks";
 import { colors } from "@/constants/theme";
 import type { Device } from "@/domain/device";
-import { STATUS_LABELS } from "@/domain/statuses";
+import { captionOf } from "@/domain/rowText";
+import { STATUS_LABELS, type Status } from "@/domain/statuses";
 import { dotted } from "@/utils/text";
 
 type DeviceRowProps = {
@@ -14,28 +15,37 @@ type DeviceRowProps = {
 	/** Undefined where the device is in no open round. */
 	isChecked?: boolean;
 	caption?: string;
+	/** Where a search found it. */
+	match?: string;
+	isSelected?: boolean;
 	onPress: () => void;
+	onLongPress?: () => void;
 };
+
+/** The normal status is quiet, so that the other two stand out. */
+const badgeOf = (status: Status) => ({
+	text: STATUS_LABELS[status],
+	...(status === "InOperation"
+		? { color: colors.muted }
+		: STATUS_LOOKS[status]),
+});
 
 export function DeviceRow({
 	device,
 	isChecked,
 	caption,
-	onPress,
+	match,
+	...row
 }: DeviceRowProps) {
 	const isInRound = isChecked !== undefined;
 	return (
 		<ListRow
 			title={device.name}
-			caption={
-				caption ??
-				(dotted(device.user, device.ip, device.location) || device.qrId)
-			}
+			caption={caption ?? captionOf(device)}
+			detail={match}
+			detailLines={1}
 			icon={<KindIcon kind={device.type} />}
-			badge={{
-				text: STATUS_LABELS[device.status],
-				...STATUS_LOOKS[device.status],
-			}}
+			badge={badgeOf(device.status)}
 			spoken={dotted(
 				device.type,
 				isInRound && (isChecked ? "checked" : "not checked"),
@@ -49,7 +59,7 @@ export function DeviceRow({
 					/>
 				)
 			}
-			onPress={onPress}
+			{...row}
 		/>
 	);
 }

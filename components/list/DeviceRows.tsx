@@ -1,15 +1,20 @@
 import SearchX from "lucide-react-native/icons/search-x";
-import { memo, useCallback } from "react";
+import { memo, useCallback, useMemo } from "react";
+import { Keyboard, StyleSheet } from "react-native";
 import { DeviceRow } from "@/components/device/DeviceRow";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { RowList } from "@/components/ui/RowList";
-import { useSpoken } from "@/components/ui/SpokenText";
-import { useDevice, useLedger } from "@/hooks/useLedger";
-import { useListedDevices } from "@/hooks/useListedDevices";
+import { SpokenText, useSpoken } from "@/components/ui/SpokenText";
+import { colors, space } from "@/constants/theme";
+import { captionOf, hiddenMatchOf, lookalikesAmong } from "@/domain/rowText";
+import { useDevice, useLedger, useLedgerInFront } from "@/hooks/useLedger";
+import { useFilterWords, useListedDevices } from "@/hooks/useListedDevices";
 import type { ListRow } from "@/services/ledger/deviceList";
 import { tickOf } from "@/services/ledger/roundMembership";
+import { pulse } from "@/services/platform/haptics";
 import { clearListFilter, useListFilter } from "@/stores/listFilter";
+import { select, toggleSelected, useSelection } from "@/stores/selection";
 import { countOf } from "@/utils/text";
 
 type DeviceRowsProps = { onOpen: (deviceId: string) => void };
@@ -22,13 +27,25 @@ export const DeviceRows = memo(function DeviceRows({
 }: DeviceRowsProps) {
 	const rows = useListedDevices();
 	useSpoken(countOf(rows.length, "device"));
-	const filterKey = useListFilter(({ query, kind }) => `${kind} ${query}`);
+	const filterWords = useFilterWords();
+	const query = useListFilter(({ filter }) => filter.query);
 	const sortKey = useLedger(({ settings }) => settings().sortKey);
+	const terms = useLedgerInFront(({ list }) => list.termsOf(query));
+	const devices = useLedgerInFront(({ store }) => store.list("devices"));
+	const hasLookalike = useMemo(() => lookalikesAmong(devices), [devices]);
 	const renderRow = useCallback(
-		({ item }: { item: ListRow }) => (
-			<Row deviceId={item.device.id} onOpen={onOpen} />
-		),
-		[onOpen],
+		({ item: { device } }: { item: ListRow }) => {
+			const caption = captionOf(device, hasLookalike(device));
+			return (
+				<Row
+					deviceId={device.id}
+					caption={caption}
+					match={hiddenMatchOf(device, terms, caption)}
+					onOpen={onOpen}
+				/>
+			);
+		},
+		[hasLookalike, terms, onOpen],
 	);
 
 	if (rows.length === 0) {
@@ -36,34 +53,68 @@ export const DeviceRows = memo(function DeviceRows({
 			<EmptyState
 				icon={SearchX}
 				title="No matches"
-				message="No device fits this search and type."
+				message="No device fits this search and these filters."
 			>
 				<Button tone="plain" label="Clear" onPress={clearListFilter} />
 			</EmptyState>
 		);
 	}
 	return (
-		<RowList
-			data={rows}
-			keyExtractor={keyOf}
-			renderItem={renderRow}
-			resetKey={sortKey + filterKey}
-		/>
+		<>
+			{terms.length > 1 && (
+				<SpokenText
+					isNews
+					variant="label"
+					color={colors.muted}
+					style={styles.inexact}
+				>
+					No exact match
+				</SpokenText>
+			)}
+			<RowList
+				data={rows}
+				keyExtractor={keyOf}
+				renderItem={renderRow}
+				resetKey={sortKey + filterWords}
+			/>
+		</>
 	);
 });
 
-/** Each row follows its own device, so that an edit redraws one row. */
-const Row = memo(function Row({
-	deviceId,
-	onOpen,
-}: DeviceRowsProps & { deviceId: string }) {
+type RowProps = DeviceRowsProps & {
+	deviceId: string;
+	caption: string;
+	match: string;
+};
+
+/** Each row follows its own device and its own place in the selection, so that a change of either redraws one row. */
+const Row = memo(function Row({ deviceId, onOpen, ...text }: RowProps) {
 	const device = useDevice(deviceId);
+	const isSelected = useSelection(({ ids }) => ids?.has(deviceId));
 	const isChecked = useLedger((ledger) => tickOf(ledger, device));
 	return device ? (
 		<DeviceRow
+			{...text}
 			device={device}
 			isChecked={isChecked}
-			onPress={() => onOpen(deviceId)}
+			isSelected={isSelected}
+			onPress={() =>
+				isSelected === undefined ? onOpen(deviceId) : toggleSelected(deviceId)
+			}
+			onLongPress={() => {
+				// The keyboard would cover the selection's actions.
+				Keyboard.dismiss();
+				pulse("light");
+				select([deviceId]);
+			}}
 		/>
 	) : null;
+});
+
+const styles = StyleSheet.create({
+	inexact: {
+		flexShrink: 0,
+		paddingHorizontal: space.gutter,
+		paddingTop: space.hair,
+	},
 });

@@ -18,7 +18,7 @@ export function KindFilter({
 	onChoose,
 }: KindFilterProps) {
 	return (
-		<ChipStrip label="Type filter" isInset>
+		<ChipStrip label="Type filter" isInset showsFirst={!chosen}>
 			{[undefined, ...KINDS].map((kind) => (
 				<KindChip
 					key={kind ?? "All"}

@@ -15,12 +15,10 @@ import {
 	StatusPanel,
 	UserPanel,
 } from "@/components/list/SelectionPanels";
-import { AppText } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
-import { Touchable } from "@/components/ui/Touchable";
+import { CaptionedButton } from "@/components/ui/CaptionedButton";
 import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";
-import { colors, RADIUS, space, TOUCH_SIZE } from "@/constants/theme";
+import { colors, RADIUS, space } from "@/constants/theme";
 import { useJob } from "@/hooks/useJob";
 import { devicesWithIds } from "@/services/ledger/batch";
 import { useScanHold } from "@/stores/scanHold";
@@ -55,7 +53,8 @@ export const SelectionActions = memo(function SelectionActions({
 	}
 
 	const button = (label: string, icon: LucideIcon, onPress: () => void) => (
-		<Touchable
+		<CaptionedButton
+			icon={icon}
 			label={label}
 			disabled={isEmpty}
 			onPress={() => {
@@ -63,10 +62,7 @@ export const SelectionActions = memo(function SelectionActions({
 				onPress();
 			}}
 			style={styles.action}
-		>
-			<Icon of={icon} />
-			<AppText variant="caption">{label}</AppText>
-		</Touchable>
+		/>
 	);
 
 	return (
@@ -107,9 +103,6 @@ const styles = StyleSheet.create({
 	},
 	action: {
 		flexGrow: 1,
-		minWidth: TOUCH_SIZE,
-		alignItems: "center",
-		gap: 2,
 		paddingHorizontal: space.hair,
 		paddingVertical: space.small,
 	},

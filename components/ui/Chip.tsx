@@ -1,5 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useEffect, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
@@ -12,6 +13,8 @@ type ChipProps = Omit<TouchableProps, "children"> & {
 	count?: string;
 	/** Given, it makes the chip one of a set of radios. */
 	isChosen?: boolean;
+	/** A tap takes it away. */
+	isRemovable?: boolean;
 };
 
 export function Chip({
@@ -20,6 +23,7 @@ export function Chip({
 	iconColor,
 	count,
 	isChosen,
+	isRemovable,
 	...rest
 }: ChipProps) {
 	return (
@@ -28,7 +32,11 @@ export function Chip({
 			role={isChosen === undefined ? "button" : "radio"}
 			aria-checked={isChosen}
 			{...rest}
-			style={[styles.chip, isChosen && styles.chosen]}
+			style={[
+				styles.chip,
+				isChosen && styles.chosen,
+				isRemovable && styles.removable,
+			]}
 		>
 			{icon && (
 				<Icon
@@ -49,6 +57,7 @@ export function Chip({
 					{count}
 				</AppText>
 			)}
+			{isRemovable && <Icon of={X} size="small" />}
 		</Touchable>
 	);
 }
@@ -57,12 +66,27 @@ type ChipStripProps = {
 	children: ReactNode;
 	label?: string;
 	isInset?: boolean;
+	/** It scrolls back to its first chip when this turns true. */
+	showsFirst?: boolean;
 };
 
 /** Chips in one line that scrolls. With a `label`, they are a group of radios. */
-export function ChipStrip({ children, label, isInset }: ChipStripProps) {
+export function ChipStrip({
+	children,
+	label,
+	isInset,
+	showsFirst,
+}: ChipStripProps) {
+	const strip = useRef<ScrollView>(null);
+	const showedFirst = useRef(showsFirst);
+	useEffect(() => {
+		if (showsFirst && !showedFirst.current)
+			strip.current?.scrollTo({ x: 0, animated: false });
+		showedFirst.current = showsFirst;
+	}, [showsFirst]);
 	return (
 		<ScrollView
+			ref={strip}
 			horizontal
 			role={label ? "radiogroup" : undefined}
 			aria-label={label}
@@ -90,6 +114,7 @@ const styles = StyleSheet.create({
 		backgroundColor: colors.card,
 	},
 	chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
+	removable: { backgroundColor: colors.selected },
 	count: { flexShrink: 0 },
 	strip: { flexGrow: 0, flexShrink: 0 },
 	chips: { gap: space.small },

@@ -8,16 +8,20 @@ import { space, TOUCH_SIZE } from "@/constants/theme";
 export type HeaderProps = {
 	title: string;
 	onBack?: () => void;
+	/** In Back's place, on a screen that has none. */
+	shortcut?: ReactNode;
 	/** At most one icon button, on the right. */
 	action?: ReactNode;
 };
 
-export function Header({ title, onBack, action }: HeaderProps) {
+export function Header({ title, onBack, shortcut, action }: HeaderProps) {
 	return (
 		<View style={styles.header}>
 			<View style={styles.side}>
-				{onBack && (
+				{onBack ? (
 					<IconButton label="Back" icon={ArrowLeft} onPress={onBack} />
+				) : (
+					shortcut
 				)}
 			</View>
 			<AppText
@@ -45,3 +49,5 @@ const styles = StyleSheet.create({
 	side: { width: TOUCH_SIZE },
 	title: { flex: 1 },
 });
+
+export const headerStyle = styles.header;

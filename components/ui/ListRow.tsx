@@ -1,6 +1,8 @@
+import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { colors, space } from "@/constants/theme";
 
@@ -9,25 +11,32 @@ type ListRowProps = {
 	caption: string;
 	/** A further line, which wraps. */
 	detail?: string;
+	detailLines?: number;
 	icon: ReactNode;
-	/** Stands after the title. */
-	badge?: { text: string; color: string; fill: string };
+	/** Stands after the title. Without a fill it is quiet. */
+	badge?: { text: string; color: string; fill?: string };
 	/** What the icons say, for a screen reader. */
 	spoken?: string;
 	/** A control of its own at the end of the row. */
 	action?: ReactNode;
+	/** Given, the row is one of those that can be selected. */
+	isSelected?: boolean;
 	onPress?: () => void;
+	onLongPress?: () => void;
 };
 
 export function ListRow({
 	title,
 	caption,
 	detail,
+	detailLines,
 	icon,
 	badge,
 	spoken,
 	action,
+	isSelected,
 	onPress,
+	onLongPress,
 }: ListRowProps) {
 	const label = [title, badge?.text, caption, detail, spoken]
 		.filter(Boolean)
@@ -37,6 +46,11 @@ export function ListRow({
 	const content = (
 		<>
 			{icon}
+			{isSelected !== undefined && (
+				<View style={[styles.ring, isSelected && styles.selected]}>
+					{isSelected && <Icon of={Check} />}
+				</View>
+			)}
 			<View style={styles.text}>
 				<AppText numberOfLines={1}>{title}</AppText>
 				{badge && (
@@ -44,7 +58,11 @@ export function ListRow({
 						variant="caption"
 						color={badge.color}
 						numberOfLines={1}
-						style={[styles.badge, { backgroundColor: badge.fill }]}
+						style={
+							badge.fill
+								? [styles.badge, { backgroundColor: badge.fill }]
+								: undefined
+						}
 					>
 						{badge.text}
 					</AppText>
@@ -61,6 +79,7 @@ export function ListRow({
 					<AppText
 						variant="caption"
 						color={colors.onSelected}
+						numberOfLines={detailLines}
 						style={styles.ownLine}
 					>
 						{detail}
@@ -70,7 +89,17 @@ export function ListRow({
 		</>
 	);
 	const main = onPress ? (
-		<Touchable label={label} onPress={onPress} style={style}>
+		<Touchable
+			label={label}
+			// A phone reads the first, and a browser the second. Another role would remount the row under a long press.
+			{...{
+				accessibilityState: { selected: isSelected },
+				"aria-pressed": isSelected,
+			}}
+			onPress={onPress}
+			onLongPress={onLongPress}
+			style={style}
+		>
 			{content}
 		</Touchable>
 	) : (
@@ -105,6 +134,19 @@ const styles = StyleSheet.create({
 		justifyContent: "space-between",
 		columnGap: space.small,
 	},
+	// It lies over the icon, so that starting a selection moves no text.
+	ring: {
+		position: "absolute",
+		left: -8,
+		width: 40,
+		height: 40,
+		alignItems: "center",
+		justifyContent: "center",
+		borderRadius: 20,
+		borderWidth: 1,
+		borderColor: colors.inputLine,
+	},
+	selected: { backgroundColor: colors.primary, borderColor: colors.primary },
 	ownLine: { width: "100%" },
 	badge: {
 		paddingHorizontal: space.small,

@@ -1,10 +1,8 @@
-import Check from "lucide-react-native/icons/check";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionRow } from "@/components/ui/ActionRow";
-import { AppText } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
+import { CountedRow } from "@/components/ui/CountedRow";
 import { Panel } from "@/components/ui/Panel";
 import { SearchField } from "@/components/ui/SearchField";
 import { SpokenText } from "@/components/ui/SpokenText";
@@ -86,23 +84,11 @@ export function PickPanel({
 					/>
 				) : null}
 				{listed.slice(0, limit).map(({ value: own, label, count }) => (
-					<ActionRow
+					<CountedRow
 						key={own ?? ""}
 						label={label}
-						aria-label={count ? `${label}, ${count}` : label}
-						trailing={
-							<>
-								{own === value && <Icon of={Check} color={colors.link} />}
-								<AppText
-									variant="note"
-									color={colors.onSelected}
-									tabular
-									style={styles.count}
-								>
-									{count}
-								</AppText>
-							</>
-						}
+						count={count}
+						isChosen={own === value}
 						onPress={() => pick(own)}
 					/>
 				))}
@@ -124,5 +110,4 @@ const styles = StyleSheet.create({
 		borderWidth: 1,
 		borderColor: colors.inputLine,
 	},
-	count: { flexShrink: 0, maxWidth: "40%" },
 });

@@ -7,13 +7,15 @@ import { ToastSlot } from "@/components/ui/Toast";
 import { CONTENT_WIDTH, colors, space } from "@/constants/theme";
 
 type ScreenProps = HeaderProps & {
+	/** Takes the place of the usual header. */
+	header?: ReactNode;
 	children: ReactNode;
 	/** Stays at the bottom, within a thumb's reach. */
 	footer?: ReactNode;
 };
 
 /** A header, a body that fills the rest, and a footer, all clear of the system's bars. */
-export function Screen({ children, footer, ...header }: ScreenProps) {
+export function Screen({ header, children, footer, ...usual }: ScreenProps) {
 	const insets = useSafeAreaInsets();
 	const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
 	const clearance = {
@@ -25,7 +27,7 @@ export function Screen({ children, footer, ...header }: ScreenProps) {
 	return (
 		<View style={[styles.screen, clearance]}>
 			<View style={styles.column}>
-				<Header {...header} />
+				{header || <Header {...usual} />}
 				<View style={styles.body}>
 					{children}
 					<ToastSlot />

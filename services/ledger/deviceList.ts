@@ -5,8 +5,9 @@ import {
 	matching,
 	narrows,
 	parseQuery,
-	type Query,
 	searchTextOf,
+	type Term,
+	wordsOf,
 } from "@/domain/search";
 import type { SortKey } from "@/domain/sort";
 import {
@@ -27,6 +28,8 @@ export type ListRow = { readonly device: Device };
 export type DeviceList = {
 	/** The devices that match, in the list's order. The same array comes back until its rows or order change. */
 	search(text: string, kind?: Kind): readonly ListRow[];
+	/** What those devices matched: the whole text or, where no device has that, each of its words. */
+	termsOf(text: string): readonly Term[];
 	/** How many of each kind match. */
 	kindCounts(text: string): Record<Kind, number>;
 	order(): DeviceOrder;
@@ -35,7 +38,10 @@ export type DeviceList = {
 };
 
 type Found = {
-	query: Query;
+	whole: Term;
+	/** The devices that have the whole text. */
+	exact: readonly Listed[];
+	terms: readonly Term[];
 	items: readonly Listed[];
 	byKind?: Record<Kind, Listed[]>;
 	counts?: Record<Kind, number>;
@@ -137,27 +143,32 @@ export function createDeviceList(
 		isSearchable = true;
 	}
 
-	function itemsMatching(query: Query, all: Listed[]): Listed[] {
+	function itemsMatching(whole: Term, all: Listed[]): Listed[] {
 		// A copy, because `all` is reordered in place.
-		if (query.text === "") return all.slice();
+		if (whole.text === "") return all.slice();
 		ensureSearchable(all);
 		let candidates: readonly Listed[] = all;
 		for (const earlier of searches.values()) {
 			if (
-				earlier.items.length < candidates.length &&
-				narrows(query, earlier.query)
+				earlier.exact.length < candidates.length &&
+				narrows(whole, earlier.whole)
 			)
-				candidates = earlier.items;
+				candidates = earlier.exact;
 		}
-		return matching(candidates, query);
+		return matching(candidates, whole);
 	}
 
 	function find(text: string): Found {
 		const all = inOrder();
 		let found = searches.get(text);
 		if (!found) {
-			const query = parseQuery(text);
-			found = { query, items: itemsMatching(query, all) };
+			const whole = parseQuery(text);
+			const exact = itemsMatching(whole, all);
+			const words = exact.length === 0 ? wordsOf(whole) : [];
+			found =
+				words.length > 1
+					? { whole, exact, terms: words, items: words.reduce(matching, all) }
+					: { whole, exact, terms: [whole], items: exact };
 		}
 		// Setting it anew makes it the last to be forgotten.
 		searches.delete(text);
@@ -179,6 +190,7 @@ export function createDeviceList(
 	return {
 		search: (text, kind) =>
 			kind ? splitByKind(find(text))[kind] : find(text).items,
+		termsOf: (text) => find(text).terms,
 		kindCounts(text) {
 			const found = find(text);
 			found.counts ??= perKind((kind) => splitByKind(found)[kind].length);

@@ -5,7 +5,6 @@ import { SORT_ORDERS, type SortKey, tieKeyOf } from "@/domain/sort";
 
 /** A device's place in the list. It outlives edits, and keeps the keys that were built for it. */
 export type Listed = Searchable & {
-	device: Device;
 	tieKey: string | undefined;
 	sortedBy: SortKey | undefined;
 	sortValue: string;
