@@ -1,15 +1,21 @@
 import { create } from "zustand";
+import { ledger } from "@/config/ledger";
 
 /** The IDs of the devices that are selected on the list. Undefined while nothing is being selected. */
 export const useSelection = create<{ ids?: ReadonlySet<string> }>(() => ({}));
 
-export const selectedIds = (): string[] => [
-	...(useSelection.getState().ids ?? []),
-];
+/** In the list's order, which labels and exports follow. Any that have been deleted come last. */
+export function selectedIds(): string[] {
+	const rest = new Set(useSelection.getState().ids);
+	const ids = ledger.list.search("").map(({ device }) => device.id);
+	return ids.filter((id) => rest.delete(id)).concat(Array.from(rest));
+}
 
 /** Adds to the selection, and starts one if there is none. */
 export function select(deviceIds: readonly string[]): void {
-	useSelection.setState({ ids: new Set(selectedIds().concat(deviceIds)) });
+	useSelection.setState(({ ids = [] }) => ({
+		ids: new Set([...ids, ...deviceIds]),
+	}));
 }
 
 export function toggleSelected(deviceId: string): void {

@@ -72,12 +72,36 @@ test.each([
 	["lodz", ["Köln"]],
 	["sn-77", ["Mac"]],
 	["sn77", []],
-	["koln łódź", []],
+	["koln łódź", ["Köln"]],
+	["koln sn-77", []],
+	["dell 204", ["Mac"]],
+	["gi1/0/7", ["Mac"]],
+	["macos", ["Mac"]],
+	["po-5512", ["Mac"]],
+	["po–5512", ["Mac"]],
+	["o’brien", ["Mac"]],
+	['27"', ["Mac"]],
+	["27”", ["Mac"]],
+	["010.000.000.005", ["Köln"]],
+	["10.0.000.", ["Köln"]],
+	["192.168.001.010", ["Ten"]],
+	["192.168.001", ["Hundred", "Ten"]],
 	["eq-000002", ["Mac"]],
 ])("searching for %s finds %j", (text, names) => {
 	const ledger = memoryLedger();
 	add(ledger, "Köln", { user: "Łódź", ip: "10.0.0.5" });
-	add(ledger, "Mac", { mac: "AA:BB:CC:10:00:FF", serial: "SN-77" });
+	add(ledger, "Mac", {
+		mac: "AA:BB:CC:10:00:FF",
+		serial: "SN-77",
+		manufacturer: "Dell",
+		location: "Room 204",
+		port: "Gi1/0/7",
+		os: "macOS 26",
+		model: "Studio 27″",
+		notes: "Ask O'Brien.\nOrder PO-5512",
+	});
+	add(ledger, "Ten", { ip: "192.168.1.10" });
+	add(ledger, "Hundred", { ip: "192.168.1.100" });
 	expect(shown(ledger, "name", text)).toEqual(names);
 });
 
