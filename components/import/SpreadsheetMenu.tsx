@@ -9,10 +9,9 @@ import { Screen, ScrollingBody } from "@/components/ui/Screen";
 import { colors } from "@/constants/theme";
 import type { Device } from "@/domain/device";
 import { useLedger } from "@/hooks/useLedger";
-import { useListedDevices } from "@/hooks/useListedDevices";
+import { useFilterWords, useListedDevices } from "@/hooks/useListedDevices";
 import type { ListRow } from "@/services/ledger/deviceList";
-import { useListFilter } from "@/stores/listFilter";
-import { countOf, dotted, groupDigits } from "@/utils/text";
+import { countOf, groupDigits } from "@/utils/text";
 
 type SpreadsheetMenuProps = StepProps & {
 	onImport: () => void;
@@ -27,9 +26,7 @@ export function SpreadsheetMenu({
 }: SpreadsheetMenuProps) {
 	const all = useLedger(({ list }) => list.search(""));
 	const listed = useListedDevices();
-	const query = useListFilter((filter) => filter.query.trim());
-	const kind = useListFilter((filter) => filter.kind);
-	const filter = dotted(kind, query && `“${query}”`);
+	const filter = useFilterWords();
 	const exportRows = (rows: readonly ListRow[]) =>
 		onExport(rows.map(({ device }) => device));
 

@@ -3,8 +3,7 @@ import { ledger } from "@/config/ledger";
 import { type Device, isActive } from "@/domain/device";
 import { SORT_ORDERS } from "@/domain/sort";
 import { useSettings } from "@/hooks/useLedger";
-import { useListedDevices } from "@/hooks/useListedDevices";
-import { useListFilter } from "@/stores/listFilter";
+import { useFilterWords, useListedDevices } from "@/hooks/useListedDevices";
 import { dotted } from "@/utils/text";
 
 export type LabelledDevices = {
@@ -23,11 +22,10 @@ function inUse(all: readonly Device[], caption?: string): LabelledDevices {
 /** The devices that the list shows, in its order. */
 export function useListedForLabels(): LabelledDevices {
 	const rows = useListedDevices();
-	const { query, kind } = useListFilter();
+	const filter = useFilterWords();
 	const { sortKey } = useSettings();
 	const caption = dotted(
-		kind ?? "All kinds",
-		query.trim() && `Matching “${query.trim()}”`,
+		filter || "All devices",
 		`Sorted by ${SORT_ORDERS[sortKey].label}`,
 	);
 	return useMemo(
