@@ -41,3 +41,29 @@ test("a label that had left before the pause counts at once after it", () => {
 	gate.resume(60_000);
 	expect(gate.admits({ data: "A" }, 60_100)).toBe(true);
 });
+
+test.each(["code39", "org.iso.Code39"])(
+	"a %s counts at its second reading, and a misreading never",
+	(type) => {
+		const gate = createScanGate();
+		const frames = ["404785", "4047B5", "404785", "404785"];
+		expect(
+			frames.map((data, index) => gate.admits({ data, type }, index * 500)),
+		).toEqual([false, false, true, false]);
+	},
+);
+
+test("the view takes a new code at once, and then follows what is still read", () => {
+	const gate = createScanGate();
+	const frames = ["A", "A", "B", "A", "A", "A", "A", "AC"];
+	const views = frames.map((codes, index) => {
+		for (const data of codes) gate.admits({ data }, index * 500);
+		return (
+			gate
+				.takeView()
+				?.codes.map(({ data }) => data)
+				.join("") ?? "same"
+		);
+	});
+	expect(views).toEqual(["A", "same", "B", "AB", "same", "same", "A", "AC"]);
+});

@@ -4,10 +4,9 @@ import { useEffect, useState } from "react";
 import { AppState, Linking } from "react-native";
 import { reportFailure } from "@/stores/toast";
 
-type CameraAccess = {
+type CameraPermission = {
 	access: "asking" | "granted" | "denied";
-	/** The screen is focused and the app is active. Mount a camera only then. */
-	isInFront: boolean;
+	isAppActive: boolean;
 	openSettings(): void;
 };
 
@@ -15,12 +14,11 @@ type CameraAccess = {
 const openSettings = () => void Linking.openSettings?.()?.catch(reportFailure);
 
 /** Asks for the camera on first use, and follows what the user later does in system settings. */
-export function useCameraAccess(): CameraAccess {
-	const isFocused = useIsFocused();
+export function useCameraPermission(): CameraPermission {
 	const [isAppActive, setAppActive] = useState(
 		AppState.currentState !== "background",
 	);
-	const [access, setAccess] = useState<CameraAccess["access"]>("asking");
+	const [access, setAccess] = useState<CameraPermission["access"]>("asking");
 
 	useEffect(() => {
 		const follow = ({ granted }: { granted: boolean }) =>
@@ -45,5 +43,11 @@ export function useCameraAccess(): CameraAccess {
 		return () => appState.remove();
 	}, []);
 
-	return { access, isInFront: isFocused && isAppActive, openSettings };
+	return { access, isAppActive, openSettings };
+}
+
+/** `isInFront`: the screen is focused and the app is active. Mount a camera only then. */
+export function useCameraAccess() {
+	const { isAppActive, ...permission } = useCameraPermission();
+	return { ...permission, isInFront: useIsFocused() && isAppActive };
 }

@@ -7,13 +7,14 @@ import { SearchField } from "@/components/ui/SearchField";
 import { SpokenText } from "@/components/ui/SpokenText";
 import { colors, RADIUS, space } from "@/constants/theme";
 import type { Device } from "@/domain/device";
-import { isEquipmentCode } from "@/domain/qrId";
+import { isEquipmentCode, qrKey } from "@/domain/qrId";
+import type { Suggestions } from "@/services/ledger/suggestDevices";
 import { dotted, groupDigits } from "@/utils/text";
 
 export type DevicePickerProps = {
-	suggest: (typed: string) => { devices: Device[]; more: number };
+	suggest: (typed: string) => Suggestions;
 	onPick: (device: Device) => void;
-	/** Given, text that matches nothing can be taken as an ID. */
+	/** Given, text that is no device's ID can be taken as a new one. */
 	onUnknown?: (code: string) => void;
 	onClose: () => void;
 };
@@ -27,8 +28,15 @@ export function DevicePicker({
 	onClose,
 }: DevicePickerProps & { title: string }) {
 	const [typed, setTyped] = useState("");
-	const { devices, more } = suggest(typed);
+	const { devices, more, exact } = suggest(typed);
 	const code = typed.trim();
+	const isFreeId =
+		isEquipmentCode(code) && !(exact && qrKey(exact.qrId) === qrKey(code));
+	const takeAsId = onUnknown && isFreeId ? () => onUnknown(code) : undefined;
+	const submit = () => {
+		if (exact) onPick(exact);
+		else if (devices.length === 0) takeAsId?.();
+	};
 	const summary =
 		devices.length === 0
 			? code
@@ -36,12 +44,25 @@ export function DevicePicker({
 				: "No equipment yet."
 			: more > 0 && `${groupDigits(more)} more. Type to narrow them down.`;
 	return (
-		<Panel title={title} onClose={onClose}>
+		<Panel
+			title={title}
+			onClose={onClose}
+			action={
+				takeAsId && (
+					<Button
+						tone={devices.length > 0 ? "plain" : "primary"}
+						label="Continue with this ID"
+						onPress={takeAsId}
+					/>
+				)
+			}
+		>
 			<View style={styles.field}>
 				<SearchField
 					autoFocus
 					value={typed}
 					onChange={setTyped}
+					onSubmit={submit}
 					placeholder="ID, name or serial"
 				/>
 			</View>
@@ -59,12 +80,6 @@ export function DevicePicker({
 				<SpokenText variant="note" color={colors.onSelected}>
 					{summary || ""}
 				</SpokenText>
-				{onUnknown && devices.length === 0 && isEquipmentCode(code) && (
-					<Button
-						label="Continue with this ID"
-						onPress={() => onUnknown(code)}
-					/>
-				)}
 			</View>
 		</Panel>
 	);

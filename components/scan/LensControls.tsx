@@ -8,40 +8,55 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Slider } from "@/components/ui/Slider";
 import { colors, space } from "@/constants/theme";
 
-type LensControlsProps = { lens: Lens };
+type LensControlsProps = { lens: Lens; hasSlider: boolean };
 
-export function LensControls({ lens }: LensControlsProps) {
+/** Floats over the picture: torch and flip in its top corners, and the zoom at its foot. */
+export function LensControls({ lens, hasSlider }: LensControlsProps) {
 	return (
-		<View style={styles.row}>
+		<>
 			<IconButton
 				label="Torch"
 				role="switch"
 				aria-checked={lens.isTorchOn}
 				disabled={lens.isFront}
 				icon={lens.isTorchOn ? Flashlight : FlashlightOff}
-				fill={lens.isTorchOn ? colors.primary : colors.selected}
+				fill={lens.isTorchOn ? colors.primary : colors.scrim}
 				onPress={lens.onTorch}
-			/>
-			<Slider
-				label="Zoom"
-				icon={ZoomIn}
-				position={lens.zoom}
-				value={lens.savedZoom}
-				onMove={lens.onZoom}
-				onRelease={lens.onZoomEnd}
+				style={styles.torch}
 			/>
 			<IconButton
 				label="Front camera"
 				role="switch"
 				aria-checked={lens.isFront}
 				icon={SwitchCamera}
-				fill={lens.isFront ? colors.primary : colors.selected}
+				fill={lens.isFront ? colors.primary : colors.scrim}
 				onPress={lens.onFlip}
+				style={styles.flip}
 			/>
-		</View>
+			{hasSlider && (
+				<View style={styles.zoom}>
+					<Slider
+						label="Zoom"
+						icon={ZoomIn}
+						position={lens.zoom}
+						value={lens.savedZoom}
+						onMove={lens.onZoom}
+						onRelease={lens.onZoomEnd}
+					/>
+				</View>
+			)}
+		</>
 	);
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", gap: space.small },
+	torch: { position: "absolute", top: space.small, left: space.small },
+	flip: { position: "absolute", top: space.small, right: space.small },
+	zoom: {
+		position: "absolute",
+		bottom: space.small,
+		alignSelf: "center",
+		flexDirection: "row",
+		width: 232,
+	},
 });

@@ -1,20 +1,23 @@
 import { CameraView } from "expo-camera";
 import { useKeepAwake } from "expo-keep-awake";
-import { useState } from "react";
+import { use, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { useAnimatedReaction } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import type { Lens } from "@/components/scan/useLens";
-import type { Decoded } from "@/domain/scan";
+import { IsCovered } from "@/components/ui/ScreenFrame";
+import { BARCODE_TYPES, type Decoded } from "@/domain/scan";
 
 export type ScanCameraProps = {
 	lens: Lens;
+	readsBarcodes: boolean;
 	onFrame: (decoded: Decoded) => void;
 	onCameraReady: () => void;
 	onCameraError: () => void;
 };
 
 const QR_ONLY = { barcodeTypes: ["qr" as const] };
+const WITH_BARCODES = { barcodeTypes: ["qr" as const, ...BARCODE_TYPES] };
 
 // The camera's own 0 to 1 runs far past what reads a label. These spans give about 1× to 5×:
 // iOS raises its largest factor to that power; Android multiplies it, so its first tenth does nothing.
@@ -24,19 +27,22 @@ const [NEAREST, FARTHEST] = Platform.select<[number, number]>({
 	default: [0, 1],
 });
 
-/** The live picture. The phone stays awake for as long as it is mounted. */
+/** The live picture. It stops by itself under another screen, so that its own screen need not redraw then. */
 export function ScanCamera(props: ScanCameraProps) {
-	useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-	// iOS sets the torch once for each session, so a flip starts a new one.
-	return <Session key={String(props.lens.isFront)} {...props} />;
+	if (use(IsCovered)) return null;
+	// iOS sets the torch once for each session, and Android the formats, so a change starts a new one.
+	const key = `${props.lens.isFront} ${props.readsBarcodes}`;
+	return <Session key={key} {...props} />;
 }
 
 function Session({
 	lens,
+	readsBarcodes,
 	onFrame,
 	onCameraReady,
 	onCameraError,
 }: ScanCameraProps) {
+	useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 	const [isReady, setReady] = useState(false);
 	const { zoom: slider } = lens;
 	const [zoom, setZoom] = useState(lens.savedZoom);
@@ -55,7 +61,7 @@ function Session({
 			// iOS ignores a torch that is asked for before the session runs.
 			enableTorch={lens.isTorchOn && isReady}
 			zoom={zoom && NEAREST + zoom * (FARTHEST - NEAREST)}
-			barcodeScannerSettings={QR_ONLY}
+			barcodeScannerSettings={readsBarcodes ? WITH_BARCODES : QR_ONLY}
 			// Always set: Android rebuilds its camera when this comes or goes.
 			onBarcodeScanned={onFrame}
 			onCameraReady={() => {

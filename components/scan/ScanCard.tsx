@@ -18,6 +18,8 @@ export type ScanCardProps = {
 	subject?: string;
 	detail?: string;
 	onDismiss?: () => void;
+	/** Rows to choose from. */
+	rows?: ReactNode;
 	/** Buttons. */
 	children?: ReactNode;
 };
@@ -31,6 +33,7 @@ export function ScanCard({
 	subject,
 	detail,
 	onDismiss,
+	rows,
 	children,
 }: ScanCardProps) {
 	return (
@@ -49,6 +52,7 @@ export function ScanCard({
 				) : null}
 				{detail ? <AppText color={colors.onSelected}>{detail}</AppText> : null}
 			</View>
+			{rows ? <View>{rows}</View> : null}
 			{children ? <ButtonRow>{children}</ButtonRow> : null}
 			{onDismiss && (
 				<IconButton
@@ -64,13 +68,14 @@ export function ScanCard({
 
 const styles = StyleSheet.create({
 	card: {
-		gap: 12,
-		padding: space.medium,
+		gap: space.small,
+		paddingVertical: 12,
+		paddingHorizontal: space.medium,
 		borderRadius: RADIUS,
 		borderWidth: 2,
 	},
 	text: { gap: space.hair },
 	verdict: { flexDirection: "row", alignItems: "center", gap: space.small },
 	besideDismiss: { paddingRight: space.huge },
-	dismiss: { position: "absolute", top: space.hair, right: space.hair },
+	dismiss: { position: "absolute", top: 0, right: space.hair },
 });

@@ -1,35 +1,21 @@
-import CameraOff from "lucide-react-native/icons/camera-off";
+import Barcode from "lucide-react-native/icons/barcode";
 import ImageIcon from "lucide-react-native/icons/image";
 import Keyboard from "lucide-react-native/icons/keyboard";
 import { Children, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import {
-	DevicePicker,
-	type DevicePickerProps,
-} from "@/components/scan/DevicePicker";
-import { LensControls } from "@/components/scan/LensControls";
-import { ScanCamera, type ScanCameraProps } from "@/components/scan/ScanCamera";
+import { DevicePicker } from "@/components/scan/DevicePicker";
+import { NoCamera } from "@/components/scan/NoCamera";
+import { ScanCamera } from "@/components/scan/ScanCamera";
+import { ScanChoices } from "@/components/scan/ScanChoices";
+import { ScanControl } from "@/components/scan/ScanControl";
+import type { ScanControls } from "@/components/scan/useScanControls";
 import { Viewfinder } from "@/components/scan/Viewfinder";
-import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
+import { Panel } from "@/components/ui/Panel";
 import { SpokenText } from "@/components/ui/SpokenText";
 import { ToastSlot } from "@/components/ui/Toast";
 import { CONTENT_WIDTH, colors, space } from "@/constants/theme";
-
-export type ScanControls = ScanCameraProps & {
-	camera: "off" | "on" | "denied" | "failed";
-	isReadingPhoto: boolean;
-	/** Present while the user types an ID. */
-	typing: DevicePickerProps | undefined;
-	onFromPhoto: () => void;
-	onTypeId: () => void;
-	onOpenSettings: () => void;
-	onRetry: () => void;
-};
 
 type ScanViewProps = {
 	title: string;
@@ -37,7 +23,11 @@ type ScanViewProps = {
 	onBack: () => void;
 	/** Stands under the title. */
 	status?: ReactNode;
-	/** What the last scan found. */
+	/** One more `ScanControl`, at the end of the row. */
+	extraControl?: ReactNode;
+	/** Stays above the row of controls while the rest scrolls. */
+	footer?: ReactNode;
+	/** What the last scan found. It stands under the window, never over it. */
 	children?: ReactNode;
 };
 
@@ -47,10 +37,12 @@ export function ScanView({
 	controls,
 	onBack,
 	status,
+	extraControl,
+	footer,
 	children,
 }: ScanViewProps) {
 	const insets = useSafeAreaInsets();
-	const { camera, lens, typing } = controls;
+	const { camera, lens, typing, choosing, readsBarcodes } = controls;
 	const hasLens = camera === "on" || camera === "off";
 	const hasCard = Children.toArray(children).length > 0;
 	return (
@@ -61,22 +53,21 @@ export function ScanView({
 			</Band>
 			<View style={styles.middle}>
 				<ScrollView bounces={false} contentContainerStyle={styles.scrolling}>
-					{status ? <Band>{status}</Band> : null}
+					{status ? <Band style={styles.aboveWindow}>{status}</Band> : null}
 					{hasLens ? (
 						<Viewfinder lens={lens} />
 					) : (
-						<NoCamera controls={controls} isBrief={hasCard} />
+						<NoCamera reader={controls} isBrief={hasCard} />
 					)}
-					<Band>
+					<Band style={styles.belowWindow}>
 						{children}
 						{hasLens && !hasCard && (
 							<SpokenText variant="note" centered>
 								{controls.isReadingPhoto
-									? "Looking for a label in the picture…"
-									: "Point at a QR label.\nIf it is blurry, move back and zoom in."}
+									? "Looking for a code in the picture…"
+									: `Point at a QR label${readsBarcodes ? " or a barcode" : ""}.\nIf it is blurry, move back and zoom in.`}
 							</SpokenText>
 						)}
-						{hasLens && <LensControls lens={lens} />}
 					</Band>
 				</ScrollView>
 				<ToastSlot />
@@ -84,29 +75,40 @@ export function ScanView({
 			<Band
 				style={{
 					paddingTop: space.small,
-					paddingBottom: insets.bottom + space.medium,
+					paddingBottom: insets.bottom + space.small,
 				}}
 			>
-				<ButtonRow>
-					<Button
-						tone="plain"
+				{footer}
+				<View style={styles.controls}>
+					<ScanControl
 						label="From photo"
 						icon={ImageIcon}
 						isBusy={controls.isReadingPhoto}
 						onPress={controls.onFromPhoto}
-						style={styles.wayIn}
 					/>
-					<Button
-						tone="plain"
+					<ScanControl
 						label="Type the ID"
 						icon={Keyboard}
 						disabled={controls.isReadingPhoto}
 						onPress={controls.onTypeId}
-						style={styles.wayIn}
 					/>
-				</ButtonRow>
+					<ScanControl
+						label="Barcodes"
+						icon={Barcode}
+						isOn={readsBarcodes}
+						onPress={controls.onBarcodes}
+					/>
+					{extraControl}
+				</View>
 			</Band>
 			{typing && <DevicePicker title="Type the ID" {...typing} />}
+			{choosing && (
+				<Panel title="Which one?" onClose={choosing.onClose}>
+					<View>
+						<ScanChoices {...choosing} />
+					</View>
+				</Panel>
+			)}
 		</View>
 	);
 }
@@ -122,58 +124,13 @@ function Band({ style, isFlush, children }: BandProps) {
 	);
 }
 
-type NoCameraProps = { controls: ScanControls; isBrief: boolean };
-
-function NoCamera({ controls, isBrief }: NoCameraProps) {
-	const { camera, lens } = controls;
-	const { action, onPress, ...words } =
-		camera === "denied"
-			? {
-					title: "The camera is not allowed",
-					message:
-						"The camera reads the QR labels on your equipment. Allow it in system settings, or scan a saved picture, or type the ID.",
-					action: "Open settings",
-					onPress: controls.onOpenSettings,
-				}
-			: {
-					title: "The camera did not start",
-					message:
-						"Another app may be using it. You can still scan a saved picture, or type the ID.",
-					action: "Try again",
-					onPress: controls.onRetry,
-				};
-	const buttons = [
-		<Button key="mend" label={action} onPress={onPress} />,
-		camera === "failed" && (
-			<Button
-				key="flip"
-				tone="plain"
-				label={lens.isFront ? "Use back camera" : "Use front camera"}
-				onPress={lens.onFlip}
-			/>
-		),
-	];
-	return (
-		<View style={styles.noCamera}>
-			{isBrief ? (
-				<View style={[styles.column, styles.gutter, styles.aboveCard]}>
-					<AppText centered>{words.title}</AppText>
-					<ButtonRow>{buttons}</ButtonRow>
-				</View>
-			) : (
-				<EmptyState icon={CameraOff} {...words}>
-					{buttons}
-				</EmptyState>
-			)}
-		</View>
-	);
-}
-
 const styles = StyleSheet.create({
 	screen: { flex: 1, backgroundColor: colors.screen },
 	middle: { flex: 1 },
 	scrolling: { flexGrow: 1 },
 	band: { backgroundColor: colors.scrim },
+	aboveWindow: { paddingBottom: space.small },
+	belowWindow: { paddingTop: space.small },
 	column: {
 		width: "100%",
 		maxWidth: CONTENT_WIDTH,
@@ -181,7 +138,5 @@ const styles = StyleSheet.create({
 		gap: space.small,
 	},
 	gutter: { paddingHorizontal: space.medium },
-	aboveCard: { paddingVertical: space.small },
-	noCamera: { flexGrow: 1, justifyContent: "center" },
-	wayIn: { paddingHorizontal: space.small },
+	controls: { flexDirection: "row", flexWrap: "wrap", gap: 2 },
 });

@@ -2,19 +2,37 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
+import { LensControls } from "@/components/scan/LensControls";
 import type { Lens } from "@/components/scan/useLens";
-import { colors, RADIUS, space } from "@/constants/theme";
+import { colors, RADIUS, space, TOUCH_SIZE } from "@/constants/theme";
 
 type ViewfinderProps = { lens: Lens };
 
 const LARGEST_SIDE = 264;
+/** The corner buttons stand in margins this wide, beside the window. */
+const MARGIN = TOUCH_SIZE + 2 * space.small;
+const SMALLEST_HEIGHT = 120;
+/** Any lower, and the slider gives its room to the window. A pinch still zooms. */
+const HEIGHT_FOR_SLIDER = SMALLEST_HEIGHT + MARGIN;
 /** Spreading two fingers this many times apart crosses the whole zoom range. */
 const FULL_PINCH = 5;
+/** Lighter than the bands that carry text, so that the picture stays clear. */
+const MASK = `${colors.screen}59`;
 const STROKE = 4;
 
-/** A dimmed mask with a rounded window, which zooms when pinched. It guides the aim: the whole picture is scanned. */
+/** A light mask with a rounded window, and the lens's controls around it. It guides the aim: the whole picture is scanned. */
 export function Viewfinder({ lens }: ViewfinderProps) {
-	const [side, setSide] = useState(0);
+	const [size, setSize] = useState<{ width: number; height: number }>();
+	const hasSlider = !size || size.height >= HEIGHT_FOR_SLIDER;
+	const side = size
+		? Math.floor(
+				Math.min(
+					size.width - 2 * MARGIN,
+					size.height - space.medium - (hasSlider ? MARGIN : 0),
+					LARGEST_SIDE,
+				),
+			)
+		: 0;
 	const zoomAt = (scale: number) =>
 		lens.savedZoom + Math.log(scale) / Math.log(FULL_PINCH);
 	const pinch = Gesture.Pinch()
@@ -23,17 +41,11 @@ export function Viewfinder({ lens }: ViewfinderProps) {
 		.onEnd(({ scale }) => lens.onZoomEnd(zoomAt(scale)));
 
 	return (
-		<GestureDetector gesture={pinch} touchAction="pan-y">
-			<View
-				style={styles.finder}
-				onLayout={({ nativeEvent: { layout } }) => {
-					const room = Math.min(
-						layout.width * 0.7,
-						layout.height - space.medium,
-					);
-					setSide(Math.floor(Math.min(room, LARGEST_SIDE)));
-				}}
-			>
+		<View
+			style={styles.finder}
+			onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+		>
+			<GestureDetector gesture={pinch} touchAction="pan-y">
 				<View style={StyleSheet.absoluteFill}>
 					<View style={styles.dim} />
 					<View style={styles.row}>
@@ -41,10 +53,11 @@ export function Viewfinder({ lens }: ViewfinderProps) {
 						{side > 0 && <Window side={side} />}
 						<View style={styles.dim} />
 					</View>
-					<View style={styles.dim} />
+					<View style={[styles.dim, hasSlider && styles.underSlider]} />
 				</View>
-			</View>
-		</GestureDetector>
+			</GestureDetector>
+			<LensControls lens={lens} hasSlider={hasSlider} />
+		</View>
 	);
 }
 
@@ -55,13 +68,13 @@ function Window({ side }: { side: number }) {
 	const arm = side / 10;
 	const turned = (angle: number) => `rotate(${angle} ${side / 2} ${side / 2})`;
 	return (
-		<Svg aria-hidden width={side} height={side}>
+		<Svg aria-hidden testID="scan-window" width={side} height={side}>
 			{[0, 90, 180, 270].flatMap((angle) => [
 				<Path
 					key={`corner ${angle}`}
 					transform={turned(angle)}
 					d={`M0 0V${radius}A${radius} ${radius} 0 0 1 ${radius} 0Z`}
-					fill={colors.scrim}
+					fill={MASK}
 				/>,
 				<Path
 					key={`bracket ${angle}`}
@@ -78,7 +91,8 @@ function Window({ side }: { side: number }) {
 }
 
 const styles = StyleSheet.create({
-	finder: { flexGrow: 1, minHeight: 80, overflow: "hidden" },
+	finder: { flexGrow: 1, minHeight: SMALLEST_HEIGHT, overflow: "hidden" },
 	row: { flexDirection: "row" },
-	dim: { flex: 1, backgroundColor: colors.scrim },
+	dim: { flex: 1, backgroundColor: MASK },
+	underSlider: { flexBasis: MARGIN },
 });

@@ -1,79 +1,96 @@
-import { useNavigation } from "@react-navigation/native";
-import attempt from "lodash/attempt";
-import { useEffect, useRef, useState } from "react";
-import type { ScanControls } from "@/components/scan/ScanView";
-import { useLens } from "@/components/scan/useLens";
+import { useState } from "react";
+import { z } from "zod";
+import type { DevicePickerProps } from "@/components/scan/DevicePicker";
+import type { ScanChoicesProps } from "@/components/scan/ScanChoices";
+import {
+	type CodeReader,
+	useCodeReader,
+} from "@/components/scan/useCodeReader";
 import { ledger } from "@/config/ledger";
 import {
+	choicesAmong,
 	type Decoded,
-	interpretPicture,
-	interpretScan,
+	lookUpCode,
 	type Scan,
 	type ScanSource,
+	scanKey,
 } from "@/domain/scan";
-import { createScanGate } from "@/domain/scanGate";
-import { useCameraAccess } from "@/hooks/useCameraAccess";
-import { useJob } from "@/hooks/useJob";
+import type { CodesInView } from "@/domain/scanGate";
+import { useRemembered } from "@/hooks/useRemembered";
 import { suggestDevices } from "@/services/ledger/suggestDevices";
-import { dropCachedImage } from "@/services/platform/cachedImage";
-import { prepareDecoder } from "@/services/platform/decoder";
-import { pickImage } from "@/services/platform/pickImage";
-import { readCodesIn } from "@/services/platform/readImage";
+import { PICTURE_LIMIT } from "@/services/platform/readImage";
 import { useScanHolds } from "@/stores/scanHold";
-import { reportFailure, showToast } from "@/stores/toast";
+import { showToast } from "@/stores/toast";
 
-const interpret = (decoded: Decoded) =>
-	interpretScan(decoded, ledger.index.byQrId);
+export type ScanControls = CodeReader & {
+	/** Present while the user types an ID. */
+	typing: DevicePickerProps | undefined;
+	/** Present while the user picks among devices that share a code, or among a picture's codes. */
+	choosing: (ScanChoicesProps & { onClose: () => void }) | undefined;
+	onTypeId: () => void;
+	onBarcodes: () => void;
+};
 
-/** Calls `onScan` once for each label that the camera or a picked photo shows, and for each typed ID. */
+// Off at first: Android reports one code for each frame, so a maker's barcode can hide the label beside it.
+const BARCODES = z.boolean().catch(false);
+
+const lookUp = (codes: Decoded[]) =>
+	codes.flatMap((code) => lookUpCode(code, ledger.index));
+
+const isAmong = (scan: Scan, codes: Decoded[]) =>
+	lookUp(codes).some((other) => scanKey(other) === scanKey(scan));
+
+/**
+ * Calls `onScan` once for each label that the camera or a picked photo shows, and for each typed ID, with no wait.
+ * Where devices share a code, the user first picks one.
+ *
+ * Given `onSight`, the camera gathers each frame's codes. Only a lone device that has just come into view then goes
+ * to `onScan`. Whatever else it sees goes to `onSight`, whenever that changes, as do a picture's several codes.
+ */
 export function useScanControls(
 	onScan: (scan: Scan, source: ScanSource) => void,
+	onSight?: (scans: Scan[]) => void,
 ): ScanControls {
-	const navigation = useNavigation();
-	const { access, isInFront, openSettings } = useCameraAccess();
-	const lens = useLens();
-	const [hasDecoder, setHasDecoder] = useState(false);
-	const [hasFailed, setFailed] = useState(false);
+	const [readsBarcodes, setBarcodes] = useRemembered(
+		"camera.barcodes",
+		BARCODES,
+	);
 	const [isTyping, setTyping] = useState(false);
+	const [choice, setChoice] = useState<{ scans: Scan[]; source: ScanSource }>();
 	const isHeld = useScanHolds((holds) => holds > 0);
-	const [gate] = useState(createScanGate);
-	const photoJob = useJob();
 
-	const isWanted =
-		access === "granted" && hasDecoder && isInFront && !photoJob.isBusy;
-	const isListening = isWanted && !hasFailed && !isTyping && !isHeld;
-	// The browser's camera keeps the first callback that it was given.
-	const latest = useRef({ onScan, isListening });
-	latest.current = { onScan, isListening };
-
-	useEffect(() => {
-		prepareDecoder().then(() => setHasDecoder(true), reportFailure);
-	}, []);
-
-	// Coming back to the screen, or flipping, gives a camera that failed another try.
-	useEffect(() => setFailed(false), [isInFront, lens.isFront]);
-
-	useEffect(() => {
-		if (!isListening) return;
-		gate.resume(Date.now());
-		return () => gate.forgetPassed(Date.now());
-	}, [isListening, gate]);
-
-	async function scanPhoto() {
-		const image = await pickImage();
-		if (!image) return;
-		const codes = await readCodesIn(
-			image.uri,
-			(code) => interpret(code).kind === "device",
-		).finally(() => attempt(dropCachedImage, image.uri));
-		if (!navigation.isFocused()) return;
-		const { scan, labels } = interpretPicture(codes.map(interpret));
-		latest.current.onScan(scan, "photo");
-		if (labels > 1)
-			showToast(
-				`The picture shows ${labels} labels, and one was used. Crop it to use another.`,
-			);
+	function offer(scans: Scan[], source: ScanSource) {
+		const [scan, another] = scans;
+		if (scan && !another) onScan(scan, source);
+		else if (onSight) onSight(scans);
+		else setChoice({ scans, source });
 	}
+
+	function onCode(code: Decoded, earlier: Decoded[]) {
+		const scans = lookUp([code]);
+		// A device's label and its serial, side by side, are one showing of it.
+		if (!scans.every((scan) => isAmong(scan, earlier))) offer(scans, "camera");
+	}
+
+	function onView({ codes, earlier }: CodesInView) {
+		const scans = choicesAmong(lookUp(codes));
+		const [scan, another] = scans;
+		if (scan?.kind === "device" && !another && !isAmong(scan, earlier))
+			onScan(scan, "camera");
+		else onSight?.(scans);
+	}
+
+	const reader = useCodeReader({
+		readsBarcodes,
+		isPaused: isTyping || isHeld || choice !== undefined,
+		onCode,
+		onView: onSight && onView,
+		onPicture(codes) {
+			offer(choicesAmong(lookUp(codes)), "photo");
+			if (PICTURE_LIMIT && codes.length === 0) showToast(PICTURE_LIMIT);
+		},
+		isWanted: (code) => lookUp([code])[0]?.kind === "device",
+	});
 
 	function finishTyping(scan: Scan) {
 		setTyping(false);
@@ -81,16 +98,7 @@ export function useScanControls(
 	}
 
 	return {
-		camera:
-			access === "denied"
-				? "denied"
-				: hasFailed
-					? "failed"
-					: isWanted
-						? "on"
-						: "off",
-		lens,
-		isReadingPhoto: photoJob.isBusy,
+		...reader,
 		typing: isTyping
 			? {
 					suggest: (typed) => suggestDevices(ledger, typed),
@@ -99,17 +107,15 @@ export function useScanControls(
 					onClose: () => setTyping(false),
 				}
 			: undefined,
-		onFrame(decoded) {
-			// Frames still arrive just after a scan has opened another screen.
-			if (!latest.current.isListening || !navigation.isFocused()) return;
-			if (gate.admits(decoded, Date.now()))
-				latest.current.onScan(interpret(decoded), "camera");
+		choosing: choice && {
+			scans: choice.scans,
+			onPick(scan) {
+				setChoice(undefined);
+				onScan(scan, choice.source);
+			},
+			onClose: () => setChoice(undefined),
 		},
-		onCameraReady: () => gate.resume(Date.now()),
-		onCameraError: () => setFailed(true),
-		onRetry: () => setFailed(false),
-		onFromPhoto: () => void photoJob.run(scanPhoto),
 		onTypeId: () => setTyping(true),
-		onOpenSettings: openSettings,
+		onBarcodes: () => setBarcodes(!readsBarcodes),
 	};
 }

@@ -22,3 +22,15 @@ test("a whole serial comes before partial matches, and the rest are counted", ()
 	]);
 	expect(devices.length + more).toBe(ledger.list.search("10").length);
 });
+
+test.each(["EQ-42", "EQ000042", "eq 42", "ＥＱ－４２", "eq-000042"])(
+	"%s lists EQ-000042 first, as the exact match",
+	(typed) => {
+		const { devices, exact } = suggestDevices(ledger, typed);
+		expect([devices[0].qrId, exact.qrId]).toEqual(["EQ-000042", "EQ-000042"]);
+	},
+);
+
+test.each(["10", "EQ-0000", "XY-42"])("%s has no exact match", (typed) => {
+	expect(suggestDevices(ledger, typed).exact).toBeUndefined();
+});

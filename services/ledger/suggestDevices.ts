@@ -1,32 +1,65 @@
+import uniq from "lodash/uniq";
 import type { Device } from "@/domain/device";
-import { nextQrId } from "@/domain/qrId";
+import { nextQrId, qrKey } from "@/domain/qrId";
 import type { Ledger } from "@/services/ledger/ledger";
-import { narrow } from "@/utils/text";
 
 const SHOWN = 12;
 
-/** The devices that typed text may mean, the surest first, and how many more match. */
-export function suggestDevices(
-	{ index, list, settings }: Ledger,
-	typed: string,
-): { devices: Device[]; more: number } {
-	const text = narrow(typed).trim().toLowerCase();
+export type Suggestions = {
+	/** The surest first. */
+	devices: Device[];
+	/** How many more match. */
+	more: number;
+	/** The one device that the text names in full, if there is just one. */
+	exact: Device | undefined;
+};
+
+/** An ID as people say it: `EQ-000042`, `EQ-42` and `eq000042` are all `eq42`. */
+const spokenId = (text: string) =>
+	qrKey(text)
+		.replace(/(^|\D)0+(?=\d)/g, "$1")
+		.replace(/[\s\p{P}]/gu, "");
+
+function respelled({ index, store, settings }: Ledger, key: string): Device[] {
+	const number = /(\d+)$/.exec(spokenId(key))?.[1];
+	if (number === undefined) return [];
 	// "42" is how people read out EQ-000042.
-	const numbered =
-		/^\d+$/.test(text) &&
-		nextQrId({ ...settings(), lastQrSeq: Number(text) - 1 }, () => false).qrId;
-	const byId = [typed, text, numbered].flatMap(
-		(qrId) => (qrId && index.byQrId(qrId)) || [],
-	);
+	if (/^\d+$/.test(key)) {
+		const counter = { ...settings(), lastQrSeq: Number(key) - 1 };
+		const device = index.byQrId(nextQrId(counter, () => false).qrId);
+		return device ? [device] : [];
+	}
+	const [spoken, lastDigit] = [spokenId(key), number.slice(-1)];
+	return store
+		.list("devices")
+		.filter(
+			({ qrId }) => qrId.endsWith(lastDigit) && spokenId(qrId) === spoken,
+		);
+}
+
+/** The devices that typed text may mean. */
+export function suggestDevices(ledger: Ledger, typed: string): Suggestions {
+	const { index, list } = ledger;
+	const key = qrKey(typed);
+	const holder = index.byQrId(typed);
+	const byId = holder ? [holder] : [];
+	const bySpokenId = respelled(ledger, key);
+	const [bySerial, byMac] = [index.bySerial(typed), index.byMac(typed)];
 	const matches = list.search(typed).map(({ device }) => device);
-	const isTyped = (field: string | null) =>
-		field?.length === text.length && field.toLowerCase() === text;
-	const exact = matches.filter(
-		({ name, serial }) => isTyped(name) || isTyped(serial),
+	const byName = matches.filter(
+		({ name }) => name.length === key.length && name.toLowerCase() === key,
 	);
-	const ranked = [...new Set([...byId, ...exact, ...matches])];
+	const named = uniq([
+		...byId,
+		...bySpokenId,
+		...bySerial,
+		...byMac,
+		...byName,
+	]);
+	const ranked = uniq([...named, ...matches]);
 	return {
 		devices: ranked.slice(0, SHOWN),
 		more: Math.max(0, ranked.length - SHOWN),
+		exact: holder ?? (named.length === 1 ? named[0] : undefined),
 	};
 }

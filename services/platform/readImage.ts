@@ -1,5 +1,6 @@
 import { scanFromURLAsync } from "expo-camera";
-import type { Decoded } from "@/domain/scan";
+import { Platform } from "react-native";
+import { BARCODE_TYPES, type Decoded, symbologyOf } from "@/domain/scan";
 import { withFullContrast } from "@/services/platform/contrast";
 import { prepareDecoder } from "@/services/platform/decoder";
 import {
@@ -8,6 +9,11 @@ import {
 	type PictureView,
 } from "@/services/platform/picture";
 import { Refusal } from "@/utils/failure";
+
+/** What to add where a picture gave nothing of use. */
+export const PICTURE_LIMIT = Platform.select({
+	ios: "In a saved picture, this phone reads QR codes only. Scan a barcode with the camera.",
+});
 
 const QUICK_SIDE = 1280;
 const TILE_SIDE = 2400;
@@ -44,7 +50,7 @@ const refuse = (message: string) => (): never => {
 };
 
 const decode = (uri: string): Promise<Decoded[]> =>
-	scanFromURLAsync(uri, ["qr"]).catch(
+	scanFromURLAsync(uri, ["qr", ...BARCODE_TYPES]).catch(
 		refuse(
 			"This phone could not search the picture. Scan with the camera, or type the ID.",
 		),
@@ -56,7 +62,7 @@ async function decodeRelit(uri: string): Promise<Decoded[]> {
 }
 
 /**
- * The QR codes in a saved picture; none is an empty list, and a picture that cannot be opened is a refusal.
+ * The codes in a saved picture; none is an empty list, and a picture that cannot be opened is a refusal.
  * A quick look at a large picture is enough only if it finds a code that `isWanted`.
  */
 export async function readCodesIn(
@@ -67,24 +73,24 @@ export async function readCodesIn(
 	const picture = await openPicture(uri).catch(
 		refuse("This picture could not be opened. Choose a JPEG or PNG photo."),
 	);
-	async function firstFind(views: PictureView[], read: typeof decode) {
+	const codes: Decoded[] = [];
+	// A maker's barcode reads easily, and must not end the search for a small label beside it.
+	const isDone = () =>
+		codes.some((code) => symbologyOf(code) === "qr" || isWanted(code));
+	async function search(views: PictureView[], read: typeof decode) {
 		for (const view of views) {
-			if (Math.min(view.width, view.height) * view.scale < 1) continue;
-			const codes = await picture.withCopy(view, read);
-			if (codes.length > 0) return codes;
+			if (isDone()) return;
+			if (Math.min(view.width, view.height) * view.scale >= 1)
+				codes.push(...(await picture.withCopy(view, read)));
 		}
-		return undefined;
 	}
 	try {
 		const { first, rescaled, relit } = viewsOf(picture);
-		const codes = (first && (await firstFind([first], decode))) ?? [];
+		if (first) await search([first], decode);
 		if (!codes.some(isWanted)) codes.push(...(await decode(uri)));
-		if (codes.length > 0) return codes;
-		return (
-			(await firstFind(rescaled, decode)) ??
-			(await firstFind(relit, decodeRelit)) ??
-			[]
-		);
+		await search(rescaled, decode);
+		await search(relit, decodeRelit);
+		return codes;
 	} finally {
 		picture.close();
 	}
