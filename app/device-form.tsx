@@ -45,6 +45,7 @@ const FIELDS_IN_VIEW = 6;
 function newDeviceFor({
 	likeDeviceId = "",
 	qrId,
+	serial,
 	seenInRound,
 }: Params): DeviceInput {
 	const original = ledger.store.get("devices", likeDeviceId);
@@ -52,6 +53,7 @@ function newDeviceFor({
 	return {
 		...BLANK_INPUT,
 		qrId: qrId ?? null,
+		serial: serial ?? null,
 		location: seenInRound?.foundAt ?? null,
 		usefulLifeYears: ledger.settings().defaultLife[BLANK_INPUT.type],
 	};

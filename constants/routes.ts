@@ -22,6 +22,8 @@ export type StackRoutes = {
 		likeDeviceId?: string;
 		/** A new device takes this scanned ID. */
 		qrId?: string;
+		/** A new device takes this scanned serial. */
+		serial?: string;
 		/** How the open round saw that ID. The new device then joins the round checked. */
 		seenInRound?: Sighting;
 	};

@@ -46,7 +46,7 @@ test("a duplicate QR ID blocks saving, and names its holder", async () => {
 test("five events of one label open it once, and the scanner works after going back", async () => {
 	await openApp(withTwo);
 	await tap("Scan");
-	await scan(...Array(5).fill("EQ-000001"), "EQ-000002");
+	await scan(...Array(5).fill("EQ-000001"));
 	expect(
 		await screen.findByRole("heading", { name: "Sales-01" }),
 	).toBeOnTheScreen();

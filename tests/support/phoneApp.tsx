@@ -51,5 +51,7 @@ export async function scan(...events: (string | object)[]) {
 			onBarcodeScanned(
 				typeof event === "string" ? { type: "qr", data: event } : event,
 			);
+		// The Scanner waits this long at most for a frame's other codes.
+		await new Promise((resolve) => setTimeout(resolve, 30));
 	});
 }
