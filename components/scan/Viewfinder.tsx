@@ -6,7 +6,11 @@ import { LensControls } from "@/components/scan/LensControls";
 import type { Lens } from "@/components/scan/useLens";
 import { colors, RADIUS, space, TOUCH_SIZE } from "@/constants/theme";
 
-type ViewfinderProps = { lens: Lens };
+type ViewfinderProps = {
+	lens: Lens;
+	/** The window is shaped for a barcode. */
+	isWide?: boolean;
+};
 
 const LARGEST_SIDE = 264;
 /** The corner buttons stand in margins this wide, beside the window. */
@@ -21,18 +25,18 @@ const MASK = `${colors.screen}59`;
 const STROKE = 4;
 
 /** A light mask with a rounded window, and the lens's controls around it. It guides the aim: the whole picture is scanned. */
-export function Viewfinder({ lens }: ViewfinderProps) {
+export function Viewfinder({ lens, isWide }: ViewfinderProps) {
 	const [size, setSize] = useState<{ width: number; height: number }>();
 	const hasSlider = !size || size.height >= HEIGHT_FOR_SLIDER;
-	const side = size
-		? Math.floor(
-				Math.min(
-					size.width - 2 * MARGIN,
-					size.height - space.medium - (hasSlider ? MARGIN : 0),
-					LARGEST_SIDE,
-				),
-			)
-		: 0;
+	const across = Math.floor(
+		Math.min((size?.width ?? 0) - 2 * MARGIN, LARGEST_SIDE),
+	);
+	const down = Math.floor(
+		Math.min(
+			(size?.height ?? 0) - space.medium - (hasSlider ? MARGIN : 0),
+			across,
+		),
+	);
 	const zoomAt = (scale: number) =>
 		lens.savedZoom + Math.log(scale) / Math.log(FULL_PINCH);
 	const pinch = Gesture.Pinch()
@@ -50,7 +54,9 @@ export function Viewfinder({ lens }: ViewfinderProps) {
 					<View style={styles.dim} />
 					<View style={styles.row}>
 						<View style={styles.dim} />
-						{side > 0 && <Window side={side} />}
+						{down > 0 && (
+							<Window width={isWide ? across : down} height={down} />
+						)}
 						<View style={styles.dim} />
 					</View>
 					<View style={[styles.dim, hasSlider && styles.underSlider]} />
@@ -61,24 +67,29 @@ export function Viewfinder({ lens }: ViewfinderProps) {
 	);
 }
 
-function Window({ side }: { side: number }) {
-	const radius = Math.min(RADIUS, side / 5);
+function Window({ width, height }: { width: number; height: number }) {
+	const radius = Math.min(RADIUS, height / 5);
 	const edge = STROKE / 2;
 	const bend = radius - edge;
-	const arm = side / 10;
-	const turned = (angle: number) => `rotate(${angle} ${side / 2} ${side / 2})`;
+	const arm = height / 10;
+	const mirrors = [
+		"scale(1 1)",
+		`translate(${width} 0) scale(-1 1)`,
+		`translate(0 ${height}) scale(1 -1)`,
+		`translate(${width} ${height}) scale(-1 -1)`,
+	];
 	return (
-		<Svg aria-hidden testID="scan-window" width={side} height={side}>
-			{[0, 90, 180, 270].flatMap((angle) => [
+		<Svg aria-hidden testID="scan-window" width={width} height={height}>
+			{mirrors.flatMap((mirror) => [
 				<Path
-					key={`corner ${angle}`}
-					transform={turned(angle)}
+					key={`corner ${mirror}`}
+					transform={mirror}
 					d={`M0 0V${radius}A${radius} ${radius} 0 0 1 ${radius} 0Z`}
 					fill={MASK}
 				/>,
 				<Path
-					key={`bracket ${angle}`}
-					transform={turned(angle)}
+					key={`bracket ${mirror}`}
+					transform={mirror}
 					d={`M${edge} ${radius + arm}v${-arm}a${bend} ${bend} 0 0 1 ${bend} ${-bend}h${arm}`}
 					fill="none"
 					stroke={colors.link}
