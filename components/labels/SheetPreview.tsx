@@ -5,7 +5,7 @@ import { TouchArea } from "@/components/ui/Touchable";
 import { colors, space } from "@/constants/theme";
 import { cellAt, labelsPerSheet, type Stock } from "@/domain/labelStock";
 
-type SheetPreviewProps = {
+export type SheetPreviewProps = {
 	stock: Stock;
 	skipped: number;
 	/** Of the labels in order, as far as they have been drawn. */

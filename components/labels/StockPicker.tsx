@@ -1,14 +1,21 @@
 import chunk from "lodash/chunk";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { Segments } from "@/components/ui/Segments";
 import { Touchable } from "@/components/ui/Touchable";
 import { colors, space } from "@/constants/theme";
 import {
+	isRoll,
 	labelsPerSheet,
-	STOCK_KEYS,
+	ROLL_KEYS,
+	SHEET_KEYS,
 	STOCKS,
+	type Stock,
 	type StockKey,
+	sizeInWords,
+	usualSheetOn,
 } from "@/domain/labelStock";
+import { regionPaper } from "@/services/platform/regionPaper";
 
 type StockPickerProps = {
 	value: StockKey;
@@ -16,39 +23,65 @@ type StockPickerProps = {
 	onChoose: (key: StockKey) => void;
 };
 
+const FORMS = [
+	{ value: "sheets", label: "Sheets" },
+	{ value: "rolls", label: "Rolls and tapes" },
+] as const;
+
+const factsOf = (stock: Stock) => [
+	sizeInWords(stock.label),
+	stock.label.head
+		? `${stock.paper.name} at ${stock.label.head.dpi} dpi`
+		: `${labelsPerSheet(stock)} on ${stock.paper.name}`,
+];
+
+/** A user has an office printer or a label printer, so only the stocks for one of them show. */
 export function StockPicker({ value, disabled, onChoose }: StockPickerProps) {
+	const form = isRoll(STOCKS[value]) ? "rolls" : "sheets";
+	const keys: readonly StockKey[] = form === "rolls" ? ROLL_KEYS : SHEET_KEYS;
 	return (
-		<View role="radiogroup" aria-label="Label stock" style={styles.grid}>
-			{chunk(STOCK_KEYS, 2).map((pair) => (
-				<View key={pair[0]} style={styles.row}>
-					{pair.map((key) => {
-						const stock = STOCKS[key];
-						const { width, height } = stock.label;
-						const size = `${Math.round(width)} × ${Math.round(height)} mm`;
-						const sheet = `${labelsPerSheet(stock)} on ${stock.paper.name}`;
-						const isChosen = key === value;
-						return (
-							<Touchable
-								key={key}
-								role="radio"
-								aria-checked={isChosen}
-								label={`${stock.name}, ${size}, ${sheet}`}
-								disabled={disabled}
-								onPress={() => onChoose(key)}
-								style={[styles.stock, isChosen && styles.chosen]}
-							>
-								<AppText variant="label">{stock.name}</AppText>
-								<AppText
-									variant="caption"
-									color={isChosen ? colors.text : colors.onSelected}
+		<View style={styles.grid}>
+			<Segments
+				label="Form of stock"
+				options={FORMS.map((option) => ({ ...option, fill: colors.selected }))}
+				value={form}
+				onChoose={(next) => {
+					if (next === form || disabled) return;
+					onChoose(
+						next === "rolls" ? ROLL_KEYS[0] : usualSheetOn(regionPaper()),
+					);
+				}}
+			/>
+			<View role="radiogroup" aria-label="Label stock" style={styles.grid}>
+				{chunk(keys, 2).map((pair) => (
+					<View key={pair[0]} style={styles.row}>
+						{pair.map((key) => {
+							const stock = STOCKS[key];
+							const facts = factsOf(stock);
+							const isChosen = key === value;
+							return (
+								<Touchable
+									key={key}
+									role="radio"
+									aria-checked={isChosen}
+									label={[stock.name, ...facts].join(", ")}
+									disabled={disabled}
+									onPress={() => onChoose(key)}
+									style={[styles.stock, isChosen && styles.chosen]}
 								>
-									{`${size}\n${sheet}`}
-								</AppText>
-							</Touchable>
-						);
-					})}
-				</View>
-			))}
+									<AppText variant="label">{stock.name}</AppText>
+									<AppText
+										variant="caption"
+										color={isChosen ? colors.text : colors.onSelected}
+									>
+										{facts.join("\n")}
+									</AppText>
+								</Touchable>
+							);
+						})}
+					</View>
+				))}
+			</View>
 		</View>
 	);
 }
@@ -58,7 +91,7 @@ const styles = StyleSheet.create({
 	row: { flexDirection: "row", gap: space.small },
 	stock: {
 		flex: 1,
-		paddingHorizontal: space.medium,
+		paddingHorizontal: 12,
 		paddingVertical: space.small,
 		borderRadius: space.medium,
 		backgroundColor: colors.panel,

@@ -1,24 +1,14 @@
-import { getLocales } from "expo-localization";
 import { useState } from "react";
 import { z } from "zod";
-import { makeLabelPdf } from "@/components/labels/labelCode";
 import type { Label } from "@/domain/labelLayout";
-import { STOCK_KEYS, STOCKS } from "@/domain/labelStock";
+import { STOCK_KEYS, STOCKS, usualSheetOn } from "@/domain/labelStock";
+import { sharePdf } from "@/hooks/sharePdf";
 import { useJob } from "@/hooks/useJob";
 import { useRemembered } from "@/hooks/useRemembered";
-import { shareFile } from "@/services/platform/share";
-import { withProgress } from "@/stores/job";
-import { fileNameFrom } from "@/utils/text";
+import { loadLetterer } from "@/services/platform/drawLabel";
+import { regionPaper } from "@/services/platform/regionPaper";
 
-const LETTER_REGIONS = ["US", "CA", "MX"];
-
-const STOCK_KEY = z
-	.enum(STOCK_KEYS)
-	.catch(() =>
-		LETTER_REGIONS.includes(getLocales()[0].regionCode ?? "")
-			? "5160"
-			: "L7160",
-	);
+const STOCK_KEY = z.enum(STOCK_KEYS).catch(() => usualSheetOn(regionPaper()));
 
 /** The choices for a run of labels, and the job that shares it as a PDF. */
 export function useLabelSheet(labels: readonly Label[]) {
@@ -27,18 +17,10 @@ export function useLabelSheet(labels: readonly Label[]) {
 	const { isBusy, run } = useJob();
 	const stock = STOCKS[stockKey];
 
-	async function makeAndShare() {
-		const bytes = await withProgress("Making the PDF", async (onProgress) => {
-			const pdf = await makeLabelPdf({ labels, stock, skipped, onProgress });
-			await onProgress(1, 1);
-			return pdf;
-		});
-		await shareFile({
-			name: fileNameFrom(`labels ${stock.name}`, "pdf"),
-			mimeType: "application/pdf",
-			bytes,
-		});
-	}
+	const makeAndShare = () =>
+		sharePdf(`labels ${stock.name}`, async ({ writeSheets }, onProgress) =>
+			writeSheets({ labels, stock, skipped, onProgress }, await loadLetterer()),
+		);
 
 	return {
 		stockKey,

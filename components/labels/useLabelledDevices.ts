@@ -4,7 +4,7 @@ import { type Device, isActive } from "@/domain/device";
 import { SORT_ORDERS } from "@/domain/sort";
 import { useSettings } from "@/hooks/useLedger";
 import { useFilterWords, useListedDevices } from "@/hooks/useListedDevices";
-import { dotted } from "@/utils/text";
+import { countOf, dotted } from "@/utils/text";
 
 export type LabelledDevices = {
 	devices: readonly Device[];
@@ -13,6 +13,9 @@ export type LabelledDevices = {
 	/** Which devices these are, in the user's words. */
 	caption: string | undefined;
 };
+
+export const leftOut = (discarded: number) =>
+	`${countOf(discarded, "Discarded device")} left out`;
 
 function inUse(all: readonly Device[], caption?: string): LabelledDevices {
 	const devices = all.filter(isActive);

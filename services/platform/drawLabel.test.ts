@@ -7,7 +7,7 @@ import { STOCKS } from "@/domain/labelStock";
 import { drawLabel, loadLetterer } from "@/services/platform/drawLabel";
 import { opened } from "@/tests/support/phoneSkia";
 
-const LABEL = { name: "Sales-01", qrId: "EQ-000042" };
+const LABEL = { name: "Sales-01", qrId: "EQ-000042", serial: null };
 
 test("a label holds its ID's code in whole pixels, with a quiet zone", async () => {
 	const { width, height, at } = opened(await drawLabel(LABEL));
@@ -26,7 +26,7 @@ test("a label holds its ID's code in whole pixels, with a quiet zone", async () 
 	expect(wrong).toBe(0);
 });
 
-test("any name and ID stay inside their room on every stock, and no letter is cut through", async () => {
+test("any name, ID and serial stay inside their room on every stock, and no letter is cut through", async () => {
 	const letter = await loadLetterer();
 	const textOf = (maxLength: number) =>
 		fc
@@ -41,10 +41,11 @@ test("any name and ID stay inside their room on every stock, and no letter is cu
 		fc.property(
 			textOf(100),
 			fc.oneof(textOf(12), textOf(256)),
+			fc.option(textOf(40)),
 			stocks,
-			(name, qrId, { label }) => {
+			(name, qrId, serial, { label }) => {
 				const layout = labelLayout(label);
-				const { box, png } = letter({ name, qrId }, layout);
+				const { box, png } = letter({ name, qrId, serial }, layout);
 				expect(box.width).toBeLessThanOrEqual(layout.text.width);
 				expect(box.height).toBeLessThanOrEqual(layout.text.height);
 				const { width, height, at } = opened(png);
@@ -62,6 +63,26 @@ test("any name and ID stay inside their room on every stock, and no letter is cu
 			},
 		),
 		{ seed: 5, numRuns: 60 },
+	);
+});
+
+test.each(Object.values(STOCKS))(
+	"on $name, serials that differ at their end print differently",
+	async ({ label }) => {
+		const letter = await loadLetterer();
+		const inkOf = (serial: string) =>
+			letter({ ...LABEL, name: "Dell P2422H", serial }, labelLayout(label)).png;
+		expect(inkOf("CN-0F8KXD-74261-37A-1LWB")).not.toEqual(
+			inkOf("CN-0F8KXD-74261-37A-1LWC"),
+		);
+	},
+);
+
+test("a serial that does not fit whole is left out", async () => {
+	const letter = await loadLetterer();
+	const layout = labelLayout(STOCKS.L7651.label);
+	expect(letter({ ...LABEL, serial: "W".repeat(60) }, layout)).toEqual(
+		letter(LABEL, layout),
 	);
 });
 

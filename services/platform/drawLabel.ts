@@ -3,11 +3,13 @@ import {
 	type Label,
 	type LabelLayout,
 	labelLayout,
+	placeCode,
 	SINGLE_LABEL,
 } from "@/domain/labelLayout";
-import type { Size } from "@/domain/labelStock";
+import type { LabelSize } from "@/domain/labelStock";
+import { MM_PER_INCH } from "@/domain/paper";
 import { qrCodeOf } from "@/domain/qrCode";
-import type { Lettering } from "@/services/labels/sheet";
+import type { Ink } from "@/services/pdf/greyPng";
 import {
 	type Drawing,
 	greyPng,
@@ -20,7 +22,7 @@ const SINGLE_LABEL_PIXELS = 1200;
 
 async function labelDrawing(
 	label: Label,
-	size: Size,
+	size: LabelSize,
 	width: number,
 ): Promise<Drawing> {
 	const [Skia, typeset] = await Promise.all([loadSkia(), loadTypesetter()]);
@@ -30,17 +32,12 @@ async function labelDrawing(
 
 	function drawCode(canvas: SkCanvas) {
 		const code = qrCodeOf(label.qrId);
-		const side = pixels(layout.code.width);
 		// Whole pixels to a module keep every edge sharp.
-		const module = Math.max(1, Math.floor(side / code.size));
-		const slack = (side - module * code.size) >> 1;
+		const at = placeCode(layout.code, code.size, pixelsPerMm * MM_PER_INCH);
 		const ink = Skia.Paint();
 		canvas.save();
-		canvas.translate(
-			pixels(layout.code.x) + slack,
-			pixels(layout.code.y) + slack,
-		);
-		canvas.scale(module, module);
+		canvas.translate(pixels(at.x), pixels(at.y));
+		canvas.scale(pixels(at.module), pixels(at.module));
 		for (const { x, y, length } of code.runs)
 			canvas.drawRect({ x, y, width: length, height: 1 }, ink);
 		canvas.restore();
@@ -61,7 +58,7 @@ async function labelDrawing(
 	};
 }
 
-/** A device's label as a PNG: the code, the name and the ID, black on white. */
+/** A device's label as a PNG: the code, the name, the ID and the serial, black on white. */
 export async function drawLabel(label: Label): Promise<Uint8Array> {
 	return greyPng(
 		await loadSkia(),
@@ -69,10 +66,10 @@ export async function drawLabel(label: Label): Promise<Uint8Array> {
 	);
 }
 
-/** The address of a picture, `width` pixels wide, of a label as a sheet prints it. */
+/** The address of a picture, `width` pixels wide, of a label as a stock prints it. */
 export async function previewLabel(
 	label: Label,
-	size: Size,
+	size: LabelSize,
 	width: number,
 ): Promise<string> {
 	return greyPngUri(await loadSkia(), await labelDrawing(label, size, width));
@@ -81,7 +78,7 @@ export async function previewLabel(
 /** Gives the function that draws a label's text alone, for a sheet. */
 export async function loadLetterer() {
 	const [Skia, typeset] = await Promise.all([loadSkia(), loadTypesetter()]);
-	return (label: Label, layout: LabelLayout): Lettering => {
+	return (label: Label, layout: LabelLayout): Ink => {
 		const text = typeset(label, layout);
 		return { box: text.box, png: greyPng(Skia, text) };
 	};

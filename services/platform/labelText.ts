@@ -1,109 +1,79 @@
 import type { SkParagraph } from "@shopify/react-native-skia";
-import memoize from "lodash/memoize";
-import once from "lodash/once";
 import type { Label, LabelLayout } from "@/domain/labelLayout";
-import type { Box } from "@/domain/labelStock";
+import type { Box } from "@/domain/paper";
 import type { Drawing } from "@/services/platform/greyCanvas";
-import { loadFontUris, loadSkia } from "@/services/platform/skia";
-import { letScreenDraw } from "@/utils/letScreenDraw";
-import { wellFormed } from "@/utils/wellFormed";
+import { LINE_HEIGHT, loadLettering } from "@/services/platform/lettering";
 
-/** A label's name and ID, and where on the label they lie. Draw it once: that frees it. */
+/** A label's name, ID and serial, and where on the label they lie. Draw it once: that frees it. */
 type LabelText = Drawing & { box: Box };
 
 /** Pixels to the name's em: 300 to 490 dpi, by the label's size. */
 const EM = 44;
-const LINE_HEIGHT = 1.24;
 const ID_SIZE = 0.88 * EM;
 const SMALL_SIZE = 0.76 * EM;
+const SERIAL_SIZE = 0.7 * EM;
 /** However long the ID, the name keeps this many lines. */
 const NAME_LINES = 2;
-const GAP = 0.2 * EM;
+const SERIAL_LINES = 2;
+const GAP = Math.ceil(0.2 * EM);
 /** Room for accents and overhangs that reach outside their line. */
 const BLEED = 4;
 
 const linesIn = (height: number, fontSize: number) =>
-	Math.max(1, Math.floor(height / Math.ceil(fontSize * LINE_HEIGHT)));
+	Math.floor(height / Math.ceil(fontSize * LINE_HEIGHT));
+const heightOf = (paragraph: SkParagraph) => Math.ceil(paragraph.getHeight());
+const oneLine = (text: string) => text.replace(/\s+/g, " ");
 
-/** Gives the function that sets a label's text. What does not fit is first made smaller, then cut with an ellipsis. */
-export const loadTypesetter = once(async () => {
-	const [Skia, fontFamilies] = await Promise.all([loadSkia(), loadFontUris()]);
-	const fonts = Skia.TypefaceFontProvider.Make();
-	for (const uri of fontFamilies) {
-		const data = await Skia.Data.fromURI(uri);
-		await letScreenDraw();
-		const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(data);
-		if (typeface) fonts.registerFont(typeface, uri);
-	}
-	const color = Skia.Color("black");
-	// Reused: each builder looks its fonts up anew, and a browser never frees one.
-	const builderOf = memoize((maxLines: number) =>
-		Skia.ParagraphBuilder.Make({ maxLines, ellipsis: "…" }, fonts),
-	);
-
-	function paragraphOf(
-		text: string,
-		fontSize: number,
-		maxLines: number,
-		width: number,
-	): SkParagraph {
-		const builder = builderOf(maxLines);
-		builder.reset();
-		builder.pushStyle({
-			color,
-			fontFamilies,
-			fontSize,
-			// Bold, for the fonts that a phone falls back to.
-			fontStyle: { weight: 700 },
-			heightMultiplier: LINE_HEIGHT,
-			halfLeading: true,
-		});
-		builder.addText(wellFormed(text));
-		const paragraph = builder.build();
-		paragraph.layout(width);
-		return paragraph;
-	}
-
-	// Skia's first paragraph is slow, so it gets a turn of its own.
-	await letScreenDraw();
-	paragraphOf("EQ", EM, 1, 10 * EM).dispose();
-	await letScreenDraw();
+/**
+ * Gives the function that sets a label's text. A name or ID that does not fit is first made smaller, then cut with
+ * an ellipsis. The serial takes what room they leave, whole or not at all: like devices differ only at its end.
+ */
+export async function loadTypesetter() {
+	const paragraphOf = await loadLettering();
 
 	return (
-		{ name, qrId }: Label,
+		{ name, qrId, serial }: Label,
 		{ text: room, nameSize }: LabelLayout,
 	): LabelText => {
 		const pixelsPerMm = EM / nameSize;
 		const roomWidth = Math.floor(room.width * pixelsPerMm) - 2 * BLEED;
 		const roomHeight = Math.floor(room.height * pixelsPerMm) - 2 * BLEED;
 
-		function fitted(
-			text: string,
-			size: number,
-			lines: number,
-			mostLines: number,
-		) {
-			const usual = paragraphOf(text, size, lines + 1, roomWidth);
-			if (usual.getHeight() < (lines + 0.5) * size * LINE_HEIGHT) return usual;
-			usual.dispose();
-			return paragraphOf(text, SMALL_SIZE, mostLines, roomWidth);
+		const cut = (text: string, fontSize: number, lines: number) =>
+			paragraphOf(text, {
+				fontSize,
+				width: roomWidth,
+				maxLines: Math.max(1, lines),
+				isBold: true,
+			});
+
+		function whole(text: string, size: number, lines: number) {
+			const paragraph = cut(text, size, lines + 1);
+			if (paragraph.getHeight() < (lines + 0.5) * size * LINE_HEIGHT)
+				return paragraph;
+			paragraph.dispose();
+			return undefined;
 		}
 
-		const idLines = linesIn(roomHeight - GAP, SMALL_SIZE) - NAME_LINES;
-		const id = fitted(qrId, ID_SIZE, 1, Math.max(1, idLines));
-		const free = roomHeight - id.getHeight() - GAP;
-		const title = fitted(
-			name.replace(/\s+/g, " "),
-			EM,
-			linesIn(free, EM),
-			linesIn(free, SMALL_SIZE),
+		const id =
+			whole(qrId, ID_SIZE, 1) ??
+			cut(qrId, SMALL_SIZE, linesIn(roomHeight - GAP, SMALL_SIZE) - NAME_LINES);
+		const forName = roomHeight - heightOf(id) - GAP;
+		const title =
+			whole(oneLine(name), EM, linesIn(forName, EM)) ??
+			cut(oneLine(name), SMALL_SIZE, linesIn(forName, SMALL_SIZE));
+		const serialLines = Math.min(
+			SERIAL_LINES,
+			linesIn(forName - heightOf(title) - GAP, SERIAL_SIZE),
 		);
+		const serialLine =
+			serial && whole(`S/N\u00a0${oneLine(serial)}`, SERIAL_SIZE, serialLines);
+		const parts = serialLine ? [title, id, serialLine] : [title, id];
 
-		const idTop = Math.ceil(title.getHeight() + GAP);
-		const longest = Math.max(title.getLongestLine(), id.getLongestLine());
+		const longest = Math.max(...parts.map((part) => part.getLongestLine()));
+		const tall = parts.reduce((sum, part) => sum + GAP + heightOf(part), -GAP);
 		const width = Math.min(Math.ceil(longest), roomWidth) + 2 * BLEED;
-		const height =
-			Math.min(idTop + Math.ceil(id.getHeight()), roomHeight) + 2 * BLEED;
+		const height = Math.min(tall, roomHeight) + 2 * BLEED;
 		return {
 			width,
 			height,
@@ -114,11 +84,13 @@ export const loadTypesetter = once(async () => {
 				height: height / pixelsPerMm,
 			},
 			draw(canvas) {
-				title.paint(canvas, BLEED, BLEED);
-				id.paint(canvas, BLEED, BLEED + idTop);
-				title.dispose();
-				id.dispose();
+				let top = BLEED;
+				for (const part of parts) {
+					part.paint(canvas, BLEED, top);
+					top += heightOf(part) + GAP;
+					part.dispose();
+				}
 			},
 		};
 	};
-});
+}

@@ -1,9 +1,10 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
-import { NotoSansJP_700Bold } from "@expo-google-fonts/noto-sans-jp/700Bold";
+import { NotoSansJP_400Regular } from "@expo-google-fonts/noto-sans-jp/400Regular";
 import type { ImageInfo, SkCanvas } from "@shopify/react-native-skia";
 import once from "lodash/once";
 import { ownAsset } from "@/services/platform/ownAsset.web";
-import type { SkiaApi } from "@/services/platform/skia";
+import type { FontUris, SkiaApi } from "@/services/platform/skia";
 import { letScreenDraw } from "@/utils/letScreenDraw";
 
 const skiaWasm = () =>
@@ -25,10 +26,15 @@ export const loadSkia = once(async (): Promise<SkiaApi> => {
 });
 
 /** A browser lends Skia none of its fonts, so the build carries a Japanese one. */
-export const loadFontUris = () =>
-	Promise.all(
-		[Inter_700Bold, NotoSansJP_700Bold].map((font) => ownAsset(String(font))),
-	);
+export async function loadFontUris(): Promise<FontUris> {
+	const uriOf = (font: number) => ownAsset(String(font));
+	const [regular, bold, japanese] = await Promise.all([
+		uriOf(Inter_400Regular),
+		uriOf(Inter_700Bold),
+		uriOf(NotoSansJP_400Regular),
+	]);
+	return { regular, bold, others: [japanese] };
+}
 
 /** CanvasKit hands out colour only. Green stands for brightness. */
 export function readGrey(canvas: SkCanvas, info: ImageInfo) {

@@ -14,6 +14,13 @@ const PUBLISHED = {
 	L6009: [210, 297, 45.72, 21.17, 4, 12, 9.75, 21.41, 48.26, 21.17],
 };
 
+const devicesInUse = (count: number) =>
+	seededDevices(count).map((device) => ({
+		...device,
+		status: "InOperation" as const,
+		discardedOn: null,
+	}));
+
 const dots = (mm: number) => Math.round((mm * 300) / 25.4);
 const inkIn = (greys: Buffer) =>
 	greys.reduce((ink, grey) => ink + Number(grey < 250), 0);
@@ -101,7 +108,7 @@ for (const [stock, skipped] of [
 		app,
 	}) => {
 		test.slow();
-		await app.open(seededDevices(397), (ledger) => {
+		await app.open(devicesInUse(397), (ledger) => {
 			add(ledger, "W".repeat(100));
 			add(ledger, "会議室のプロジェクター".repeat(9));
 			add(ledger, "Ǻgjy ".repeat(20).trim(), {
@@ -207,14 +214,14 @@ test("a long job shows its progress and can be cancelled", async ({
 test("the first sheet is made with the network already cut", async ({
 	app,
 }) => {
-	await app.open(seededDevices(3));
+	await app.open(devicesInUse(3));
 	await app.goOffline();
 	const { cells } = await sharedSheet(app, "L7651");
 	expect(codesIn(cells.slice(0, 3))).toHaveLength(3);
 });
 
 test("a list past the limit is refused at once", async ({ app }) => {
-	await app.open(seededDevices(5001));
+	await app.open(devicesInUse(5001));
 	await app.menu("Print labels");
 	await expect(
 		app.text(/up to 5,000 labels, and these are 5,001/),

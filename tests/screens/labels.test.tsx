@@ -29,21 +29,61 @@ const withDevices = (count: number) => (ledger) =>
 		),
 	);
 
+async function sharedPageSizes() {
+	await tap("Share PDF");
+	await waitFor(() => expect(share).toHaveBeenCalled());
+	const bytes = await new File(share.mock.calls[0][0]).bytes();
+	const pdf = await PDFDocument.load(new Uint8Array(bytes));
+	await waitFor(() =>
+		expect(screen.getByRole("button", { name: "Share PDF" })).toBeEnabled(),
+	);
+	return pdf.getPages().map((page) => page.getSize());
+}
+
 test("a start position spills onto a second A4 sheet, which reaches the share sheet", async () => {
 	await openPrint(withDevices(21));
 	expect(screen.getByText("21 labels on 1 sheet")).toBeOnTheScreen();
 	await tap("Start later");
 	expect(screen.getByText("21 labels on 2 sheets")).toBeOnTheScreen();
-	await tap("Share PDF");
-	await waitFor(() => expect(share).toHaveBeenCalled());
+	const sizes = await sharedPageSizes();
 	const [uri, options] = share.mock.calls[0];
 	expect(uri).toMatch(/labels-Avery-L7160\.pdf$/);
 	expect(options).toEqual({ mimeType: "application/pdf" });
-	const pdf = await PDFDocument.load(
-		new Uint8Array(await new File(uri).bytes()),
-	);
 	const a4 = { width: expect.closeTo(595.28), height: expect.closeTo(841.89) };
-	expect(pdf.getPages().map((page) => page.getSize())).toEqual([a4, a4]);
+	expect(sizes).toEqual([a4, a4]);
+});
+
+test("a roll takes a page for each label, and no start position", async () => {
+	await openPrint(withDevices(3));
+	await tap("Start later");
+	await tap("Rolls and tapes", "radio");
+	await tap(/^Brother DK-11209/, "radio");
+	expect(screen.getByText("3 labels on a roll")).toBeOnTheScreen();
+	expect(screen.queryByRole("button", { name: "Start later" })).toBeNull();
+	expect(screen.queryByRole("radio", { name: /^Avery/ })).toBeNull();
+	const label = { width: expect.closeTo(175.75), height: expect.closeTo(82.2) };
+	expect(await sharedPageSizes()).toEqual([label, label, label]);
+	await tap("Sheets", "radio");
+	expect(screen.getByText("3 labels on 1 sheet")).toBeOnTheScreen();
+});
+
+test("an ID that format 1 stored with half a surrogate pair is pointed out, and fails no sheet", async () => {
+	const [first, second] = seededDevices(2);
+	await openPrint((ledger) =>
+		ledger.store.replaceAll(
+			tablesWith([
+				{
+					...first,
+					name: "NAS\ud83d",
+					qrId: "EQ-\ud83d",
+					status: "InOperation",
+				},
+				second,
+			]),
+		),
+	);
+	expect(screen.getByText(/holds a broken character/)).toBeOnTheScreen();
+	expect(await sharedPageSizes()).toHaveLength(1);
 });
 
 test("a share that fails is shown, and can be tried again", async () => {

@@ -1,4 +1,8 @@
 import { mergeUint8Arrays } from "@cantoo/pdf-lib";
+import type { Box } from "@/domain/paper";
+
+/** Text as a greyscale PNG, and where it goes. */
+export type Ink = { png: Uint8Array; box: Box };
 
 const SIGNATURE_BYTES = 8;
 const IDAT = 0x49444154;
@@ -12,7 +16,7 @@ const EIGHT_BIT_GREY = 0x0800;
 export function readGreyPng(png: Uint8Array) {
 	const view = new DataView(png.buffer, png.byteOffset, png.byteLength);
 	if (view.getUint16(24) !== EIGHT_BIT_GREY)
-		throw new Error("a label's text was not drawn in grey.");
+		throw new Error("text was not drawn in grey.");
 	const parts: Uint8Array[] = [];
 	// A chunk is its length, its type, its data and a checksum.
 	for (let at = SIGNATURE_BYTES; at < png.length; ) {
