@@ -14,7 +14,6 @@ const SMALL_SIZE = 0.76 * EM;
 const SERIAL_SIZE = 0.7 * EM;
 /** However long the ID, the name keeps this many lines. */
 const NAME_LINES = 2;
-const SERIAL_LINES = 2;
 const GAP = Math.ceil(0.2 * EM);
 /** Room for accents and overhangs that reach outside their line. */
 const BLEED = 4;
@@ -23,6 +22,17 @@ const linesIn = (height: number, fontSize: number) =>
 	Math.floor(height / Math.ceil(fontSize * LINE_HEIGHT));
 const heightOf = (paragraph: SkParagraph) => Math.ceil(paragraph.getHeight());
 const oneLine = (text: string) => text.replace(/\s+/g, " ");
+
+/** Skia would leave "S/N" alone on the first line. This breaks near the middle, after a hyphen if one is close. */
+function inTwoLines(text: string): string {
+	const letters = [...text];
+	const middle = Math.ceil(letters.length / 2);
+	const at =
+		[0, 1, -1, 2, -2]
+			.map((shift) => middle + shift)
+			.find((place) => letters[place - 1] === "-") ?? middle;
+	return `${letters.slice(0, at).join("")}\n${letters.slice(at).join("")}`;
+}
 
 /**
  * Gives the function that sets a label's text. A name or ID that does not fit is first made smaller, then cut with
@@ -62,12 +72,12 @@ export async function loadTypesetter() {
 		const title =
 			whole(oneLine(name), EM, linesIn(forName, EM)) ??
 			cut(oneLine(name), SMALL_SIZE, linesIn(forName, SMALL_SIZE));
-		const serialLines = Math.min(
-			SERIAL_LINES,
-			linesIn(forName - heightOf(title) - GAP, SERIAL_SIZE),
-		);
+		const spareLines = linesIn(forName - heightOf(title) - GAP, SERIAL_SIZE);
+		const serialText = serial && spareLines > 0 && `S/N ${oneLine(serial)}`;
 		const serialLine =
-			serial && whole(`S/N\u00a0${oneLine(serial)}`, SERIAL_SIZE, serialLines);
+			serialText &&
+			(whole(serialText, SERIAL_SIZE, 1) ??
+				(spareLines > 1 && whole(inTwoLines(serialText), SERIAL_SIZE, 2)));
 		const parts = serialLine ? [title, id, serialLine] : [title, id];
 
 		const longest = Math.max(...parts.map((part) => part.getLongestLine()));

@@ -1,0 +1,36 @@
+import FileSignature from "lucide-react-native/icons/file-pen-line";
+import { Button } from "@/components/ui/Button";
+import { ledger } from "@/config/ledger";
+import type { Round } from "@/domain/round";
+import { summariseRound } from "@/domain/roundSummary";
+import { sharePdf } from "@/hooks/sharePdf";
+import { useJob } from "@/hooks/useJob";
+import { resultRows } from "@/services/ledger/rounds";
+import { loadPen } from "@/services/platform/pen";
+import { regionPaper } from "@/services/platform/regionPaper";
+import { roundReport } from "@/services/reports/roundReport";
+
+const shareReport = (round: Round) =>
+	sharePdf(
+		`Round report ${round.name}`,
+		async ({ writeReport }, onProgress) => {
+			const summary = summariseRound(round, resultRows(ledger, round));
+			await onProgress(0, 1);
+			const report = roundReport(round, summary, ledger.now().toISOString());
+			return writeReport({ report, paper: regionPaper(), onProgress }, loadPen);
+		},
+	);
+
+/** Shares a round's results as a PDF for signing. */
+export function RoundReportButton({ round }: { round: Round }) {
+	const { isBusy, run } = useJob();
+	return (
+		<Button
+			tone="plain"
+			label="Round report"
+			icon={FileSignature}
+			isBusy={isBusy}
+			onPress={() => run(() => shareReport(round))}
+		/>
+	);
+}
