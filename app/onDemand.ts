@@ -1,5 +1,5 @@
 import { fetchBackupCode } from "@/components/backup/backupCode";
-import { fetchLabelCode } from "@/components/labels/labelCode";
+import { fetchPdfCode } from "@/hooks/sharePdf";
 import { fetchSpreadsheetCode } from "@/hooks/shareSheet";
 import { prepareDecoder } from "@/services/platform/decoder";
 
@@ -9,7 +9,7 @@ import { prepareDecoder } from "@/services/platform/decoder";
  */
 export function fetchOnDemandCode(): void {
 	void prepareDecoder();
-	fetchLabelCode();
+	fetchPdfCode();
 	fetchSpreadsheetCode();
 	fetchBackupCode();
 }
