@@ -9,6 +9,7 @@ import Settings from "lucide-react-native/icons/settings";
 import Tags from "lucide-react-native/icons/tags";
 import { useCallback, useState } from "react";
 import { Keyboard, View } from "react-native";
+import { BackupReminder } from "@/components/backup/BackupReminder";
 import { DeviceRows } from "@/components/list/DeviceRows";
 import { ListTools } from "@/components/list/ListTools";
 import { SelectionActions } from "@/components/list/SelectionActions";
@@ -103,6 +104,7 @@ export default function DeviceListScreen({ navigation }: TabProps<"List">) {
 				</EmptyState>
 			) : (
 				<>
+					<BackupReminder />
 					<ListTools />
 					<DeviceRows onOpen={open} />
 				</>

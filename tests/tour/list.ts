@@ -1,14 +1,62 @@
-import type { Guide } from "@/tests/tour/guide";
+import { type Guide, LONG_NAME } from "@/tests/tour/guide";
 
-export async function listLeg({ app, look, dialog }: Guide) {
+export async function listLeg(guide: Guide) {
+	const { app, look, dialog } = guide;
 	await look("List");
 	await dialog("Sort");
 	await dialog("More", "Close");
+	await app.search().fill("drawer warranty");
+	await app.text("No exact match").waitFor();
+	await look("No exact match");
 	await app.search().fill("nothing");
 	await app.text("No matches").waitFor();
 	await look("No matches");
 	await app.tap("Clear");
 
+	await app.tap("Filter");
+	await look("Filter");
+	await app.tap("In Operation");
+	await app.tap("Filter");
+	await app.tap("Location");
+	await look("Filter by location");
+	await app.tap(`1 ${LONG_NAME}`);
+	await look("Filtered");
+	await app.tap("Clear");
+
+	await selection(guide);
+	await scanSeveral(guide);
+
 	await app.open([]);
 	await look("Empty list");
+}
+
+async function selection({ app, look, dialog }: Guide) {
+	await app.menu("Select");
+	await app.row(LONG_NAME).click();
+	await look("One selected");
+	await app.tap("Select all");
+	await app.radio(/^PC /).click();
+	await look("Some hidden");
+	await dialog("User");
+	await dialog("Location");
+	await dialog("More", "Close");
+	await app.tap("Status");
+	await look("Status of a selection");
+	await app.radio("Under Maintenance").click();
+	await look("Changed");
+	await app.tap("Undo");
+	await app.tap("End selection");
+	await app.page.reload();
+}
+
+async function scanSeveral({ app, page, look, dialog, card, devices }: Guide) {
+	await app.tap("Scan");
+	await page.getByRole("switch", { name: "Scan several" }).click();
+	await look("Scan several");
+	await card(devices[2].qrId, "1 scanned");
+	await card(devices[0].qrId, "2 scanned");
+	await app.showCodes();
+	await dialog("Show list", "Close");
+	await card("STICKER-7", "Unknown code, skipped");
+	await app.showCodes();
 }
