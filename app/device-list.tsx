@@ -104,9 +104,9 @@ export default function DeviceListScreen({ navigation }: TabProps<"List">) {
 				</EmptyState>
 			) : (
 				<>
-					<BackupReminder />
 					<ListTools />
 					<DeviceRows onOpen={open} />
+					{!isSelecting && <BackupReminder />}
 				</>
 			)}
 			{isMenuOpen && (
