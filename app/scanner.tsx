@@ -1,3 +1,9 @@
+import {
+	ScannedActions,
+	ScannedCard,
+	ScanSeveralSwitch,
+} from "@/components/list/ScanSeveral";
+import { useScanSeveral } from "@/components/list/useScanSeveral";
 import { LookUpCard } from "@/components/scan/LookUpCard";
 import { ScanView } from "@/components/scan/ScanView";
 import { useLookUp } from "@/components/scan/useLookUp";
@@ -6,14 +12,21 @@ import type { ScreenProps } from "@/constants/routes";
 
 export default function ScannerScreen({ navigation }: ScreenProps<"Scanner">) {
 	const lookUp = useLookUp();
-	const controls = useScanControls(lookUp.onScan, lookUp.onSight);
+	const several = useScanSeveral();
+	const controls = useScanControls(
+		several.isOn ? several.onScan : lookUp.onScan,
+		several.isOn ? undefined : lookUp.onSight,
+	);
 	return (
 		<ScanView
 			title="Scan a label"
 			controls={controls}
 			onBack={navigation.goBack}
+			extraControl={<ScanSeveralSwitch several={several} />}
+			footer={several.isOn && <ScannedActions several={several} />}
 		>
-			{lookUp.finding && (
+			{several.isOn && <ScannedCard several={several} />}
+			{!several.isOn && lookUp.finding && (
 				<LookUpCard finding={lookUp.finding} lookUp={lookUp} />
 			)}
 		</ScanView>
