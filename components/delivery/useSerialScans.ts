@@ -1,0 +1,108 @@
+import uniqBy from "lodash/uniqBy";
+import { useRef, useState } from "react";
+import type { DeliveryState } from "@/components/delivery/useDelivery";
+import { useCodeReader } from "@/components/scan/useCodeReader";
+import {
+	readingsFor,
+	useReadingChoice,
+} from "@/components/scan/useReadingChoice";
+import { ledger } from "@/config/ledger";
+import { arrivalsOf, MAX_UNITS, withSerial } from "@/domain/delivery";
+import type { Decoded } from "@/domain/scan";
+import {
+	type BoxChoice,
+	judgeCode,
+	type Reading,
+	readingsOf,
+} from "@/domain/scanReadings";
+import { holderOfSerial } from "@/services/ledger/delivery";
+import { pulse } from "@/services/platform/haptics";
+import { PICTURE_LIMIT } from "@/services/platform/readImage";
+import { groupDigits } from "@/utils/text";
+
+type Notice = { text: string; isRefusal?: boolean };
+
+export type SerialScans = ReturnType<typeof useSerialScans>;
+
+/** Puts each box's serial into the delivery. Which code that is, and without which prefix, the user says once. */
+export function useSerialScans(state: DeliveryState, isPaused: boolean) {
+	const box = useRef<BoxChoice>(undefined);
+	const [notice, setNotice] = useState<Notice>();
+	const [doubtful, setDoubtful] = useState<Reading>();
+
+	function refuse(text: string) {
+		pulse("warning");
+		setNotice({ text, isRefusal: true });
+	}
+
+	const holderOf = ({ code }: Reading) =>
+		holderOfSerial(
+			ledger,
+			arrivalsOf(state.latest(), ledger.store.list("devices")),
+			readingsOf({ data: code }, "serial").map(({ text }) => text),
+		);
+
+	function add(reading: Reading) {
+		const holder = holderOf(reading);
+		if (holder) return refuse(`Not added: ${holder}`);
+		const next = withSerial(state.latest(), reading.text);
+		if (!next)
+			return refuse(
+				`Not added: a list holds ${groupDigits(MAX_UNITS)} devices. Save these first.`,
+			);
+		state.change(next);
+		pulse("success");
+		setNotice({ text: `Added ${reading.text}` });
+	}
+
+	const choice = useReadingChoice((reading, passed) => {
+		box.current = { taken: [reading], passed };
+		add(reading);
+	});
+
+	function take(decoded: Decoded) {
+		const readings = readingsFor(decoded, "serial");
+		if (!box.current) return choice.add(readings);
+		const judgement = judgeCode(box.current, readings);
+		if (!judgement) return;
+		const { verdict, reading } = judgement;
+		if (verdict === "serial" || holderOf(reading)) return add(reading);
+		pulse("warning");
+		setDoubtful(reading);
+	}
+
+	const isWanted = (code: Decoded) => readingsFor(code, "serial").length > 0;
+	const reader = useCodeReader({
+		readsBarcodes: true,
+		isPaused,
+		onCode: take,
+		onPicture(codes) {
+			if (!codes.some(isWanted))
+				refuse(PICTURE_LIMIT ?? "The picture shows no serial number.");
+			// The search of a picture may read one code in several passes.
+			for (const code of uniqBy(codes, ({ data }) => data)) take(code);
+		},
+		isWanted,
+	});
+
+	return {
+		reader,
+		choice,
+		notice,
+		/** A code that is unlike the serials so far. The answer holds for codes like it. */
+		doubtful,
+		answer(isSerial: boolean) {
+			setDoubtful(undefined);
+			if (!doubtful) return;
+			box.current?.[isSerial ? "taken" : "passed"].push(doubtful);
+			if (isSerial) add(doubtful);
+		},
+		/** Call it after a removal. With the last scanned serial gone, the choice among a box's codes is open again. */
+		reconsider() {
+			setNotice(undefined);
+			if (state.latest().units.some(({ serial }) => serial !== null)) return;
+			box.current = undefined;
+			setDoubtful(undefined);
+		},
+	};
+}
