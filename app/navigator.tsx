@@ -3,6 +3,7 @@ import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
+import AddSeveralScreen from "@/app/add-several";
 import BookValueScreen from "@/app/book-value";
 import DeviceDetailScreen from "@/app/device-detail";
 import DeviceFormScreen from "@/app/device-form";
@@ -77,6 +78,7 @@ export default function Navigator() {
 						<Stack.Screen name="Scanner" component={ScannerScreen} />
 						<Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
 						<Stack.Screen name="DeviceForm" component={DeviceFormScreen} />
+						<Stack.Screen name="AddSeveral" component={AddSeveralScreen} />
 						<Stack.Screen name="RoundScanner" component={RoundScannerScreen} />
 						<Stack.Screen name="RoundResults" component={RoundResultsScreen} />
 						<Stack.Screen name="PastRounds" component={PastRoundsScreen} />

@@ -5,6 +5,7 @@ import type {
 } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { Month } from "@/domain/days";
+import type { DeviceInput } from "@/domain/device";
 import type { FieldKey } from "@/domain/fields";
 import type { Sighting } from "@/domain/round";
 
@@ -26,6 +27,12 @@ export type StackRoutes = {
 		serial?: string;
 		/** How the open round saw that ID. The new device then joins the round checked. */
 		seenInRound?: Sighting;
+	};
+	AddSeveral: {
+		/** The first new device, whose name starts the series: `anotherLike` a stored one, or a form's checked input. */
+		first: DeviceInput;
+		/** It comes from a form, which this screen replaces, so leaving asks first. */
+		isTyped?: boolean;
 	};
 	RoundScanner: undefined;
 	RoundResults: { roundId: string };
