@@ -1,67 +1,64 @@
 import sortBy from "lodash/sortBy";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useMemo } from "react";
-import { DeviceRow } from "@/components/device/DeviceRow";
+import { KindIcon } from "@/components/device/KindIcon";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { ListRow } from "@/components/ui/ListRow";
 import { RowList } from "@/components/ui/RowList";
 import { Screen } from "@/components/ui/Screen";
-import { useValuation } from "@/components/value/useValuation";
+import { DefaultLifeOffer } from "@/components/value/DefaultLifeOffer";
+import { LIST_LOOKS } from "@/components/value/listLooks";
+import { useDevicesInFront } from "@/components/value/useDevicesInFront";
 import type { ScreenProps } from "@/constants/routes";
-import { formatMonth } from "@/domain/days";
-import { termsOf } from "@/domain/depreciation";
 import type { Device } from "@/domain/device";
-import { FIELDS, missingPurchaseFields } from "@/domain/fields";
-import { type Currency, formatAmount } from "@/domain/money";
+import { lacksOnlyLife, missingForTotals } from "@/domain/disposal";
+import { moneyAmong } from "@/domain/money";
 import { tieKeyOf } from "@/domain/sort";
+import { devicesBehind } from "@/domain/valuedLists";
 import { useSettings } from "@/hooks/useLedger";
+import { useToday } from "@/hooks/useToday";
 import { dotted } from "@/utils/text";
-
-const TITLES = {
-	ending: "End of life",
-	pastLife: "Past their life",
-	incomplete: "Left out",
-	boughtLater: "Bought later",
-};
-
-function captionOf(device: Device, currency: Currency): string {
-	const terms = termsOf(device);
-	if (terms) {
-		return dotted(
-			`${formatMonth(terms.firstMonth)} to ${formatMonth(terms.lastMonthOfLife)}`,
-			formatAmount(terms.price, currency),
-		);
-	}
-	const missing = missingPurchaseFields(device);
-	return `No ${missing.map((key) => FIELDS[key].label.toLowerCase()).join(", ")}`;
-}
 
 /** The devices behind one line of the Book value screen. */
 export default function ValuedDevicesScreen({
 	navigation,
-	route,
+	route: { params: line },
 }: ScreenProps<"ValuedDevices">) {
-	const { list, monthEnd } = route.params;
-	const { valuation } = useValuation(monthEnd);
+	const look = LIST_LOOKS[line.list];
+	const all = useDevicesInFront();
+	const today = useToday();
 	const settings = useSettings();
-	const devices = useMemo(
-		() =>
-			sortBy(
-				valuation[list],
-				(device) => termsOf(device)?.lastMonthOfLife,
-				tieKeyOf,
-			),
-		[valuation, list],
-	);
+	const { devices, lifeless, money } = useMemo(() => {
+		const behind = devicesBehind(line, all, today);
+		const amounts = behind.map((device) => look.amountOf?.(device) ?? 0);
+		return {
+			devices: sortBy(behind, look.orderOf, tieKeyOf),
+			lifeless: look.isToFill ? behind.filter(lacksOnlyLife) : [],
+			money: moneyAmong(amounts, settings),
+		};
+	}, [line, look, all, today, settings]);
 
 	function open(device: Device) {
-		const [focus] = missingPurchaseFields(device);
+		const [focus] = look.isToFill ? missingForTotals(device) : [];
 		if (focus)
 			navigation.navigate("DeviceForm", { deviceId: device.id, focus });
 		else navigation.navigate("DeviceDetail", { deviceId: device.id });
 	}
 
+	function detailOf(device: Device) {
+		const amount = look.amountOf?.(device);
+		return dotted(
+			look.say(device),
+			typeof amount === "number" && money(amount),
+		);
+	}
+
 	return (
-		<Screen title={TITLES[list]} onBack={navigation.goBack}>
+		<Screen
+			title={look.title}
+			onBack={navigation.goBack}
+			footer={lifeless.length > 0 && <DefaultLifeOffer devices={lifeless} />}
+		>
 			{devices.length === 0 ? (
 				<EmptyState
 					icon={CircleCheck}
@@ -73,9 +70,12 @@ export default function ValuedDevicesScreen({
 					data={devices}
 					keyExtractor={({ id }) => id}
 					renderItem={({ item }) => (
-						<DeviceRow
-							device={item}
-							caption={captionOf(item, settings)}
+						<ListRow
+							title={item.name}
+							caption={dotted(item.qrId, item.location)}
+							detail={detailOf(item)}
+							icon={<KindIcon kind={item.type} />}
+							spoken={item.type}
 							onPress={() => open(item)}
 						/>
 					)}

@@ -1,5 +1,6 @@
 import { format } from "date-fns/format";
 import { isExists } from "date-fns/isExists";
+import clamp from "lodash/clamp";
 
 /** A calendar day, `YYYY-MM-DD`. Never a `Date`, which would slip with the time zone. */
 export type Day = string;
@@ -45,8 +46,18 @@ export function lastDayOf(month: Month): Day {
 	return localDay(dateIn(month + 1, 0));
 }
 
+/** The nearest month that a day can lie in. */
+export function withinCalendar(month: Month): Month {
+	return clamp(month, FIRST_YEAR * 12, LAST_YEAR * 12 + 11);
+}
+
 export function formatMonth(month: Month): string {
 	return format(dateIn(month, 1), "MMM yyyy");
+}
+
+/** From 1, for January. */
+export function nameOfMonth(monthOfYear: number): string {
+	return format(new Date(2000, monthOfYear - 1), "MMMM");
 }
 
 export function formatDay(day: Day): string {

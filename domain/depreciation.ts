@@ -1,10 +1,4 @@
-import {
-	type Day,
-	firstDayOf,
-	type Month,
-	monthOf,
-	yearOf,
-} from "@/domain/days";
+import { type Day, firstDayOf, type Month, monthOf } from "@/domain/days";
 import type { DeviceFields } from "@/domain/device";
 
 type Purchase = Pick<
@@ -25,6 +19,19 @@ export type Terms = {
 
 export type Depreciation = Terms & { monthsElapsed: number; bookValue: number };
 
+const endOfLife = (firstMonth: Month, life: number) =>
+	firstMonth + life * 12 - 1;
+
+/** It needs no price. */
+export function lastMonthOfLifeOf({
+	purchaseDate,
+	usefulLifeYears: life,
+}: Purchase): Month | undefined {
+	return purchaseDate === null || life === null
+		? undefined
+		: endOfLife(monthOf(purchaseDate), life);
+}
+
 /** Undefined where the price, the date or the life is missing. */
 export function termsOf({
 	purchasePrice: price,
@@ -40,7 +47,7 @@ export function termsOf({
 		monthly: Math.round(price / (life * 12)),
 		annual: Math.round(price / life),
 		firstMonth,
-		lastMonthOfLife: firstMonth + life * 12 - 1,
+		lastMonthOfLife: endOfLife(firstMonth, life),
 	};
 }
 
@@ -98,27 +105,4 @@ export function finalMonthOf(terms: Terms): Month {
 
 export function valueAtEndOf(terms: Terms, month: Month): number {
 	return bookValueOn(terms, firstDayOf(month + 1));
-}
-
-type ScheduleYear = {
-	year: number;
-	opening: number;
-	expense: number;
-	closing: number;
-};
-
-/** By calendar year. Each expense is the difference of two book values, so the rows add up. */
-export function scheduleOf(terms: Terms): ScheduleYear[] {
-	const years: ScheduleYear[] = [];
-	let opening = terms.price;
-	for (
-		let year = yearOf(terms.firstMonth);
-		year <= yearOf(finalMonthOf(terms));
-		year++
-	) {
-		const closing = valueAtEndOf(terms, year * 12 + 11);
-		years.push({ year, opening, expense: opening - closing, closing });
-		opening = closing;
-	}
-	return years;
 }

@@ -30,10 +30,13 @@ export function plainAmount(
 		: whole;
 }
 
-function written(
+/** A currency, and whether a whole amount shows its `.00`. */
+export type ShownCurrency = Currency & { showsFraction?: true };
+
+/** With the separators of the phone's region. */
+export function formatAmount(
 	minorUnits: number,
-	{ currencySymbol, currencyDecimals }: Currency,
-	showsFraction?: boolean,
+	{ currencySymbol, currencyDecimals, showsFraction }: ShownCurrency,
 ): string {
 	const amount = plainAmount(
 		minorUnits,
@@ -46,22 +49,25 @@ function written(
 	return `${currencySymbol}${gap}${amount}`;
 }
 
-/** With the separators of the phone's region. A whole amount has no `.00`. */
-export function formatAmount(minorUnits: number, currency: Currency): string {
-	return written(minorUnits, currency);
+/** For the amounts of one card or column: if any of them has a fraction, they all show one. */
+export function currencyAmong(
+	amounts: readonly number[],
+	{ currencySymbol, currencyDecimals }: Currency,
+): ShownCurrency {
+	const showsFraction =
+		amounts.some((amount) => hasFraction(amount, currencyDecimals)) ||
+		undefined;
+	return { currencySymbol, currencyDecimals, showsFraction };
 }
 
 export type Money = (minorUnits: number) => string;
 
-/** For the amounts of one card or column: if any of them has a fraction, they all show one. */
 export function moneyAmong(
 	amounts: readonly number[],
 	currency: Currency,
 ): Money {
-	const showsFraction = amounts.some((amount) =>
-		hasFraction(amount, currency.currencyDecimals),
-	);
-	return (amount) => written(amount, currency, showsFraction || undefined);
+	const shown = currencyAmong(amounts, currency);
+	return (amount) => formatAmount(amount, shown);
 }
 
 // The point of "Fr.12" ends a word, and that of "$.50" starts the number.
@@ -124,7 +130,8 @@ function isSlipInGrouping(number: string, mark: DecimalMark): boolean {
 		: region().groupMark === "." && /^\d{1,3}\./.test(number);
 }
 
-function exampleIn(decimals: number): string {
+/** 1,299.99, as this region and these decimals write it. */
+export function exampleAmount(decimals: number): string {
 	const example = 1300 * 10 ** decimals - 1;
 	return formatAmount(example, {
 		currencySymbol: "",
@@ -144,7 +151,7 @@ export function parseAmount(
 	if (/^\D*[-−(]\D*\d/.test(narrow(text)))
 		return { problem: "Enter 0 or more." };
 	const notAnAmount = (cause = "") => ({
-		problem: `${cause}Enter an amount, such as ${exampleIn(decimals)}.`,
+		problem: `${cause}Enter an amount, such as ${exampleAmount(decimals)}.`,
 	});
 	const parts = partsOf(text);
 	if (!parts) return notAnAmount();

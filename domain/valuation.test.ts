@@ -5,110 +5,103 @@ import { depreciationOn } from "@/domain/depreciation";
 import { MAX_DEVICES } from "@/domain/device";
 import { MAX_PRICE } from "@/domain/money";
 import { valuationDate, valuationOf } from "@/domain/valuation";
-import { bookValueSheet } from "@/services/reports/bookValueSheet";
-import { days, purchases } from "@/tests/support/purchases";
-import { seededDevices } from "@/tests/support/seededDevices";
+import { boughtOn, days, ownedDevices } from "@/tests/support/purchases";
 
-const DEVICES = seededDevices(30);
-const device = (name, purchaseDate, more = {}) => ({
-	...DEVICES[0],
-	name,
-	type: "PC",
-	purchaseDate,
-	purchasePrice: 120_000,
-	usefulLifeYears: 4,
-	discardedOn: null,
-	...more,
-});
 const names = (devices) => devices.map(({ name }) => name);
+const MARCH = valuationDate("2027-01-06", monthOf("2026-03-01"));
 
-test("totals and the export equal the sum of the devices' own figures", () => {
+test("a total is the sum of the own figures of the devices that were owned then", () => {
 	fc.assert(
-		fc.property(
-			fc.array(fc.option(purchases), { maxLength: 30 }),
-			days,
-			fc.option(days),
-			(bought, today, monthEnd) => {
-				const devices = bought.map((purchase, index) => ({
-					...DEVICES[index],
-					...(purchase ?? { purchasePrice: null }),
-				}));
-				const month = monthEnd ? monthOf(monthEnd) : undefined;
-				const date = valuationDate(today, month);
-				const own = devices
-					.filter(
-						({ purchaseDate }) =>
-							purchaseDate <= (monthEnd ? lastDayOf(month) : today),
-					)
-					.flatMap(
-						(each) =>
-							depreciationOn(each, monthEnd ? firstDayOf(month + 1) : today) ??
-							[],
-					);
-				const { all, incomplete, boughtLater } = valuationOf(devices, date);
-				expect(all).toMatchObject({
-					devices: own.length,
-					cost: sumBy(own, "price"),
-					bookValue: sumBy(own, "bookValue"),
-				});
-				expect(all.cost - all.depreciated).toBe(all.bookValue);
-				expect(all.devices + incomplete.length + boughtLater.length).toBe(
-					devices.length,
+		fc.property(ownedDevices, days, fc.option(days), (devices, today, end) => {
+			const month = end ? monthOf(end) : undefined;
+			const day = end ? lastDayOf(month) : today;
+			const own = devices
+				.filter(
+					({ purchaseDate, status, discardedOn }) =>
+						purchaseDate <= day &&
+						(status !== "Discarded" || discardedOn > day),
+				)
+				.flatMap(
+					(each) =>
+						depreciationOn(each, end ? firstDayOf(month + 1) : today) ?? [],
 				);
-				const { rows } = bookValueSheet(devices, date, 2);
-				expect(rows).toHaveLength(all.devices + incomplete.length);
-				expect(sumBy(rows, (row: any) => row[11]?.minorUnits ?? 0)).toBe(
-					all.bookValue,
-				);
-				if (monthEnd) {
-					const before = valuationOf(
-						devices,
-						valuationDate(today, month - 1),
-					).all;
-					expect(all.monthExpense).toBe(all.depreciated - before.depreciated);
-				}
-			},
-		),
+			const { all, counted, leftOut, boughtLater, discarded } = valuationOf(
+				devices,
+				valuationDate(today, month),
+			);
+			expect(all).toMatchObject({
+				devices: own.length,
+				cost: sumBy(own, "price"),
+				bookValue: sumBy(own, "bookValue"),
+				depreciated: sumBy(own, "price") - sumBy(own, "bookValue"),
+			});
+			expect(
+				names([...counted, ...leftOut, ...boughtLater, ...discarded]).sort(),
+			).toEqual(names(devices).sort());
+		}),
 		{ seed: 9, numRuns: 150 },
 	);
 });
 
-test("a month end counts what was owned then, and sets apart what was discarded by then", () => {
-	const { byKind, discarded, boughtLater, ending, pastLife } = valuationOf(
-		[
-			device("last day", "2026-03-31"),
-			device("next day", "2026-04-01"),
-			device("discarded before", "2025-04-10", {
-				discardedOn: "2026-03-15",
-			}),
-			device("discarded after", "2025-04-10", {
-				discardedOn: "2026-04-15",
-			}),
-			device("ended in March", "2022-04-10"),
-			device("ends in April", "2022-05-10"),
-			device("ends next March", "2023-04-10"),
-			device("ends later", "2023-05-10"),
-		] as any,
-		valuationDate("2027-01-06", monthOf("2026-03-01")),
-	);
-	expect(discarded).toEqual({
-		devices: 1,
-		cost: 120_000,
-		depreciated: 30_000,
-		bookValue: 90_000,
-		monthExpense: 2500,
+test("a discarded device leaves the totals on its date, and one with no date is left out", () => {
+	const devices = [
+		boughtOn("last day", "2026-03-31"),
+		boughtOn("next day", "2026-04-01"),
+		boughtOn("gone on the last day", "2025-04-10", {
+			discardedOn: "2026-03-31",
+		}),
+		boughtOn("gone next day", "2025-04-10", { discardedOn: "2026-04-01" }),
+		boughtOn("gone, no price", "2025-04-10", {
+			discardedOn: "2025-05-01",
+			purchasePrice: null,
+		}),
+		boughtOn("undated", "2025-04-10", { status: "Discarded" }),
+	];
+	const { all, discarded, boughtLater, leftOut } = valuationOf(devices, MARCH);
+	expect(all).toEqual({
+		devices: 2,
+		cost: 240_000,
+		depreciated: 32_500,
+		bookValue: 207_500,
+		monthExpense: 5000,
 	});
-	expect(byKind.PC.devices).toBe(6);
-	expect([boughtLater, pastLife, ending].map(names)).toEqual([
+	expect([discarded, boughtLater, leftOut].map(names)).toEqual([
+		["gone on the last day", "gone, no price"],
 		["next day"],
+		["undated"],
+	]);
+	expect(
+		["2026-03-30", "2026-03-31"].map(
+			(today) => valuationOf([devices[2]], valuationDate(today)).all.devices,
+		),
+	).toEqual([1, 0]);
+});
+
+test("the budget prices what is due or overdue, and counts what has no price", () => {
+	const { budget } = valuationOf(
+		[
+			boughtOn("ended in March", "2022-04-10", { purchasePrice: 7 }),
+			boughtOn("ends in April", "2022-05-10"),
+			boughtOn("ends next March", "2023-04-10"),
+			boughtOn("ends later", "2023-05-10"),
+			boughtOn("no price", "2020-01-01", { purchasePrice: null }),
+			boughtOn("no price, not due", "2026-01-01", { purchasePrice: null }),
+			boughtOn("retired", "2019-01-01", { discardedOn: "2023-06-30" }),
+			boughtOn("undated", "2019-01-01", { status: "Discarded" }),
+		],
+		MARCH,
+	);
+	expect([budget.pastLife, budget.ending, budget.unpriced].map(names)).toEqual([
 		["ended in March"],
 		["ends in April", "ends next March"],
+		["no price"],
 	]);
+	expect([budget.pastLifeCost, budget.endingCost]).toEqual([7, 240_000]);
 });
 
 test("totals are exact at the stated limits", () => {
 	const devices = Array(MAX_DEVICES).fill(
-		device("A", "2026-01-06", { purchasePrice: MAX_PRICE }),
+		boughtOn("A", "2026-01-06", { purchasePrice: MAX_PRICE }),
 	);
 	const { all } = valuationOf(devices, valuationDate("2027-01-06"));
 	expect(BigInt(all.cost)).toBe(BigInt(MAX_PRICE) * BigInt(MAX_DEVICES));

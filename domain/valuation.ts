@@ -5,8 +5,14 @@ import {
 	type Month,
 	monthOf,
 } from "@/domain/days";
-import { bookValueOn, type Terms, termsOf } from "@/domain/depreciation";
+import {
+	bookValueOn,
+	lastMonthOfLifeOf,
+	type Terms,
+	termsOf,
+} from "@/domain/depreciation";
 import type { Device } from "@/domain/device";
+import { disposalDayOf, lacksDiscardDate } from "@/domain/disposal";
 import { type Kind, perKind } from "@/domain/kinds";
 
 /** The date of a valuation, worked out once for all devices. */
@@ -24,6 +30,8 @@ export function valuationDate(today: Day, monthEnd?: Month) {
 		day: monthEnd === undefined ? today : lastDayOf(month),
 		valuedOn,
 		valuedInMonth: monthOf(valuedOn),
+		/** The last month that has been charged. */
+		throughMonth: monthOf(valuedOn) - 1,
 		monthStart: firstDayOf(month),
 		nextMonthStart,
 	};
@@ -54,34 +62,26 @@ export function figuresOf(terms: Terms, date: ValuationDate): Figures {
 	};
 }
 
-export function isBoughtAfter(
-	{ purchaseDate }: Device,
-	date: ValuationDate,
-): boolean {
-	return purchaseDate !== null && purchaseDate > date.day;
-}
-
-export function wasDiscardedBy(
-	{ discardedOn }: Device,
-	date: ValuationDate,
-): boolean {
-	return discardedOn !== null && discardedOn < date.nextMonthStart;
-}
-
-type Valuation = {
-	all: Totals;
-	/** Without the devices that had been discarded by then. */
-	byKind: Record<Kind, Totals>;
-	discarded: Totals;
-	/** Devices in use whose life ends within twelve months, and what they cost. */
+/** Devices in use that are due within twelve months, and what they once cost. */
+export type Budget = {
 	ending: Device[];
 	endingCost: number;
-	/** Devices in use whose life has already ended. */
 	pastLife: Device[];
-	/** Left out for a missing price, date or life. */
-	incomplete: Device[];
-	/** Left out because they were bought after the date. */
+	pastLifeCost: number;
+	/** Due, but in neither sum. */
+	unpriced: Device[];
+};
+
+export type Valuation = {
+	all: Totals;
+	byKind: Record<Kind, Totals>;
+	budget: Budget;
+	/** Every device in the totals. */
+	counted: Device[];
+	/** They may have been owned at the date, but lack something that the totals need. */
+	leftOut: Device[];
 	boughtLater: Device[];
+	discarded: Device[];
 };
 
 const noTotals = (): Totals => ({
@@ -92,16 +92,34 @@ const noTotals = (): Totals => ({
 	monthExpense: 0,
 });
 
-function addTo(totals: Totals, figures: Figures, devices: number): Totals {
+function addTo(totals: Totals, figures: Figures, devices: number): void {
 	totals.devices += devices;
 	totals.cost += figures.cost;
 	totals.depreciated += figures.depreciated;
 	totals.bookValue += figures.bookValue;
 	totals.monthExpense += figures.monthExpense;
-	return totals;
 }
 
-/** Every figure of the Book value screen, in one pass. */
+function addToBudget(
+	budget: Budget,
+	device: Device,
+	lastMonthOfLife: Month | undefined,
+	date: ValuationDate,
+): void {
+	if (lastMonthOfLife === undefined) return;
+	const monthsLeft = lastMonthOfLife - date.valuedInMonth;
+	if (monthsLeft >= 12) return;
+	if (device.purchasePrice === null) budget.unpriced.push(device);
+	else if (monthsLeft < 0) {
+		budget.pastLife.push(device);
+		budget.pastLifeCost += device.purchasePrice;
+	} else {
+		budget.ending.push(device);
+		budget.endingCost += device.purchasePrice;
+	}
+}
+
+/** Every figure of one date, in one pass. */
 export function valuationOf(
 	devices: readonly Device[],
 	date: ValuationDate,
@@ -109,30 +127,37 @@ export function valuationOf(
 	const result: Valuation = {
 		all: noTotals(),
 		byKind: perKind(noTotals),
-		discarded: noTotals(),
-		ending: [],
-		endingCost: 0,
-		pastLife: [],
-		incomplete: [],
+		budget: {
+			ending: [],
+			endingCost: 0,
+			pastLife: [],
+			pastLifeCost: 0,
+			unpriced: [],
+		},
+		counted: [],
+		leftOut: [],
 		boughtLater: [],
+		discarded: [],
 	};
 	for (const device of devices) {
-		const terms = termsOf(device);
-		if (isBoughtAfter(device, date)) result.boughtLater.push(device);
-		else if (!terms) result.incomplete.push(device);
-		else if (wasDiscardedBy(device, date))
-			addTo(result.discarded, figuresOf(terms, date), 1);
+		const { purchaseDate } = device;
+		const disposalDay = disposalDayOf(device);
+		if (purchaseDate !== null && purchaseDate > date.day)
+			result.boughtLater.push(device);
+		else if (disposalDay !== null && disposalDay <= date.day)
+			result.discarded.push(device);
+		else if (lacksDiscardDate(device)) result.leftOut.push(device);
 		else {
-			addTo(result.byKind[device.type], figuresOf(terms, date), 1);
-			const monthsLeft = terms.lastMonthOfLife - date.valuedInMonth;
-			if (monthsLeft < 0) result.pastLife.push(device);
-			else if (monthsLeft < 12) {
-				result.ending.push(device);
-				result.endingCost += terms.price;
-			}
+			const terms = termsOf(device);
+			if (terms) {
+				addTo(result.byKind[device.type], figuresOf(terms, date), 1);
+				result.counted.push(device);
+			} else result.leftOut.push(device);
+			const lastMonth = terms?.lastMonthOfLife ?? lastMonthOfLifeOf(device);
+			addToBudget(result.budget, device, lastMonth, date);
 		}
 	}
-	for (const totals of [...Object.values(result.byKind), result.discarded])
+	for (const totals of Object.values(result.byKind))
 		addTo(result.all, totals, totals.devices);
 	return result;
 }

@@ -1,60 +1,27 @@
-import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
+import { DecimalsSetting } from "@/components/settings/DecimalsSetting";
+import { SettingRow } from "@/components/settings/SettingRow";
+import { YearEndSetting } from "@/components/settings/YearEndSetting";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { ChoicePanel } from "@/components/ui/ChoicePanel";
 import { EditPanel } from "@/components/ui/EditPanel";
-import { Touchable } from "@/components/ui/Touchable";
 import { ledger } from "@/config/ledger";
-import { colors, space, TOUCH_SIZE } from "@/constants/theme";
+import { colors } from "@/constants/theme";
 import { KINDS } from "@/domain/kinds";
 import {
-	DECIMAL_CHOICES,
 	parseCurrencySymbol,
 	parseDefaultLife,
 	parseQrPrefix,
 } from "@/domain/settings";
 import { useSettings } from "@/hooks/useLedger";
 import { upcomingQrId } from "@/services/ledger/devices";
-import { changeDecimals, updateSettings } from "@/services/ledger/settings";
-import { tryOrReport } from "@/stores/toast";
+import { updateSettings } from "@/services/ledger/settings";
 import { countOf } from "@/utils/text";
 
-type SettingRowProps = {
-	label: string;
-	value: string;
-	/** The panel that a tap opens. */
-	editor: (close: () => void) => ReactNode;
-};
-
-function SettingRow({ label, value, editor }: SettingRowProps) {
-	const [isOpen, setOpen] = useState(false);
-	return (
-		<>
-			<Touchable
-				label={`${label}, ${value}`}
-				onPress={() => setOpen(true)}
-				style={styles.row}
-			>
-				<AppText>{label}</AppText>
-				<AppText variant="strong" style={styles.value}>
-					{value}
-				</AppText>
-			</Touchable>
-			{isOpen && editor(() => setOpen(false))}
-		</>
-	);
-}
-
-const DECIMAL_OPTIONS = DECIMAL_CHOICES.map((value) => ({
-	value,
-	label: `${countOf(value, "decimal")} (${value > 0 ? `1,299.${"9".repeat(value)}` : "1,299"})`,
-}));
-
 export function CurrencySettings() {
-	const { currencySymbol, currencyDecimals } = useSettings();
+	const { currencySymbol } = useSettings();
 	return (
-		<Card title="Currency">
+		<Card title="Currency and year">
 			<View>
 				<SettingRow
 					label="Currency symbol"
@@ -74,21 +41,8 @@ export function CurrencySettings() {
 						/>
 					)}
 				/>
-				<SettingRow
-					label="Decimals"
-					value={String(currencyDecimals)}
-					editor={(close) => (
-						<ChoicePanel
-							title="Decimals"
-							options={DECIMAL_OPTIONS}
-							value={currencyDecimals}
-							onChoose={(decimals) =>
-								tryOrReport(() => changeDecimals(ledger, decimals))
-							}
-							onClose={close}
-						/>
-					)}
-				/>
+				<DecimalsSetting />
+				<YearEndSetting />
 			</View>
 		</Card>
 	);
@@ -156,16 +110,3 @@ export function QrSettings() {
 		</Card>
 	);
 }
-
-const styles = StyleSheet.create({
-	value: { maxWidth: "100%" },
-	row: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		alignContent: "center",
-		justifyContent: "space-between",
-		columnGap: space.medium,
-		minHeight: TOUCH_SIZE,
-		paddingVertical: space.small,
-	},
-});

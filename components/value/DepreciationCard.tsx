@@ -1,7 +1,7 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Pencil from "lucide-react-native/icons/pencil";
-import { useState } from "react";
+import { type ComponentProps, useState } from "react";
 import { DeviceFacts } from "@/components/device/DeviceFacts";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { AppText } from "@/components/ui/AppText";
@@ -19,8 +19,9 @@ import {
 	isAtFloor,
 } from "@/domain/depreciation";
 import type { Device } from "@/domain/device";
+import { lacksDiscardDate, type WriteOff, writeOffOf } from "@/domain/disposal";
 import { type FieldKey, missingPurchaseFields } from "@/domain/fields";
-import { type Currency, formatAmount } from "@/domain/money";
+import { type Currency, currencyAmong, formatAmount } from "@/domain/money";
 import { countOf } from "@/utils/text";
 
 type DepreciationCardProps = {
@@ -42,20 +43,47 @@ function standingOf({
 
 export function DepreciationCard({
 	device,
-	currency,
+	currency: ledgerCurrency,
 	today,
 	onEnter,
 }: DepreciationCardProps) {
 	const depreciation = depreciationOn(device, today);
 	const [firstMissing] = missingPurchaseFields(device);
+	const writeOff = writeOffOf(device);
+	const {
+		bookValue = 0,
+		monthly = 0,
+		annual = 0,
+		price = 0,
+	} = depreciation ?? {};
+	const currency = currencyAmong(
+		[bookValue, monthly, annual, price, writeOff?.amount ?? 0],
+		ledgerCurrency,
+	);
 	return (
 		<Card title="Purchase and depreciation">
+			{writeOff && (
+				<WrittenOff {...writeOff} today={today} currency={currency} />
+			)}
+			{lacksDiscardDate(device) && (
+				<ActionRow
+					label="Enter the discard date"
+					caption="Until then it is left out of every total"
+					icon={Pencil}
+					color={colors.caution}
+					onPress={() => onEnter("discardedOn")}
+				/>
+			)}
 			{depreciation && (
-				<Figures depreciation={depreciation} currency={currency} />
+				<Figures
+					depreciation={depreciation}
+					currency={currency}
+					isGone={writeOff !== undefined && writeOff.day <= today}
+				/>
 			)}
 			<DeviceFacts section="Purchase" device={device} currency={currency} />
 			{depreciation && (
-				<Schedule depreciation={depreciation} currency={currency} />
+				<Schedule terms={depreciation} disposalDay={writeOff?.day} />
 			)}
 			{firstMissing && (
 				<ActionRow
@@ -69,19 +97,43 @@ export function DepreciationCard({
 	);
 }
 
-type PartProps = { depreciation: Depreciation; currency: Currency };
+type WrittenOffProps = WriteOff & { today: Day; currency: Currency };
 
-function Figures({ depreciation, currency }: PartProps) {
+function WrittenOff({ day, amount, today, currency }: WrittenOffProps) {
+	return (
+		<Headline
+			label={`${day > today ? "To be written" : "Written"} off on ${formatDay(day)}`}
+			value={formatAmount(amount, currency)}
+			caption="In no total from that day"
+		/>
+	);
+}
+
+type FiguresProps = {
+	depreciation: Depreciation;
+	currency: Currency;
+	/** The formula runs on, but what was written off is the news. */
+	isGone: boolean;
+};
+
+function Figures({ depreciation, currency, isGone }: FiguresProps) {
 	const { bookValue, monthly, annual, price, lastMonthOfLife } = depreciation;
 	const floorMonth = floorMonthOf(depreciation);
 	return (
 		<>
-			<Headline
-				label="Book value"
-				value={formatAmount(bookValue, currency)}
-				caption={standingOf(depreciation)}
-			/>
-			{!isAtFloor(price) && (
+			{isGone ? (
+				<Fact
+					label="Book value, had it been kept"
+					value={formatAmount(bookValue, currency)}
+				/>
+			) : (
+				<Headline
+					label="Book value"
+					value={formatAmount(bookValue, currency)}
+					caption={standingOf(depreciation)}
+				/>
+			)}
+			{!isGone && !isAtFloor(price) && (
 				<ValueChart depreciation={depreciation} currency={currency} />
 			)}
 			<Fact label="Monthly" value={formatAmount(monthly, currency)} />
@@ -105,7 +157,7 @@ function Figures({ depreciation, currency }: PartProps) {
 	);
 }
 
-function Schedule({ depreciation, currency }: PartProps) {
+function Schedule(props: ComponentProps<typeof DepreciationSchedule>) {
 	const [isOpen, setOpen] = useState(false);
 	return (
 		<>
@@ -116,9 +168,7 @@ function Schedule({ depreciation, currency }: PartProps) {
 				color={colors.link}
 				onPress={() => setOpen(!isOpen)}
 			/>
-			{isOpen && (
-				<DepreciationSchedule terms={depreciation} currency={currency} />
-			)}
+			{isOpen && <DepreciationSchedule {...props} />}
 		</>
 	);
 }

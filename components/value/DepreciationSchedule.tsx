@@ -1,28 +1,56 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { colors, space } from "@/constants/theme";
-import { scheduleOf, type Terms } from "@/domain/depreciation";
-import { type Currency, formatAmount } from "@/domain/money";
+import type { Day } from "@/domain/days";
+import type { Terms } from "@/domain/depreciation";
+import { formatYearShort } from "@/domain/financialYear";
+import { moneyAmong } from "@/domain/money";
+import { type ScheduleYear, scheduleOf } from "@/domain/yearEnd";
+import { useSettings } from "@/hooks/useLedger";
 
-type DepreciationScheduleProps = { terms: Terms; currency: Currency };
+type DepreciationScheduleProps = { terms: Terms; disposalDay?: Day };
 
 const COLUMNS = [
-	["Year", "year"],
 	["Opening", "opening"],
 	["Expense", "expense"],
+	["Written off", "writtenOff"],
 	["Closing", "closing"],
 ] as const;
 
 /** Laid out by column, so that each is as wide as its longest amount, and the table scrolls if it has to. */
 export function DepreciationSchedule({
 	terms,
-	currency,
+	disposalDay,
 }: DepreciationScheduleProps) {
-	const years = scheduleOf(terms);
-	const money = (amount: number) => formatAmount(amount, currency);
-	const spoken = years.map(
-		({ year, opening, expense, closing }) =>
-			`${year}: opening ${money(opening)}, expense ${money(expense)}, closing ${money(closing)}.`,
+	const settings = useSettings();
+	const years = scheduleOf(terms, settings.yearEndMonth, disposalDay);
+	const columns = COLUMNS.filter(
+		([, key]) => key !== "writtenOff" || years.some((row) => row[key] > 0),
+	);
+	const money = moneyAmong(
+		years.flatMap((row) => columns.map(([, key]) => row[key])),
+		settings,
+	);
+	const spoken = years.map((row) => {
+		const figures = columns.map(
+			([heading, key]) => `${heading.toLowerCase()} ${money(row[key])}`,
+		);
+		return `${formatYearShort(row.lastMonth)}: ${figures.join(", ")}.`;
+	});
+	const column = (heading: string, cell: (row: ScheduleYear) => string) => (
+		<View
+			key={heading}
+			style={heading === "Year" ? styles.years : styles.amounts}
+		>
+			<AppText variant="caption" color={colors.muted}>
+				{heading}
+			</AppText>
+			{years.map((row) => (
+				<AppText key={row.lastMonth} variant="caption" tabular>
+					{cell(row)}
+				</AppText>
+			))}
+		</View>
 	);
 	return (
 		<ScrollView
@@ -33,18 +61,10 @@ export function DepreciationSchedule({
 			aria-label={spoken.join(" ")}
 			contentContainerStyle={styles.table}
 		>
-			{COLUMNS.map(([heading, key]) => (
-				<View key={key} style={key === "year" ? styles.years : styles.amounts}>
-					<AppText variant="caption" color={colors.muted}>
-						{heading}
-					</AppText>
-					{years.map((row) => (
-						<AppText key={row.year} variant="note" tabular>
-							{key === "year" ? row.year : money(row[key])}
-						</AppText>
-					))}
-				</View>
-			))}
+			{column("Year", (row) => formatYearShort(row.lastMonth))}
+			{columns.map(([heading, key]) =>
+				column(heading, (row) => money(row[key])),
+			)}
 		</ScrollView>
 	);
 }

@@ -39,6 +39,13 @@ export function ValueChart({ depreciation, currency }: ValueChartProps) {
 			role="img"
 			aria-label={`The value goes from ${start} in ${from} to ${end} in ${to}. Today it is ${now}.`}
 		>
+			<View style={styles.over}>
+				<View style={{ flexGrow: x(monthsElapsed) }} />
+				<AppText variant="caption" color={colors.onSelected}>
+					Today
+				</AppText>
+				<View style={{ flexGrow: WIDTH - x(monthsElapsed) }} />
+			</View>
 			<View style={styles.plot}>
 				<Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
 					<Polygon
@@ -66,16 +73,6 @@ export function ValueChart({ depreciation, currency }: ValueChartProps) {
 						fill={colors.text}
 					/>
 				</Svg>
-				<AppText
-					variant="caption"
-					maxFontSizeMultiplier={1.4}
-					style={[
-						styles.legend,
-						monthsElapsed > months / 2 ? styles.lowerLeft : styles.upperRight,
-					]}
-				>
-					● Today
-				</AppText>
 			</View>
 			<View style={styles.axis}>
 				<AppText variant="caption" color={colors.muted}>
@@ -92,10 +89,8 @@ export function ValueChart({ depreciation, currency }: ValueChartProps) {
 
 const styles = StyleSheet.create({
 	plot: { aspectRatio: WIDTH / HEIGHT },
-	// In a corner that neither the line nor the mark crosses.
-	legend: { position: "absolute" },
-	lowerLeft: { left: space.medium, bottom: space.small },
-	upperRight: { right: space.small, top: 0 },
+	// The word stands over the dashed line, and within the card at either end.
+	over: { flexDirection: "row" },
 	axis: {
 		flexDirection: "row",
 		justifyContent: "space-between",

@@ -4,7 +4,11 @@ import {
 	parseDefaultLife,
 	parseQrPrefix,
 } from "@/domain/settings";
-import { changeDecimals, updateSettings } from "@/services/ledger/settings";
+import {
+	changeDecimals,
+	totalsWithDecimals,
+	updateSettings,
+} from "@/services/ledger/settings";
 import { deleteAllData } from "@/services/ledger/wholeLedger";
 import { fillEveryTable, mapFiles } from "@/tests/support/backups";
 import {
@@ -45,7 +49,24 @@ test.each([
 	const ledger = priced(100, price);
 	const before = contentsOf(ledger);
 	expect(() => changeDecimals(ledger, decimals)).toThrow(cause);
+	expect(() => totalsWithDecimals(ledger, decimals)).toThrow(cause);
 	expect(contentsOf(ledger)).toEqual(before);
+});
+
+test("the totals that a change of decimals foretells are those that it gives", () => {
+	const ledger = priced();
+	add(ledger, "Switch", {
+		purchasePrice: 100_000,
+		usefulLifeYears: 10,
+		purchaseDate: "2017-04-01",
+	});
+	const totals = totalsWithDecimals(ledger, 0);
+	expect(totals).toEqual([
+		{ day: "2027-01-06", before: 2539, after: 64 },
+		{ day: "2026-12-31", before: 2539, after: 64 },
+	]);
+	changeDecimals(ledger, 0);
+	expect(totalsWithDecimals(ledger, 2)[0]).toMatchObject({ before: 64 });
 });
 
 test("a new prefix affects new IDs only, and the counter carries on", () => {

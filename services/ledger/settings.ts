@@ -1,6 +1,9 @@
+import { type Day, localDay } from "@/domain/days";
 import type { Device } from "@/domain/device";
+import { lastFinishedYearEnd } from "@/domain/financialYear";
 import { formatAmount, MAX_PRICE } from "@/domain/money";
 import type { Settings } from "@/domain/settings";
+import { valuationDate, valuationOf } from "@/domain/valuation";
 import type { Ledger } from "@/services/ledger/ledger";
 import { endUndos } from "@/services/ledger/undo";
 import { Refusal } from "@/utils/failure";
@@ -26,6 +29,33 @@ function rescaledPrice(
 	if (Number.isInteger(price) && price <= MAX_PRICE) return price;
 	throw new Refusal(
 		`${name} costs ${formatAmount(purchasePrice, settings)}, which ${price > MAX_PRICE ? "is too large" : "cannot be kept"} with ${countOf(decimals, "decimal")}. Change that price first.`,
+	);
+}
+
+/** In the minor units of before, and of after. */
+export type TotalChange = { day: Day; before: number; after: number };
+
+/** The book value today and at the last year-end, if any device counts then. Refuses as `changeDecimals` would. */
+export function totalsWithDecimals(
+	ledger: Ledger,
+	decimals: number,
+): TotalChange[] {
+	const settings = ledger.settings();
+	const devices = ledger.store.list("devices");
+	const rescaled = devices.map((device) => ({
+		...device,
+		purchasePrice: rescaledPrice(device, settings, decimals),
+	}));
+	const today = localDay(ledger.now());
+	const yearEnd = lastFinishedYearEnd(today, settings.yearEndMonth);
+	return [valuationDate(today), valuationDate(today, yearEnd)].flatMap(
+		(date) => {
+			const { all } = valuationOf(devices, date);
+			const after = valuationOf(rescaled, date).all.bookValue;
+			return all.devices > 0
+				? { day: date.day, before: all.bookValue, after }
+				: [];
+		},
 	);
 }
 

@@ -35,7 +35,7 @@ test("check 6: 120,000 over 4 years, bought 12 months ago", async ({
 	}
 	await app.tap("Year by year");
 	await expect(page.getByRole("figure")).toHaveAccessibleName(
-		/2029: opening \$30,000, expense \$29,999.99, closing \$0.01/,
+		/2029: opening \$30,000.00, expense \$29,999.99, closing \$0.01/,
 	);
 });
 
@@ -95,19 +95,23 @@ test("the ledger's value at a month end shows its gaps, and exports the same fig
 	for (let month = 0; month < 3; month++) await app.tap("Next month");
 	await expect(app.text("Book value on 31 Mar 2026")).toBeVisible();
 	await expect(app.text("$212,500")).toBeVisible();
-	await expect(app.button("1 device reaches end of life")).toBeVisible();
+	await expect(app.button("Next 12 months, 1 device, $120,000")).toBeVisible();
+	await app.radio("Today").click();
+	await app.radio("Month end").click();
 
-	const rows = await rowsOf(await app.download("Export"));
+	const file = await app.download("Export");
+	expect(file.name).toBe("Book-value-2026-03-31-through-Mar-2026.xlsx");
+	const rows = await rowsOf(file, "Devices");
 	expect(
 		rows.map((row) => [
 			row.Name,
 			row["Expense for Mar 2026"],
-			row["Book value on 31 Mar 2026"],
+			row["Book value on 31 Mar 2026, through Mar 2026"],
 			row.Note,
 		]),
 	).toEqual([
 		["Laptop", 2500, 112_500, null],
-		["No price", null, null, "Left out: price, date or life is missing"],
+		["No price", null, null, "Left out. No purchase price"],
 		["Switch", 10_000, 100_000, null],
 	]);
 
@@ -117,4 +121,51 @@ test("the ledger's value at a month end shows its gaps, and exports the same fig
 	await app.tap("Save");
 	await app.tap("Back");
 	await expect(app.text("$212,545")).toBeVisible();
+});
+
+test("a change of decimals shows the totals first, and waits for a yes", async ({
+	app,
+}) => {
+	await app.open([], (ledger) =>
+		add(ledger, "Switch", {
+			purchasePrice: 100_000,
+			usefulLifeYears: 10,
+			purchaseDate: "2017-04-01",
+		}),
+	);
+	await app.menu("Settings");
+	for (const [answer, decimals] of [
+		["Cancel", 2],
+		["Change decimals", 0],
+	] as const) {
+		await app.tap("Decimals");
+		await app.radio(/^0 decimals/).click();
+		await expect(app.text("$25.39 becomes $64")).toHaveCount(2);
+		await app.tap(answer);
+		await expect(app.button(`Decimals, ${decimals}`)).toBeVisible();
+	}
+});
+
+test.describe("in a German region", () => {
+	test.use({ locale: "de-DE" });
+
+	test("1.299,5 is read, shown and saved again the German way", async ({
+		app,
+	}) => {
+		await app.open([], (ledger) =>
+			add(ledger, "Sales-01", { ...LAPTOP, purchasePrice: null }),
+		);
+		await app.row("Sales-01").click();
+		await app.tap("Enter price, date and life");
+		await app.fill({ "Purchase price": "1.299,5" });
+		await app.tap("Save");
+		await expect(app.text("$1.299,50")).toBeVisible();
+		await app.tap("Edit");
+		await expect(app.field("Purchase price")).toHaveValue("1299,50");
+		await app.fill({ "Purchase price": "120.000" });
+		await app.tap("Save");
+		await expect(app.text("$90.000").first()).toBeVisible();
+		const stored = await app.storedLedger();
+		expect(stored.store.list("devices")[0].purchasePrice).toBe(12_000_000);
+	});
 });

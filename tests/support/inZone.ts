@@ -3,32 +3,55 @@ import { readFileSync } from "node:fs";
 import { formatDay, localDay } from "@/domain/days";
 import { depreciationOn } from "@/domain/depreciation";
 import { draftOf, parseDraft } from "@/domain/draft";
+import { lastFinishedYearEnd, yearEndingWith } from "@/domain/financialYear";
+import { yearEndFigures } from "@/domain/yearEnd";
 import { editDevice } from "@/services/ledger/devices";
 import { add, DOLLARS, memoryLedger } from "@/tests/support/ledgers";
 
-const results = JSON.parse(readFileSync(0, "utf8")).map(
-	({ price, life, purchaseDate, today }) => {
-		const ledger = memoryLedger();
-		let device = add(ledger, "A", {
-			purchasePrice: price,
-			usefulLifeYears: life,
-			purchaseDate,
-		});
-		for (let save = 0; save < 3; save++) {
-			device = editDevice(
-				ledger,
-				device.id,
-				parseDraft(draftOf(device, DOLLARS), DOLLARS).input,
-			);
-		}
-		return {
-			shownDate: formatDay(device.purchaseDate),
-			figures: ["00:00:01", "23:59:59"].map((time) =>
-				depreciationOn(device, localDay(new Date(`${today}T${time}`))),
-			),
-		};
-	},
-);
+const { cases, devices, years } = JSON.parse(readFileSync(0, "utf8"));
+
+const results = cases.map(({ price, life, purchaseDate, today }) => {
+	const ledger = memoryLedger();
+	let device = add(ledger, "A", {
+		purchasePrice: price,
+		usefulLifeYears: life,
+		purchaseDate,
+	});
+	for (let save = 0; save < 3; save++) {
+		device = editDevice(
+			ledger,
+			device.id,
+			parseDraft(draftOf(device, DOLLARS), DOLLARS).input,
+		);
+	}
+	return {
+		shownDate: formatDay(device.purchaseDate),
+		figures: ["00:00:01", "23:59:59"].map((time) =>
+			depreciationOn(device, localDay(new Date(`${today}T${time}`))),
+		),
+	};
+});
+
+const owner = memoryLedger();
+for (const device of devices) {
+	const status = device.discardedOn ? "Discarded" : "InOperation";
+	add(owner, device.name, { ...device, status });
+}
+
+/** As Year opens a second after the year has closed. */
+function yearThatEnds(yearEnds: string) {
+	const now = new Date(Date.parse(`${yearEnds}T23:59:59`) + 2000);
+	const year = yearEndingWith(
+		lastFinishedYearEnd(localDay(now), Number(yearEnds.slice(5, 7))),
+	);
+	const { all } = yearEndFigures(owner.store.list("devices"), year);
+	return { yearEnds: year.lastDay, ...all };
+}
+
 console.log(
-	JSON.stringify({ offset: new Date(2027, 0, 6).getTimezoneOffset(), results }),
+	JSON.stringify({
+		offset: new Date(2027, 0, 6).getTimezoneOffset(),
+		results,
+		years: years.map(({ yearEnds }) => yearThatEnds(yearEnds)),
+	}),
 );

@@ -1,4 +1,6 @@
 import fc from "fast-check";
+import { BLANK_INPUT, type Device } from "@/domain/device";
+import { KINDS } from "@/domain/kinds";
 import { MAX_PRICE } from "@/domain/money";
 
 export const days = fc
@@ -21,3 +23,46 @@ export const purchases = fc.record({
 	),
 	purchaseDate: days,
 });
+
+/** A PC of 120,000 minor units over four years, Discarded if it has a discard date. */
+export const boughtOn = (name, purchaseDate, more: Partial<Device> = {}) =>
+	({
+		...BLANK_INPUT,
+		id: name,
+		qrId: name,
+		name,
+		purchaseDate,
+		purchasePrice: 120_000,
+		usefulLifeYears: 4,
+		status: more.discardedOn ? "Discarded" : "InOperation",
+		...more,
+	}) as Device;
+
+const GAPS = [
+	{ purchasePrice: null },
+	{ purchaseDate: null },
+	{ usefulLifeYears: null },
+	{ status: "Discarded", discardedOn: null },
+];
+
+/** Some are discarded, even on or before the day of purchase, and some lack a field. */
+export const ownedDevices = fc
+	.array(
+		fc.tuple(
+			purchases,
+			fc.constantFrom(...KINDS),
+			fc.oneof(fc.constant(null), days, fc.constant("when bought")),
+			fc.nat(GAPS.length * 5),
+		),
+		{ maxLength: 40, size: "max" },
+	)
+	.map((drawn) =>
+		drawn.map(([purchase, type, day, gap], index) =>
+			boughtOn(`D-${index}`, null, {
+				...purchase,
+				type,
+				discardedOn: day === "when bought" ? purchase.purchaseDate : day,
+				...(GAPS[gap] as Partial<Device>),
+			}),
+		),
+	);

@@ -1,0 +1,33 @@
+import range from "lodash/range";
+import { memo } from "react";
+import { SettingRow } from "@/components/settings/SettingRow";
+import { ChoicePanel } from "@/components/ui/ChoicePanel";
+import { ledger } from "@/config/ledger";
+import { nameOfMonth } from "@/domain/days";
+import { useSettings } from "@/hooks/useLedger";
+import { updateSettings } from "@/services/ledger/settings";
+import { tryOrReport } from "@/stores/toast";
+
+export const YearEndSetting = memo(function YearEndSetting() {
+	const { yearEndMonth } = useSettings();
+	return (
+		<SettingRow
+			label="Year ends with"
+			value={nameOfMonth(yearEndMonth)}
+			editor={(close) => (
+				<ChoicePanel
+					title="Financial year ends with"
+					options={range(1, 13).map((value) => ({
+						value,
+						label: nameOfMonth(value),
+					}))}
+					value={yearEndMonth}
+					onChoose={(month) =>
+						tryOrReport(() => updateSettings(ledger, { yearEndMonth: month }))
+					}
+					onClose={close}
+				/>
+			)}
+		/>
+	);
+});

@@ -1,0 +1,35 @@
+import { changeSelection } from "@/components/list/changeSelection";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { ledger } from "@/config/ledger";
+import { colors } from "@/constants/theme";
+import type { Device } from "@/domain/device";
+import { KINDS } from "@/domain/kinds";
+import { useSettings } from "@/hooks/useLedger";
+import { givingDefaultLife } from "@/services/ledger/valueBatches";
+import { countOf, dotted } from "@/utils/text";
+
+/** For devices that lack only a life. It names the lives, since they decide what finance is told. */
+export function DefaultLifeOffer({ devices }: { devices: readonly Device[] }) {
+	const { defaultLife } = useSettings();
+	const lives = KINDS.filter((kind) =>
+		devices.some(({ type }) => type === kind),
+	).map((kind) => `${kind} ${countOf(defaultLife[kind], "year")}`);
+	return (
+		<>
+			<AppText variant="caption" color={colors.muted} centered>
+				{dotted(...lives)}
+			</AppText>
+			<Button
+				label={`Give ${countOf(devices.length, "device")} the default life`}
+				onPress={() =>
+					changeSelection(
+						devices.map(({ id }) => id),
+						givingDefaultLife(ledger),
+						(changed) => `${changed} given the default life`,
+					)
+				}
+			/>
+		</>
+	);
+}

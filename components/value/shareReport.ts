@@ -1,0 +1,46 @@
+import { ledger } from "@/config/ledger";
+import { type Day, localDay } from "@/domain/days";
+import type { Device } from "@/domain/device";
+import { yearEndingWith } from "@/domain/financialYear";
+import type { Currency } from "@/domain/money";
+import { valuationDate } from "@/domain/valuation";
+import { shareSheet } from "@/hooks/shareSheet";
+import { bookValueReport } from "@/services/reports/bookValueReport";
+import { budgetReport } from "@/services/reports/budgetReport";
+import type { FinanceReport } from "@/services/reports/financeReport";
+import { yearEndReport } from "@/services/reports/yearEndReport";
+import { monthEndIn, useValuePeriod, yearEndIn } from "@/stores/valuePeriod";
+
+type Reporter<When> = (
+	devices: readonly Device[],
+	when: When,
+	currency: Currency,
+	today: Day,
+) => FinanceReport;
+
+function share<When>(report: Reporter<When>, whenOn: (today: Day) => When) {
+	const today = localDay(ledger.now());
+	const { fileTitle, sheets } = report(
+		ledger.list.order().devices,
+		whenOn(today),
+		ledger.settings(),
+		today,
+	);
+	return shareSheet(fileTitle, () => sheets);
+}
+
+const shownDate = (today: Day) =>
+	valuationDate(today, monthEndIn(useValuePeriod.getState(), today));
+
+const shownYear = (today: Day) =>
+	yearEndingWith(
+		yearEndIn(useValuePeriod.getState(), today, ledger.settings().yearEndMonth),
+	);
+
+/** The year or the date that Book value shows. */
+export const shareShownPeriod = () =>
+	useValuePeriod.getState().segment === "year"
+		? share(yearEndReport, shownYear)
+		: share(bookValueReport, shownDate);
+
+export const shareShownBudget = () => share(budgetReport, shownDate);

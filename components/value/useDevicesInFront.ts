@@ -1,0 +1,4 @@
+import { useLedgerInFront } from "@/hooks/useLedger";
+
+export const useDevicesInFront = () =>
+	useLedgerInFront(({ store }) => store.list("devices"));

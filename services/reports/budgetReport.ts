@@ -1,0 +1,88 @@
+import sortBy from "lodash/sortBy";
+import { type Day, formatMonth, lastDayOf } from "@/domain/days";
+import { lastMonthOfLifeOf } from "@/domain/depreciation";
+import type { Device } from "@/domain/device";
+import type { Currency } from "@/domain/money";
+import { type ValuationDate, valuationOf } from "@/domain/valuation";
+import {
+	amountCell,
+	basisRows,
+	bold,
+	dayCell,
+	type FinanceReport,
+	type Row,
+	remarks,
+} from "@/services/reports/financeReport";
+
+const HEADINGS = [
+	"QR ID",
+	"Name",
+	"Type",
+	"Model",
+	"User",
+	"Location",
+	"Purchase date",
+	"Useful life",
+	"Life ends",
+	"Due",
+	"Purchase price",
+];
+
+/** The devices that are due for replacement, the longest overdue first. */
+export function budgetReport(
+	devices: readonly Device[],
+	date: ValuationDate,
+	currency: Currency,
+	today: Day,
+): FinanceReport {
+	const { budget } = valuationOf(devices, date);
+	const groups: [due: string, devices: Device[], cost?: number][] = [
+		["Already past their life", budget.pastLife, budget.pastLifeCost],
+		["In the next twelve months", budget.ending, budget.endingCost],
+		["Due, with no price", budget.unpriced],
+	];
+	const rows = groups.flatMap(([due, group]) =>
+		sortBy(group, lastMonthOfLifeOf).map((device): Row => {
+			const lastMonth = lastMonthOfLifeOf(device);
+			return [
+				device.qrId,
+				device.name,
+				device.type,
+				device.model,
+				device.user,
+				device.location,
+				dayCell(device.purchaseDate),
+				device.usefulLifeYears,
+				lastMonth === undefined ? null : { day: lastDayOf(lastMonth) },
+				due,
+				amountCell(device.purchasePrice, currency),
+			];
+		}),
+	);
+	const total = budget.pastLifeCost + budget.endingCost;
+	const summary = [
+		["Date", { day: date.day }],
+		...basisRows(currency, today),
+		[],
+		bold("Due", "Devices", "Purchase price"),
+		...groups.map(([due, { length }, cost]) => [
+			due,
+			length,
+			amountCell(cost, currency),
+		]),
+		[{ heading: "Total" }, rows.length, amountCell(total, currency)],
+		...remarks(
+			"Basis",
+			"Devices in use at the date, at the prices that were paid for them.",
+			"A device with no purchase date or no life is never due.",
+		),
+	];
+	const title = `Replacement budget ${formatMonth(date.valuedInMonth)} to ${formatMonth(date.valuedInMonth + 11)}`;
+	return {
+		fileTitle: title,
+		sheets: [
+			{ name: "Summary", headings: [title], rows: summary },
+			{ name: "Devices", headings: HEADINGS, rows },
+		],
+	};
+}

@@ -1,0 +1,140 @@
+import countBy from "lodash/countBy";
+import { type Day, formatMonth, type Month } from "@/domain/days";
+import type { Device } from "@/domain/device";
+import { describeMissing } from "@/domain/disposal";
+import { isStillToClose } from "@/domain/financialYear";
+import { KINDS, type Kind } from "@/domain/kinds";
+import type { Currency } from "@/domain/money";
+import type {
+	OutgoingCell,
+	OutgoingSheet,
+} from "@/services/xlsx/outgoingSheet";
+
+export type Row = OutgoingCell[];
+
+/** A workbook for finance: a summary, then the rows that sum to it. */
+export type FinanceReport = {
+	fileTitle: string;
+	sheets: [summary: OutgoingSheet, devices: OutgoingSheet];
+};
+
+/** The same column on both sheets: a device's figure, and the sum of them. */
+export type AmountColumn<Figures> = [
+	heading: string,
+	read: (figures: Figures) => number,
+];
+
+export const dayCell = (day: Day | null): OutgoingCell => day && { day };
+
+export const amountCell = (
+	minorUnits: number | null | undefined,
+	{ currencyDecimals: decimals }: Currency,
+): OutgoingCell =>
+	typeof minorUnits === "number" ? { minorUnits, decimals } : null;
+
+export const headingsOf = <Figures>(columns: AmountColumn<Figures>[]) =>
+	columns.map(([heading]) => heading);
+
+export function amountCells<Figures>(
+	columns: AmountColumn<Figures>[],
+	figures: Figures | undefined,
+	currency: Currency,
+): Row {
+	return columns.map(([, read]) =>
+		amountCell(figures && read(figures), currency),
+	);
+}
+
+export const DEVICE_HEADINGS = [
+	"QR ID",
+	"Name",
+	"Type",
+	"Location",
+	"Discarded",
+	"Purchase date",
+	"Useful life",
+];
+
+export const deviceCells = (device: Device): Row => [
+	device.qrId,
+	device.name,
+	device.type,
+	device.location,
+	dayCell(device.discardedOn),
+	dayCell(device.purchaseDate),
+	device.usefulLifeYears,
+];
+
+/** The devices of some lists, in the order that `devices` has. */
+export function inOrderOf(
+	devices: readonly Device[],
+	...lists: Device[][]
+): Device[] {
+	const wanted = new Set(lists.flat());
+	return devices.filter((device) => wanted.has(device));
+}
+
+/** What a reader needs to know before any figure. */
+export function basisRows(
+	{ currencySymbol }: Currency,
+	today: Day,
+	lastMonth?: Month,
+): Row[] {
+	const rows: Row[] = [
+		["Currency", currencySymbol],
+		["Made on", { day: today }],
+	];
+	if (lastMonth !== undefined && isStillToClose(lastMonth, today))
+		rows.push([
+			{ heading: "Forecast" },
+			{ remark: `${formatMonth(lastMonth)} has not closed yet.` },
+		]);
+	return rows;
+}
+
+export const bold = (...texts: string[]): Row =>
+	texts.map((heading) => ({ heading }));
+
+/** A row for each kind that has devices, and their total. */
+export function tableByKind<Totals extends { devices: number }>(
+	title: string,
+	columns: AmountColumn<Totals>[],
+	{ all, byKind }: { all: Totals; byKind: Record<Kind, Totals> },
+	currency: Currency,
+): Row[] {
+	const row = (label: OutgoingCell, totals: Totals): Row => [
+		label,
+		totals.devices,
+		...amountCells(columns, totals, currency),
+	];
+	return [
+		[],
+		bold(title, "Devices", ...headingsOf(columns)),
+		...KINDS.filter((kind) => byKind[kind].devices > 0).map((kind) =>
+			row(kind, byKind[kind]),
+		),
+		row({ heading: "Total" }, all),
+	];
+}
+
+export function leftOutTable(leftOut: readonly Device[]): Row[] {
+	return [
+		[],
+		[{ heading: "Left out" }, leftOut.length],
+		...Object.entries(countBy(leftOut, describeMissing)),
+	];
+}
+
+export const remarks = (title: string, ...sentences: string[]): Row[] => [
+	[],
+	bold(title),
+	...sentences.map((remark) => [{ remark }]),
+];
+
+export const MONTH_RULE = remarks(
+	"Month rule",
+	"Straight line, by whole months: the price ÷ the months of its life, rounded to the smallest unit of the currency.",
+	"The month of purchase is always charged in full. Any other month is charged when it closes, except the month of disposal.",
+	"A device leaves the books on its discard date, written off at its book value on that day.",
+	"A device that is kept stays at one smallest unit.",
+);

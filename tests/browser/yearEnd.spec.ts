@@ -1,0 +1,178 @@
+import { execFileSync } from "node:child_process";
+import { readFileSync, writeFileSync } from "node:fs";
+import JSZip from "jszip";
+import { readSheet } from "read-excel-file/node";
+import { columnName } from "@/services/xlsx/cellNames";
+import { expect, test } from "@/tests/support/browserTest";
+import { add } from "@/tests/support/ledgers";
+import { rowsOf } from "@/tests/support/readSheet";
+import { seededDevices } from "@/tests/support/seededDevices";
+
+const CASES = JSON.parse(
+	readFileSync("tests/cases/year-end-cases.json", "utf8"),
+);
+const OLD_PC = {
+	purchasePrice: 120_000,
+	usefulLifeYears: 4,
+	purchaseDate: "2025-01-10",
+};
+
+test.beforeEach(({ page }) => page.clock.setSystemTime("2027-01-06T09:00:00Z"));
+
+test("Year opens on the last finished year, as a sum that leads to its devices", async ({
+	app,
+	page,
+}) => {
+	await app.open([], (ledger) => {
+		for (const device of CASES.devices) {
+			const status = device.discardedOn ? "Discarded" : "InOperation";
+			add(ledger, device.name, { ...device, status });
+		}
+	});
+	await app.menu("Book value");
+	await app.radio("Year").click();
+	await expect(app.text("Book value on 31 Dec 2026")).toBeVisible();
+	await app.tap("Year ends with");
+	await app.radio("March").click();
+	await expect(app.text("Apr 2025 to Mar 2026")).toBeVisible();
+	for (const line of [
+		"Opening$3,877.56",
+		"− Depreciation$1,066.96",
+		"= Closing$2,102.59",
+	])
+		await expect(app.text(line)).toBeVisible();
+	await expect(app.button("Additions, 4 devices, $1,380.00")).toBeVisible();
+	await expect(app.text(/^Forecast/)).toHaveCount(0);
+
+	await app.tap("Disposals, 5 devices, $2,088.01");
+	await app.tap("discarded in the year");
+	await expect(app.text("Written off on 20 Sep 2025")).toBeVisible();
+	await app.tap("Year by year");
+	await expect(page.getByRole("figure")).toHaveAccessibleName(
+		/2025\/26: opening \$330, expense \$50, written off \$280, closing \$0\.$/,
+	);
+	await app.tap("Back");
+	await app.tap("Back");
+	await app.tap("Next year");
+	await expect(app.text("Forecast: this year has not closed")).toBeVisible();
+});
+
+test("one tap gives the default life to all that lack only that, and Undo takes it back", async ({
+	app,
+}) => {
+	await app.open([], (ledger) => {
+		const noLife = { ...OLD_PC, usefulLifeYears: null };
+		add(ledger, "Laptop", { ...noLife, location: "Room 1" });
+		add(ledger, "Switch", { ...noLife, type: "Network" });
+		add(ledger, "No date", { ...noLife, purchaseDate: null });
+	});
+	await app.menu("Book value");
+	await app.tap("3 devices left out");
+	await expect(app.text("EQ-000001 · Room 1")).toBeVisible();
+	await expect(app.text("PC 4 years · Network 10 years")).toBeVisible();
+	await app.tap("Give 2 devices the default life");
+	await expect(app.row("Laptop")).toHaveCount(0);
+	await app.tap("Back");
+	await expect(app.text("$1,560")).toBeVisible();
+	await app.tap("Undo");
+	await expect(app.button("3 devices left out")).toBeVisible();
+});
+
+test("a selection's discard date moves its devices out of the past", async ({
+	app,
+}) => {
+	await app.open([], (ledger) => {
+		add(ledger, "Old-1", { ...OLD_PC, status: "Discarded" });
+		add(ledger, "Old-2", { ...OLD_PC, status: "Discarded" });
+		add(ledger, "Kept", OLD_PC);
+	});
+	await app.row("Old-1").click({ delay: 800 });
+	await app.tap("Select all");
+	await app.tap("More");
+	await app.tap("Discard date");
+	await app.tap("Previous year");
+	await app.tap("15 Jan 2026");
+	await expect(
+		app.text("2 devices discarded on 15 Jan 2026 · 1 unchanged"),
+	).toBeVisible();
+	await app.page.reload();
+	await app.menu("Book value");
+	await app.radio("Year").click();
+	await expect(app.button("Disposals, 2 devices, $1,800")).toBeVisible();
+});
+
+test("the replacement budget exports its list", async ({ app }) => {
+	await app.open([], (ledger) => {
+		add(ledger, "Overdue", { ...OLD_PC, usefulLifeYears: 1 });
+		add(ledger, "Due", {
+			...OLD_PC,
+			usefulLifeYears: 3,
+			purchasePrice: 50_000,
+		});
+		add(ledger, "Gift", { ...OLD_PC, usefulLifeYears: 3, purchasePrice: null });
+	});
+	await app.menu("Book value");
+	await expect(app.button("Past their life, 1 device, $1,200")).toBeVisible();
+	await expect(app.button("1 device due, with no price")).toBeVisible();
+	const rows = await rowsOf(await app.download("Export the budget"), "Devices");
+	expect(rows.map((row) => [row.Name, row["Purchase price"]])).toEqual([
+		["Overdue", 1200],
+		["Due", 500],
+		["Gift", null],
+	]);
+});
+
+for (const [segment, sums] of [
+	["Year", 13],
+	["Month end", 4],
+] as const) {
+	test(`LibreOffice sums the rows of ${segment}'s export to its summary`, async ({
+		app,
+	}, { outputDir }) => {
+		await app.open(seededDevices(400));
+		await app.menu("Book value");
+		await app.radio(segment).click();
+		const { bytes } = await app.download("Export");
+		const [columns] = await readSheet(bytes, "Devices");
+		const summary = await readSheet(bytes, "Summary");
+
+		// Below the summary, a formula for each of its amounts: the rows' sum less that amount.
+		const formulas = [];
+		let headings;
+		summary.forEach((row, index) => {
+			if (row[1] === "Devices") headings = row;
+			else if (typeof row[2] === "number") {
+				for (let at = 2; headings[at]; at++) {
+					const name = columnName(columns.indexOf(headings[at]));
+					const range = `Devices!${name}:${name}`;
+					const sum =
+						row[0] === "Total"
+							? `SUM(${range})`
+							: `SUMIF(Devices!C:C,A${index + 1},${range})`;
+					formulas.push(`ROUND(${sum}-${columnName(at)}${index + 1},3)`);
+				}
+			}
+		});
+		const zip = await JSZip.loadAsync(bytes);
+		const part = "xl/worksheets/sheet1.xml";
+		const added = formulas.map(
+			(formula, index) =>
+				`<row r="${100 + index}"><c r="A${100 + index}"><f>${formula}</f></c></row>`,
+		);
+		const xml = await zip.file(part).async("string");
+		zip.file(part, xml.replace("</sheetData>", `${added.join("")}$&`));
+		const path = test.info().outputPath("summed.xlsx");
+		writeFileSync(path, await zip.generateAsync({ type: "nodebuffer" }));
+		execFileSync("soffice", [
+			`-env:UserInstallation=file://${outputDir}/profile`,
+			...["--headless", "--convert-to", "csv", "--outdir", outputDir, path],
+		]);
+
+		const lines = readFileSync(`${outputDir}/summed.csv`, "utf8")
+			.trim()
+			.split("\n");
+		expect(lines.slice(99).map((line) => Number.parseFloat(line))).toEqual(
+			Array(sums * 7).fill(0),
+		);
+	});
+}
