@@ -1,7 +1,7 @@
 import { isCurrencySign, meansCurrency } from "@/domain/currencySigns";
 import type { Parsed } from "@/utils/parsed";
 import { type Region, region } from "@/utils/region";
-import { narrow, visibleIn } from "@/utils/text";
+import { groupDigits, narrow, visibleIn } from "@/utils/text";
 
 export type Currency = {
 	currencySymbol: string;
@@ -42,9 +42,7 @@ export function formatAmount(
 		minorUnits,
 		currencyDecimals,
 		showsFraction,
-	).replace(/^\d+/, (whole) =>
-		whole.replace(/\B(?=(\d{3})+$)/g, region().groupMark),
-	);
+	).replace(/^\d+/, groupDigits);
 	const gap = /\p{L}\.?$/u.test(currencySymbol) ? "\u00a0" : "";
 	return `${currencySymbol}${gap}${amount}`;
 }

@@ -146,3 +146,26 @@ test.each([
 		]);
 	},
 );
+
+test("the manual's worked year", () => {
+	const overFive = (purchasePrice) => ({ purchasePrice, usefulLifeYears: 5 });
+	const devices = [
+		boughtOn("Laptop", "2024-06-10"),
+		boughtOn("Display", "2025-10-20", overFive(30_000)),
+		boughtOn("Printer", "2023-01-15", {
+			...overFive(60_000),
+			discardedOn: "2025-09-20",
+		}),
+	];
+	expect(yearTo(devices, monthOf("2026-03-01")).all).toEqual({
+		devices: 3,
+		opening: 128_000,
+		additions: 30_000,
+		depreciation: 38_000,
+		disposals: 28_000,
+		closing: 92_000,
+		openingCost: 180_000,
+		disposedCost: 60_000,
+		closingCost: 150_000,
+	});
+});

@@ -89,7 +89,7 @@ test("the ledger's value at a month end shows its gaps, and exports the same fig
 		add(ledger, "No price", { ...LAPTOP, purchasePrice: null });
 	});
 	await app.menu("Book value");
-	await expect(app.text("$197,500")).toBeVisible();
+	await expect(app.text("$197,500.00")).toBeVisible();
 	await app.radio("Month end").click();
 	await app.tap("Previous year");
 	for (let month = 0; month < 3; month++) await app.tap("Next month");
