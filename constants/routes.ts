@@ -4,10 +4,10 @@ import type {
 	NavigatorScreenParams,
 } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { Month } from "@/domain/days";
 import type { DeviceInput } from "@/domain/device";
 import type { FieldKey } from "@/domain/fields";
 import type { Sighting } from "@/domain/round";
+import type { ValuedList } from "@/domain/valuedLists";
 
 export type TabRoutes = { List: undefined; Inventory: undefined };
 
@@ -38,10 +38,7 @@ export type StackRoutes = {
 	RoundResults: { roundId: string };
 	PastRounds: undefined;
 	BookValue: undefined;
-	ValuedDevices: {
-		list: "ending" | "pastLife" | "incomplete" | "boughtLater";
-		monthEnd: Month | undefined;
-	};
+	ValuedDevices: ValuedList;
 	ImportExport: undefined;
 	/** Without `deviceIds`, the devices that the list shows. */
 	PrintLabels: { deviceIds?: string[] } | undefined;

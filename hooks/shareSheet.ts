@@ -1,7 +1,7 @@
 import { ledger } from "@/config/ledger";
 import { localDay } from "@/domain/days";
 import type { Device } from "@/domain/device";
-import type { OutgoingSheet } from "@/services/xlsx/outgoingSheet";
+import type { OutgoingBook } from "@/services/xlsx/outgoingSheet";
 import { handOver } from "@/stores/handOver";
 import { withProgress } from "@/stores/job";
 import { fileNameFrom } from "@/utils/text";
@@ -17,10 +17,10 @@ export function fetchSpreadsheetCode(): void {
 
 export const loadImporter = () => import("@/services/import/importer");
 
-/** Writes a sheet as an .xlsx file and hands it over. */
+/** Writes one sheet, or several, as an .xlsx file and hands it over. */
 export async function shareSheet(
 	fileTitle: string,
-	makeSheet: () => OutgoingSheet | Promise<OutgoingSheet>,
+	makeSheet: () => OutgoingBook | Promise<OutgoingBook>,
 ): Promise<void> {
 	const bytes = await withProgress("Writing the file", async (onProgress) => {
 		const { writeXlsx } = await import("@/services/xlsx/writeXlsx");

@@ -1,4 +1,5 @@
 import deburr from "lodash/deburr";
+import { region } from "@/utils/region";
 
 const NON_ASCII = /[^ -~]/;
 
@@ -34,7 +35,7 @@ export function naturalKey(text: string): string {
 }
 
 export function groupDigits(whole: number | string): string {
-	return String(whole).replace(/\B(?=(\d{3})+$)/g, ",");
+	return String(whole).replace(/\B(?=(\d{3})+$)/g, region().groupMark);
 }
 
 export function countOf(count: number, one: string, many = `${one}s`): string {

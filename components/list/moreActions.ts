@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import Share from "lucide-react-native/icons/share";
 import type { ComponentType } from "react";
+import { DISCARD_DATE_ACTION } from "@/components/value/discardDateAction";
 import type { Device } from "@/domain/device";
 import { shareDevices } from "@/hooks/shareSheet";
 
@@ -18,4 +19,5 @@ export type MoreAction = {
 /** What a selection's More offers, on the list and on the Scanner. */
 export const MORE_ACTIONS: readonly MoreAction[] = [
 	{ label: "Export", icon: Share, job: shareDevices },
+	DISCARD_DATE_ACTION,
 ];

@@ -174,15 +174,20 @@ test("a week's work: import, label, scan, edit, count, value, back up and move",
 
 	await test.step("give finance the year-end values", async () => {
 		const expected = sumBy(
-			devices,
+			devices.filter(
+				({ status, discardedOn }) =>
+					status !== "Discarded" || discardedOn > "2026-12-31",
+			),
 			(device) => depreciationOn(device, "2027-01-01")?.bookValue ?? 0,
 		);
 		await app.menu("Book value");
 		await app.radio("Month end").click();
 		await expect(app.text(formatAmount(expected, DOLLARS))).toBeVisible();
-		const rows = await rowsOf(await app.download("Export"));
+		const rows = await rowsOf(await app.download("Export"), "Devices");
 		expect(
-			sumBy(rows, (row) => Math.round(row["Book value on 31 Dec 2026"] * 100)),
+			sumBy(rows, (row) =>
+				Math.round(row["Book value on 31 Dec 2026, through Dec 2026"] * 100),
+			),
 		).toBe(expected);
 		await app.tap("Back");
 	});
