@@ -1,12 +1,18 @@
+import Square from "lucide-react-native/icons/square";
+import SquareCheck from "lucide-react-native/icons/square-check";
+import { useState } from "react";
 import type { useRestore } from "@/components/backup/useRestore";
+import { ActionRow } from "@/components/ui/ActionRow";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Panel } from "@/components/ui/Panel";
 import { ledger, storedLedger } from "@/config/ledger";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
+import { counterPastLostIds, IDS_SKIPPED } from "@/domain/lostIds";
+import type { CheckedBackup } from "@/services/backup/restoreBackup";
 import { describeContents } from "@/services/ledger/wholeLedger";
-import { countOf } from "@/utils/text";
+import { countOf, groupDigits } from "@/utils/text";
 
 function whatIsHere(): string {
 	const { count } = ledger.store;
@@ -16,15 +22,26 @@ function whatIsHere(): string {
 		: "your settings";
 }
 
+type RestorePanelProps = ReturnType<typeof useRestore>;
+
 /** Asks before a checked backup replaces the ledger. */
-export function RestorePanel({
-	offered,
+export function RestorePanel({ offered, ...answers }: RestorePanelProps) {
+	return offered ? <Question backup={offered} {...answers} /> : null;
+}
+
+function Question({
+	backup,
 	confirm,
 	decline,
-}: ReturnType<typeof useRestore>) {
-	if (!offered) return null;
-	const { createdAt, tables, photoEntries } = offered;
+}: Pick<RestorePanelProps, "confirm" | "decline"> & { backup: CheckedBackup }) {
+	const [skipsIds, setSkipsIds] = useState(true);
+	const { createdAt, tables, settings, photoEntries } = backup;
 	const missing = tables.photos.length - photoEntries.size;
+	const safeCounter = counterPastLostIds(
+		{ createdAt, lastQrSeq: settings.lastQrSeq },
+		storedLedger.problem() ? undefined : ledger.settings().lastQrSeq,
+		ledger.now(),
+	);
 	return (
 		<Panel
 			title="Restore this backup?"
@@ -34,7 +51,7 @@ export function RestorePanel({
 				<Button
 					tone="danger"
 					label="Replace all data"
-					onPress={() => confirm(offered)}
+					onPress={() => confirm(backup, skipsIds ? safeCounter : undefined)}
 				/>
 			}
 		>
@@ -44,6 +61,16 @@ export function RestorePanel({
 				</AppText>
 			)}
 			<AppText>It replaces {whatIsHere()}. This cannot be undone.</AppText>
+			{safeCounter !== undefined && (
+				<ActionRow
+					role="checkbox"
+					aria-checked={skipsIds}
+					label={`Number new devices ${groupDigits(IDS_SKIPPED)} higher`}
+					caption="IDs given out after this backup may be on labels already"
+					icon={skipsIds ? SquareCheck : Square}
+					onPress={() => setSkipsIds(!skipsIds)}
+				/>
+			)}
 		</Panel>
 	);
 }

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { loadBackupReader } from "@/components/backup/backupCode";
-import { ledger } from "@/config/ledger";
+import { ledger, storedLedger } from "@/config/ledger";
 import type { JobRunner } from "@/hooks/useJob";
 import type { CheckedBackup } from "@/services/backup/restoreBackup";
 import { describeContents } from "@/services/ledger/wholeLedger";
@@ -9,6 +9,7 @@ import {
 	type PickedDocument,
 	pickDocument,
 } from "@/services/platform/pickDocument";
+import { updateBackupHabit } from "@/stores/backupHabit";
 import { withProgress } from "@/stores/job";
 import { showToast } from "@/stores/toast";
 import { letScreenDraw } from "@/utils/letScreenDraw";
@@ -41,12 +42,22 @@ export function useRestore({ run }: JobRunner, onRestored?: () => void) {
 			}
 		});
 
-	const confirm = (backup: CheckedBackup) =>
+	const confirm = (backup: CheckedBackup, leastCounter = 0) =>
 		run(async () => {
 			setOffered(undefined);
 			await withProgress("Restoring", async (onProgress) => {
 				const { restoreBackup } = await loadBackupReader();
-				await restoreBackup(ledger, photoFiles, backup, onProgress);
+				const salvaged = storedLedger.problem()
+					? storedLedger.salvagedCounter()
+					: 0;
+				await restoreBackup(
+					ledger,
+					photoFiles,
+					backup,
+					onProgress,
+					Math.max(leastCounter, salvaged),
+				);
+				updateBackupHabit({ hasChanged: false });
 				// The switch, the sort, closing the panel and leaving the screen each take a while, so each gets its own frame.
 				await letScreenDraw();
 				ledger.list.order();

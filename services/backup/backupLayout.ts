@@ -1,12 +1,21 @@
-import sumBy from "lodash/sumBy";
 import { type Photo, photoPath } from "@/domain/photo";
+import { BACKED_UP_TABLES, specOf } from "@/services/storage/tables";
 import type { ZipFault } from "@/services/zip/zipFault";
-import { sizeAsZip } from "@/services/zip/zipLayout";
 import { Refusal } from "@/utils/failure";
-import type { OnProgress } from "@/utils/progress";
-import { groupDigits } from "@/utils/text";
 
 export const DUMP_NAME = "ledger.json";
+
+/** The tables in `ledger.json`: those that a launch reads. */
+export const DUMPED_TABLES = BACKED_UP_TABLES.filter(
+	(table) => !specOf(table).partOf,
+);
+
+/** The others have a file for each part that the store keeps them in. */
+export const TABLES_IN_PIECES = BACKED_UP_TABLES.filter(
+	(table) => specOf(table).partOf,
+);
+
+export const pieceNameOf = (part: string): string => `${part}.json`;
 
 /** A photo is found by its ID. The path in its row means nothing on another phone. */
 export const entryNameOf = (photo: Photo): string => photoPath(photo.id);
@@ -38,49 +47,12 @@ export function refusalFor({ kind, entryName }: ZipFault): Refusal {
 	}
 }
 
-const MB = 1_000_000;
-const MAX_BYTES = 2000 * MB;
-/** An entry is held in memory whole, and the dump has to fit in one string. */
-const MAX_ENTRY_BYTES = 200 * MB;
-/** The most that a zip can count without the zip64 extension, which jszip does not write. */
-const MAX_ENTRIES = 65_534;
+/** Twice what a phone can store as one value, so only a file that the app did not write comes near it. */
+const MAX_ENTRY_MB = 500;
 
-export function refuseIfOverLimit(bytes: number): void {
-	if (bytes <= MAX_BYTES) return;
+export function refuseIfTooLarge(name: string, size: number): void {
+	if (size <= MAX_ENTRY_MB * 1_000_000) return;
 	throw new Refusal(
-		`A backup holds at most 2 GB, and this one comes to ${groupDigits(Math.ceil(bytes / MB))} MB.`,
+		`A file in a backup is at most ${MAX_ENTRY_MB} MB, and ${name} is larger.`,
 	);
-}
-
-/** The same limits for writing and for reading, so that whatever is written can be restored. */
-export function refuseIfTooLarge(
-	entries: readonly { name: string; size: number }[],
-): void {
-	refuseIfOverLimit(sizeAsZip(entries));
-	if (entries.length > MAX_ENTRIES) {
-		throw new Refusal(
-			`A backup holds at most ${groupDigits(MAX_ENTRIES - 1)} photos.`,
-		);
-	}
-	const huge = entries.find(({ size }) => size > MAX_ENTRY_BYTES);
-	if (huge) {
-		throw new Refusal(
-			`A file in a backup is at most ${MAX_ENTRY_BYTES / MB} MB, and ${huge.name} is larger.`,
-		);
-	}
-}
-
-/** Works through `entries` in order, and reports progress by their bytes. */
-export async function eachWithProgress<Entry extends { size: number }>(
-	entries: readonly Entry[],
-	onProgress: OnProgress,
-	work: (entry: Entry) => Promise<unknown>,
-): Promise<void> {
-	const total = sumBy(entries, ({ size }) => size);
-	let done = 0;
-	for (const entry of entries) {
-		await work(entry);
-		done += entry.size;
-		await onProgress(done, total);
-	}
 }

@@ -1,35 +1,38 @@
+import attempt from "lodash/attempt";
 import chunk from "lodash/chunk";
 import { z } from "zod";
 import type { Moment } from "@/domain/days";
-import { DUMP_NAME, damaged } from "@/services/backup/backupLayout";
-import { BrokenLedger, checkLedger } from "@/services/ledger/checkLedger";
+import {
+	DUMP_NAME,
+	DUMPED_TABLES,
+	damaged,
+} from "@/services/backup/backupLayout";
+import { createListCutter } from "@/services/backup/listCutter";
+import { rowsListedIn } from "@/services/ledger/checkLedger";
 import { moment } from "@/services/storage/tableSpec";
-import { BACKED_UP_TABLES, type Tables } from "@/services/storage/tables";
+import type { Table, Tables } from "@/services/storage/tables";
 import { FORMAT_VERSION } from "@/services/storage/upgrades";
 import { Refusal } from "@/utils/failure";
-import { joinBytes } from "@/utils/joinBytes";
 
-export type Dump = { createdAt: Moment; tables: Tables };
+/** `pieces` names the parts that have a file of their own, so that a lost one is noticed. */
+export type DumpHeading = { createdAt: Moment; pieces: string[] };
 
-const ROWS_PER_STEP = 200;
-const BYTES_PER_STEP = 65_536;
+export const ROWS_PER_STEP = 200;
 
 /** JSON with a line for each row, built in steps so that the screen can draw. */
 export async function encodeDump(
-	{ createdAt, tables }: Dump,
+	{ createdAt, pieces }: DumpHeading,
+	tables: Tables,
 	pause: () => unknown,
-): Promise<Uint8Array> {
-	const parts: Uint8Array[] = [];
-	const add = (text: string) => parts.push(new TextEncoder().encode(text));
+): Promise<Uint8Array[]> {
+	const chunks: Uint8Array[] = [];
+	const add = (text: string) => chunks.push(new TextEncoder().encode(text));
 	add(
 		`{"schemaVersion":${FORMAT_VERSION},"createdAt":"${createdAt}","tables":{`,
 	);
-	for (const [place, table] of BACKED_UP_TABLES.entries()) {
+	for (const [place, table] of DUMPED_TABLES.entries()) {
 		add(`${place > 0 ? "," : ""}\n"${table}":[`);
-		const steps = chunk<object>(
-			tables[table],
-			table === "roundResults" ? 1 : ROWS_PER_STEP,
-		);
+		const steps = chunk<object>(tables[table], ROWS_PER_STEP);
 		for (const [step, some] of steps.entries()) {
 			const lines = some.map((row) => `\n${JSON.stringify(row)}`);
 			add(`${step > 0 ? "," : ""}${lines.join(",")}`);
@@ -37,59 +40,82 @@ export async function encodeDump(
 		}
 		add("]");
 	}
-	add("}}\n");
-	return joinBytes(parts);
+	add(`},\n"pieces":${JSON.stringify(pieces)}}\n`);
+	return chunks;
 }
 
-async function parseJson(
-	bytes: Uint8Array,
-	pause: () => unknown,
-): Promise<unknown> {
-	const readOrRefuse = <Value>(read: () => Value): Value => {
-		try {
-			return read();
-		} catch {
-			throw damaged(`${DUMP_NAME} in it is not JSON in UTF-8.`);
-		}
-	};
-	const decoder = new TextDecoder("utf-8", { fatal: true });
-	const texts: string[] = [];
-	for (let at = 0; at < bytes.length; at += BYTES_PER_STEP) {
-		const end = at + BYTES_PER_STEP;
-		const stream = end < bytes.length;
-		texts.push(
-			readOrRefuse(() => decoder.decode(bytes.subarray(at, end), { stream })),
-		);
-		await pause();
+/** Gives a file's text a chunk at a time. */
+export type TextStream = (onText: (text: string) => void) => Promise<void>;
+
+export function orNotJson<Value>(name: string, read: () => Value): Value {
+	try {
+		return read();
+	} catch {
+		throw damaged(`${name} in it is not JSON in UTF-8.`);
 	}
-	return readOrRefuse(() => JSON.parse(texts.join("")));
 }
 
 const versioned = z.object({ schemaVersion: z.int().min(1) });
-const dated = z.object({ createdAt: moment, tables: z.unknown().optional() });
+const withTables = z.object({ tables: z.record(z.string(), z.unknown()) });
+const dated = z.object({ createdAt: moment });
+const withPieces = z.object({ pieces: z.array(z.string()) });
 
-export async function decodeDump(
-	bytes: Uint8Array,
-	pause: () => unknown,
-): Promise<Dump> {
-	const json = await parseJson(bytes, pause);
-	await pause();
-	const version = versioned.safeParse(json).data?.schemaVersion;
-	if (version === undefined) {
-		throw new Refusal(
-			`This archive is not a backup: its ${DUMP_NAME} has no schemaVersion.`,
-		);
-	}
-	if (version > FORMAT_VERSION) {
+function formatOf(json: unknown): number | undefined {
+	const format = versioned.safeParse(json).data?.schemaVersion;
+	if (format !== undefined && format > FORMAT_VERSION) {
 		throw new Refusal(
 			"A newer version of this app made this backup. Update the app to restore it.",
 		);
 	}
-	const dump = dated.safeParse(json).data;
-	if (!dump) throw damaged("It has no date.");
-	try {
-		return { ...dump, tables: await checkLedger(dump.tables, pause, version) };
-	} catch (error) {
-		throw error instanceof BrokenLedger ? damaged(error.message) : error;
+	return format;
+}
+
+/** Format 1 has no pieces: its finished rounds are in the dump. */
+const tablesInDump = (format: number): Table[] =>
+	format === 1 ? [...DUMPED_TABLES, "roundResults"] : DUMPED_TABLES;
+
+/** Before its lists' items, a dump that the app wrote has a few hundred characters. */
+const LONGEST_OUTLINE = 100_000;
+
+/** `rows` parses them, so that a table that is not wanted costs little. */
+export type OnRows = (
+	table: Table,
+	rows: () => unknown[],
+	format: number,
+) => void;
+
+/** Hands on the rows of `ledger.json` as they are read, unchecked. It never holds the whole of a long one. */
+export async function readDump(
+	stream: TextStream,
+	onRows: OnRows,
+): Promise<DumpHeading & { format: number }> {
+	const parse = (text: string) => orNotJson(DUMP_NAME, () => JSON.parse(text));
+	const cutter = createListCutter((outline) => {
+		if (outline.length > LONGEST_OUTLINE) return undefined;
+		const soFar = attempt(JSON.parse, `${outline}]}}`);
+		const format = formatOf(soFar);
+		if (!format || Object.keys(soFar).pop() !== "tables") return undefined;
+		const table = Object.keys(soFar.tables).pop() as Table;
+		if (!tablesInDump(format).includes(table)) return undefined;
+		return (items) => onRows(table, () => parse(`[${items}]`), format);
+	});
+	await stream(cutter.feed);
+
+	const json = parse(cutter.outline());
+	const format = formatOf(json);
+	if (format === undefined) {
+		throw new Refusal(
+			`This archive is not a backup: its ${DUMP_NAME} has no schemaVersion.`,
+		);
 	}
+	const createdAt = dated.safeParse(json).data?.createdAt;
+	if (!createdAt) throw damaged("It has no date.");
+	const tables = withTables.safeParse(json).data?.tables;
+	for (const table of tablesInDump(format)) {
+		const uncut = rowsListedIn(tables, table);
+		onRows(table, () => uncut, format);
+	}
+	const pieces = format === 1 ? [] : withPieces.safeParse(json).data?.pieces;
+	if (!pieces) throw damaged("It does not list its pieces.");
+	return { format, createdAt, pieces };
 }

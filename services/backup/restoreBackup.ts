@@ -1,48 +1,45 @@
-import noop from "lodash/noop";
-import { photoPath } from "@/domain/photo";
+import { type Photo, photoPath } from "@/domain/photo";
+import type { Settings } from "@/domain/settings";
 import {
-	DUMP_NAME,
+	type Archive,
+	asRefusal,
+	openArchive,
+	passOver,
+} from "@/services/backup/archive";
+import {
 	damaged,
-	eachWithProgress,
 	entryNameOf,
-	refusalFor,
-	refuseIfOverLimit,
-	refuseIfTooLarge,
+	pieceNameOf,
 } from "@/services/backup/backupLayout";
-import { type Dump, decodeDump } from "@/services/backup/dump";
+import type { DumpHeading } from "@/services/backup/dump";
+import { createLedgerCheck, rereadRows } from "@/services/ledger/checkLedger";
 import type { Ledger } from "@/services/ledger/ledger";
 import {
 	type PhotoFiles,
 	removeUnusedFiles,
 } from "@/services/ledger/photoFiles";
+import type { Staging } from "@/services/storage/store";
 import {
-	readDirectory,
-	type ZipEntry,
-	type ZipSource,
-} from "@/services/zip/zipDirectory";
-import { ZipFault } from "@/services/zip/zipFault";
-import { readEntry, streamEntry } from "@/services/zip/zipReader";
+	byPart,
+	idOf,
+	partOf,
+	TABLE_NAMES,
+	type Tables,
+} from "@/services/storage/tables";
+import type { ZipEntry, ZipSource } from "@/services/zip/zipDirectory";
 import { Refusal } from "@/utils/failure";
-import type { OnProgress } from "@/utils/progress";
+import { eachPaced, type OnProgress } from "@/utils/progress";
 
 /** An archive that has passed every check. */
-export type CheckedBackup = Dump & {
-	source: ZipSource;
+export type CheckedBackup = DumpHeading & {
+	format: number;
+	archive: Archive;
+	/** Without the finished rounds' results and the history, which are read again as they are stored. */
+	tables: Tables;
+	settings: Settings;
 	/** By photo ID. A photo that the archive lacks has none. */
 	photoEntries: ReadonlyMap<string, ZipEntry>;
 };
-
-/** Zipping an unpacked backup again often puts it inside a folder. */
-function findDump(entries: readonly ZipEntry[]): ZipEntry {
-	const [dump, another] = entries.filter(({ name }) =>
-		`/${name}`.endsWith(`/${DUMP_NAME}`),
-	);
-	if (!dump)
-		throw new Refusal(`This archive is not a backup: it has no ${DUMP_NAME}.`);
-	if (another)
-		throw new Refusal("This archive holds several backups. Zip one alone.");
-	return dump;
-}
 
 /** Reads and checks the whole archive, and changes nothing. */
 export function checkBackup(
@@ -50,7 +47,7 @@ export function checkBackup(
 	onProgress: OnProgress,
 ): Promise<CheckedBackup> {
 	return checkArchive(source, onProgress).catch((error) => {
-		throw error instanceof ZipFault ? refusalFor(error) : error;
+		throw asRefusal(error);
 	});
 }
 
@@ -58,73 +55,107 @@ async function checkArchive(
 	source: ZipSource,
 	onProgress: OnProgress,
 ): Promise<CheckedBackup> {
-	const pause = () => onProgress(0, 1);
-	refuseIfOverLimit(source.size);
-	await source.prepare?.(onProgress);
-	const entries = await readDirectory(source, pause);
-	const dumpEntry = findDump(entries);
-	refuseIfTooLarge(entries);
-	const byName = new Map(entries.map((entry) => [entry.name, entry]));
-	if (byName.size < entries.length) throw damaged("It lists a file twice.");
-
-	const dump = await decodeDump(
-		await readEntry(source, dumpEntry, pause),
-		pause,
+	const archive = await openArchive(source, onProgress);
+	const pass = passOver(archive, onProgress);
+	const check = createLedgerCheck();
+	const heading = await pass.dump((table, rows, format) =>
+		check.take(table, rows(), format),
 	);
-	await eachWithProgress(
-		entries.filter((entry) => entry !== dumpEntry),
-		onProgress,
-		(entry) => streamEntry(source, entry, noop),
-	);
+	for (const part of heading.pieces) {
+		const { table, rows } = await pass.piece(part);
+		const checked = check.take(table, rows, heading.format);
+		if (!checked.every((row) => partOf(table, idOf(row)) === part))
+			throw damaged(`${pieceNameOf(part)} in it holds another piece's rows.`);
+	}
+	const tables = await check.finish(pass.pause);
+	await pass.skimTheRest();
 
-	const folder = dumpEntry.name.slice(0, -DUMP_NAME.length);
 	const photoEntries = new Map<string, ZipEntry>();
-	for (const photo of dump.tables.photos) {
-		const entry = byName.get(folder + entryNameOf(photo));
+	for (const photo of tables.photos) {
+		const entry = archive.find(entryNameOf(photo));
 		if (entry) photoEntries.set(photo.id, entry);
 	}
-	return { ...dump, source, photoEntries };
+	const settings = tables.settings[0] as Settings;
+	return { ...heading, archive, tables, settings, photoEntries };
+}
+
+type Pass = ReturnType<typeof passOver>;
+
+async function stagePieces(
+	staging: Staging,
+	{ format, pieces, tables }: CheckedBackup,
+	pass: Pass,
+): Promise<void> {
+	if (format === 1 && tables.rounds.length > 0) {
+		await pass.dump((table, rows) => {
+			if (table === "roundResults")
+				staging.add(table, rereadRows(table, rows(), format));
+		});
+	}
+	for (const part of pieces) {
+		const { table, rows } = await pass.piece(part);
+		const checked = rereadRows(table, rows, format);
+		await pass.pause();
+		staging.add(table, checked);
+	}
+}
+
+async function stageTables(staging: Staging, tables: Tables, pass: Pass) {
+	for (const table of TABLE_NAMES) {
+		for (const [, rows] of byPart(table, tables[table])) {
+			await pass.pause();
+			staging.add(table, rows);
+		}
+	}
 }
 
 /**
- * Stages the photos under new names, then switches the ledger in one write.
- * The old photos are left for `tendPhotoFiles`, which hears of the switch.
+ * Stages the photos under new names and the rows beside the ledger, then switches in one write. The QR counter
+ * ends no lower than `leastCounter`. The old photos are left for `tendPhotoFiles`, which hears of the switch.
  */
 export async function restoreBackup(
 	ledger: Ledger,
 	files: PhotoFiles,
-	{ createdAt, tables, source, photoEntries }: CheckedBackup,
+	backup: CheckedBackup,
 	onProgress: OnProgress,
+	leastCounter = 0,
 ): Promise<void> {
-	const photos = [];
-	const staged: (ZipEntry & { filePath: string })[] = [];
-	for (const photo of tables.photos) {
-		const filePath = photoPath(ledger.newId());
-		const entry = photoEntries.get(photo.id);
-		photos.push({ ...photo, filePath });
-		if (entry) staged.push({ ...entry, filePath });
-		await onProgress(0, 1);
-	}
-	const paths = staged.map(({ filePath }) => filePath);
+	const pass = passOver(backup.archive, onProgress);
+	const photos: Photo[] = [];
+	const rename = (photo: Photo) =>
+		photos.push({ ...photo, filePath: photoPath(ledger.newId()) });
+	await eachPaced(backup.tables.photos, rename, pass.pause);
+	const settings = {
+		...backup.settings,
+		lastQrSeq: Math.max(
+			backup.settings.lastQrSeq,
+			ledger.settings().lastQrSeq,
+			leastCounter,
+		),
+		lastBackupAt: backup.createdAt,
+	};
 
+	const paths: string[] = [];
+	const staging = ledger.store.stage();
 	try {
-		await eachWithProgress(staged, onProgress, async (entry) =>
-			files.write(entry.filePath, await readEntry(source, entry)),
-		);
+		for (const { id, filePath } of photos) {
+			const entry = backup.photoEntries.get(id);
+			if (!entry) continue;
+			paths.push(filePath);
+			await files.write(filePath, await pass.bytes(entry));
+		}
+		await stagePieces(staging, backup, pass);
+		const tables = { ...backup.tables, settings: [settings], photos };
+		await stageTables(staging, tables, pass);
 		// A second browser window that starts meanwhile takes staged files for leftovers.
 		const present = new Set(await files.list());
 		if (!paths.every((path) => present.has(path)))
 			throw new Refusal("Close the app's other windows, then try again.");
 		await onProgress(1, 1);
-
-		const settings = tables.settings.map((restored) => ({
-			...restored,
-			lastQrSeq: Math.max(restored.lastQrSeq, ledger.settings().lastQrSeq),
-			lastBackupAt: createdAt,
-		}));
-		ledger.store.replaceAll({ ...tables, settings, photos });
+		staging.commit();
 	} catch (error) {
+		staging.discard();
 		await removeUnusedFiles(ledger, files, paths);
-		throw error instanceof ZipFault ? refusalFor(error) : error;
+		throw asRefusal(error);
 	}
 }

@@ -114,8 +114,11 @@ test.each([
 			outcomes[outcome]++;
 			const expected = outcome === "new" ? other.kept : own.kept;
 			expect(keptBy(ledger, own.files)).toEqual(expected);
-			if (length === 1 && outcome === "old")
+			if (length === 1 && outcome === "old") {
 				expect(own.files.values.size).toBe(expected.photos.length);
+				for (const instance of own.storage.instances)
+					expect(instance.getAllKeys().join()).not.toContain("staged");
+			}
 
 			const relaunched = launch(own.storage);
 			await tendPhotoFiles(relaunched.ledger, own.files, () => false).swept;

@@ -1,15 +1,21 @@
+import chunk from "lodash/chunk";
+import sumBy from "lodash/sumBy";
 import type { Moment } from "@/domain/days";
 import {
 	DUMP_NAME,
-	eachWithProgress,
+	DUMPED_TABLES,
 	entryNameOf,
+	pieceNameOf,
 	refuseIfTooLarge,
+	TABLES_IN_PIECES,
 } from "@/services/backup/backupLayout";
-import { encodeDump } from "@/services/backup/dump";
-import { BrokenLedger, checkLedger } from "@/services/ledger/checkLedger";
+import { encodeDump, ROWS_PER_STEP } from "@/services/backup/dump";
+import { BrokenLedger, createLedgerCheck } from "@/services/ledger/checkLedger";
 import type { Ledger } from "@/services/ledger/ledger";
 import type { PhotoFiles } from "@/services/ledger/photoFiles";
-import { tablesOf } from "@/services/ledger/wholeLedger";
+import type { LedgerStore } from "@/services/storage/store";
+import { partOf, type Row, type Table } from "@/services/storage/tables";
+import { FORMAT_VERSION } from "@/services/storage/upgrades";
 import { createZipWriter } from "@/services/zip/zipWriter";
 import { Refusal } from "@/utils/failure";
 import type { OnProgress } from "@/utils/progress";
@@ -21,57 +27,112 @@ export type WrittenBackup = {
 	lacks: string | undefined;
 };
 
-/** Streams the archive through `write`. Anything that a restore would refuse is refused before the first byte. */
-export async function writeBackup(
+/** `standIn` is what the archive gets where the stored rows are lost. A round keeps its name and its count. */
+type Piece = { table: Table; part: string; standIn: Row[] };
+
+function piecesOf(store: LedgerStore, table: Table): Piece[] {
+	if (table !== "roundResults")
+		return store.partsOf(table).map((part) => ({ table, part, standIn: [] }));
+	return store
+		.list("rounds")
+		.filter(({ state }) => state === "Finished")
+		.map(({ id }) => ({
+			table,
+			part: partOf(table, id),
+			standIn: [{ id, rows: [] }],
+		}));
+}
+
+function readPiece(
+	store: LedgerStore,
+	check: ReturnType<typeof createLedgerCheck>,
+	{ table, part, standIn }: Piece,
+): { rows: Row[]; isWhole: boolean } {
+	const stored = store.listPart(table, part);
+	try {
+		if (stored.length >= standIn.length) {
+			const rows = check.take(table, stored, FORMAT_VERSION);
+			return { rows, isWhole: !store.hasLostRows(table, part) };
+		}
+	} catch (error) {
+		// Format 1 has no checksums, so its damage may show only here.
+		if (!(error instanceof BrokenLedger)) throw error;
+	}
+	return { rows: check.take(table, standIn, FORMAT_VERSION), isWhole: false };
+}
+
+function describeLosses(lost: readonly Piece[], photos: number) {
+	const rounds = lost.filter(({ table }) => table === "roundResults").length;
+	const losses = [
+		rounds > 0 && `the results of ${countOf(rounds, "damaged round")}`,
+		lost.length > rounds && "some damaged history",
+		photos > 0 &&
+			countOf(
+				photos,
+				"photo whose file is missing",
+				"photos whose files are missing",
+			),
+	];
+	return losses.filter(Boolean).join(" and ") || undefined;
+}
+
+/** Streams the archive through `write`. It puts all through a restore's checks, so it never finishes one that would be refused. */
+export function writeBackup(
 	ledger: Ledger,
 	files: PhotoFiles,
 	write: (bytes: Uint8Array) => Promise<void>,
 	onProgress: OnProgress,
 ): Promise<WrittenBackup> {
-	const pause = () => onProgress(0, 1);
-	// Past results are parsed on first use, which for all rounds at once would freeze the screen.
-	for (const { id } of ledger.store.list("rounds")) {
-		ledger.store.get("roundResults", id);
-		await pause();
-	}
-	const createdAt = ledger.now().toISOString();
-	const tables = tablesOf(ledger);
-
-	const photos = [];
-	for (const photo of tables.photos) {
-		const size = await files.sizeOf(photo.filePath);
-		const read = () => files.read(photo.filePath);
-		if (size !== undefined)
-			photos.push({ name: entryNameOf(photo), size, read });
-		await pause();
-	}
-	await checkLedger(tables, pause).catch((error) => {
+	return writeArchive(ledger, files, write, onProgress).catch((error) => {
 		throw error instanceof BrokenLedger
 			? new Refusal(`The ledger cannot be backed up as it is. ${error.message}`)
 			: error;
 	});
-	const dump = await encodeDump({ createdAt, tables }, pause);
-	const entries = [
-		{ name: DUMP_NAME, size: dump.length, read: async () => dump },
-		...photos,
-	];
-	refuseIfTooLarge(entries);
+}
 
-	const zip = createZipWriter(write);
-	await eachWithProgress(entries, onProgress, async ({ name, read }) =>
-		zip.add(name, await read()),
-	);
+async function writeArchive(
+	{ store, now }: Ledger,
+	files: PhotoFiles,
+	write: (bytes: Uint8Array) => Promise<void>,
+	onProgress: OnProgress,
+): Promise<WrittenBackup> {
+	const createdAt = now().toISOString();
+	const pieces = TABLES_IN_PIECES.flatMap((table) => piecesOf(store, table));
+	const total = pieces.length + 1 + store.count("photos");
+	let done = 0;
+	const pause = () => onProgress(done, total);
+	const zip = createZipWriter(write, pause);
+	async function add(name: string, chunks: Uint8Array[]): Promise<void> {
+		refuseIfTooLarge(name, sumBy(chunks, "length"));
+		await zip.add(name, chunks);
+		done++;
+	}
+
+	const check = createLedgerCheck();
+	for (const table of DUMPED_TABLES) {
+		for (const some of chunk<Row>(store.list(table), ROWS_PER_STEP)) {
+			check.take(table, some, FORMAT_VERSION);
+			await pause();
+		}
+	}
+	const lost: Piece[] = [];
+	for (const piece of pieces) {
+		const { rows, isWhole } = readPiece(store, check, piece);
+		if (!isWhole) lost.push(piece);
+		await pause();
+		const json = new TextEncoder().encode(JSON.stringify(rows));
+		await add(pieceNameOf(piece.part), [json]);
+	}
+	const tables = await check.finish(pause);
+	const heading = { createdAt, pieces: pieces.map(({ part }) => part) };
+	await add(DUMP_NAME, await encodeDump(heading, tables, pause));
+
+	let missingPhotos = 0;
+	for (const photo of tables.photos) {
+		if ((await files.sizeOf(photo.filePath)) === undefined) missingPhotos++;
+		else await add(entryNameOf(photo), [await files.read(photo.filePath)]);
+		await pause();
+	}
 	await zip.finish();
-	const missing = tables.photos.length - photos.length;
-	return {
-		createdAt,
-		lacks:
-			missing > 0
-				? countOf(
-						missing,
-						"photo whose file is missing",
-						"photos whose files are missing",
-					)
-				: undefined,
-	};
+	return { createdAt, lacks: describeLosses(lost, missingPhotos) };
 }

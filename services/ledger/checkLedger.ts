@@ -1,25 +1,21 @@
 import attempt from "lodash/attempt";
-import keyBy from "lodash/keyBy";
 import { z } from "zod";
 import { isActive, MAX_DEVICES } from "@/domain/device";
 import { deviceIdOfEntry } from "@/domain/history";
 import { spellingKey } from "@/domain/qrId";
 import type { Check } from "@/domain/round";
+import { createLastSeenTally } from "@/services/ledger/tallyLastSeen";
 import {
 	BACKED_UP_TABLES,
 	idOf,
 	perTable,
+	type Row,
 	type Rows,
 	specOf,
 	type Table,
 	type Tables,
 } from "@/services/storage/tables";
-import {
-	ADDED_IN,
-	derivedTables,
-	FORMAT_VERSION,
-	upgradeRow,
-} from "@/services/storage/upgrades";
+import { FORMAT_VERSION, upgradeRow } from "@/services/storage/upgrades";
 import { Refusal } from "@/utils/failure";
 import { groupDigits } from "@/utils/text";
 
@@ -30,35 +26,40 @@ function demand(holds: boolean, otherwise: string): asserts holds {
 	if (!holds) throw new BrokenLedger(otherwise);
 }
 
-const rowList = z.custom<unknown[]>(Array.isArray);
-
-async function checkRows(
-	dump: unknown,
+/** Rows of `format` as today's, each with an ID that is neither repeated nor `taken`. */
+function checkRows(
 	table: Table,
-	pause: () => unknown,
+	listed: readonly unknown[],
 	format: number,
-): Promise<Rows[Table][]> {
-	if (format < (ADDED_IN[table] ?? 1)) return [];
-	const listed = z.object({ [table]: rowList }).safeParse(dump).data?.[table];
-	demand(listed !== undefined, `The table "${table}" is missing.`);
-	const rows = new Map<string, Rows[Table]>();
+	taken: ReadonlySet<string>,
+): Row[] {
+	const rows = new Map<string, Row>();
 	for (const unchecked of listed) {
 		const { data: row, error } = specOf(table).schema.safeParse(
 			attempt(upgradeRow, table, unchecked, format),
 		);
-		if (!row || rows.has(idOf(row))) {
+		if (!row || rows.has(idOf(row)) || taken.has(idOf(row))) {
 			const field = error?.issues[0]?.path.join(".") || "shape";
 			throw new BrokenLedger(
-				`Row ${groupDigits(rows.size + 1)} of "${table}" ${row ? "repeats an ID" : `has an invalid ${field}`}.`,
+				`Row ${groupDigits(taken.size + rows.size + 1)} of "${table}" ${row ? "repeats an ID" : `has an invalid ${field}`}.`,
 			);
 		}
 		rows.set(idOf(row), row);
-		if (table === "roundResults" || rows.size % 100 === 0) await pause();
 	}
 	return Array.from(rows.values());
 }
 
-function checkDevices({ devices, photos, history }: Tables): void {
+/** For rows that have passed `take` once, and are read again. */
+export const rereadRows = (
+	table: Table,
+	listed: readonly unknown[],
+	format: number,
+) => checkRows(table, listed, format, new Set());
+
+function checkDevices(
+	{ devices, photos }: Tables,
+	historyOwners: ReadonlySet<string>,
+): void {
 	demand(
 		devices.length <= MAX_DEVICES,
 		`There are over ${groupDigits(MAX_DEVICES)} devices.`,
@@ -75,7 +76,7 @@ function checkDevices({ devices, photos, history }: Tables): void {
 		"A photo belongs to no device.",
 	);
 	demand(
-		history.every((entry) => ids.has(deviceIdOfEntry(entry))),
+		Array.from(historyOwners).every((id) => ids.has(id)),
 		"A history entry belongs to no device.",
 	);
 }
@@ -100,9 +101,11 @@ function checkOpenRound({ devices, rounds, checks, roundNotes }: Tables): void {
 	);
 }
 
-function checkFinishedRounds({ rounds, roundResults }: Tables): void {
+function checkFinishedRounds(
+	{ rounds }: Tables,
+	resultIds: ReadonlySet<string>,
+): void {
 	const finished = rounds.filter(({ state }) => state === "Finished");
-	const resultIds = new Set(roundResults.map(idOf));
 	demand(
 		finished.every(
 			({ id, progress, finishedAt }) =>
@@ -117,23 +120,57 @@ function checkFinishedRounds({ rounds, roundResults }: Tables): void {
 }
 
 /**
- * Checks every row's shape, that IDs are unique and that references hold. Throws `BrokenLedger` if not.
- * Gives the tables in today's format, the derived ones built anew. `pause` is awaited often, so that the screen can draw.
+ * Checks a ledger as its rows come: their shape, that IDs are unique and that references hold. Both calls throw
+ * `BrokenLedger`. Of the tables in parts it keeps only what the rules need, so their size costs no memory.
  */
-export async function checkLedger(
-	dump: unknown,
-	pause: () => unknown = () => {},
-	format = FORMAT_VERSION,
-): Promise<Tables> {
-	const checked = perTable<Rows[Table][]>(() => []);
-	for (const table of BACKED_UP_TABLES)
-		checked[table] = await checkRows(dump, table, pause, format);
-	const tables = checked as Tables;
-	demand(tables.settings.length === 1, "The settings are missing.");
-	for (const check of [checkDevices, checkOpenRound, checkFinishedRounds]) {
-		await pause();
-		check(tables);
-	}
-	const results = keyBy(tables.roundResults, idOf);
-	return { ...tables, ...derivedTables(tables, (id) => results[id]?.rows) };
+export function createLedgerCheck() {
+	const kept = perTable<Row[]>(() => []);
+	const tables = kept as Tables;
+	const ids = perTable(() => new Set<string>());
+	const historyOwners = new Set<string>();
+	const lastSeen = createLastSeenTally(tables.rounds);
+
+	return {
+		/** Gives the rows in today's format. History must come a whole part at a time. A throw takes none of them. */
+		take(table: Table, listed: readonly unknown[], format: number): Row[] {
+			const rows = checkRows(table, listed, format, ids[table]);
+			for (const row of rows) {
+				if (table === "history")
+					historyOwners.add(deviceIdOfEntry(row as Rows["history"]));
+				else ids[table].add(idOf(row));
+				if (table === "roundResults") lastSeen.add(row as Rows["roundResults"]);
+				if (!specOf(table).partOf) kept[table].push(row);
+			}
+			return rows;
+		},
+
+		/** Gives the tables that a launch reads, and `lastSeen` built anew. */
+		async finish(pause: () => unknown): Promise<Tables> {
+			demand(tables.settings.length === 1, "The settings are missing.");
+			await pause();
+			checkDevices(tables, historyOwners);
+			await pause();
+			checkOpenRound(tables);
+			checkFinishedRounds(tables, ids.roundResults);
+			return { ...tables, lastSeen: lastSeen.of(tables.devices) };
+		},
+	};
+}
+
+const rowList = z.custom<unknown[]>(Array.isArray);
+
+export function rowsListedIn(dump: unknown, table: Table): unknown[] {
+	const listed = z.object({ [table]: rowList }).safeParse(dump).data?.[table];
+	demand(listed !== undefined, `The table "${table}" is missing.`);
+	return listed;
+}
+
+/** The same check of a ledger that is in memory whole. Gives all its tables. */
+export async function checkLedger(dump: unknown): Promise<Tables> {
+	const check = createLedgerCheck();
+	const taken = BACKED_UP_TABLES.map((table) => [
+		table,
+		check.take(table, rowsListedIn(dump, table), FORMAT_VERSION),
+	]);
+	return { ...(await check.finish(() => {})), ...Object.fromEntries(taken) };
 }

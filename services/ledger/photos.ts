@@ -1,4 +1,4 @@
-import { type Photo, photoPath } from "@/domain/photo";
+import { MAX_PHOTOS, type Photo, photoPath } from "@/domain/photo";
 import { requireDevice } from "@/services/ledger/devices";
 import type { Ledger } from "@/services/ledger/ledger";
 import {
@@ -6,6 +6,7 @@ import {
 	removeUnusedFiles,
 } from "@/services/ledger/photoFiles";
 import { Refusal } from "@/utils/failure";
+import { groupDigits } from "@/utils/text";
 
 /** The file is written before the row, so that no row ever names half a file. */
 export async function addPhoto(
@@ -14,6 +15,11 @@ export async function addPhoto(
 	deviceId: string,
 	jpeg: Uint8Array,
 ): Promise<Photo> {
+	if (ledger.store.count("photos") >= MAX_PHOTOS) {
+		throw new Refusal(
+			`The ledger holds at most ${groupDigits(MAX_PHOTOS)} photos. Delete some that you no longer need.`,
+		);
+	}
 	const id = ledger.newId();
 	const filePath = photoPath(id);
 	const takenAt = ledger.now().toISOString();

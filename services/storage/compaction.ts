@@ -1,4 +1,3 @@
-import groupBy from "lodash/groupBy";
 import type { Device } from "@/domain/device";
 import type { SortKey } from "@/domain/sort";
 import { encodeRows, packRows } from "@/services/storage/format";
@@ -6,8 +5,7 @@ import type { RowMap, RowMaps } from "@/services/storage/memoryStore";
 import type { PartedRows } from "@/services/storage/partedRows";
 import { extend } from "@/services/storage/seal";
 import {
-	idOf,
-	partOf,
+	byPart,
 	type Row,
 	specOf,
 	TABLE_NAMES,
@@ -27,10 +25,7 @@ const textOf = (part: string, rows: readonly Row[]) =>
 export function textsOfTables(tables: Tables): PartTexts {
 	const texts: PartTexts = new Map();
 	for (const table of TABLE_NAMES) {
-		const parts = groupBy<Row>(tables[table], (row) =>
-			partOf(table, idOf(row)),
-		);
-		for (const [part, rows] of Object.entries(parts))
+		for (const [part, rows] of byPart(table, tables[table]))
 			texts.set(part, textOf(part, rows));
 	}
 	return texts;

@@ -5,8 +5,11 @@ import { isIntact } from "@/services/storage/seal";
 import { tableOfPart } from "@/services/storage/tables";
 import { Refusal } from "@/utils/failure";
 
-export const damagedData = () =>
-	new Refusal("The data stored on this device is damaged or missing.");
+export class DamagedData extends Refusal {
+	constructor() {
+		super("The data stored on this device is damaged or missing.");
+	}
+}
 
 /** A value of format 1 has no checksum, so it is whole if it reads. */
 function reads(key: string, value: string): boolean {
@@ -20,13 +23,17 @@ function reads(key: string, value: string): boolean {
 
 /**
  * The first copy of a value that is whole, if any is. Copies that agree vouch for each other, which spares a
- * phone the checksum at each launch.
+ * phone the checksum at each launch, unless it `insists`.
  */
-export function wholeCopy(instances: readonly Instance[], key: string) {
+export function wholeCopy(
+	instances: readonly Instance[],
+	key: string,
+	insists = false,
+) {
 	const copies = instances.map((instance) => instance.getString(key));
 	const agree = copies.every((copy) => copy === copies[0]);
 	const value =
-		agree && copies.length > 1
+		agree && copies.length > 1 && !insists
 			? copies[0]
 			: copies.find(
 					(copy) =>

@@ -30,6 +30,13 @@ export const journalKey = (sequence: number): string => `journal@${sequence}`;
 export const partKey = (part: string, sequence: number): string =>
 	`${part}@${sequence}`;
 
+/** No compaction writes such a key, so one may run while a restore is staging. */
+export const stagedKey = (part: string, sequence: number): string =>
+	`${partKey(part, sequence)}@staged`;
+
+/** Under this in the head lies the last value of a part that was damaged in every copy, and has been begun anew. */
+export const DAMAGED = "damaged/";
+
 export const sequenceIn = (key: string): number =>
 	Number(key.split("@")[1]) || 0;
 

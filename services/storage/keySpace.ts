@@ -1,8 +1,11 @@
+import attempt from "lodash/attempt";
+import difference from "lodash/difference";
 import pick from "lodash/pick";
 import type { SortKey } from "@/domain/sort";
 import type { PartTexts } from "@/services/storage/compaction";
-import { damagedData } from "@/services/storage/copies";
+import { DamagedData } from "@/services/storage/copies";
 import {
+	DAMAGED,
 	encodeHead,
 	HEAD_KEY,
 	type Head,
@@ -12,6 +15,7 @@ import {
 	leftoversIn,
 	partKey,
 	sequenceIn,
+	stagedKey,
 } from "@/services/storage/instance";
 import type { Journal, Loaded } from "@/services/storage/load";
 import { createMirror } from "@/services/storage/mirror";
@@ -24,6 +28,10 @@ type Switch = {
 	keepsJournal?: boolean;
 	/** What is stored now cannot be read, and is to be left in place. */
 	setsAside?: boolean;
+	/** Parts whose stored value cannot be read, and is to be left in place. */
+	damaged?: readonly string[];
+	/** The keys of parts that have been written already. */
+	adopts?: Head["parts"];
 	sortKey?: SortKey;
 };
 
@@ -32,6 +40,11 @@ const emptyJournal = (sequence: number): Journal => ({
 	characters: 0,
 	touchedParts: new Set(),
 });
+
+const changedElsewhere = () =>
+	new Refusal(
+		"The ledger was changed in another window. Reload this one, then try again.",
+	);
 
 /** The keys that make up the stored ledger, and the two ways to change them: a journal entry, or a new head. */
 export function createKeySpace(
@@ -53,17 +66,17 @@ export function createKeySpace(
 		() => head && { head, sequence: journal.sequence },
 	);
 
+	/** The keys of a replacement that is under way. */
+	let staged: Head["parts"] = {};
+
 	function refuseIfWrittenElsewhere(): void {
 		const instance = mirror.good();
 		if (
 			head &&
 			(instance.getString(HEAD_KEY) !== headText ||
 				instance.getString(journalKey(journal.sequence + 1)))
-		) {
-			throw new Refusal(
-				"The ledger was changed in another window. Reload this one, then try again.",
-			);
-		}
+		)
+			throw changedElsewhere();
 	}
 
 	function write(writeTo: (instance: Instance) => void): void {
@@ -77,14 +90,14 @@ export function createKeySpace(
 
 	function headAfter(
 		texts: PartTexts,
-		{ keeps, keepsJournal, setsAside, sortKey }: Switch,
+		{ keeps, keepsJournal, setsAside, damaged = [], adopts, sortKey }: Switch,
 	): Head {
 		const sequence =
 			keepsJournal && head ? head.sequence : journal.sequence + 1;
 		const next: Head = keeps
 			? {
 					sequence,
-					parts: pick(head?.parts, keeps) as Head["parts"],
+					parts: { ...(pick(head?.parts, keeps) as Head["parts"]), ...adopts },
 					sortKey: null,
 				}
 			: {
@@ -94,11 +107,21 @@ export function createKeySpace(
 					setAsideUpTo: head?.setAsideUpTo,
 				};
 		if (setsAside) next.setAsideUpTo = journal.sequence;
+		for (const part of damaged) {
+			const key = next.parts[part];
+			if (key) next.parts[DAMAGED + part] = key;
+		}
 		for (const [part, text] of texts) {
 			if (text === undefined) delete next.parts[part];
 			else next.parts[part] = partKey(part, sequence);
 		}
 		return next;
+	}
+
+	function removeLeftovers(instance: Instance): void {
+		const leftovers = head ? leftoversIn(instance, head, journal.sequence) : [];
+		for (const key of difference(leftovers, Object.values(staged)))
+			instance.remove(key);
 	}
 
 	/** Stages `texts` under new keys, then switches to them by writing the head. */
@@ -121,21 +144,53 @@ export function createKeySpace(
 			if (!how.keepsJournal) journal = emptyJournal(next.sequence);
 		} finally {
 			// Frees the old keys or, after a failure, the staged ones.
-			mirror.tidy((instance) => {
-				for (const key of head
-					? leftoversIn(instance, head, journal.sequence)
-					: [])
-					instance.remove(key);
-			});
+			mirror.tidy(removeLeftovers);
 		}
+	}
+
+	/** Writes parts beside the ledger, one at a time. No head names them until `adopt`. */
+	function stage() {
+		refuseIfWrittenElsewhere();
+		const sequence = highestSequence() + 1;
+		staged = {};
+		// What a restore left when the app died would take this one's room.
+		mirror.tidy(removeLeftovers);
+		return {
+			write(part: string, text: string): void {
+				const key = stagedKey(part, sequence);
+				staged[part] = key;
+				write((instance) => instance.set(key, text));
+				// With a head that only one copy can follow, a crash could lose both ledgers.
+				if (!mirror.isWhole()) throw new StorageFull();
+			},
+			adopt(): void {
+				const lacksKeys = (instance: Instance) =>
+					difference(Object.values(staged), instance.getAllKeys()).length > 0;
+				if (!mirror.isWhole()) throw new StorageFull();
+				if (instances.some(lacksKeys)) throw changedElsewhere();
+				switchTo(new Map(), { keeps: [], adopts: staged });
+				staged = {};
+			},
+			discard(): void {
+				const keys = Object.values(staged);
+				staged = {};
+				if (keys.length === 0) return;
+				attempt(mirror.write, (instance: Instance) => {
+					for (const key of keys) instance.remove(key);
+				});
+			},
+		};
 	}
 
 	return {
 		journal: () => journal,
 		sortKey: () => head?.sortKey,
-		partNames: () => Object.keys(head?.parts ?? {}),
+		partNames: () =>
+			Object.keys(head?.parts ?? {}).map((name) => name.replace(DAMAGED, "")),
+		wasDamaged: (part: string) => head?.parts[DAMAGED + part] !== undefined,
 		hasDataSetAside: () => head?.setAsideUpTo !== undefined,
 		switchTo,
+		stage,
 
 		/** Undefined for a part that has no rows. */
 		read(part: string): string | undefined {
@@ -144,7 +199,7 @@ export function createKeySpace(
 			const value = mirror.read(key);
 			if (value !== undefined) return value;
 			refuseIfWrittenElsewhere();
-			throw damagedData();
+			throw new DamagedData();
 		},
 
 		append(entry: string): void {

@@ -1,6 +1,6 @@
 import sortBy from "lodash/sortBy";
 import { SETTINGS_ID } from "@/domain/settings";
-import { damagedData, wholeCopy } from "@/services/storage/copies";
+import { DamagedData, wholeCopy } from "@/services/storage/copies";
 import { decodeJournalEntry, decodeRows } from "@/services/storage/format";
 import {
 	type Instance,
@@ -41,7 +41,7 @@ function load(
 	function read(key: string): string {
 		const { value, agree } = wholeCopy(ownFirst, key);
 		copiesAgree &&= agree;
-		if (value === undefined) throw damagedData();
+		if (value === undefined) throw new DamagedData();
 		return value;
 	}
 
@@ -117,5 +117,5 @@ export function loadNewest(
 			// Its last writes are damaged, and the other instance may be whole without them.
 		}
 	}
-	throw damagedData();
+	throw new DamagedData();
 }

@@ -3,7 +3,12 @@ import {
 	type PartedRows,
 	type PartSource,
 } from "@/services/storage/partedRows";
-import type { Change, LedgerStore, Listener } from "@/services/storage/store";
+import type {
+	Change,
+	LedgerStore,
+	Listener,
+	Staging,
+} from "@/services/storage/store";
 import {
 	idOf,
 	perTable,
@@ -34,6 +39,7 @@ export function rowMapOf(rows: readonly Row[]): Map<string, Row> {
 const NOTHING_STORED: PartSource = {
 	names: () => [],
 	read: () => ({ rows: [], characters: 0 }),
+	hasLostRows: () => false,
 };
 
 /** Every row in memory. */
@@ -46,10 +52,11 @@ export function rowMapsOf(tables: Tables): RowMaps {
 	});
 }
 
-/** Where the rows are kept between launches. If either call throws, memory stays as it was. */
+/** Where the rows are kept between launches. If any call throws, memory stays as it was. */
 type Keeper = {
 	commit(changes: readonly Change[]): void;
 	replaceAll(tables: Tables): RowMaps;
+	stage(): Staging<RowMaps>;
 };
 
 /** A store that keeps nothing: the stand-in for tests and tools. */
@@ -57,6 +64,15 @@ export function createMemoryStore(tables: Tables): LedgerStore {
 	return createStore(rowMapsOf(tables), {
 		commit: () => {},
 		replaceAll: rowMapsOf,
+		stage() {
+			const added = perTable<(readonly Row[])[]>(() => []);
+			return {
+				add: (table, rows) => added[table].push(rows),
+				commit: () =>
+					rowMapsOf(perTable((table) => added[table].flat()) as Tables),
+				discard: () => {},
+			};
+		},
 	});
 }
 
@@ -118,6 +134,12 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 	const replace = (table: Table, id: string, after: Row | undefined) =>
 		write(table, id, maps[table].get(id), after);
 
+	function switchTo(next: RowMaps): void {
+		maps = next;
+		lists = {};
+		for (const listener of [...watchers, ...subscribers]) listener("replaced");
+	}
+
 	return {
 		list<Name extends Table>(table: Name) {
 			lists[table] ??= Array.from(maps[table].values());
@@ -129,6 +151,7 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 		partsOf: (table) => (maps[table] as PartedRows).parts(),
 		listPart: <Name extends Table>(table: Name, part: string) =>
 			(maps[table] as PartedRows).rowsIn(part) as readonly Rows[Name][],
+		hasLostRows: (table, part) => (maps[table] as PartedRows).hasLostRows(part),
 		put: (table, row) => replace(table, idOf(row), row),
 		add: (table, row) => write(table, idOf(row), undefined, row),
 		delete: (table, id) => replace(table, id, undefined),
@@ -139,11 +162,10 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 				const start = changes.length;
 				return { result: work(), changes: changes.slice(start) };
 			}),
-		replaceAll(tables) {
-			maps = keeper.replaceAll(tables);
-			lists = {};
-			for (const listener of [...watchers, ...subscribers])
-				listener("replaced");
+		replaceAll: (tables) => switchTo(keeper.replaceAll(tables)),
+		stage() {
+			const staging = keeper.stage();
+			return { ...staging, commit: () => switchTo(staging.commit()) };
 		},
 		subscribe(listener) {
 			subscribers.add(listener);

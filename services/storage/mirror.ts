@@ -93,7 +93,8 @@ export function createMirror(
 
 	return {
 		good: () => good,
-		read: (key: string) => copyOf(key).value,
+		isWhole: () => suspects.size === 0,
+		read: (key: string) => wholeCopy([good, ...others()], key, true).value,
 		write,
 		tidy,
 		mend,

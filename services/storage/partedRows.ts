@@ -3,8 +3,10 @@ import { idOf, partOf, type Row, type Table } from "@/services/storage/tables";
 /** Where the parts of a table are stored. */
 export type PartSource = {
 	names(): string[];
-	/** A part that is not stored has no rows. */
+	/** A part that is not stored has no rows, nor has one that is damaged in every copy. */
 	read(part: string): { rows: Row[]; characters: number };
+	/** Known once the part has been read. */
+	hasLostRows(part: string): boolean;
 };
 
 type Opened = { rows: Map<string, Row>; characters: number; list?: Row[] };
@@ -72,6 +74,10 @@ export function createPartedRows(table: Table, source: PartSource) {
 		},
 		parts,
 		rowsIn,
+		hasLostRows(part: string): boolean {
+			open(part);
+			return source.hasLostRows(part);
+		},
 		unstoredIn: (part: string) =>
 			Array.from(unstored.get(part)?.values() ?? []),
 		/** Call it once the part has been stored with all its writes. */

@@ -14,7 +14,13 @@ export function rawDataOf(instances: readonly Instance[]): string {
 /** The highest QR counter that can still be made out in data that does not load. */
 export function highestCounterIn(instances: readonly Instance[]): number {
 	let highest = 0;
-	for (const [, value] of instances.flatMap(entriesOf)) {
+	const values = instances.flatMap((instance) =>
+		instance
+			.getAllKeys()
+			.filter((key) => /^(settings|journal)@/.test(key))
+			.map((key) => instance.getString(key) ?? ""),
+	);
+	for (const value of values) {
 		for (const [, digits] of value.matchAll(/"lastQrSeq":(\d{1,12})[,}]/g))
 			highest = Math.max(highest, Number(digits));
 	}

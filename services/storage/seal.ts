@@ -11,11 +11,14 @@ const END = "]}";
 const escapeUnit = (unit: string) =>
 	`\\u${unit.charCodeAt(0).toString(16).padStart(4, "0")}`;
 
-/** The items without their brackets. One non-ASCII character would make the engine hold them all at two bytes each. */
-const textOf = (items: readonly unknown[]) =>
+/**
+ * The items without their brackets. One non-ASCII character would make the engine hold them all at two bytes each.
+ * With XML's signs escaped too, text is never much longer in an export than here, which the size limit relies on.
+ */
+export const textOf = (items: readonly unknown[]) =>
 	JSON.stringify(items)
 		.slice(1, -1)
-		.replace(/[\u0080-\uffff]/g, escapeUnit);
+		.replace(/[&<>\u0080-\uffff]/g, escapeUnit);
 
 const wrap = (crc: number, text: string) =>
 	`{"format":${FORMAT_VERSION},"crc":${crc},"items":[${text}${END}`;

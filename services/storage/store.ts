@@ -1,4 +1,4 @@
-import type { Rows, Table, Tables } from "@/services/storage/tables";
+import type { Row, Rows, Table, Tables } from "@/services/storage/tables";
 
 /** A row before and after a write. Undefined is a row that is not there. */
 export type Change = {
@@ -13,6 +13,16 @@ export type Change = {
 /** "replaced" follows `replaceAll`: nothing known before still holds. */
 export type Listener = (changes: readonly Change[] | "replaced") => void;
 
+/** A replacement of the whole ledger, stored beside it a part at a time. */
+export type Staging<Switched = void> = {
+	/** `rows` are all that their parts will hold. */
+	add(table: Table, rows: readonly Row[]): void;
+	/** Switches to what was added, in one write. */
+	commit(): Switched;
+	/** Frees what was added. It does nothing after `commit`, and never fails. */
+	discard(): void;
+};
+
 /** Rows are never changed in place, and `list` gives the same array until its table changes. */
 export interface LedgerStore {
 	/** Of a table in parts, this and `count` read every part. */
@@ -23,6 +33,8 @@ export interface LedgerStore {
 		table: Name,
 		part: string,
 	): readonly Rows[Name][];
+	/** Whether a part was damaged in every copy. It then reads as empty, so that the rest of the ledger stays usable. */
+	hasLostRows(table: Table, part: string): boolean;
 	get<Name extends Table>(table: Name, id: string): Rows[Name] | undefined;
 	count(table: Table): number;
 	put<Name extends Table>(table: Name, row: Rows[Name]): void;
@@ -36,8 +48,10 @@ export interface LedgerStore {
 		result: Result;
 		changes: readonly Change[];
 	};
-	/** Swaps the whole ledger in one write. It alone may replace data that cannot be read. */
+	/** Swaps the whole ledger in one write. Only this and `stage` may replace data that cannot be read. */
 	replaceAll(tables: Tables): void;
+	/** `replaceAll` for a ledger that is too large to hold at once. */
+	stage(): Staging;
 	/** Hears of each transaction once it is stored. */
 	subscribe(listener: Listener): () => void;
 	/** Hears of each write as it happens, and of its undoing: for indexes that a transaction reads. */

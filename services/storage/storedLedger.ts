@@ -7,8 +7,7 @@ import {
 	textOfPart,
 	textsOfTables,
 } from "@/services/storage/compaction";
-import { damagedData } from "@/services/storage/copies";
-import { decodeRows, encodeJournalEntry } from "@/services/storage/format";
+import { encodeJournalEntry, encodeRows } from "@/services/storage/format";
 import { type Instance, partKey } from "@/services/storage/instance";
 import { createKeySpace } from "@/services/storage/keySpace";
 import { type Loaded, loadNewest } from "@/services/storage/load";
@@ -21,17 +20,22 @@ import {
 import {
 	createPartedRows,
 	type PartedRows,
-	type PartSource,
 } from "@/services/storage/partedRows";
+import { createPieceReader } from "@/services/storage/pieceReader";
 import { highestCounterIn, rawDataOf } from "@/services/storage/rawData";
-import type { LedgerStore } from "@/services/storage/store";
 import {
+	MAX_DEVICE_CHARACTERS,
+	refuseIfTooMuchText,
+} from "@/services/storage/sizeLimit";
+import type { LedgerStore, Staging } from "@/services/storage/store";
+import {
+	byPart,
 	emptyTables,
 	idOf,
 	partOf,
 	perTable,
+	type Row,
 	specOf,
-	type Table,
 	type Tables,
 	tableOfPart,
 	WHOLE_TABLES,
@@ -55,6 +59,8 @@ type StoredLedger = {
 	/** Begins an empty ledger, and keeps the data that cannot be read until the next `replaceAll`. */
 	startAfresh(): void;
 	hasDataSetAside(): boolean;
+	/** The highest QR counter that can be made out in data that cannot be read. */
+	salvagedCounter(): number;
 	/** Every key and value as it is stored, for rescue by hand. */
 	rawData(): string;
 	/** Compares the two copies of every value, and mends a damaged one. `pause` is awaited after each. */
@@ -73,19 +79,8 @@ export function openStoredLedger(
 	{ instances, marker }: Storage,
 	firstSettings: Settings,
 ): StoredLedger {
-	const sourceOf = (table: Table): PartSource => ({
-		names: () => keys.partNames().filter((part) => tableOfPart(part) === table),
-		read(part) {
-			const value = keys.read(part);
-			try {
-				return value === undefined
-					? { rows: [], characters: 0 }
-					: decodeRows(table, value);
-			} catch {
-				throw damagedData();
-			}
-		},
-	});
+	const pieces = createPieceReader(() => keys);
+	const { sourceOf } = pieces;
 
 	// Empty tables with no head are what a first launch leaves if it is cut short.
 	const isFirstLaunch =
@@ -122,9 +117,10 @@ export function openStoredLedger(
 		tableCharacters = texts.get("devices")?.length ?? 0;
 	}
 
-	function replaceAll(tables: Tables): RowMaps {
-		switchWhole(tables);
+	/** Call it once the head names `tables`. Of those in parts, it needs no rows. */
+	function runOn(tables: Tables): RowMaps {
 		problem = undefined;
+		pieces.damaged.clear();
 		hasOlderTables = false;
 		maps = perTable((table) =>
 			specOf(table).partOf
@@ -134,11 +130,42 @@ export function openStoredLedger(
 		return maps;
 	}
 
+	function stage(): Staging<RowMaps> {
+		const staged = keys.stage();
+		const wholeTables = perTable<readonly Row[]>(() => []);
+		let deviceCharacters = 0;
+		return {
+			add(table, rows) {
+				if (!specOf(table).partOf) wholeTables[table] = rows;
+				for (const [part, some] of byPart(table, rows)) {
+					const text = encodeRows(table, some);
+					if (table === "devices") deviceCharacters = text.length;
+					staged.write(part, text);
+				}
+			},
+			commit() {
+				staged.adopt();
+				tableCharacters = deviceCharacters;
+				return runOn(wholeTables as Tables);
+			},
+			discard: staged.discard,
+		};
+	}
+
 	const store = createStore(maps, {
-		replaceAll,
+		stage,
+		replaceAll(tables) {
+			switchWhole(tables);
+			return runOn(tables);
+		},
 		commit(changes) {
 			if (problem) throw new Refusal(problem);
-			keys.append(encodeJournalEntry(changes));
+			const entry = encodeJournalEntry(changes);
+			// The devices take no more than this, so an ordinary ledger is never measured.
+			const atMost = tableCharacters + keys.journal().characters + entry.length;
+			if (atMost > MAX_DEVICE_CHARACTERS)
+				refuseIfTooMuchText(changes, maps.devices.values() as Iterable<Device>);
+			keys.append(entry);
 			for (const { table, id } of changes)
 				keys.journal().touchedParts.add(partOf(table, id));
 		},
@@ -151,7 +178,7 @@ export function openStoredLedger(
 		return new Map(
 			Array.from(parts, (part) => [
 				part,
-				textOfPart(part, maps, () => keys.read(part), hint),
+				textOfPart(part, maps, () => pieces.textOf(part), hint),
 			]),
 		);
 	}
@@ -170,7 +197,9 @@ export function openStoredLedger(
 		const { sortKey, devices } = order();
 		if (sortKey !== keys.sortKey()) parts.add("devices");
 		const texts = textsOf(parts, devices);
-		keys.switchTo(texts, { sortKey });
+		const damaged = [...pieces.damaged].filter((part) => parts.has(part));
+		keys.switchTo(texts, { sortKey, damaged });
+		for (const part of damaged) pieces.damaged.delete(part);
 		markStored(texts);
 		tableCharacters = texts.get("devices")?.length ?? tableCharacters;
 		hasOlderTables = false;
@@ -227,6 +256,7 @@ export function openStoredLedger(
 				isSettingAside = false;
 			}
 		},
+		salvagedCounter: () => highestCounterIn(instances),
 		hasDataSetAside: keys.hasDataSetAside,
 		rawData: () => rawDataOf(instances),
 		journalIsLong: () =>

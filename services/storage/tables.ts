@@ -1,3 +1,4 @@
+import groupBy from "lodash/groupBy";
 import type { Settings } from "@/domain/settings";
 import { devices, history, photos } from "@/services/storage/deviceTables";
 import {
@@ -71,5 +72,8 @@ export function partOf(table: Table, id: string): string {
 	const piece = specOf(table).partOf?.(id);
 	return piece === undefined ? table : `${table}/${piece}`;
 }
+
+export const byPart = (table: Table, rows: readonly Row[]) =>
+	Object.entries(groupBy(rows, (row) => partOf(table, idOf(row))));
 
 export const tableOfPart = (part: string) => part.split("/")[0] as Table;

@@ -1,5 +1,11 @@
 import { ZipFault } from "@/services/zip/zipFault";
-import { END, HEADER, numbersIn, RECORD } from "@/services/zip/zipLayout";
+import {
+	END,
+	HEADER,
+	numbersIn,
+	RECORD,
+	ZIP64,
+} from "@/services/zip/zipLayout";
 import type { OnProgress } from "@/utils/progress";
 
 export type ZipSource = {
@@ -22,14 +28,6 @@ export type ZipEntry = {
 const MAX_COMMENT_BYTES = 0xffff;
 /** Room for the most entries that a backup has, with another tool's longer records. */
 const MAX_DIRECTORY_BYTES = 32_000_000;
-
-// Some tools use the zip64 extension at any size. A field that holds `marker` then has its value elsewhere.
-const ZIP64 = {
-	marker: 0xffffffff,
-	extraId: 1,
-	locator: { signature: 0x07064b50, length: 20, endOffset: 8 },
-	end: { length: 56, count: 32, directorySize: 40, directoryOffset: 48 },
-};
 
 const badDirectory = () => new ZipFault("badDirectory");
 

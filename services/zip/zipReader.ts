@@ -31,8 +31,12 @@ const CHUNK_BYTES = 262_144;
 const isStored = ({ record }: ZipEntry) =>
 	numbersIn(record).get16(RECORD.method) === STORE;
 
-/** The entry's header and data, as they lie in the archive. */
-async function cutOut(source: ZipSource, entry: ZipEntry): Promise<Uint8Array> {
+/** The entry's header and the first `dataLength` bytes of its data, as they lie in the archive. */
+async function cutOut(
+	source: ZipSource,
+	entry: ZipEntry,
+	dataLength = entry.storedSize,
+): Promise<Uint8Array> {
 	const fields = numbersIn(entry.record);
 	if (fields.get16(RECORD.flags) & ENCRYPTED_FLAG) {
 		throw new ZipFault("password");
@@ -48,7 +52,7 @@ async function cutOut(source: ZipSource, entry: ZipEntry): Promise<Uint8Array> {
 		await readExactly(source, entry.offset, HEADER.length),
 	);
 	const extraAt = HEADER.length + get16(HEADER.nameLength);
-	const length = extraAt + get16(HEADER.extraLength) + entry.storedSize;
+	const length = extraAt + get16(HEADER.extraLength) + dataLength;
 	const bytes = await readExactly(source, entry.offset, length);
 	// No checksum covers a name, but the zip spells it twice.
 	if (nameFrom(bytes.subarray(HEADER.length, extraAt)) !== entry.name)
@@ -102,17 +106,14 @@ export async function streamEntry(
 		onChunk(chunk);
 	}
 
-	const bytes = await cutOut(source, entry);
 	if (isStored(entry)) {
-		for (
-			let at = bytes.length - entry.storedSize;
-			at < bytes.length;
-			at += CHUNK_BYTES
-		) {
-			take(bytes.subarray(at, at + CHUNK_BYTES));
+		const start = entry.offset + (await cutOut(source, entry, 0)).length;
+		const end = start + entry.storedSize;
+		for (let at = start; at < end; at += CHUNK_BYTES) {
+			take(await readExactly(source, at, Math.min(CHUNK_BYTES, end - at)));
 			await pause();
 		}
-	} else await inflate(entry, bytes, take, pause);
+	} else await inflate(entry, await cutOut(source, entry), take, pause);
 	if (
 		size !== entry.size ||
 		checksum >>> 0 !== numbersIn(entry.record).get32(RECORD.checksum)

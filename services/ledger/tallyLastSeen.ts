@@ -1,0 +1,32 @@
+import type { Device } from "@/domain/device";
+import { type LastSeen, lastSeenAfter } from "@/domain/lastSeen";
+import type { ResultRow, Round, RoundResult } from "@/domain/round";
+
+/** Sums up finished rounds one at a time, in the order of `rounds`, which may still be growing. Only those that come early are held. */
+export function createLastSeenTally(rounds: readonly Round[]) {
+	const seen = new Map<string | null, LastSeen | undefined>();
+	const waiting = new Map<string, readonly ResultRow[]>();
+	let next = 0;
+
+	function catchUp(): void {
+		for (; next < rounds.length; next++) {
+			const { id, state } = rounds[next] as Round;
+			const rows = state === "Finished" ? waiting.get(id) : [];
+			if (!rows) return;
+			waiting.delete(id);
+			for (const row of rows)
+				seen.set(row.deviceId, lastSeenAfter(seen.get(row.deviceId), id, row));
+		}
+	}
+
+	return {
+		add({ id, rows }: RoundResult): void {
+			waiting.set(id, rows);
+			catchUp();
+		},
+		of(devices: readonly Device[]): LastSeen[] {
+			catchUp();
+			return devices.flatMap(({ id }) => seen.get(id) ?? []);
+		},
+	};
+}
