@@ -13,9 +13,6 @@ export type Photo = {
 
 export const PHOTO_FOLDER = "photos";
 
-/** A backup lists its files in memory, and a launch reads a row for each. */
-export const MAX_PHOTOS = 100_000;
-
 /** On the longer side, in pixels. A serial plate can still be read at this size. */
 const MAX_PHOTO_SIDE = 1600;
 const MAX_CAPTION_LENGTH = 200;

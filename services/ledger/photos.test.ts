@@ -1,6 +1,11 @@
 import { deleteDevice } from "@/services/ledger/devices";
 import { tendPhotoFiles } from "@/services/ledger/photoFiles";
-import { addPhoto, deletePhoto, setCaption } from "@/services/ledger/photos";
+import {
+	addPhoto,
+	deletePhoto,
+	MAX_PHOTOS,
+	setCaption,
+} from "@/services/ledger/photos";
 import { deleteAllData } from "@/services/ledger/wholeLedger";
 import { mapFiles } from "@/tests/support/backups";
 import { add, memoryLedger } from "@/tests/support/ledgers";
@@ -49,4 +54,16 @@ test("a photo that cannot be added leaves no row and no file", async () => {
 	);
 	expect(ledger.store.list("photos")).toEqual(photos);
 	expect(await filesLeft()).toHaveLength(3);
+});
+
+test("a photo past the limit is refused before its file is written", async () => {
+	const [ledger, files] = [memoryLedger(), mapFiles()];
+	const { id } = add(ledger, "Sales-01");
+	const photo = await addPhoto(ledger, files, id, new Uint8Array(1));
+	for (let count = 1; count < MAX_PHOTOS; count++)
+		ledger.store.add("photos", { ...photo, id: `photo-${count}` });
+	await expect(addPhoto(ledger, files, id, new Uint8Array(1))).rejects.toThrow(
+		"at most 100,000 photos. Delete some",
+	);
+	expect(files.values.size).toBe(1);
 });

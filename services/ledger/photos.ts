@@ -1,4 +1,4 @@
-import { MAX_PHOTOS, type Photo, photoPath } from "@/domain/photo";
+import { type Photo, photoPath } from "@/domain/photo";
 import { requireDevice } from "@/services/ledger/devices";
 import type { Ledger } from "@/services/ledger/ledger";
 import {
@@ -7,6 +7,9 @@ import {
 } from "@/services/ledger/photoFiles";
 import { Refusal } from "@/utils/failure";
 import { groupDigits } from "@/utils/text";
+
+/** A backup lists its files in memory, and a launch reads a row for each. */
+export const MAX_PHOTOS = 100_000;
 
 /** The file is written before the row, so that no row ever names half a file. */
 export async function addPhoto(
