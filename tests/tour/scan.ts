@@ -1,3 +1,4 @@
+import { showBox } from "@/tests/support/barcodes";
 import { type Guide, LONG_NAME } from "@/tests/tour/guide";
 
 export async function scanLeg({
@@ -7,6 +8,7 @@ export async function scanLeg({
 	dialog,
 	confirm,
 	card,
+	devices,
 }: Guide) {
 	await app.tap("Scan");
 	await look("Scanner");
@@ -18,7 +20,28 @@ export async function scanLeg({
 	await app.row(LONG_NAME).click();
 	await look("Replace label dialog");
 	await confirm("Cancel");
+
+	await app.showCodes(...devices.slice(0, 3).map(({ qrId }) => qrId));
+	await app.text("Which of 3 devices?").waitFor();
+	await look("Several labels");
+	await app.row(LONG_NAME).click();
+	await app.showCodes(devices[0].qrId);
+	await app.tap("Back");
+	await app.text("Still in view").waitFor();
+	await look("Label still in view");
+
 	await app.showCodes();
+	await page.getByRole("switch", { name: "Barcodes" }).click();
+	await showBox(app, "CNK8181G2C");
+	await app.button("Register with this serial").waitFor();
+	await look("Unknown barcode");
+	await app.tap("Use for an existing device");
+	await app.row(LONG_NAME).click();
+	await look("Serial or ID dialog");
+	await app.tap("As its serial");
+	await look("Serial saved");
+	await app.showCodes();
+	await app.tap("Undo");
 	await app.tap("Back");
 
 	await page.addInitScript("window.cameraError = 'NotAllowedError'");
