@@ -42,7 +42,7 @@ export function SelectionHeader() {
 	}
 
 	return (
-		<View style={headerStyle}>
+		<View style={[headerStyle, styles.wraps]}>
 			<IconButton label="End selection" icon={X} onPress={endSelection} />
 			<View style={styles.count}>
 				<SpokenText
@@ -73,5 +73,6 @@ export function SelectionHeader() {
 }
 
 const styles = StyleSheet.create({
-	count: { flex: 1, paddingLeft: space.hair },
+	wraps: { flexWrap: "wrap", alignContent: "center" },
+	count: { flexGrow: 1, paddingLeft: space.hair },
 });

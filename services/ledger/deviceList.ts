@@ -15,6 +15,7 @@ import {
 	type Listed,
 	listed,
 	placeOf,
+	relisted,
 	sorted,
 	sortsTheSame,
 } from "@/services/ledger/deviceOrder";
@@ -65,6 +66,8 @@ export function createDeviceList(
 	stored?: StoredOrder,
 ): DeviceList {
 	let items: Listed[] | undefined;
+	/** The list before a change too large to follow row by row. Its keys make the next sort cheap. */
+	let outdated: readonly Listed[] = [];
 	let sortKey = chosenSort();
 	let isSearchable = false;
 	const searches = new Map<string, Found>();
@@ -124,15 +127,24 @@ export function createDeviceList(
 			isFew(edits.length, order) &&
 			edits.every(({ before, after }) => move(order, before, after));
 		if (!isKept) {
+			outdated = edits ? (order ?? outdated) : [];
 			items = undefined;
 			isSearchable = false;
 		}
 	});
 
+	function everyDevice(): Listed[] {
+		const byId = new Map(outdated.map((item) => [item.device.id, item]));
+		outdated = [];
+		return store
+			.list("devices")
+			.map((device) => relisted(byId.get(device.id), device));
+	}
+
 	function inOrder(): Listed[] {
 		if (!items || sortKey !== chosenSort()) {
 			sortKey = chosenSort();
-			items = sorted(items ?? store.list("devices").map(listed), sortKey);
+			items = sorted(items ?? everyDevice(), sortKey);
 			searches.clear();
 		}
 		return items;

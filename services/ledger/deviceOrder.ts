@@ -19,6 +19,15 @@ export const listed = (device: Device): Listed => ({
 	macDigits: "",
 });
 
+/** The item for a device as it is now, with those of its keys that still hold. */
+export function relisted(old: Listed | undefined, device: Device): Listed {
+	if (old?.device === device) return old;
+	const item = listed(device);
+	if (old?.device.name === device.name && old.device.qrId === device.qrId)
+		item.tieKey = old.tieKey;
+	return item;
+}
+
 function withKeys(item: Listed, sortKey: SortKey): Listed {
 	item.tieKey ??= tieKeyOf(item.device);
 	if (item.sortedBy !== sortKey) {

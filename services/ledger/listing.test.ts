@@ -1,0 +1,292 @@
+import fc from "fast-check";
+import { KINDS } from "@/domain/kinds";
+import { describeFilter } from "@/domain/listFilter";
+import { captionOf, hiddenMatchOf, lookalikesAmong } from "@/domain/rowText";
+import { SORT_KEYS } from "@/domain/sort";
+import { STATUSES } from "@/domain/statuses";
+import { changeDevices, editing } from "@/services/ledger/batch";
+import { byScan, checkDevice } from "@/services/ledger/checks";
+import { deleteDevice, editDevice } from "@/services/ledger/devices";
+import {
+	listingOf,
+	notFoundCount,
+	statusCounts,
+	valueCounts,
+} from "@/services/ledger/listing";
+import { finishRound, startRound } from "@/services/ledger/rounds";
+import { updateSettings } from "@/services/ledger/settings";
+import { add, memoryLedger } from "@/tests/support/ledgers";
+
+const namesIn = (ledger, filter) =>
+	listingOf(ledger, { query: "", ...filter }).rows.map(
+		({ device }) => device.name,
+	);
+
+test("a filter takes whole values, and its counts leave its own choice aside", () => {
+	const ledger = memoryLedger();
+	add(ledger, "A", { location: "Room 1", user: "Kim" });
+	add(ledger, "B", { location: "room 1", status: "UnderMaintenance" });
+	add(ledger, "C", { location: "Room 10" });
+	add(ledger, "D", { location: "Room 2", user: "Kim" });
+	expect(namesIn(ledger, { location: "Room 1" })).toEqual(["A", "B"]);
+	expect(namesIn(ledger, { user: null })).toEqual(["B", "C"]);
+
+	const filter = {
+		query: "",
+		location: "Room 1",
+		status: "InOperation",
+	} as const;
+	expect(statusCounts(ledger, filter)).toEqual({
+		InOperation: 1,
+		UnderMaintenance: 1,
+	});
+	expect(valueCounts(ledger, filter, "location")).toEqual([
+		{ value: null, count: 0 },
+		{ value: "Room 1", count: 1 },
+		{ value: "Room 2", count: 1 },
+		{ value: "Room 10", count: 1 },
+	]);
+	expect(
+		describeFilter({ ...filter, kind: "PC", user: null, query: " dell " }),
+	).toBe("PC · In Operation · Room 1 · No user · “dell”");
+});
+
+test("Not found lists what the last round missed, until it is checked", () => {
+	const ledger = memoryLedger();
+	const [found, missed] = ["Found", "Missed"].map((name) => add(ledger, name));
+	const filter = { query: "", isNotFound: true } as const;
+	const listed = () =>
+		listingOf(ledger, filter).rows.map(({ device }) => device.name);
+	startRound(ledger, "First");
+	checkDevice(ledger, found.id, byScan(null));
+	expect(listed()).toEqual([]);
+	finishRound(ledger);
+	expect(listed()).toEqual(["Missed"]);
+	expect(notFoundCount(ledger, { query: "" })).toBe(1);
+	startRound(ledger, "Second");
+	expect(listed()).toEqual(["Missed"]);
+	checkDevice(ledger, missed.id, byScan(null));
+	expect(listed()).toEqual([]);
+});
+
+test.each([
+	["kim", ""],
+	["gi1/0", "Port: Gi1/0/7"],
+	["dell 204", "Manufacturer: Dell"],
+	["aabbcc", "MAC address: AA:BB:CC:00:00:01"],
+	["000001", "QR ID: EQ-000001"],
+	["po-55", "Notes: …the second order, PO-5512. Keep the box."],
+])("a search for %s says where it matched: %s", (text, line) => {
+	const ledger = memoryLedger();
+	const device = add(ledger, "Monitor", {
+		user: "Kim",
+		location: "Room 204",
+		manufacturer: "Dell",
+		port: "Gi1/0/7",
+		mac: "AA:BB:CC:00:00:01",
+		notes:
+			"Bought with a stand, as part of the second order, PO-5512.\nKeep the box.",
+	});
+	expect(
+		hiddenMatchOf(device, ledger.list.termsOf(text), captionOf(device)),
+	).toBe(line);
+});
+
+test("only rows that would read alike need their ID", () => {
+	const ledger = memoryLedger();
+	const devices = ["Store", "Store", "Lab"].map((location) =>
+		add(ledger, "Dell P2422H", { location }),
+	);
+	const hasLookalike = lookalikesAmong(devices);
+	expect(
+		devices.map((device) => captionOf(device, hasLookalike(device))),
+	).toEqual(["EQ-000001 · Store", "EQ-000002 · Store", "Lab"]);
+});
+
+// The plain model: no keys, no caches, and the platform's own collation.
+const TEXTS = [
+	"name",
+	"user",
+	"ip",
+	"location",
+	"qrId",
+	"manufacturer",
+	"model",
+	"serial",
+	"os",
+	"port",
+	"notes",
+];
+const fold = (text) =>
+	text
+		?.normalize("NFKD")
+		.replace(/\p{M}/gu, "")
+		.replace("’", "'")
+		.replace("–", "-")
+		.toLowerCase() ?? null;
+
+function has(device, text) {
+	const digits = /^[\da-f: -]+$/.test(text) && text.replace(/[: -]/g, "");
+	return (
+		TEXTS.some((key) => fold(device[key])?.includes(text)) ||
+		(digits && fold(device.mac)?.replaceAll(":", "").includes(digits)) ||
+		device.ip?.replace(/\d+/g, (part) => part.padStart(3, "0")) === text
+	);
+}
+
+const { compare } = new Intl.Collator("en", {
+	numeric: true,
+	sensitivity: "base",
+});
+const by =
+	(key, sign = 1) =>
+	(a, b) =>
+		Number(a[key] === null) - Number(b[key] === null) ||
+		sign * compare(a[key], b[key]);
+const ORDERS = {
+	nameAsc: by("name"),
+	nameDesc: by("name", -1),
+	type: (a, b) => KINDS.indexOf(a.type) - KINDS.indexOf(b.type),
+	ip: by("ip"),
+	user: by("user"),
+	location: by("location"),
+	purchased: by("purchaseDate", -1),
+	updated: by("updatedAt", -1),
+};
+
+function modelled(devices, { query, kind, status, location, user }, sortKey) {
+	const text = fold(query).trim();
+	const exact = devices.filter((device) => has(device, text));
+	const found =
+		exact.length > 0
+			? exact
+			: devices.filter((device) =>
+					text.split(/ +/).every((word) => has(device, word)),
+				);
+	return found
+		.filter(
+			(device) =>
+				device.type === (kind ?? device.type) &&
+				device.status === (status ?? device.status) &&
+				(location === undefined || fold(device.location) === fold(location)) &&
+				(user === undefined || fold(device.user) === fold(user)),
+		)
+		.sort(
+			(a, b) => ORDERS[sortKey](a, b) || by("name")(a, b) || by("qrId")(a, b),
+		);
+}
+
+test("search, filters, kind and sort agree with a plain model, through edits and batches", () => {
+	const oneOf = fc.constantFrom;
+	const rarely = (values) =>
+		fc.oneof({ arbitrary: oneOf(undefined), weight: 2 }, values);
+	const locations = oneOf(
+		null,
+		"Room 1",
+		"room 1",
+		"Room 10",
+		"Room 204",
+		"Köln",
+	);
+	const users = oneOf(null, "Kim", "Kimberly", "O’Brien", "o'brien");
+	const kinds = oneOf(...KINDS.slice(0, 3));
+	const statuses = oneOf(...STATUSES);
+	const fields = fc.record({
+		name: oneOf("PC-2", "pc-10", "Dell P2422H", "Ärger"),
+		type: kinds,
+		status: statuses,
+		location: locations,
+		user: users,
+		manufacturer: oneOf(null, "Dell", "HP"),
+		model: oneOf(null, "T14", "Room kit"),
+		serial: oneOf(null, "SN-77"),
+		os: oneOf(null, "Windows 11"),
+		port: oneOf(null, "Gi1/0/1", "Gi1/0/12"),
+		ip: oneOf(null, "192.168.1.10", "192.168.1.100", "192.168.1.9"),
+		mac: oneOf(null, "AA:BB:CC:20:40:01"),
+		notes: oneOf(null, "Order PO-5512\nfrom Dell"),
+		purchaseDate: oneOf(null, "2024-03-01", "2025-12-31"),
+	});
+	const words = oneOf(
+		..."dell,DELL,del,204,room,room 1,1,kim,o’b,koln,gi1/0/1,po–55,windows,t14,sn-77,bb-cc,192.168.001.010,192.168.1.1,000003,zzz".split(
+			",",
+		),
+	);
+	const step = fc.record({
+		does: oneOf("nothing", "add", "edit", "delete", "batch", "sort"),
+		index: fc.nat(),
+		fields,
+		sortKey: oneOf(...SORT_KEYS),
+		filter: fc.option(
+			fc.record({
+				query: fc.array(words, { maxLength: 2 }).map((some) => some.join(" ")),
+				kind: rarely(kinds),
+				status: rarely(statuses),
+				location: rarely(locations),
+				user: rarely(users),
+			}),
+			{ freq: 2 },
+		),
+	});
+	const seen = { rows: 0, inexact: 0 };
+	fc.assert(
+		fc.property(
+			fc.array(fields, { minLength: 25, maxLength: 40 }),
+			fc.array(step, { minLength: 20, maxLength: 20 }),
+			(first, steps) => {
+				const ledger = memoryLedger();
+				for (const some of first) add(ledger, "", some);
+				let filter: any = { query: "" };
+				for (const { does, index, fields, sortKey, ...asked } of steps) {
+					const ids = ledger.store.list("devices").map(({ id }) => id);
+					const { user, status } = fields;
+					({
+						nothing: () => {},
+						add: () => add(ledger, "", fields),
+						edit: () =>
+							editDevice(
+								ledger,
+								ids[index % ids.length],
+								index % 2 ? fields : { status },
+							),
+						delete: () => deleteDevice(ledger, ids[index % ids.length]),
+						batch: () =>
+							changeDevices(
+								ledger,
+								ids.slice(index % ids.length),
+								editing(ledger, index % 2 ? fields : { user }),
+							),
+						sort: () => updateSettings(ledger, { sortKey }),
+					})[does]();
+					filter = asked.filter ?? filter;
+					const model = (parts = {}) =>
+						modelled(
+							ledger.store.list("devices"),
+							{ ...filter, ...parts },
+							ledger.settings().sortKey,
+						);
+					const { rows, kindCounts } = listingOf(ledger, filter);
+					expect(rows.map(({ device }) => device)).toEqual(model());
+					expect(listingOf(ledger, filter).rows).toBe(rows);
+					expect(kindCounts.PC).toBe(model({ kind: "PC" }).length);
+					expect(statusCounts(ledger, filter)[status] ?? 0).toBe(
+						model({ status }).length,
+					);
+					for (const { value, count } of valueCounts(
+						ledger,
+						filter,
+						"location",
+					))
+						expect(count).toBe(model({ location: value }).length);
+					seen.rows += Number(rows.length > 1);
+					seen.inexact += Number(
+						rows.length > 0 && ledger.list.termsOf(filter.query).length > 1,
+					);
+				}
+			},
+		),
+		{ seed: 14, numRuns: 50 },
+	);
+	expect(seen.rows).toBeGreaterThan(300);
+	expect(seen.inexact).toBeGreaterThan(30);
+});
