@@ -1,4 +1,5 @@
 import type { Device } from "@/domain/device";
+import { searchKey, straighten } from "@/utils/searchKey";
 import { looseKey } from "@/utils/text";
 
 /** Beside the MAC, which is searched without its separators. */
@@ -20,18 +21,6 @@ export type SearchedField = (typeof SEARCHED)[number] | "mac";
 
 /** Nobody can type it, so a match never spans two fields. */
 const BETWEEN_FIELDS = "\u001f";
-
-// iOS types these for the straight ones. `looseKey` has already split an inch mark in two.
-const CURLY = /′′|[‘’‚‛′ʼ“”„‟‐-―−]/g;
-
-function straight(mark: string): string {
-	if (mark === "′′" || "“”„‟".includes(mark)) return '"';
-	return "‘’‚‛′ʼ".includes(mark) ? "'" : "-";
-}
-
-const straighten = (loose: string) => loose.replace(CURLY, straight);
-
-const searchKey = (text: string) => straighten(looseKey(text));
 
 /** What a search looks through, prepared once per device. */
 export type Searchable = {

@@ -8,7 +8,8 @@ import { SearchField } from "@/components/ui/SearchField";
 import { SpokenText } from "@/components/ui/SpokenText";
 import { colors, RADIUS } from "@/constants/theme";
 import type { Parsed } from "@/utils/parsed";
-import { groupDigits, looseKey } from "@/utils/text";
+import { searchKey } from "@/utils/searchKey";
+import { groupDigits } from "@/utils/text";
 
 /** Null is the choice of none, such as "Nobody". */
 export type Pickable = { value: string | null; label: string; count?: string };
@@ -37,12 +38,12 @@ export function PickPanel({
 }: PickPanelProps) {
 	const [typed, setTyped] = useState("");
 	const [limit, setLimit] = useState(SHOWN);
-	const wanted = looseKey(typed.trim());
+	const wanted = searchKey(typed.trim());
 	const matches = wanted
-		? options.filter(({ label }) => looseKey(label).includes(wanted))
+		? options.filter(({ label }) => searchKey(label).includes(wanted))
 		: options;
 	const exact = wanted
-		? matches.find(({ label }) => looseKey(label) === wanted)
+		? matches.find(({ label }) => searchKey(label) === wanted)
 		: undefined;
 	const listed = exact
 		? [exact, ...matches.filter((option) => option !== exact)]

@@ -2,7 +2,7 @@ import sortBy from "lodash/sortBy";
 import type { Device } from "@/domain/device";
 import type { FieldKey } from "@/domain/fields";
 import type { Ledger } from "@/services/ledger/ledger";
-import { looseKey } from "@/utils/text";
+import { searchKey } from "@/utils/searchKey";
 
 type Known = { value: string; loose: string; uses: number };
 
@@ -22,7 +22,7 @@ export function knownValues(ledger: Ledger, key: FieldKey): Known[] {
 			if (typeof value !== "string") continue;
 			const seen = byValue.get(value);
 			if (seen) seen.uses++;
-			else byValue.set(value, { value, loose: looseKey(value), uses: 1 });
+			else byValue.set(value, { value, loose: searchKey(value), uses: 1 });
 		}
 		known = sortBy(Array.from(byValue.values()), ({ uses }) => -uses);
 		byField.set(key, known);
@@ -36,7 +36,7 @@ export function suggestValues(
 	typed: string,
 	limit: number,
 ): string[] {
-	const wanted = looseKey(typed.trim());
+	const wanted = searchKey(typed.trim());
 	return knownValues(ledger, key)
 		.filter(
 			({ value, loose }) => value !== typed.trim() && loose.includes(wanted),

@@ -188,7 +188,7 @@ test("search, filters, kind and sort agree with a plain model, through edits and
 		"Room 204",
 		"Köln",
 	);
-	const users = oneOf(null, "Kim", "Kimberly", "O’Brien", "o'brien");
+	const users = oneOf(null, "Kim", "Kimberly", "O’Brien");
 	const kinds = oneOf(...KINDS.slice(0, 3));
 	const statuses = oneOf(...STATUSES);
 	const fields = fc.record({
@@ -223,7 +223,7 @@ test("search, filters, kind and sort agree with a plain model, through edits and
 				kind: rarely(kinds),
 				status: rarely(statuses),
 				location: rarely(locations),
-				user: rarely(users),
+				user: rarely(fc.oneof(users, oneOf("o'brien"))),
 			}),
 			{ freq: 2 },
 		),

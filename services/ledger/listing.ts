@@ -8,13 +8,13 @@ import type { Status } from "@/domain/statuses";
 import type { ListRow } from "@/services/ledger/deviceList";
 import { roundThatMissed } from "@/services/ledger/lastSeen";
 import type { Ledger } from "@/services/ledger/ledger";
-import { looseKey } from "@/utils/text";
+import { searchKey } from "@/utils/searchKey";
 
 /** `kindCounts` leaves the filter's kind aside. */
 type Listing = { rows: readonly ListRow[]; kindCounts: Record<Kind, number> };
 
-/** Spellings that differ only in case or accents are one value, as they are one room in a round. */
-const keyOf = (value: string | null) => value && looseKey(value);
+/** Spellings that differ only in case, accents or the shape of a quote are one value. */
+const keyOf = (value: string | null) => value && searchKey(value);
 
 function fitting(
 	ledger: Ledger,
