@@ -1,4 +1,5 @@
 import { usePreventRemove } from "@react-navigation/native";
+import { ImportFinished } from "@/components/import/ImportFinished";
 import { ImportMapping } from "@/components/import/ImportMapping";
 import { ImportPreview } from "@/components/import/ImportPreview";
 import { SpreadsheetMenu } from "@/components/import/SpreadsheetMenu";
@@ -31,17 +32,32 @@ export default function ImportExportScreen({
 				<ImportMapping
 					{...shared}
 					opened={step.opened}
-					onChoose={sheets.choose}
+					onChoose={(choices) => sheets.choose(step.opened, choices)}
+					onPickTab={(tab) => sheets.pickTab(step.opened, tab)}
+					onPickHeader={(row) => sheets.pickHeader(step.opened, row)}
 					onPreview={() => sheets.preview(step.opened)}
 				/>
 			);
-		default:
+		case "preview":
 			return (
 				<ImportPreview
 					{...shared}
-					plan={step.plan}
-					isApplied={step.name === "done"}
-					onConfirm={sheets.confirm}
+					table={step.opened.table}
+					checked={step.checked}
+					options={sheets.options}
+					onChoose={sheets.chooseOptions}
+					onConfirm={(plan) => sheets.confirm(step.opened, plan)}
+				/>
+			);
+		case "done":
+			return (
+				<ImportFinished
+					{...step}
+					onBack={navigation.goBack}
+					onPrintLabels={(deviceIds) =>
+						navigation.navigate("PrintLabels", { deviceIds })
+					}
+					onUndone={sheets.restart}
 				/>
 			);
 	}

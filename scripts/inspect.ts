@@ -1,19 +1,22 @@
-// npm run -s inspect -- FILE [--cells]: prints what importing FILE into an empty ledger would do, or its cells.
+// npm run -s inspect -- FILE [--sheet NAME] [--cells]: prints what importing FILE into an empty ledger would do, or its cells.
 import { randomUUID } from "node:crypto";
 import { readFileSync, statSync } from "node:fs";
 import { basename, resolve } from "node:path";
+import { parseArgs } from "node:util";
 import pick from "lodash/pick";
 import { FIELD_KEYS } from "@/domain/fields";
 import { initialSettings } from "@/domain/settings";
 import { columnAt } from "@/services/import/headedSheet";
 import {
 	applyImport,
+	checkRows,
+	loadFile,
+	type OpenImport,
 	openImport,
-	planImport,
 } from "@/services/import/importer";
-import { countsOf } from "@/services/import/planCounts";
-import { type IncomingFile, readSheet } from "@/services/import/readSheet";
-import type { Survey } from "@/services/import/survey";
+import { offersOf } from "@/services/import/offers";
+import { countsOf, planImport, reasonOf } from "@/services/import/planImport";
+import { type LoadedFile, readSheet } from "@/services/import/readSheet";
 import { createLedger } from "@/services/ledger/ledger";
 import { createMemoryStore } from "@/services/storage/memoryStore";
 import { emptyTables } from "@/services/storage/tables";
@@ -21,9 +24,9 @@ import { columnName } from "@/services/xlsx/cellNames";
 import { plainValue } from "@/services/xlsx/workbook";
 import { describeFailure, Refusal } from "@/utils/failure";
 
-async function cellsOf(file: IncomingFile) {
+async function cellsOf(file: LoadedFile, tab?: string) {
 	const values: Record<string, unknown> = {};
-	for (const { number, cells } of (await readSheet(file)).rows) {
+	for (const { number, cells } of (await readSheet(file, tab)).rows) {
 		cells.forEach((cell, column) => {
 			const value = plainValue(cell);
 			if (value !== "") values[columnName(column) + number] = value;
@@ -32,23 +35,27 @@ async function cellsOf(file: IncomingFile) {
 	return values;
 }
 
-function questionsIn(survey: Survey): string[] {
-	const { dayOrder, decimalMark, noNames } = survey;
-	const offers = noNames?.standIns.map(({ heading }) => `Use “${heading}”?`);
-	return [
-		...(noNames && offers ? [[noNames.text, ...offers].join(" ")] : []),
-		...[dayOrder.question, decimalMark.question].flatMap((question) =>
-			question
-				? `${question.text} ${question.options.map(({ label }) => label).join(", or ")}.`
-				: [],
+function questionsIn(
+	{ sheet, survey }: OpenImport,
+	isSheetChosen: boolean,
+): string[] {
+	const questions = [
+		!isSheetChosen &&
+			sheet.tabs.length > 1 &&
+			`Which sheet holds the devices? “${sheet.tabs.join("”, or “")}”.`,
+		survey.obstacle,
+		...survey.questions.map(
+			({ text, options }) =>
+				`${text} ${options.map(({ label }) => label).join(", or ")}.`,
 		),
 		...survey.unknownWords.map(
 			({ field, text }) => `Which ${field} is “${text}”?`,
 		),
 	];
+	return questions.filter((question) => typeof question === "string");
 }
 
-async function importOf(file: IncomingFile) {
+async function importOf(file: LoadedFile, tab?: string) {
 	const settings = initialSettings({
 		currencySymbol: "$",
 		currencyDecimals: 2,
@@ -58,9 +65,10 @@ async function importOf(file: IncomingFile) {
 		now: () => new Date(),
 		newId: randomUUID,
 	});
-	const opened = await openImport(file);
-	const { table, choices, survey } = opened;
-	const plan = await planImport(ledger, opened);
+	const opened = await openImport(ledger, file, tab);
+	const { table, choices } = opened;
+	const checked = await checkRows(ledger, opened);
+	const plan = planImport(checked);
 	return {
 		headerRow: table.header.number,
 		mapping: Object.fromEntries(
@@ -69,29 +77,41 @@ async function importOf(file: IncomingFile) {
 				columnAt(table, choices.mapping[key])?.heading,
 			]),
 		),
-		questions: questionsIn(survey),
+		questions: questionsIn(opened, tab !== undefined),
+		offers: offersOf(checked, plan).map(({ label }) => label),
 		counts: countsOf(plan),
-		devices: applyImport(ledger, plan).map((device, index) => ({
+		devices: applyImport(ledger, plan, file.name).map((device, index) => ({
 			row: plan.additions[index]?.row,
 			...pick(device, FIELD_KEYS),
 		})),
-		errors: plan.errors,
+		errors: plan.errors.map((error) => ({
+			row: error.row,
+			reason: reasonOf(error),
+		})),
 	};
 }
 
 async function main() {
-	const options = process.argv.slice(2);
-	const given = options.find((option) => option !== "--cells");
-	if (!given) throw new Refusal("Usage: npm run -s inspect -- FILE [--cells]");
+	const {
+		values,
+		positionals: [given],
+	} = parseArgs({
+		options: { cells: { type: "boolean" }, sheet: { type: "string" } },
+		allowPositionals: true,
+	});
+	if (!given)
+		throw new Refusal(
+			"Usage: npm run -s inspect -- FILE [--sheet NAME] [--cells]",
+		);
 	// npm runs a script in the project's root, wherever it was called.
 	const path = resolve(process.env.INIT_CWD ?? ".", given);
-	const file = {
+	const file = await loadFile({
 		name: basename(path),
 		size: statSync(path).size,
 		read: async () => new Uint8Array(readFileSync(path)),
-	};
-	const inspect = options.includes("--cells") ? cellsOf : importOf;
-	console.log(JSON.stringify(await inspect(file), null, "\t"));
+	});
+	const inspect = values.cells ? cellsOf : importOf;
+	console.log(JSON.stringify(await inspect(file, values.sheet), null, "\t"));
 }
 
 main().catch((error) => {

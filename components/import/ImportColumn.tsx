@@ -1,24 +1,36 @@
 import xor from "lodash/xor";
-import Square from "lucide-react-native/icons/square";
-import SquareCheck from "lucide-react-native/icons/square-check";
 import { View } from "react-native";
-import { ActionRow } from "@/components/ui/ActionRow";
 import { AssignmentRow } from "@/components/ui/AssignmentRow";
 import { Panel } from "@/components/ui/Panel";
+import { TickRow } from "@/components/ui/TickRow";
 import { colors } from "@/constants/theme";
 import { FIELD_KEYS, FIELDS } from "@/domain/fields";
 import { type Choices, withField } from "@/services/import/choices";
 import type { Column } from "@/services/import/headedSheet";
+import type { Survey } from "@/services/import/survey";
 import { excerpt } from "@/services/import/words";
 
-type ColumnRowProps = { column: Column; choices: Choices; onPress: () => void };
+type ColumnRowProps = {
+	column: Column;
+	choices: Choices;
+	survey: Survey;
+	onPress: () => void;
+};
 
-export function ColumnRow({ column, choices, onPress }: ColumnRowProps) {
+export function ColumnRow({
+	column,
+	choices,
+	survey,
+	onPress,
+}: ColumnRowProps) {
 	const { index, heading, sample } = column;
 	const uses = FIELD_KEYS.filter((key) => choices.mapping[key] === index).map(
 		(key) => FIELDS[key].label,
 	);
+	const spare = survey.spares.find((one) => one.index === index);
 	if (choices.toNotes.includes(index)) uses.push("Added to notes");
+	else if (spare) uses.push(`${FIELDS[spare.field].label}, or notes`);
+	if (survey.quantity?.column.index === index) uses.push("Quantity");
 	return (
 		<AssignmentRow
 			label={excerpt(heading)}
@@ -46,13 +58,6 @@ export function ColumnPanel({
 	onChoose,
 	onClose,
 }: ColumnPanelProps) {
-	const tick = (isTicked: boolean) =>
-		({
-			role: "checkbox",
-			"aria-checked": isTicked,
-			icon: isTicked ? SquareCheck : Square,
-			color: isTicked ? colors.link : undefined,
-		}) as const;
 	return (
 		<Panel
 			title={excerpt(heading)}
@@ -61,10 +66,10 @@ export function ColumnPanel({
 			onClose={onClose}
 		>
 			<View>
-				<ActionRow
-					{...tick(choices.toNotes.includes(index))}
+				<TickRow
+					isTicked={choices.toNotes.includes(index)}
 					label="Add to notes, with its heading"
-					onPress={() =>
+					onChange={() =>
 						onChoose({ ...choices, toNotes: xor(choices.toNotes, [index]) })
 					}
 				/>
@@ -74,15 +79,15 @@ export function ColumnPanel({
 					);
 					const isOwn = source?.index === index;
 					return (
-						<ActionRow
+						<TickRow
 							key={key}
-							{...tick(isOwn)}
+							isTicked={isOwn}
 							label={
 								source && !isOwn
 									? `${FIELDS[key].label} (now ${excerpt(source.heading)})`
 									: FIELDS[key].label
 							}
-							onPress={() =>
+							onChange={() =>
 								onChoose(withField(choices, key, isOwn ? undefined : index))
 							}
 						/>

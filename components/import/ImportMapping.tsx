@@ -1,6 +1,10 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ColumnPanel, ColumnRow } from "@/components/import/ImportColumn";
+import {
+	ImportSource,
+	type SourceActions,
+} from "@/components/import/ImportSource";
 import { WordPanel, WordRow } from "@/components/import/ImportWord";
 import type { StepProps } from "@/components/import/useSpreadsheets";
 import { AppText } from "@/components/ui/AppText";
@@ -10,85 +14,65 @@ import { QuestionCard } from "@/components/ui/QuestionCard";
 import { RowList } from "@/components/ui/RowList";
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
-import { colors, space } from "@/constants/theme";
-import { type Choices, withField } from "@/services/import/choices";
+import { space } from "@/constants/theme";
+import { answerTo, type Choices, withAnswer } from "@/services/import/choices";
 import type { Column } from "@/services/import/headedSheet";
 import type { OpenImport } from "@/services/import/importer";
 import type { UnknownWord } from "@/services/import/survey";
-import { excerpt } from "@/services/import/words";
-import { countOf, dotted, groupDigits } from "@/utils/text";
+import { groupDigits } from "@/utils/text";
 
 type Choosing = { opened: OpenImport; onChoose: (choices: Choices) => void };
 
 function Questions({ opened: { survey, choices }, onChoose }: Choosing) {
-	const { noNames, dayOrder, decimalMark } = survey;
 	return (
 		<>
-			{noNames && (
+			{survey.obstacle ? (
 				<Card>
-					<AppText>
-						{noNames.text}
-						{noNames.standIns.length === 0 &&
-							" Tap a column to use it as the name."}
-					</AppText>
-					{noNames.standIns.map(({ index, heading }) => (
-						<Button
-							key={index}
-							tone="plain"
-							label={`Use ${excerpt(heading)} as the name`}
-							onPress={() => onChoose(withField(choices, "name", index))}
-						/>
-					))}
+					<AppText>{survey.obstacle}</AppText>
 				</Card>
-			)}
-			{dayOrder.question && (
+			) : null}
+			{survey.questions.map((question) => (
 				<QuestionCard
-					{...dayOrder.question}
-					value={choices.dayOrder}
-					onChoose={(value) => onChoose({ ...choices, dayOrder: value })}
+					key={question.id}
+					text={question.text}
+					options={question.options}
+					value={answerTo(question, choices.answers)}
+					onChoose={(answer) => onChoose(withAnswer(choices, question, answer))}
 				/>
-			)}
-			{decimalMark.question && (
-				<QuestionCard
-					{...decimalMark.question}
-					value={choices.decimalMark}
-					onChoose={(value) => onChoose({ ...choices, decimalMark: value })}
-				/>
-			)}
+			))}
 		</>
 	);
 }
 
-type ImportMappingProps = StepProps & Choosing & { onPreview: () => void };
+type ImportMappingProps = StepProps &
+	Choosing &
+	SourceActions & { onPreview: () => void };
 
 export function ImportMapping({
 	opened,
 	isBusy,
 	onChoose,
+	onPickTab,
+	onPickHeader,
 	onPreview,
 	...step
 }: ImportMappingProps) {
-	const { fileName, table, choices, survey } = opened;
+	const { table, choices, survey } = opened;
 	const [tab, setTab] = useState<"columns" | "words">("columns");
 	const [chosen, setChosen] = useState<Column | UnknownWord>();
 	const words = survey.unknownWords;
-	const isUnanswered = Boolean(
-		(survey.dayOrder.question && !choices.dayOrder) ||
-			(survey.decimalMark.question && !choices.decimalMark),
+	const isUnanswered = survey.questions.some(
+		(question) => !answerTo(question, choices.answers),
 	);
 	const panel = { choices, onChoose, onClose: () => setChosen(undefined) };
 
 	const top = (
 		<View style={styles.top}>
-			<View>
-				<AppText variant="strong">{fileName}</AppText>
-				<AppText variant="note" color={colors.muted}>
-					{dotted(
-						`Headings in row ${table.header.number}`,
-						`${countOf(table.rows.length, "row")} below`,
-					)}
-				</AppText>
-			</View>
+			<ImportSource
+				opened={opened}
+				onPickTab={onPickTab}
+				onPickHeader={onPickHeader}
+			/>
 			<Questions opened={opened} onChoose={onChoose} />
 			{words.length > 0 && (
 				<Segments
@@ -115,7 +99,7 @@ export function ImportMapping({
 			footer={
 				<Button
 					label={isUnanswered ? "Answer above to preview" : "Preview"}
-					disabled={isUnanswered}
+					disabled={isUnanswered || table.rows.length === 0}
 					isBusy={isBusy}
 					onPress={onPreview}
 				/>
@@ -123,14 +107,15 @@ export function ImportMapping({
 		>
 			<RowList<Column | UnknownWord>
 				data={tab === "words" && words.length > 0 ? words : table.columns}
-				extraData={choices}
+				extraData={opened}
+				resetKey={`${table.name}:${table.header.number}`}
 				ListHeaderComponent={top}
 				renderItem={({ item }) => {
 					const row = { choices, onPress: () => setChosen(item) };
 					return "field" in item ? (
 						<WordRow word={item} {...row} />
 					) : (
-						<ColumnRow column={item} {...row} />
+						<ColumnRow column={item} survey={survey} {...row} />
 					);
 				}}
 			/>

@@ -1,31 +1,33 @@
 import upperFirst from "lodash/upperFirst";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import {
+	accountOf,
+	additionLine,
+	errorLines,
+	type Line,
+	skipLines,
+	updateLine,
+} from "@/components/import/planLines";
 import { AppText } from "@/components/ui/AppText";
 import { RowList } from "@/components/ui/RowList";
 import { Segments } from "@/components/ui/Segments";
+import { TickRow } from "@/components/ui/TickRow";
 import { colors, RADIUS, space } from "@/constants/theme";
-import { FIELDS, type FieldKey, showField } from "@/domain/fields";
-import type { Currency } from "@/domain/money";
-import { useSettings } from "@/hooks/useLedger";
-import { countsOf } from "@/services/import/planCounts";
-import type {
-	Addition,
-	ImportPlan,
-	RowError,
-	Update,
+import type { HeadedSheet } from "@/services/import/headedSheet";
+import {
+	type Addition,
+	countsOf,
+	type ImportPlan,
+	type Update,
 } from "@/services/import/planImport";
-import { excerpt } from "@/services/import/words";
-import { dotted, groupDigits } from "@/utils/text";
+import { groupDigits } from "@/utils/text";
 
-type PlannedRow = RowError | Update | Addition;
+type Item = Line | Update | Addition;
 
 /** In the order that they need looking at. */
-const LISTS = [
-	{ value: "errors", label: "Errors" },
-	{ value: "updates", label: "Updates" },
-	{ value: "additions", label: "New" },
-] as const;
+const LISTS = ["Errors", "Updates", "New", "Skipped"] as const;
+type ListName = (typeof LISTS)[number];
 
 function Counts({ plan }: { plan: ImportPlan }) {
 	return (
@@ -48,85 +50,100 @@ function Counts({ plan }: { plan: ImportPlan }) {
 	);
 }
 
-function changesIn({ device, changes }: Update, currency: Currency): string {
-	const after = { ...device, ...changes };
-	return (Object.keys(changes) as FieldKey[])
-		.map((key) => {
-			const [from, to] = [device, after].map(
-				(side) => showField(side, key, currency) ?? "blank",
-			) as [string, string];
-			// Notes often differ only at their end, so the new ones are shown whole.
-			return `${FIELDS[key].label}: ${excerpt(from)} → ${to}`;
-		})
-		.join("\n");
+function LineRow({ title, detail, isError }: Line) {
+	return (
+		<View accessible style={[styles.row, styles.padded]}>
+			{title ? (
+				<AppText color={isError ? colors.error : undefined}>{title}</AppText>
+			) : null}
+			<AppText variant="note" color={colors.muted}>
+				{detail}
+			</AppText>
+		</View>
+	);
 }
 
-function describe(item: PlannedRow, currency: Currency) {
-	if ("reason" in item) return { name: undefined, detail: item.reason };
-	if ("changes" in item)
-		return { name: item.device.name, detail: changesIn(item, currency) };
-	const { name, qrId, type, user, location } = item.input;
-	return {
-		name,
-		detail: dotted(
-			item.isRepeat && "Already in the ledger",
-			qrId ?? "New QR ID",
-			type,
-			user,
-			location,
-		),
-	};
-}
-
-type ImportRowsProps = { plan: ImportPlan; children: ReactNode };
+type ImportRowsProps = {
+	plan: ImportPlan;
+	table: HeadedSheet;
+	/** Given while updates can still be left out. */
+	onTick?: (row: number, isTaken: boolean) => void;
+	children: ReactNode;
+};
 
 /** The counts of an import, then `children`, then its rows. */
-export function ImportRows({ plan, children }: ImportRowsProps) {
-	const currency = useSettings();
-	const [wanted, setWanted] = useState<string>();
-	const lists = LISTS.filter(({ value }) => plan[value].length > 0);
-	const shown = (lists.find(({ value }) => value === wanted) ?? lists[0])
-		?.value;
+export function ImportRows({ plan, table, onTick, children }: ImportRowsProps) {
+	const [wanted, setWanted] = useState<ListName>();
+	const { errors, updates, additions, skips, currency } = plan;
+	const sizes = {
+		Errors: errors.length,
+		Updates: updates.length,
+		New: additions.length,
+		// The headings alone are not worth a list.
+		Skipped:
+			skips.length + table.otherRows.length - Math.sign(table.header.number),
+	};
+	const lists = LISTS.filter((name) => sizes[name] > 0);
+	const shown = lists.find((name) => name === wanted) ?? lists[0];
+	const items = useMemo((): Item[] => {
+		if (shown === "Errors") return errorLines(plan.errors);
+		if (shown === "Skipped") return skipLines(plan, table);
+		return shown === "Updates" ? plan.updates : plan.additions;
+	}, [shown, plan, table]);
+
+	function renderItem({ item }: { item: Item }) {
+		if ("detail" in item) return <LineRow {...item} />;
+		if ("input" in item) return <LineRow {...additionLine(item, currency)} />;
+		const { title, detail } = updateLine(item, currency);
+		if (!onTick)
+			return (
+				<LineRow title={title} detail={item.isTaken ? detail : "Left out"} />
+			);
+		return (
+			<View style={styles.row}>
+				<TickRow
+					label={title}
+					caption={detail}
+					isTicked={item.isTaken}
+					onChange={(isTaken) => onTick(item.row, isTaken)}
+				/>
+			</View>
+		);
+	}
 
 	return (
-		<RowList<PlannedRow>
-			data={shown ? plan[shown] : []}
-			// Its rows cannot take focus, so the keyboard needs the list itself to scroll.
+		<RowList<Item>
+			data={items}
+			// Most of its rows cannot take focus, so the keyboard needs the list itself to scroll.
 			tabIndex={0}
 			ListHeaderComponent={
 				<View style={styles.top}>
-					<Counts plan={plan} />
+					<View style={styles.summary}>
+						<Counts plan={plan} />
+						<AppText variant="note" color={colors.muted}>
+							{accountOf(table)}
+						</AppText>
+					</View>
 					{children}
 					{lists.length > 1 && (
 						<Segments
 							label="Rows to show"
 							role="tab"
-							options={lists}
+							options={lists.map((name) => ({ value: name, label: name }))}
 							value={shown}
 							onChoose={setWanted}
 						/>
 					)}
 				</View>
 			}
-			renderItem={({ item }) => {
-				const { name, detail } = describe(item, currency);
-				return (
-					<View accessible style={styles.row}>
-						<AppText color={name ? undefined : colors.error}>
-							{dotted(`Row ${item.row}`, name)}
-						</AppText>
-						<AppText variant="note" color={colors.muted}>
-							{detail}
-						</AppText>
-					</View>
-				);
-			}}
+			renderItem={renderItem}
 		/>
 	);
 }
 
 const styles = StyleSheet.create({
 	top: { gap: space.medium, paddingVertical: space.small },
+	summary: { gap: space.small },
 	counts: {
 		flexDirection: "row",
 		flexWrap: "wrap",
@@ -136,9 +153,6 @@ const styles = StyleSheet.create({
 		backgroundColor: colors.card,
 	},
 	count: { flexGrow: 1, alignItems: "center" },
-	row: {
-		paddingVertical: 12,
-		borderBottomWidth: 1,
-		borderBottomColor: colors.panel,
-	},
+	row: { borderBottomWidth: 1, borderBottomColor: colors.panel },
+	padded: { paddingVertical: 12 },
 });

@@ -1,6 +1,7 @@
 import FileUp from "lucide-react-native/icons/file-up";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import Share from "lucide-react-native/icons/share";
+import { UndoImport } from "@/components/import/UndoImport";
 import type { StepProps } from "@/components/import/useSpreadsheets";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -15,7 +16,7 @@ import { countOf, groupDigits } from "@/utils/text";
 
 type SpreadsheetMenuProps = StepProps & {
 	onImport: () => void;
-	onExport: (devices: Device[]) => void;
+	onExport: (devices: Device[], filter?: string) => void;
 };
 
 export function SpreadsheetMenu({
@@ -27,8 +28,11 @@ export function SpreadsheetMenu({
 	const all = useLedger(({ list }) => list.search(""));
 	const listed = useListedDevices();
 	const filter = useFilterWords();
-	const exportRows = (rows: readonly ListRow[]) =>
-		onExport(rows.map(({ device }) => device));
+	const exportRows = (rows: readonly ListRow[], words?: string) =>
+		onExport(
+			rows.map(({ device }) => device),
+			words,
+		);
 
 	return (
 		<Screen title="Import / Export" {...step}>
@@ -44,6 +48,7 @@ export function SpreadsheetMenu({
 						disabled={isBusy}
 						onPress={onImport}
 					/>
+					<UndoImport />
 				</Card>
 				<Card title="Export">
 					<AppText color={colors.muted}>
@@ -63,7 +68,7 @@ export function SpreadsheetMenu({
 						label="Export the filtered list"
 						icon={ListFilter}
 						disabled={isBusy || !filter || listed.length === 0}
-						onPress={() => exportRows(listed)}
+						onPress={() => exportRows(listed, filter)}
 					/>
 					<AppText variant="note" color={colors.muted} centered>
 						{filter

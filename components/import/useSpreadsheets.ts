@@ -1,119 +1,149 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { ledger } from "@/config/ledger";
 import type { Device } from "@/domain/device";
 import { loadImporter, shareDevices } from "@/hooks/shareSheet";
 import { useJob } from "@/hooks/useJob";
+import type { CheckedSheet } from "@/services/import/checkRows";
 import type { Choices } from "@/services/import/choices";
+import type { HeadedSheet } from "@/services/import/headedSheet";
 import type { OpenImport } from "@/services/import/importer";
-import type { ImportPlan } from "@/services/import/planImport";
+import type { ImportPlan, PlanOptions } from "@/services/import/planImport";
 import { announce } from "@/services/platform/announce";
 import { pickDocument } from "@/services/platform/pickDocument";
 import { withProgress } from "@/stores/job";
 import { dismissFailure, reportFailure } from "@/stores/toast";
 import { letScreenDraw } from "@/utils/letScreenDraw";
+import type { OnProgress } from "@/utils/progress";
 
 type Step =
 	| { name: "start" }
 	| { name: "mapping"; opened: OpenImport }
-	| { name: "preview"; opened: OpenImport; plan: ImportPlan }
-	| { name: "done"; plan: ImportPlan };
+	| { name: "preview"; opened: OpenImport; checked: CheckedSheet }
+	| { name: "done"; table: HeadedSheet; plan: ImportPlan; added: Device[] };
 
 export type StepProps = { isBusy: boolean; onBack: () => void };
 
-const amended =
-	(changes: Partial<OpenImport>) =>
-	(step: Step): Step =>
-		step.name === "mapping"
-			? { ...step, opened: { ...step.opened, ...changes } }
-			: step;
+type Importer = Awaited<ReturnType<typeof loadImporter>>;
+type Work<Result> = (
+	importer: Importer,
+	onProgress: OnProgress,
+) => Promise<Result>;
+
+/** A Cancel during the last step of `work` counts too. */
+const cancellable = <Result>(title: string, work: Work<Result>) =>
+	withProgress(title, async (onProgress) => {
+		const result = await work(await loadImporter(), onProgress);
+		await onProgress(1, 1);
+		return result;
+	});
 
 /** The steps of an import, and the export beside them. One job runs at a time. */
 export function useSpreadsheets() {
 	const [step, setStep] = useState<Step>({ name: "start" });
-	const job = useJob();
-	const { run } = job;
-	const opened = step.name === "mapping" ? step.opened : undefined;
+	const [options, setOptions] = useState<PlanOptions>({});
+	const { run, isBusy } = useJob();
+	const restart = () => setStep({ name: "start" });
 
-	const isSurveyStale = opened?.survey.mapping !== opened?.choices.mapping;
-	const table = opened?.table;
-	const mapping = opened?.choices.mapping;
-	useEffect(() => {
-		if (!isSurveyStale || !table || !mapping) return;
-		let isWanted = true;
-		loadImporter()
-			.then(({ surveySheet }) => surveySheet(table, mapping))
-			.then(
-				(survey) => isWanted && setStep(amended({ survey })),
-				reportFailure,
-			);
-		return () => {
-			isWanted = false;
-		};
-	}, [isSurveyStale, table, mapping]);
+	async function open(work: Work<OpenImport>) {
+		const opened = await cancellable("Reading the file", work);
+		setOptions({});
+		setStep({ name: "mapping", opened });
+	}
+
+	/** The questions follow the mapping. A survey that a newer mapping has overtaken is dropped. */
+	async function resurvey({ table }: OpenImport, { mapping }: Choices) {
+		const survey = await (await loadImporter()).surveySheet(
+			ledger,
+			table,
+			mapping,
+		);
+		setStep((now) =>
+			now.name === "mapping" && now.opened.choices.mapping === mapping
+				? { ...now, opened: { ...now.opened, survey } }
+				: now,
+		);
+	}
 
 	return {
 		step,
-		isBusy: job.isBusy || isSurveyStale,
-		choose: (choices: Choices) => setStep(amended({ choices })),
+		options,
+		isBusy:
+			isBusy ||
+			(step.name === "mapping" &&
+				step.opened.survey.mapping !== step.opened.choices.mapping),
+		restart,
 
 		pickFile: () =>
 			run(async () => {
 				const file = await pickDocument();
 				if (!file) return;
-				try {
-					const opened = await withProgress(
-						"Reading the file",
-						async (onProgress) => {
-							const read = await (await loadImporter()).openImport(
-								file,
-								onProgress,
-							);
-							await onProgress(1, 1);
-							return read;
-						},
-					);
-					setStep({ name: "mapping", opened });
-				} finally {
-					file.release();
-				}
+				await open(async ({ loadFile, openImport }, onProgress) =>
+					openImport(
+						ledger,
+						await loadFile(file, onProgress),
+						undefined,
+						onProgress,
+					),
+				).finally(file.release);
 			}),
+
+		pickTab: ({ file }: OpenImport, tab: string) =>
+			run(() =>
+				open(({ openImport }, onProgress) =>
+					openImport(ledger, file, tab, onProgress),
+				),
+			),
+
+		pickHeader: (opened: OpenImport, row: number) =>
+			run(() =>
+				open(({ matchSheet }, onProgress) =>
+					matchSheet(ledger, opened, row, onProgress),
+				),
+			),
+
+		choose(opened: OpenImport, choices: Choices) {
+			setStep({ name: "mapping", opened: { ...opened, choices } });
+			if (choices.mapping !== opened.choices.mapping)
+				resurvey(opened, choices).catch(reportFailure);
+		},
 
 		preview: (opened: OpenImport) =>
 			run(async () => {
-				const plan = await withProgress(
+				const checked = await cancellable(
 					"Checking the rows",
-					async (onProgress) =>
-						(await loadImporter()).planImport(ledger, opened, onProgress),
+					({ checkRows }, onProgress) => checkRows(ledger, opened, onProgress),
 				);
-				setStep({ name: "preview", opened, plan });
+				setStep({ name: "preview", opened, checked });
 			}),
 
-		confirm: (plan: ImportPlan) =>
+		chooseOptions: (changes: PlanOptions) =>
+			setOptions({ ...options, ...changes }),
+
+		confirm: ({ file, table }: OpenImport, plan: ImportPlan) =>
 			run(async () => {
-				await withProgress("Importing", async (onProgress) => {
+				const added = await withProgress("Importing", async (onProgress) => {
 					const { applyImport } = await loadImporter();
 					await onProgress(0, 1);
-					applyImport(ledger, plan);
+					const devices = applyImport(ledger, plan, file.name);
 					// Sorted now, in a turn of its own, the list is ready for the way back.
 					await letScreenDraw();
 					ledger.list.order();
 					await letScreenDraw();
+					return devices;
 				});
-				setStep({ name: "done", plan });
+				setStep({ name: "done", table, plan, added });
 				announce("Import finished");
 			}),
 
-		exportDevices: (devices: readonly Device[]) =>
-			run(() => shareDevices(devices)),
+		exportDevices: (devices: readonly Device[], filter?: string) =>
+			run(() => shareDevices(devices, filter)),
 
 		stepBack() {
-			if (job.isBusy) return;
+			if (isBusy) return;
 			dismissFailure();
-			setStep(
-				step.name === "preview"
-					? { name: "mapping", opened: step.opened }
-					: { name: "start" },
-			);
+			if (step.name === "preview")
+				setStep({ name: "mapping", opened: step.opened });
+			else restart();
 		},
 	};
 }

@@ -1,11 +1,18 @@
 import type { FieldKey } from "@/domain/fields";
 import type { Kind } from "@/domain/kinds";
-import type { DecimalMark } from "@/domain/money";
 import type { Status } from "@/domain/statuses";
-import type { DayOrder } from "@/services/import/writtenDays";
 
 /** The column that feeds each field. One column may feed several. */
 export type Mapping = Partial<Record<FieldKey, number>>;
+
+/** Something that a column's heading and values leave open. Its `id` names the column, so no answer outlives a change of it. */
+export type Question<Answer extends string = string> = {
+	id: string;
+	text: string;
+	options: { value: Answer; label: string; mapping?: Mapping }[];
+};
+
+export type Answers = Readonly<Record<string, string>>;
 
 /** All that the user decides on the mapping screen. */
 export type Choices = {
@@ -15,24 +22,45 @@ export type Choices = {
 	/** What unknown words mean, by their keys. */
 	kinds: ReadonlyMap<string, Kind>;
 	statuses: ReadonlyMap<string, Status>;
-	dayOrder?: DayOrder;
-	decimalMark?: DecimalMark;
+	answers: Answers;
 };
 
 export function choicesFor(mapping: Mapping): Choices {
-	return { mapping, toNotes: [], kinds: new Map(), statuses: new Map() };
+	return {
+		mapping,
+		toNotes: [],
+		kinds: new Map(),
+		statuses: new Map(),
+		answers: {},
+	};
 }
 
-/** Gives `field` to a column, or to none. An answer about its old column is forgotten. */
+/** Gives `field` to a column, or to none. */
 export function withField(
 	choices: Choices,
 	field: FieldKey,
 	column: number | undefined,
 ): Choices {
+	return { ...choices, mapping: { ...choices.mapping, [field]: column } };
+}
+
+export function withAnswer(
+	choices: Choices,
+	{ id, options }: Question,
+	answer: string,
+): Choices {
+	const change = options.find(({ value }) => value === answer)?.mapping;
 	return {
 		...choices,
-		mapping: { ...choices.mapping, [field]: column },
-		dayOrder: field === "purchaseDate" ? undefined : choices.dayOrder,
-		decimalMark: field === "purchasePrice" ? undefined : choices.decimalMark,
+		mapping: change ? { ...choices.mapping, ...change } : choices.mapping,
+		answers: { ...choices.answers, [id]: answer },
 	};
+}
+
+export function answerTo<Answer extends string>(
+	question: Question<Answer> | undefined,
+	answers: Answers,
+): Answer | undefined {
+	return question?.options.find(({ value }) => value === answers[question.id])
+		?.value;
 }

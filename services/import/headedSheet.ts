@@ -1,15 +1,18 @@
 import countBy from "lodash/countBy";
 import maxBy from "lodash/maxBy";
-import { countHeadings } from "@/services/import/headings";
+import { MAX_DEVICES } from "@/domain/device";
+import { findHeader } from "@/services/import/headerRow";
+import { type OwnColumns, ownColumnsIn } from "@/services/import/ownExport";
+import { isTotal } from "@/services/import/totals";
 import { columnName } from "@/services/xlsx/cellNames";
-import { unreadable } from "@/services/xlsx/limits";
+import { tooManyRows } from "@/services/xlsx/limits";
 import {
 	type IncomingSheet,
 	isBlank,
 	type SheetRow,
 	textOf,
 } from "@/services/xlsx/workbook";
-import { eachPaced } from "@/utils/progress";
+import { eachPaced, type OnProgress } from "@/utils/progress";
 
 export type Column = {
 	index: number;
@@ -19,69 +22,59 @@ export type Column = {
 	sample: string;
 };
 
-/** A sheet as headings and the rows below them. */
+/** A row that holds something, but no device. */
+export type OtherRow = SheetRow & { role: "above" | "headings" | "total" };
+
+/** A sheet as headings and the rows of devices below them. */
 export type HeadedSheet = IncomingSheet & {
+	/** Its number is 0 in a sheet that has no headings. */
 	header: SheetRow;
+	otherRows: OtherRow[];
 	/** Those with a heading or a value. */
 	columns: Column[];
 	/** How many cells most rows have, empty ones included. */
 	usualWidth: number;
+	/** Only in the app's own export. */
+	own?: OwnColumns;
 };
 
-const TITLE_ROWS = 30;
-const TOTAL = /^(?:(?:grand |sub-? ?)?totals?|summe|gesamt|合計|小計):?$/i;
-const FIGURE = /^\D{0,4}\d[\d\s.,'’]*\D{0,4}$|^$/;
+const NO_HEADER: SheetRow = { number: 0, cells: [] };
 
-/** A row that says "Total" and has only figures after it. */
-function isTotal({ cells }: SheetRow): boolean {
-	const first = cells.findIndex((cell) => !isBlank(cell));
-	return (
-		TOTAL.test(textOf(cells[first])) &&
-		cells.slice(first + 1).every((cell) => FIGURE.test(textOf(cell)))
-	);
-}
-
-/** A title may name a field or two, so the header is the first row that names nearly as many as any does. */
-function headerIndexIn(rows: SheetRow[]): number {
-	const top = rows.slice(0, TITLE_ROWS).map(({ cells }) => ({
-		named: countHeadings(cells),
-		filled: cells.filter((cell) => !isBlank(cell)).length,
-	}));
-	const mostNamed = Math.max(...top.map(({ named }) => named));
-	if (mostNamed > 1)
-		return top.findIndex(({ named }) => named >= mostNamed * 0.75);
-	const widest = Math.max(...top.map(({ filled }) => filled));
-	const isLoneColumn = widest === 1 && mostNamed === 1;
-	return top.findIndex(({ named, filled }) =>
-		isLoneColumn ? named === 1 : filled * 2 > widest,
-	);
-}
-
+/** `headerRow` is the user's choice, by the sheet's own numbers. */
 export async function headedSheetOf(
 	sheet: IncomingSheet,
+	headerRow: number | undefined,
+	onProgress: OnProgress,
 ): Promise<HeadedSheet> {
 	const filled = sheet.rows.filter(({ cells }) => !cells.every(isBlank));
-	const headerIndex = headerIndexIn(filled);
-	const header = filled[headerIndex];
-	if (!header) throw unreadable("Its first sheet is empty.");
+	const header =
+		(headerRow === undefined
+			? findHeader(filled)
+			: filled.find(({ number }) => number === headerRow)) ?? NO_HEADER;
 	const headings = Array.from(header.cells, textOf);
-	// Sheets laid out for printing repeat their headings on each page.
-	const repeatsHeader = ({ cells }: SheetRow) =>
-		headings.every((heading, index) => textOf(cells[index]) === heading);
+
+	function roleOf(row: SheetRow): OtherRow["role"] | undefined {
+		if (row.number < header.number) return "above";
+		// Sheets laid out for printing repeat their headings on each page.
+		const isHeadings =
+			header !== NO_HEADER &&
+			headings.every((heading, index) => textOf(row.cells[index]) === heading);
+		if (isHeadings) return "headings";
+		return isTotal(row) ? "total" : undefined;
+	}
 
 	const rows: SheetRow[] = [];
+	const otherRows: OtherRow[] = [];
 	const samples: (string | undefined)[] = Array(headings.length).fill("");
-	await eachPaced(filled.slice(headerIndex + 1), (row) => {
-		if (repeatsHeader(row) || isTotal(row)) return;
-		rows.push(row);
+	function sort(row: SheetRow) {
+		const role = roleOf(row);
+		if (role) return otherRows.push({ ...row, role });
 		for (let index = 0; index < row.cells.length; index++)
 			samples[index] ||= textOf(row.cells[index]);
-	});
-	if (rows.length === 0) {
-		throw unreadable(
-			`Its first sheet has nothing below the headings in row ${header.number}.`,
-		);
+		return rows.push(row);
 	}
+	await eachPaced(filled, sort, onProgress);
+	if (rows.length > MAX_DEVICES) throw tooManyRows();
 
 	const columns = samples.flatMap((sample = "", index) => {
 		const heading = headings[index];
@@ -91,8 +84,18 @@ export async function headedSheetOf(
 	});
 	const widths = Object.entries(countBy(rows, ({ cells }) => cells.length));
 	const usualWidth = Number(maxBy(widths, ([, count]) => count)?.[0]);
-	return { ...sheet, rows, header, columns, usualWidth };
+	const own = ownColumnsIn(headings);
+	return { ...sheet, rows, header, otherRows, columns, usualWidth, own };
 }
 
 export const columnAt = ({ columns }: HeadedSheet, index: number | undefined) =>
 	columns.find((column) => column.index === index);
+
+const SAMPLE_ROWS = 200;
+
+/** Enough of a column's values to tell what it holds. */
+export const valuesIn = ({ rows }: HeadedSheet, { index }: Column) =>
+	rows
+		.slice(0, SAMPLE_ROWS)
+		.map(({ cells }) => textOf(cells[index]))
+		.filter(Boolean);

@@ -19,20 +19,37 @@ for (const field of FIELD_KEYS) {
 	});
 }
 
-/** Homebox's `HB.name`, Shelf's `cf:brand, type:text`, and a unit, as in `Cost (USD)`. */
-const TRIMMINGS =
-	/^\s*(?:HB\.|cf:)|,\s*type:.*|[([（].*|[\s_](?:in )?(?:USD|EUR|GBP|JPY|CHF|CAD|AUD|years|yrs)\s*$/gis;
-const IN_MONTHS = /month|\bmos?\b|monat|mois|meses|月/i;
-const TRIMMED_RANK = 100;
+/** Homebox's `HB.name`, Shelf's `cf:brand, type:text`, and anything in brackets. */
+const TRIMMINGS = /^\s*(?:HB\.|cf:)|,\s*type:.*|[([（【].*/gis;
+/** As in `Cost in k€`, `Preis TEUR` and `Life in months`. */
+const UNIT =
+	/(?:[\s_,/]+(?:in|en|of|de|d'|[kTM]?(?:USD|EUR|GBP|JPY|CHF|CAD|AUD)|[kTM]?\p{Sc}k?|\p{Sc}?'?000s?|euros?|dollars|yen|thousands|tsd\.?|tausend|milliers|miles|years|yrs|jahren?|ans|années|años|months|monaten?|mois|meses))+\s*$|[千万]?円$/iu;
+/** Which of a device's addresses it is, as in `Wireless MAC` and `IP 2`. */
+const WIRED =
+	/wired|ethernet|\blan\b|有線(?:LAN)?|filaire|cableada|primary|1$/gi;
+const SECOND =
+	/wireless|wi-?fi|wlan|無線(?:LAN)?|sans fil|inal[aá]mbrica|secondary|second|[2-4]$/gi;
+const STEP = 100;
+
+function ranked(heading: string, steps: number): HeadingMatch | undefined {
+	const match = KNOWN.get(keyOf(heading));
+	return match && { ...match, rank: match.rank + steps * STEP };
+}
+
+function addressIn(heading: string): HeadingMatch | undefined {
+	const match =
+		ranked(heading.replace(WIRED, ""), 1) ??
+		ranked(heading.replace(SECOND, ""), 2);
+	return match?.field === "ip" || match?.field === "mac" ? match : undefined;
+}
 
 export function matchHeading(heading: string): HeadingMatch | undefined {
 	const start = heading.slice(0, 100);
-	const exact = KNOWN.get(keyOf(start));
-	if (exact) return exact;
-	const match = KNOWN.get(keyOf(start.replace(TRIMMINGS, "")));
-	if (!match || (match.field === "usefulLifeYears" && IN_MONTHS.test(start)))
-		return undefined;
-	return { ...match, rank: match.rank + TRIMMED_RANK };
+	return (
+		ranked(start, 0) ??
+		addressIn(start) ??
+		ranked(start.replace(TRIMMINGS, "").replace(UNIT, ""), 1)
+	);
 }
 
 /** How many fields the cells of a row name. */

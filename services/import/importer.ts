@@ -1,33 +1,70 @@
 import { type Choices, choicesFor } from "@/services/import/choices";
 import { type HeadedSheet, headedSheetOf } from "@/services/import/headedSheet";
 import { matchColumns } from "@/services/import/matchColumns";
-import { type IncomingFile, readSheet } from "@/services/import/readSheet";
+import { type LoadedFile, readSheet } from "@/services/import/readSheet";
 import { type Survey, surveySheet } from "@/services/import/survey";
-import type { OnProgress } from "@/utils/progress";
+import type { Ledger } from "@/services/ledger/ledger";
+import { unreadable } from "@/services/xlsx/limits";
+import { fillMerges } from "@/services/xlsx/mergedCells";
+import type { IncomingSheet } from "@/services/xlsx/workbook";
+import { type OnProgress, restIfDue } from "@/utils/progress";
 
-// The app loads this file on demand, and reaches the later steps through it.
+// The app loads this file on demand, and reaches the other steps through it.
 export { applyImport } from "@/services/import/applyImport";
-export { planImport } from "@/services/import/planImport";
+export { checkRows } from "@/services/import/checkRows";
+export { loadFile } from "@/services/import/readSheet";
 export { surveySheet };
 
 /** A file on its way in: its cells, the user's choices so far, and what those leave open. */
 export type OpenImport = {
-	fileName: string;
+	file: LoadedFile;
+	sheet: IncomingSheet;
 	table: HeadedSheet;
 	choices: Choices;
 	survey: Survey;
 };
 
-export async function openImport(
-	file: IncomingFile,
-	onProgress?: OnProgress,
+/** Matches a sheet's columns afresh, under the row of headings that is given or else found. */
+export async function matchSheet(
+	ledger: Ledger,
+	{ file, sheet }: Pick<OpenImport, "file" | "sheet">,
+	headerRow: number | undefined,
+	onProgress: OnProgress = restIfDue,
 ): Promise<OpenImport> {
-	const table = await headedSheetOf(await readSheet(file, onProgress));
+	const table = await headedSheetOf(sheet, headerRow, onProgress);
 	const mapping = matchColumns(table);
-	return {
-		fileName: file.name,
-		table,
-		choices: choicesFor(mapping),
-		survey: await surveySheet(table, mapping),
-	};
+	const survey = await surveySheet(ledger, table, mapping, onProgress);
+	return { file, sheet, table, choices: choicesFor(mapping), survey };
+}
+
+/** Opens the sheet called `tab`, or else the first. */
+export async function openImport(
+	ledger: Ledger,
+	file: LoadedFile,
+	tab?: string,
+	onProgress: OnProgress = restIfDue,
+): Promise<OpenImport> {
+	const sheet = await readSheet(file, tab, onProgress);
+	await fillMerges(sheet, onProgress);
+	const opened = await matchSheet(
+		ledger,
+		{ file, sheet },
+		undefined,
+		onProgress,
+	);
+	const { rows, header } = opened.table;
+	const isKnown = Object.keys(opened.choices.mapping).length > 0;
+	// Otherwise the user can still pick another sheet, or say that this row is a device.
+	if (
+		rows.length === 0 &&
+		sheet.tabs.length < 2 &&
+		(isKnown || !header.number)
+	) {
+		throw unreadable(
+			header.number
+				? `It has nothing below the headings in row ${header.number}.`
+				: "It is empty.",
+		);
+	}
+	return opened;
 }

@@ -22,7 +22,8 @@ const KIND_WORDS: Record<Kind, string> = {
 // Words such as "lost", "inactive" and "archived" are left for the user to decide.
 const STATUS_WORDS: Record<Status, string> = {
 	InOperation: `in operation, in use, active, operational, operating, in service, deployed, assigned, checked out, working,
-		production, in production, available, ready, ready to deploy, deployable, in stock, spare, ok,
+		production, in production, available, ready, ready to deploy, deployable, in stock, spare, ok, in storage,
+		on loan, 貸出中, 保管中, Reserve, Lager, Auf Lager, Ersatz, En stock, Disponible, De rechange, En almacén, Repuesto,
 		使用中, 稼働中, 稼働, 利用中, 運用中, 予備, 在庫, In Betrieb, Aktiv, Im Einsatz, Einsatzbereit, In Benutzung,
 		En service, Actif, Opérationnel, En uso, En servicio, Activo, Operativo`,
 	UnderMaintenance: `under maintenance, maintenance, in maintenance, repair, in repair, under repair, out for repair,
@@ -30,6 +31,7 @@ const STATUS_WORDS: Record<Status, string> = {
 		修理中, 修理, 保守中, メンテナンス中, 点検中, 故障, 故障中, Wartung, In Wartung, Reparatur, In Reparatur, Defekt,
 		En maintenance, En réparation, En panne, Mantenimiento, En mantenimiento, En reparación, Averiado`,
 	Discarded: `discarded, retired, disposed, disposed of, decommissioned, scrapped, recycled, sold, written off,
+		売却済, Verkauft, Vendu, Vendido,
 		廃棄, 廃棄済, 廃棄済み, 除却, 処分済, 処分済み, Ausgemustert, Ausgesondert, Entsorgt, Verschrottet, Réformé,
 		Mis au rebut, Retiré, Retirado, Desechado, Baja, De baja, Dado de baja`,
 };
@@ -53,6 +55,10 @@ const kindOfKey = (key: string) =>
 	KINDS_BY_WORD.get(key.replace(/s$/, "")) ??
 	KINDS_BY_WORD.get(key.replace(/es$/, ""));
 
+/** Whether the whole text is a kind, and no more. */
+export const isKindWord = (text: string) =>
+	kindOfKey(wordKey(text)) !== undefined;
+
 /** A phrase goes by its last word: a laser printer is a printer, and a laptop bag is unknown. */
 export function knownKind(word: string): Kind | undefined {
 	return kindOfKey(wordKey(word)) ?? kindOfKey(wordsIn(word).pop() ?? "");
@@ -61,3 +67,22 @@ export function knownKind(word: string): Kind | undefined {
 export function knownStatus(word: string): Status | undefined {
 	return STATUSES_BY_WORD.get(wordKey(word));
 }
+
+const keysOf = (words: string) => new Set(listed(words).map(wordKey));
+
+/** Columns about other things are full of these, such as a warranty's or a department's. */
+const VAGUE =
+	keysOf(`ok, active, available, ready, production, working, assigned, aktiv, actif, activo, baja,
+	network, networking, other, misc, red, ap, その他, Sonstiges, Autre, Otro, Netzwerk, Réseau`);
+
+export const isTelling = (word: string) => !VAGUE.has(wordKey(word));
+
+const SAYS_MORE =
+	keysOf(`available, ready, ready to deploy, deployable, in stock, spare, in storage, on loan, 予備, 在庫, 貸出中,
+	保管中, Einsatzbereit, Reserve, Lager, Auf Lager, Ersatz, En stock, Disponible, De rechange, En almacén, Repuesto,
+	needs repair, broken, faulty, defective, out of order, rma, 故障, 故障中, Defekt, En panne, Averiado,
+	recycled, sold, written off, 売却済, Verkauft, Vendu, Vendido`);
+
+/** A spare is In Operation, but the user will want to know that it is a spare. */
+export const saysMoreThanItsStatus = (word: string) =>
+	!knownStatus(word) || SAYS_MORE.has(wordKey(word));

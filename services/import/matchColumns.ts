@@ -1,35 +1,126 @@
-import type { Mapping } from "@/services/import/choices";
-import type { HeadedSheet } from "@/services/import/headedSheet";
-import { type HeadingMatch, matchHeading } from "@/services/import/headings";
-import { knownStatus } from "@/services/import/knownWords";
-import { textOf } from "@/services/xlsx/workbook";
+import { FIELD_KEYS, type FieldKey } from "@/domain/fields";
+import type { Mapping, Question } from "@/services/import/choices";
+import {
+	type Column,
+	columnAt,
+	type HeadedSheet,
+	valuesIn,
+} from "@/services/import/headedSheet";
+import { matchHeading } from "@/services/import/headings";
+import {
+	isKindWord,
+	isTelling,
+	knownKind,
+	knownStatus,
+} from "@/services/import/knownWords";
+import { isPlaceholder } from "@/services/import/placeholders";
+import { excerpt } from "@/services/import/words";
 
-const SAMPLE_ROWS = 50;
+const GUID = /^\{?[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\}?$/i;
+const PLAIN_NUMBER = /^(?:0|[1-9]\d*)$/;
+/** Their column may hold the kind as well. */
+const DESCRIBING: FieldKey[] = ["name", "model", "notes"];
 
-/** Headings that often mean something else count only where their values fit. */
-const DOUBTFUL = new Map<string, (values: string[]) => boolean>([
-	// 1, 2, 3 is a row count or a database key. As QR IDs, the next such file would overwrite this one's devices.
-	["id", (values) => values.some((value) => !/^[1-9]\d{0,2}$/.test(value))],
-	["state", (values) => values.some(knownStatus)],
-]);
+/** The columns whose headings mean `field`, the most specific first. */
+function columnsFor({ columns }: HeadedSheet, field: FieldKey) {
+	return columns
+		.flatMap((column) => {
+			const match = matchHeading(column.heading);
+			return match?.field === field ? { ...column, ...match } : [];
+		})
+		.sort((one, other) => one.rank - other.rank);
+}
 
-export function matchColumns({ columns, rows }: HeadedSheet): Mapping {
-	const best = new Map<
-		HeadingMatch["field"],
-		{ index: number; rank: number }
-	>();
-	for (const { index, heading } of columns) {
-		const match = matchHeading(heading);
-		if (!match || match.rank >= (best.get(match.field)?.rank ?? Infinity))
-			continue;
-		const values = rows
-			.slice(0, SAMPLE_ROWS)
-			.map(({ cells }) => textOf(cells[index]))
-			.filter(Boolean);
-		if (DOUBTFUL.get(match.key)?.(values) !== false)
-			best.set(match.field, { index, rank: match.rank });
-	}
-	return Object.fromEntries(
-		[...best].map(([field, { index }]) => [field, index]),
+const meantValues = (table: HeadedSheet, column: Column, field: FieldKey) =>
+	valuesIn(table, column).filter((value) => !isPlaceholder(field, value));
+
+/** Another system's key is on no label. As QR IDs, the next such file would overwrite this one's devices. */
+function isRowKey(table: HeadedSheet, column: Column & { key: string }) {
+	const values = meantValues(table, column, "qrId");
+	const areAll = (pattern: RegExp) =>
+		values.every((value) => pattern.test(value));
+	return column.key === "id"
+		? areAll(PLAIN_NUMBER) || areAll(GUID)
+		: column.key !== "qrid" && values.length > 0 && areAll(GUID);
+}
+
+function byHeading(table: HeadedSheet, field: FieldKey): Column | undefined {
+	const fitting = columnsFor(table, field).filter((column) => {
+		if (field === "qrId") return !isRowKey(table, column);
+		// It is as often part of an address.
+		return column.key !== "state" || valuesIn(table, column).some(knownStatus);
+	});
+	// An empty Name beside a filled Hostname would have every device named by its model.
+	const filled = field === "name" && fitting.find(({ sample }) => sample);
+	return filled || fitting[0];
+}
+
+/** A column of plain kinds or statuses, for a field that no heading gives any. */
+function byValues(
+	table: HeadedSheet,
+	mapping: Mapping,
+	field: "type" | "status",
+): Column | undefined {
+	const headed = columnAt(table, mapping[field]);
+	const meaningOf = field === "type" ? knownKind : knownStatus;
+	if (headed && valuesIn(table, headed).some((value) => meaningOf(value)))
+		return undefined;
+	const isPlain = field === "type" ? isKindWord : knownStatus;
+	const fieldOf = ({ index }: Column) =>
+		FIELD_KEYS.find((key) => mapping[key] === index);
+	const fitting = table.columns.filter((column) => {
+		const taken = fieldOf(column);
+		if (taken && !DESCRIBING.includes(taken)) return false;
+		const values = meantValues(table, column, field);
+		const known = values.filter((value) => isPlain(value));
+		return known.length * 3 >= values.length * 2 && known.some(isTelling);
+	});
+	return (
+		fitting.find((column) => !fieldOf(column)) ??
+		(headed ? undefined : fitting[0])
 	);
+}
+
+export function matchColumns(table: HeadedSheet): Mapping {
+	const mapping: Mapping = {};
+	for (const field of FIELD_KEYS) {
+		const column = byHeading(table, field);
+		if (column) mapping[field] = column.index;
+	}
+	for (const field of ["type", "status"] as const) {
+		const column = !table.own && byValues(table, mapping, field);
+		if (column) mapping[field] = column.index;
+	}
+	return mapping;
+}
+
+/** Further columns for an address that has one, such as a wireless MAC beside the wired. */
+export function spareColumns(
+	table: HeadedSheet,
+	mapping: Mapping,
+	field: "ip" | "mac",
+) {
+	if (mapping[field] === undefined) return [];
+	const taken = Object.values(mapping);
+	return columnsFor(table, field).filter(({ index }) => !taken.includes(index));
+}
+
+/** Offers a row key as the QR ID, in a sheet that has no better. */
+export function askAboutRowKey(
+	table: HeadedSheet,
+	{ qrId }: Mapping,
+): Question | undefined {
+	const column = columnsFor(table, "qrId").find(
+		(column) => column.sample && isRowKey(table, column),
+	);
+	if (!column || (qrId ?? column.index) !== column.index) return undefined;
+	const { index, heading, sample } = column;
+	return {
+		id: `rowKey:${index}`,
+		text: `“${excerpt(heading)}” looks like another system's row key, as in ${excerpt(sample)}. Is it the QR ID on your labels?`,
+		options: [
+			{ value: "no", label: "No, give new IDs", mapping: { qrId: undefined } },
+			{ value: "yes", label: "Yes, use it", mapping: { qrId: index } },
+		],
+	};
 }

@@ -3,139 +3,201 @@ import {
 	type Device,
 	type DeviceFields,
 	type DeviceInput,
+	MAX_DEVICES,
 } from "@/domain/device";
 import { parseField } from "@/domain/draft";
 import { FIELDS, type FieldKey } from "@/domain/fields";
 import type { Currency } from "@/domain/money";
-import { qrKey } from "@/domain/qrId";
-import type { Choices } from "@/services/import/choices";
-import type { HeadedSheet } from "@/services/import/headedSheet";
-import { createRowReader, type RowReading } from "@/services/import/readRow";
-import { createRepeatCheck } from "@/services/import/repeats";
-import type { Survey } from "@/services/import/survey";
-import type { Ledger } from "@/services/ledger/ledger";
-import { textOf } from "@/services/xlsx/workbook";
-import { eachPaced, type OnProgress } from "@/utils/progress";
+import type { CheckedRow, CheckedSheet } from "@/services/import/checkRows";
+import type { Fault } from "@/services/import/readRow";
+import { excerpt } from "@/services/import/words";
 import { groupDigits } from "@/utils/text";
+
+/** All that the user decides in the preview. */
+export type PlanOptions = {
+	/** For rows with no QR ID that repeat stored devices. */
+	repeats?: "skip" | "add";
+	/** For rows of an export that are older than their devices. */
+	outdated?: "skip" | "apply";
+	/** For rows of an export whose QR ID was changed. */
+	changedIds?: "add" | "change";
+	withBadCells?: boolean;
+	withOtherColumns?: boolean;
+	withDefaultLives?: boolean;
+	/** Single updates that were ticked or unticked, by row. */
+	ticks?: ReadonlyMap<number, boolean>;
+};
 
 export type Addition = { row: number; input: DeviceInput; isRepeat: boolean };
 export type Update = {
 	row: number;
 	device: Device;
 	changes: Partial<DeviceFields>;
+	isOutdated: boolean;
+	isTaken: boolean;
 };
-export type RowError = { row: number; reason: string };
+export type Skip = { row: number; name: string; isRepeat: boolean };
+export type RowError = { row: number; faults: Fault[] };
 
-export type ImportPlan = {
+export type ImportPlan = Pick<CheckedSheet, "reserved" | "currency"> & {
 	additions: Addition[];
+	/** Those that are left out too. */
 	updates: Update[];
-	/** Rows that would change nothing. */
-	skipped: number;
+	skips: Skip[];
 	errors: RowError[];
-	/** The comparison keys of the file's QR IDs, those of its bad rows included. None may be generated. */
-	reserved: ReadonlySet<string>;
+	/** How many devices each of the preview's questions and remarks is about. */
+	tally: Record<
+		| "repeats"
+		| "outdated"
+		| "changedIds"
+		| "badCells"
+		| "noLife"
+		| "defaultNames",
+		number
+	>;
 };
 
-const NAMED_ROWS = 5;
+const NO_ROOM: Fault = {
+	problem: `The ledger holds at most ${groupDigits(MAX_DEVICES)} devices.`,
+};
 
-function sharedIdProblem(row: number, sharers: number[]): string {
-	const others = sharers
-		.slice(0, NAMED_ROWS + 1)
-		.filter((other) => other !== row)
-		.slice(0, NAMED_ROWS);
-	const unnamed = sharers.length - 1 - others.length;
-	const rows = `${others.length > 1 ? "rows" : "row"} ${others.join(", ")}`;
-	return `The same QR ID is in ${rows}${unnamed ? ` and ${groupDigits(unnamed)} more` : ""}.`;
-}
-
-/** Adds the extra lines to the row's notes or else the stored ones, unless an earlier import already did. */
-function addExtraNotes(
-	{ values, extraNotes, problems }: RowReading,
-	stored: Device | undefined,
-	currency: Currency,
-): void {
-	if (extraNotes.length === 0) return;
-	const notes = values.notes ?? stored?.notes ?? "";
-	const lines = extraNotes
+/** Adds lines to the notes, unless an earlier import already did. */
+function notesWith(notes: string, added: string[], currency: Currency) {
+	const lines = added
 		.map((line) => line.replace(/\r\n?/g, "\n"))
 		.filter((line) => !`\n${notes}\n`.includes(`\n${line}\n`));
-	const joined = parseField("notes", [notes, ...lines].join("\n"), currency);
-	if (joined.problem === undefined) values.notes = joined.value;
-	else problems.push(`${FIELDS.notes.label}: ${joined.problem}`);
+	return parseField("notes", [notes, ...lines].join("\n"), currency);
 }
 
 function changesTo(device: Device, values: Partial<DeviceFields>) {
 	const changes: Partial<Record<FieldKey, unknown>> = {};
 	for (const key of Object.keys(values) as FieldKey[]) {
-		// The stored spelling of an ID is the one on the label.
-		if (key !== "qrId" && values[key] !== device[key])
-			changes[key] = values[key];
+		if (values[key] !== device[key]) changes[key] = values[key];
 	}
 	return changes as Partial<DeviceFields>;
 }
 
-/** Works out what importing would do. Nothing is written. */
-export async function planImport(
-	ledger: Ledger,
-	{
-		table,
-		choices,
-		survey,
-	}: { table: HeadedSheet; choices: Choices; survey: Survey },
-	onProgress?: OnProgress,
-): Promise<ImportPlan> {
-	const currency = ledger.settings();
-	const readRow = createRowReader(table, choices, survey, currency);
-	const isRepeat = createRepeatCheck(ledger.store.list("devices"));
-	const cellText = (cells: HeadedSheet["header"]["cells"], key: FieldKey) =>
-		textOf(cells[choices.mapping[key] ?? -1]);
-
-	const rowsById = new Map<string, number[]>();
-	await eachPaced(table.rows, ({ number, cells }) => {
-		const key = qrKey(cellText(cells, "qrId"));
-		if (key && !rowsById.get(key)?.push(number)) rowsById.set(key, [number]);
-	});
-
+/** Works out what importing would do. It is quick enough to run at each tap in the preview. */
+export function planImport(
+	{ rows, reserved, currency, defaultLife, room }: CheckedSheet,
+	options: PlanOptions = {},
+): ImportPlan {
+	const tally = {
+		repeats: 0,
+		outdated: 0,
+		changedIds: 0,
+		badCells: 0,
+		noLife: 0,
+		defaultNames: 0,
+	};
 	const plan: ImportPlan = {
 		additions: [],
 		updates: [],
-		skipped: 0,
+		skips: [],
 		errors: [],
-		reserved: new Set(rowsById.keys()),
+		tally,
+		reserved,
+		currency,
 	};
 
-	await eachPaced(
-		table.rows,
-		(sheetRow) => {
-			const row = sheetRow.number;
-			const reading = readRow(sheetRow);
-			const { values, problems } = reading;
-			const device = values.qrId ? ledger.index.byQrId(values.qrId) : undefined;
-			const sharers = values.qrId && rowsById.get(qrKey(values.qrId));
-			if (sharers && sharers.length > 1)
-				problems.push(sharedIdProblem(row, sharers));
-			const isNameless = problems.length
-				? !cellText(sheetRow.cells, "name")
-				: !values.name;
-			if (!device && isNameless)
-				problems.unshift(`${FIELDS.name.label}: A new device needs a name.`);
-			addExtraNotes(reading, device, currency);
+	function fail(row: number, faults: Fault[]) {
+		// The devices of one row fail as one.
+		if (plan.errors[plan.errors.length - 1]?.row !== row)
+			plan.errors.push({ row, faults });
+	}
 
-			if (problems.length > 0) {
-				plan.errors.push({ row, reason: problems.join(" ") });
-			} else if (device) {
-				const changes = changesTo(device, values);
-				if (Object.keys(changes).length === 0) plan.skipped++;
-				else plan.updates.push({ row, device, changes });
-			} else {
-				plan.additions.push({
-					row,
-					input: { ...BLANK_INPUT, type: "Other", ...values },
-					isRepeat: !values.qrId && isRepeat(values),
-				});
-			}
-		},
-		onProgress,
-	);
+	function update(
+		{ row, isOutdated, former }: CheckedRow,
+		device: Device,
+		values: Partial<DeviceFields>,
+	) {
+		const changes = changesTo(device, values);
+		// The stored spelling of an ID is the one on the label.
+		if (!former) delete changes.qrId;
+		if (Object.keys(changes).length === 0) {
+			plan.skips.push({ row, name: device.name, isRepeat: false });
+			return;
+		}
+		if (isOutdated) tally.outdated++;
+		const isTaken =
+			options.ticks?.get(row) ?? (!isOutdated || options.outdated === "apply");
+		plan.updates.push({ row, device, changes, isOutdated, isTaken });
+	}
+
+	function add(
+		{ row, isRepeat, hasDefaultName }: CheckedRow,
+		values: Partial<DeviceFields>,
+	) {
+		if (plan.additions.length >= room) return fail(row, [NO_ROOM]);
+		const input: DeviceInput = { ...BLANK_INPUT, type: "Other", ...values };
+		if (hasDefaultName) tally.defaultNames++;
+		if (
+			input.usefulLifeYears === null &&
+			(input.purchasePrice !== null || input.purchaseDate)
+		) {
+			tally.noLife++;
+			if (options.withDefaultLives)
+				input.usefulLifeYears = defaultLife[input.type];
+		}
+		plan.additions.push({ row, input, isRepeat });
+	}
+
+	function place(checked: CheckedRow) {
+		const { row, faults, isRepeat, former } = checked;
+		if (!faults.every(({ isBadCell }) => isBadCell)) return fail(row, faults);
+		if (isRepeat) tally.repeats++;
+		if (isRepeat && options.repeats === "skip") {
+			plan.skips.push({ row, name: checked.values.name ?? "", isRepeat });
+			return;
+		}
+		if (faults.length > 0) tally.badCells++;
+		if (faults.length > 0 && !options.withBadCells) return fail(row, faults);
+		if (former) tally.changedIds++;
+
+		const device =
+			options.changedIds === "change"
+				? (former ?? checked.device)
+				: checked.device;
+		const lines = [
+			...checked.noteLines,
+			...faults.flatMap(({ label, text }) => (text ? `${label}: ${text}` : [])),
+			...(options.withOtherColumns ? checked.otherLines : []),
+		];
+		let { values } = checked;
+		if (lines.length > 0) {
+			const { value, problem } = notesWith(
+				values.notes ?? device?.notes ?? "",
+				lines,
+				currency,
+			);
+			if (problem !== undefined)
+				return fail(row, [{ label: FIELDS.notes.label, problem }]);
+			values = { ...values, notes: value };
+		}
+		return device ? update(checked, device, values) : add(checked, values);
+	}
+
+	rows.forEach(place);
 	return plan;
+}
+
+export function countsOf({ additions, updates, skips, errors }: ImportPlan) {
+	const taken = updates.filter(({ isTaken }) => isTaken).length;
+	return {
+		new: additions.length,
+		update: taken,
+		skip: skips.length + updates.length - taken,
+		error: errors.length,
+	};
+}
+
+/** Such as `Purchase date “2021”: A year alone is no date.` */
+export function reasonOf({ faults }: RowError): string {
+	return faults
+		.map(({ label, text, problem }) =>
+			label
+				? `${label}${text ? ` “${excerpt(text)}”` : ""}: ${problem}`
+				: problem,
+		)
+		.join(" ");
 }

@@ -5,18 +5,18 @@ import { countHeadings } from "@/services/import/headings";
 import {
 	addRow,
 	MAX_COLUMNS,
+	MAX_ROWS,
+	tooMany,
 	tooManyColumns,
 	unreadable,
 } from "@/services/xlsx/limits";
-import {
-	type IncomingSheet,
-	isBlank,
-	type SheetRow,
-} from "@/services/xlsx/workbook";
+import type { IncomingSheet, SheetRow } from "@/services/xlsx/workbook";
 import { type OnProgress, restIfDue } from "@/utils/progress";
+import { groupDigits } from "@/utils/text";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const BATCH_LENGTH = 65_536;
+const MAX_ROW_LENGTH = 1_000_000;
 const SAMPLE_ROWS = 30;
 /** How a CSV file asks Excel to keep leading zeros. */
 const KEPT_AS_TEXT = /^="([^"]*)"$/;
@@ -31,41 +31,53 @@ function parseBatch(
 }
 
 /** The one that finds most headings or, failing that, most rows of one width. Papa's own guess trips on titles and decimal commas. */
-function delimiterOf(text: string): string {
-	const start = text.slice(0, BATCH_LENGTH);
+function delimiterOf(start: string): string {
 	const scoreOf = (delimiter: string) => {
 		const rows = parseBatch(start, delimiter, true)
 			.data.filter((cells) => cells.length > 1)
 			.slice(0, SAMPLE_ROWS);
 		const rowsByWidth = Object.values(countBy(rows, "length"));
 		return (
-			Math.max(0, ...rows.map(countHeadings)) * (SAMPLE_ROWS + 1) +
+			Math.max(
+				0,
+				...rows.map((cells) => countHeadings(cells.slice(0, MAX_COLUMNS))),
+			) *
+				(SAMPLE_ROWS + 1) +
 			Math.max(0, ...rowsByWidth)
 		);
 	};
 	return maxBy(DELIMITERS, scoreOf) as string;
 }
 
+const holdsText = (text: string) => text !== "" && text.trim() !== "";
+
 function cellsOf(texts: string[], row: number): SheetRow["cells"] {
-	if (!texts.splice(MAX_COLUMNS).every(isBlank)) throw tooManyColumns(row);
+	if (texts.splice(MAX_COLUMNS).some(holdsText)) throw tooManyColumns(row);
 	return texts.map((text) =>
 		text[0] === "=" ? text.replace(KEPT_AS_TEXT, "$1") : text || undefined,
 	);
 }
 
+const withLineFeeds = (text: string) => text.replace(/\r\n?/g, "\n");
+
 export async function readCsv(
-	fileText: string,
+	text: string,
 	onProgress: OnProgress = restIfDue,
 ): Promise<IncomingSheet> {
-	const text = fileText.replace(/\r\n?/g, "\n");
-	const delimiter = delimiterOf(text);
+	const delimiter = delimiterOf(withLineFeeds(text.slice(0, BATCH_LENGTH)));
 	const rows: SheetRow[] = [];
 	let number = 0;
-	let length = BATCH_LENGTH;
+	let cutRow = "";
 	for (let from = 0; from < text.length; ) {
-		const isLast = from + length >= text.length;
-		const batch = text.slice(from, from + length);
-		const { data, errors, meta } = parseBatch(batch, delimiter, isLast);
+		// A long row doubles the batch, so that it is not parsed over and over.
+		let to = from + Math.max(BATCH_LENGTH, cutRow.length);
+		if (text[to] === "\n") to++;
+		const batch = cutRow + withLineFeeds(text.slice(from, to));
+		const { data, errors, meta } = parseBatch(
+			batch,
+			delimiter,
+			to >= text.length,
+		);
 		// A stray quote swallows the rows after it, so none of them can be trusted.
 		const fault = errors.find(({ row = 0 }) => row < data.length);
 		if (fault) {
@@ -75,12 +87,19 @@ export async function readCsv(
 		}
 		for (const texts of data) {
 			number++;
-			if (!texts.every(isBlank))
+			if (texts.some(holdsText))
 				addRow(rows, { number, cells: cellsOf(texts, number) });
 		}
-		from += isLast ? length : meta.cursor;
-		length = data.length > 0 ? BATCH_LENGTH : length * 2;
+		cutRow = batch.slice(meta.cursor);
+		if (cutRow.length > MAX_ROW_LENGTH) {
+			throw unreadable(
+				`Row ${number + 1} is over the limit of ${groupDigits(MAX_ROW_LENGTH)} characters. Look for a quotation mark in it that is not closed.`,
+			);
+		}
+		// A line end after the last row counts as one more.
+		if (number > MAX_ROWS + 1) throw tooMany(MAX_ROWS, "rows");
+		from = to;
 		await onProgress(from, text.length);
 	}
-	return { rows, format: "csv", is1904: false };
+	return { name: "", tabs: [], rows, merges: [], format: "csv", is1904: false };
 }

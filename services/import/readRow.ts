@@ -1,118 +1,30 @@
-import memoize from "lodash/memoize";
-import type { DeviceFields } from "@/domain/device";
-import { parseField } from "@/domain/draft";
-import { FIELD_KEYS, FIELDS, type Field, type FieldKey } from "@/domain/fields";
-import {
-	type Currency,
-	type DecimalMark,
-	evidentDecimalMark,
-	parseAmount,
-	plainAmount,
-} from "@/domain/money";
+import type { Device, DeviceFields } from "@/domain/device";
+import { FIELD_KEYS, FIELDS, type FieldKey } from "@/domain/fields";
+import type { Currency } from "@/domain/money";
+import { isSecret } from "@/domain/qrId";
 import type { Choices } from "@/services/import/choices";
 import type { HeadedSheet } from "@/services/import/headedSheet";
-import { knownKind, knownStatus, wordKey } from "@/services/import/knownWords";
+import { isExported } from "@/services/import/ownExport";
+import { cellReaders } from "@/services/import/readCell";
 import type { Survey } from "@/services/import/survey";
-import { excerpt } from "@/services/import/words";
-import { readWrittenDay } from "@/services/import/writtenDays";
-import {
-	type Cell,
-	isBlank,
-	plainValue,
-	type SheetRow,
-	textOf,
-} from "@/services/xlsx/workbook";
-import type { Parsed } from "@/utils/parsed";
-import { narrow } from "@/utils/text";
+import { isBlank, type SheetRow, textOf } from "@/services/xlsx/workbook";
+
+export type Fault = {
+	/** The field's label, and its cell's text. A fault of the whole row has neither. */
+	label?: string;
+	text?: string;
+	problem: string;
+	/** The row can go in without this cell. */
+	isBadCell?: boolean;
+};
 
 export type RowReading = {
 	/** Only the fields whose cells hold a good value. */
 	values: Partial<DeviceFields>;
 	/** Lines for the notes, which are added to whatever the notes hold. */
-	extraNotes: string[];
-	problems: string[];
+	noteLines: string[];
+	faults: Fault[];
 };
-
-/** Turns a cell's text into what the form would hold. Empty text is a blank. */
-type Translation = (text: string, cell: Cell) => Parsed<string>;
-
-const NOTHING = /^(?:[-‐–—−ー]+|n\/a)$/i;
-const YEARS_UNIT = /(?:[.,]0+)?\s*(?:years?|yrs?\.?|y|年|jahre?|ans?|años?)?$/i;
-const SCIENTIFIC = /^\d(?:[.,]\d+)?E\+\d+$/i;
-const MAX_NUMBER_LENGTH = 60;
-
-const orBlank =
-	(translate: Translation): Translation =>
-	(text, cell) =>
-		NOTHING.test(narrow(text)) ? { value: "" } : translate(text, cell);
-
-function translationsFor(
-	{ format, is1904 }: HeadedSheet,
-	choices: Choices,
-	survey: Survey,
-	currency: Currency,
-): Partial<Record<Field["input"], Translation>> {
-	const dayOrder = survey.dayOrder.evident ?? choices.dayOrder;
-	const columnMark = survey.decimalMark.evident ?? choices.decimalMark;
-
-	const day = memoize((text: string): Parsed<string> => {
-		const written = readWrittenDay(text, is1904) ?? text;
-		if (typeof written === "string") return { value: written };
-		if (!dayOrder)
-			return { problem: "Choose whether the day or the month comes first." };
-		return { value: written[dayOrder] ?? text };
-	});
-
-	function amount(text: string, mark?: DecimalMark): Parsed<string> {
-		if (text.length > MAX_NUMBER_LENGTH) return { value: text };
-		const decimalMark = mark ?? evidentDecimalMark(text) ?? columnMark;
-		if (!decimalMark && /\d[.,]\d/.test(narrow(text)))
-			return {
-				problem: "Choose whether its mark is for thousands or decimals.",
-			};
-		const { value, problem } = parseAmount(text, currency, decimalMark);
-		return problem === undefined
-			? { value: plainAmount(value, currency.currencyDecimals) }
-			: { problem };
-	}
-
-	const code: Translation = (text, cell) =>
-		(
-			typeof cell === "number"
-				? Math.abs(cell) > Number.MAX_SAFE_INTEGER
-				: format === "csv" && SCIENTIFIC.test(text)
-		)
-			? {
-					problem:
-						"The spreadsheet has rounded this long number. Format the cell as text and type it again.",
-				}
-			: { value: text };
-
-	return {
-		qrId: code,
-		code,
-		status: memoize((word: string) => {
-			const value = knownStatus(word) ?? choices.statuses.get(wordKey(word));
-			return value
-				? { value }
-				: { problem: "Choose what this word means, under Unknown words." };
-		}),
-		ip: orBlank((text) => ({ value: /^dhcp$/i.test(text) ? "" : text })),
-		mac: orBlank((text) => ({ value: text })),
-		day: orBlank(day),
-		amount: orBlank((text, cell) =>
-			typeof plainValue(cell) === "number"
-				? amount(textOf(plainValue(cell)), ".")
-				: amount(text),
-		),
-		years: orBlank((text, cell) => ({
-			value:
-				text.length > MAX_NUMBER_LENGTH
-					? text
-					: textOf(plainValue(cell)).replace(YEARS_UNIT, "") || text,
-		})),
-	};
-}
 
 /** In a CSV file, a separator inside an unquoted value moves every cell after it into the wrong column. */
 function isShifted(
@@ -122,77 +34,71 @@ function isShifted(
 	const width = header.cells.length;
 	return (
 		format === "csv" &&
+		width > 0 &&
 		cells.length > width &&
 		(cells.length > usualWidth || !cells.slice(width).every(isBlank))
 	);
 }
 
-/** Reads rows into device fields. Each value ends at the form's own rule. */
+const SHIFTED: Fault = {
+	problem:
+		"This row has more cells than there are headings. Put quotation marks around any value that holds the separator.",
+};
+
+/** Reads rows into device fields. `stored` is the device that a row updates. */
 export function createRowReader(
 	table: HeadedSheet,
 	choices: Choices,
 	survey: Survey,
 	currency: Currency,
-): (row: SheetRow) => RowReading {
-	const translations = translationsFor(table, choices, survey, currency);
-	const kindOf = memoize(
-		(word: string) => knownKind(word) ?? choices.kinds.get(wordKey(word)),
-	);
-	const mapped = FIELD_KEYS.flatMap((key) => {
-		const column = choices.mapping[key];
-		return column === undefined ? [] : { key, column };
-	});
+): (row: SheetRow, stored: Device | undefined) => RowReading {
+	const readerFor = cellReaders(table, choices, survey, currency);
+	const sources = [
+		...FIELD_KEYS.flatMap((field) => {
+			const index = choices.mapping[field];
+			return index === undefined
+				? []
+				: { field, index, heading: FIELDS[field].label };
+		}),
+		...survey.spares.filter(({ index }) => !choices.toNotes.includes(index)),
+	].map((source) => ({ ...source, read: readerFor(source.field) }));
 	const noteColumns = table.columns.filter(({ index }) =>
 		choices.toNotes.includes(index),
 	);
 
-	function readCell(key: FieldKey, text: string, cell: Cell) {
-		if (typeof cell === "object" && "error" in cell) {
-			return {
-				problem: cell.error
-					? "The cell holds an error. Mend its formula."
-					: "The cell's formula has no saved result. Open the file in a spreadsheet program and save it again.",
-			};
-		}
-		const typed = translations[FIELDS[key].input]?.(text, cell) ?? {
-			value: text,
-		};
-		return typed.problem === undefined
-			? parseField(key, typed.value, currency)
-			: typed;
-	}
-
-	return (row) => {
+	return (row, stored) => {
 		const values: Partial<Record<FieldKey, unknown>> = {};
-		const extraNotes: string[] = [];
-		const problems: string[] = [];
-		if (isShifted(table, row)) {
-			problems.push(
-				"This row has more cells than there are headings. Put quotation marks around any value that holds the separator.",
-			);
-			return { values: {}, extraNotes, problems };
-		}
+		const noteLines: string[] = [];
+		const faults: Fault[] = [];
+		if (isShifted(table, row))
+			return { values: {}, noteLines, faults: [SHIFTED] };
+		const exported = isExported(table.own, row) ? stored : undefined;
 
-		for (const { key, column } of mapped) {
-			const cell = row.cells[column];
+		for (const { field, index, heading, read } of sources) {
+			const cell = row.cells[index];
 			if (cell === undefined || isBlank(cell)) continue;
 			const text = textOf(cell);
-			if (key === "type" && text) {
-				values.type = kindOf(text) ?? "Other";
-				if (!kindOf(text)) extraNotes.push(`${FIELDS.type.label}: ${text}`);
-				continue;
+			// Today's rules are for what is entered, and not for what the ledger already holds.
+			if (text === exported?.[field]) continue;
+			const { value, forNotes, problem, isUnanswered } = read(text, cell, row);
+			if (value === null && !forNotes) continue;
+			if (field in values) noteLines.push(`${heading}: ${text}`);
+			else if (problem !== undefined) {
+				faults.push({
+					label: heading,
+					text: field === "qrId" && isSecret(text) ? "" : text,
+					problem,
+					isBadCell: !isUnanswered && field !== "notes",
+				});
+			} else {
+				if (value !== null) values[field] = value;
+				if (forNotes) noteLines.push(`${heading}: ${forNotes}`);
 			}
-			const { value, problem } = readCell(key, text, cell);
-			if (problem !== undefined) {
-				const subject = [FIELDS[key].label, text && `“${excerpt(text)}”`];
-				problems.push(`${subject.join(" ").trim()}: ${problem}`);
-			} else if (value !== null) values[key] = value;
 		}
 		for (const { index, heading } of noteColumns) {
 			const text = textOf(row.cells[index]);
-			if (text) extraNotes.push(`${heading}: ${text}`);
+			if (text) noteLines.push(`${heading}: ${text}`);
 		}
-
-		return { values: values as Partial<DeviceFields>, extraNotes, problems };
+		return { values: values as Partial<DeviceFields>, noteLines, faults };
 	};
 }

@@ -1,13 +1,14 @@
 import JSZip from "jszip";
-import { readSheet } from "@/services/import/readSheet";
+import { loadFile } from "@/services/import/readSheet";
 import { deviceSheet } from "@/services/reports/deviceSheet";
 import { writeXlsx } from "@/services/xlsx/writeXlsx";
 import { seededDevices, seededRandom } from "@/tests/support/seededDevices";
 import {
 	cellsOf,
-	fileOf,
 	importFile,
+	openFile,
 	rowXml,
+	sheetOf,
 	workbookParts,
 	zipOf,
 } from "@/tests/support/spreadsheets";
@@ -31,6 +32,13 @@ describe("workbooks", () => {
 		expect(await cellsOf(new Uint8Array(bytes))).toMatchObject({ A2: 123456 });
 		bytes.write("9", bytes.indexOf("123456"));
 		await expect(cellsOf(new Uint8Array(bytes))).rejects.toThrow(/damaged/);
+	});
+
+	test("inline text wins over a number that is kept beside it", async () => {
+		const row = rowXml({
+			xml: '<c t="inlineStr"><v>1.0</v><is><t>1.</t></is></c>',
+		});
+		expect(await cellsOf(await workbook(row))).toEqual({ A1: "1." });
 	});
 
 	test("attributes may come in any order and either quotes", async () => {
@@ -118,7 +126,7 @@ describe("limits", () => {
 	test("a file over 50 MB is refused unread", async () => {
 		const read = jest.fn();
 		await expect(
-			readSheet({ name: "big.xlsx", size: 50 * 2 ** 20 + 1, read }),
+			loadFile({ name: "big.xlsx", size: 50 * 2 ** 20 + 1, read }),
 		).rejects.toThrow(/limit of 50 MB/);
 		expect(read).not.toHaveBeenCalled();
 	});
@@ -136,15 +144,52 @@ describe("limits", () => {
 			cellsOf(declaring(1000, await workbook(rowXml("a".repeat(200_000))))),
 		).rejects.toThrow(/more than it declares.*128 MB/));
 
-	test("50,000 rows below the headings are read, and one more is refused", async () => {
-		const csv = (rows: number) => fileOf(`Name\n${"a\n\n".repeat(rows)}`);
-		expect((await readSheet(csv(50_000))).rows).toHaveLength(50_001);
-		await expect(readSheet(csv(50_001))).rejects.toThrow(
-			/limit of 50,000 rows/,
-		);
+	test("50,000 devices are read, under a title too, and one more is refused", async () => {
+		const csv = (rows: number) =>
+			`Ledger\nName,User\n${"a,b\n\n".repeat(rows)}Total`;
+		expect((await openFile(csv(50_000))).table.rows).toHaveLength(50_000);
+		await expect(openFile(csv(50_001))).rejects.toThrow(/limit of 50,000 rows/);
 		await expect(
-			cellsOf(await zipOf(workbookParts(rowXml(1).repeat(50_002)), "STORE")),
+			cellsOf(await zipOf(workbookParts(rowXml(1).repeat(56_000)), "STORE")),
 		).rejects.toThrow(/limit of 50,000 rows/);
+	});
+
+	test("what costs memory counts, with or without data", async () => {
+		const refused = async (file, limit: RegExp) =>
+			expect(sheetOf(await file)).rejects.toThrow(limit);
+		const stored = (parts) =>
+			zipOf({ ...workbookParts(""), ...parts }, "STORE");
+		await refused(`Name${"\r\n".repeat(1_100_000)}`, /1,048,576 rows/);
+		await refused(
+			",".repeat(3_000_000),
+			/Row 1 is over the limit of 1,000,000 characters/,
+		);
+		await refused(
+			stored(workbookParts(`<row>${"<c/>".repeat(17_000)}</row>`)),
+			/256 columns/,
+		);
+		await refused(
+			stored({
+				"xl/styles.xml": `<cellXfs>${"<xf/>".repeat(100_001)}</cellXfs>`,
+			}),
+			/100,000 styles/,
+		);
+		const sharing = workbookParts(
+			'<row><c t="s"><v>0</v></c></row>'.repeat(3000),
+		);
+		await refused(
+			stored({
+				...sharing,
+				"xl/_rels/workbook.xml.rels": sharing[
+					"xl/_rels/workbook.xml.rels"
+				].replace(
+					"</",
+					'<Relationship Id="s" Type="x/sharedStrings" Target="s.xml"/></',
+				),
+				"xl/s.xml": `<sst><si><t>${"a".repeat(30_000)}</t></si></sst>`,
+			}),
+			/64,000,000 characters/,
+		);
 	});
 
 	test("256 columns are read, and data in the next is refused", async () => {
@@ -158,7 +203,7 @@ describe("limits", () => {
 
 	test("rows that a sheet only claims cost nothing", async () => {
 		const rows = `${rowXml("a")}<row r="1048576"><c><v>1</v></c></row>`;
-		const sheet = await readSheet(fileOf(await workbook(rows)));
+		const sheet = await sheetOf(await workbook(rows));
 		expect(sheet.rows.map(({ number }) => number)).toEqual([1, 1_048_576]);
 	});
 });

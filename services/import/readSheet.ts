@@ -36,11 +36,13 @@ function decode(bytes: Uint8Array, name: string): string {
 	);
 }
 
-/** The cells of an .xlsx or CSV file, which is told by its content. Anything else is refused with the cause. */
-export async function readSheet(
+/** A file in memory, so that another of its sheets can be read after the picked copy is gone. */
+export type LoadedFile = { name: string; bytes: Uint8Array };
+
+export async function loadFile(
 	{ name, size, prepare, read }: IncomingFile,
 	onProgress: OnProgress = restIfDue,
-): Promise<IncomingSheet> {
+): Promise<LoadedFile> {
 	if (size === 0) throw unreadable("It is empty.");
 	if (size > MAX_FILE_MB * MEGABYTE) {
 		throw unreadable(
@@ -48,11 +50,19 @@ export async function readSheet(
 		);
 	}
 	await prepare?.(onProgress);
-	const bytes = await read(0, size);
+	return { name, bytes: await read(0, size) };
+}
+
+/** The cells of an .xlsx or CSV file, which is told by its content. Anything else is refused with the cause. */
+export async function readSheet(
+	{ name, bytes }: LoadedFile,
+	tab?: string,
+	onProgress: OnProgress = restIfDue,
+): Promise<IncomingSheet> {
 	const startsWith = (signature: number[]) =>
 		signature.every((byte, index) => bytes[index] === byte);
 
-	if (startsWith(ZIP)) return readXlsx(bytes, onProgress);
+	if (startsWith(ZIP)) return readXlsx(bytes, onProgress, tab);
 	if (startsWith(COMPOUND_FILE)) {
 		throw unreadable(
 			/\.xls$/i.test(name)

@@ -1,24 +1,20 @@
-import { type Day, formatDay } from "@/domain/days";
-import { type DecimalMark, evidentDecimalMark } from "@/domain/money";
-import type { Mapping } from "@/services/import/choices";
+import { FIELD_KEYS, FIELDS, type FieldKey } from "@/domain/fields";
+import type { Mapping, Question } from "@/services/import/choices";
 import {
-	type Column,
-	columnAt,
-	type HeadedSheet,
-} from "@/services/import/headedSheet";
+	type ColumnStudy,
+	eachText,
+	type Subject,
+} from "@/services/import/columnStudy";
+import { studyDays } from "@/services/import/dayColumn";
+import { columnAt, type HeadedSheet } from "@/services/import/headedSheet";
 import { knownKind, knownStatus, wordKey } from "@/services/import/knownWords";
-import { type DayOrder, readWrittenDay } from "@/services/import/writtenDays";
-import { type Cell, textOf } from "@/services/xlsx/workbook";
-import { eachPaced } from "@/utils/progress";
-import { narrow } from "@/utils/text";
-
-type Question<Answer> = {
-	text: string;
-	options: { value: Answer; label: string }[];
-};
-
-/** How a column is written: its values show it, or the user is asked, or it makes no difference. */
-type Finding<Answer> = { evident?: Answer; question?: Question<Answer> };
+import { studyLives } from "@/services/import/lifeColumn";
+import { askAboutRowKey, spareColumns } from "@/services/import/matchColumns";
+import { isPlaceholder } from "@/services/import/placeholders";
+import { type PriceStudy, studyPrices } from "@/services/import/priceColumn";
+import { type Quantity, studyQuantity } from "@/services/import/quantity";
+import type { Ledger } from "@/services/ledger/ledger";
+import { type OnProgress, restIfDue } from "@/utils/progress";
 
 export type UnknownWord = {
 	field: "type" | "status";
@@ -27,110 +23,31 @@ export type UnknownWord = {
 	rows: number;
 };
 
-/** What the values of the mapped columns settle, and what they leave to the user. */
+/** What the headings and values of the mapped columns settle, and what they leave to the user. */
 export type Survey = {
 	/** The mapping that it holds for. */
 	mapping: Mapping;
-	dayOrder: Finding<DayOrder>;
-	decimalMark: Finding<DecimalMark>;
+	studies: Partial<Record<FieldKey, ColumnStudy>>;
+	prices?: PriceStudy;
+	quantity?: Quantity;
+	/** Columns that fill an address where its own is blank, and otherwise go to the notes. */
+	spares: { field: FieldKey; index: number; heading: string }[];
+	questions: Question[];
 	unknownWords: UnknownWord[];
-	/** Only for a sheet with no names: what to say, and the columns that could stand in. */
-	noNames?: { text: string; standIns: Column[] };
+	/** Why no row can become a new device, if none can. */
+	obstacle?: string;
 };
 
-/** Each different text in a column, with its number of rows. */
-type Texts = [text: string, rows: number][];
-
-const ORDER_LABELS: Record<DayOrder, string> = {
-	DMY: "Day first",
-	MDY: "Month first",
-	YMD: "Year first",
-};
-const EAST_ASIAN = /[\u3040-\u9fff\uac00-\ud7af]/;
-const MAX_AMOUNT_LENGTH = 60;
-
-async function textsIn(
-	{ rows }: HeadedSheet,
-	column: number | undefined,
-	counts: (cell: Cell | undefined) => boolean = () => true,
-): Promise<Texts> {
-	if (column === undefined) return [];
-	const rowsByText = new Map<string, number>();
-	await eachPaced(rows, ({ cells }) => {
-		const text = counts(cells[column]) && textOf(cells[column]);
-		if (text) rowsByText.set(text, (rowsByText.get(text) ?? 0) + 1);
-	});
-	return [...rowsByText];
-}
-
-async function findDayOrder(
-	texts: Texts,
-	heading: string,
-	is1904: boolean,
-): Promise<Finding<DayOrder>> {
-	// Only East Asian ledgers put a two-digit year first.
-	const orders: DayOrder[] = EAST_ASIAN.test(heading)
-		? ["YMD", "DMY", "MDY"]
-		: ["DMY", "MDY"];
-	let fitting = orders;
-	let doubtful: { text: string; days: (Day | undefined)[] } | undefined;
-	await eachPaced(texts, ([text]) => {
-		const written = readWrittenDay(text, is1904);
-		if (typeof written !== "object") return;
-		const days = orders.map((order) => written[order]);
-		const differentDays = new Set(days.filter(Boolean)).size;
-		if (differentDays === 0) return;
-		fitting = fitting.filter((order) => written[order]);
-		if (differentDays > 1) doubtful ??= { text, days };
-	});
-	if (fitting.length === 1 || (fitting.length > 1 && !doubtful))
-		return { evident: fitting[0] };
-
-	const example = doubtful;
-	const options = orders.flatMap((value, index) => {
-		if (fitting.length > 0 && !fitting.includes(value)) return [];
-		const day = example?.days[index];
-		const label = ORDER_LABELS[value] + (day ? `: ${formatDay(day)}` : "");
-		return { value, label };
-	});
-	const text = [
-		fitting.length === 0 && `The dates in “${heading}” are in mixed orders.`,
-		example ? `Which date is ${example.text}?` : "Which order is right?",
-	];
-	return { question: { text: text.filter(Boolean).join(" "), options } };
-}
-
-async function findDecimalMark(texts: Texts): Promise<Finding<DecimalMark>> {
-	const marks = new Set<DecimalMark>();
-	let doubtful: string | undefined;
-	await eachPaced(texts, ([text]) => {
-		if (text.length > MAX_AMOUNT_LENGTH) return;
-		const mark = evidentDecimalMark(text);
-		if (mark) marks.add(mark);
-		else doubtful ??= narrow(text).match(/\d+[.,]\d+/)?.[0];
-	});
-	if (marks.size === 1) return { evident: [...marks][0] };
-	if (!doubtful) return {};
-
-	const [whole, rest] = doubtful.split(/[.,]/);
-	const [own, other]: [DecimalMark, DecimalMark] = doubtful.includes(".")
-		? [".", ","]
-		: [",", "."];
-	const options = [
-		{ value: other, label: `Thousands: ${whole}${rest}` },
-		{ value: own, label: `Decimals: about ${whole}` },
-	];
-	return { question: { text: `Which price is ${doubtful}?`, options } };
-}
+const NAMING: FieldKey[] = ["name", "manufacturer", "model", "qrId"];
 
 async function findUnknown(
-	texts: Texts,
+	subject: Subject,
 	field: UnknownWord["field"],
 ): Promise<UnknownWord[]> {
 	const meaningOf = field === "type" ? knownKind : knownStatus;
 	const unknown = new Map<string, UnknownWord>();
-	await eachPaced(texts, ([text, rows]) => {
-		if (meaningOf(text)) return;
+	await eachText(subject, (text, rows) => {
+		if (meaningOf(text) || isPlaceholder(field, text)) return;
 		const key = wordKey(text);
 		const entry = unknown.get(key) ?? { field, key, text, rows: 0 };
 		entry.rows += rows;
@@ -139,36 +56,54 @@ async function findUnknown(
 	return [...unknown.values()].sort((one, other) => other.rows - one.rows);
 }
 
-function findNoNames(table: HeadedSheet, mapping: Mapping): Survey["noNames"] {
-	if (columnAt(table, mapping.name)?.sample) return undefined;
-	const standIns = [mapping.qrId, mapping.model, mapping.serial]
-		.map((index) => columnAt(table, index))
-		.filter((column): column is Column => Boolean(column?.sample));
-	const text = Object.values(mapping).some((index) => index !== undefined)
-		? "No column holds device names, and a new device needs one."
-		: `No heading is known. Only the first sheet is read, and row ${table.header.number} is taken as its headings, not as a device.`;
-	return { text, standIns: [...new Set(standIns)] };
+function findObstacle(table: HeadedSheet, mapping: Mapping) {
+	if (table.rows.length === 0) return "This sheet has no rows of devices.";
+	if (NAMING.some((key) => columnAt(table, mapping[key])?.sample))
+		return undefined;
+	return Object.values(mapping).some((index) => index !== undefined)
+		? "No column holds device names, and a new device needs one. Tap a column to use it as the name."
+		: "No heading is known. Check the sheet and its row of headings, or tap each column to say what it holds.";
 }
 
 export async function surveySheet(
+	ledger: Ledger,
 	table: HeadedSheet,
 	mapping: Mapping,
+	onProgress: OnProgress = restIfDue,
 ): Promise<Survey> {
-	const isText = (cell: Cell | undefined) => typeof cell === "string";
+	const studies: Survey["studies"] = {};
+	const unknown: Partial<Record<FieldKey, UnknownWord[]>> = {};
+	let prices: PriceStudy | undefined;
+	for (const key of FIELD_KEYS) {
+		const column = columnAt(table, mapping[key]);
+		if (!column) continue;
+		const subject = { table, column, onProgress };
+		const { input } = FIELDS[key];
+		if (input === "day") studies[key] = await studyDays(subject);
+		else if (input === "years") studies[key] = await studyLives(subject);
+		else if (input === "amount") {
+			const isFree = ledger.store.count("devices") === 0;
+			prices = await studyPrices(subject, { ...ledger.settings(), isFree });
+			studies[key] = prices;
+		} else if (key === "type" || key === "status")
+			unknown[key] = await findUnknown(subject, key);
+	}
+	const quantity = await studyQuantity(table, mapping, onProgress);
+	const questions = [
+		askAboutRowKey(table, mapping),
+		quantity?.question,
+		...Object.values(studies).flatMap(({ questions }) => questions),
+	];
 	return {
 		mapping,
-		dayOrder: await findDayOrder(
-			await textsIn(table, mapping.purchaseDate, isText),
-			columnAt(table, mapping.purchaseDate)?.heading ?? "",
-			table.is1904,
+		studies,
+		prices,
+		quantity,
+		spares: (["ip", "mac"] as const).flatMap((field) =>
+			spareColumns(table, mapping, field),
 		),
-		decimalMark: await findDecimalMark(
-			await textsIn(table, mapping.purchasePrice, isText),
-		),
-		unknownWords: [
-			...(await findUnknown(await textsIn(table, mapping.status), "status")),
-			...(await findUnknown(await textsIn(table, mapping.type), "type")),
-		],
-		noNames: findNoNames(table, mapping),
+		questions: questions.filter((question) => question !== undefined),
+		unknownWords: [unknown.status ?? [], unknown.type ?? []].flat(),
+		obstacle: findObstacle(table, mapping),
 	};
 }

@@ -1,4 +1,5 @@
 import truncate from "lodash/truncate";
+import { type SheetRow, textOf } from "@/services/xlsx/workbook";
 import { looseKey } from "@/utils/text";
 
 /** No heading or word that the app knows is longer. */
@@ -19,3 +20,12 @@ export function excerpt(text: string): string {
 	const start = text.slice(0, MAX_WORD_LENGTH).replace(/\s+/g, " ");
 	return truncate(start, { length: 50, omission: "…" });
 }
+
+/** The start of a row, for a caption. */
+export const rowExcerpt = ({ cells }: SheetRow) =>
+	excerpt(
+		cells
+			.map((cell) => excerpt(textOf(cell)))
+			.filter(Boolean)
+			.join(", "),
+	);

@@ -105,12 +105,12 @@ test("any ledger's export reproduces it in an empty one, and changes nothing ove
 				const devices = inputs.map((input) => addDevice(ledger, input));
 				const file = await exportOf(ledger);
 
-				const { added } = await importFile(file, empty);
+				const { added } = await importFile(file, { ledger: empty });
 				const fields = (device) => pick(device, FIELD_KEYS);
 				expect(added.map(fields)).toEqual(devices.map(fields));
 
 				const before = contentsOf(ledger);
-				const { counts } = await importFile(file, ledger);
+				const { counts } = await importFile(file, { ledger });
 				expect(counts.skip).toBe(devices.length);
 				expect(contentsOf(ledger)).toEqual(before);
 			},

@@ -3,6 +3,7 @@ import { depreciationOn } from "@/domain/depreciation";
 import type { Device } from "@/domain/device";
 import { FIELD_KEYS, FIELDS, type FieldKey } from "@/domain/fields";
 import { STATUS_LABELS } from "@/domain/statuses";
+import { LAST_DAY_FROM_A_YEAR } from "@/services/xlsx/dateSerials";
 import type {
 	OutgoingCell,
 	OutgoingSheet,
@@ -29,7 +30,8 @@ export async function deviceSheet(
 			case "status":
 				return STATUS_LABELS[device.status];
 			case "day":
-				return { day: String(value) };
+				// In a date cell, an import would take so early a day for a mistyped year.
+				return value > LAST_DAY_FROM_A_YEAR ? { day: String(value) } : value;
 			case "amount":
 				return amount(Number(value));
 			default:

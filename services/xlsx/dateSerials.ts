@@ -7,6 +7,9 @@ const UNIX_EPOCH = 25_569;
 /** Excel counts a 29 February 1900 that never was, and other programs do not: they agree from here on. */
 export const FIRST_SERIAL_DAY = "1900-03-01";
 
+/** A year that is typed into a date cell is taken for a serial, and becomes a day up to this one. */
+export const LAST_DAY_FROM_A_YEAR = "1910-01-31";
+
 export function serialOfDay(day: Day): number {
 	return Date.parse(day) / DAY_MS + UNIX_EPOCH;
 }

@@ -7,7 +7,14 @@ export const MEGABYTE = 1024 * 1024;
 export const MAX_FILE_MB = 50;
 export const MAX_UNPACKED_MB = 128;
 export const MAX_COLUMNS = 256;
-const MAX_ROWS = MAX_DEVICES;
+/** Room for the titles, repeated headings and totals among the devices. */
+const MAX_FILLED_ROWS = MAX_DEVICES * 1.1;
+/** Excel's own limit, which counts empty rows too. */
+export const MAX_ROWS = 1_048_576;
+/** Empty ones included. A full sheet of devices fits. */
+export const MAX_CELLS = 13_000_000;
+/** In characters. A text that cells share counts once for each of them. */
+export const MAX_TEXT = 64_000_000;
 
 export function unreadable(cause: string): Refusal {
 	return new Refusal(`Could not read this file. ${cause}`);
@@ -20,14 +27,16 @@ export const damaged = () =>
 
 export const tooManyColumns = (row: number) =>
 	unreadable(
-		`Row ${row} has data past the limit of ${MAX_COLUMNS} columns. Delete the columns that you do not need.`,
+		`Row ${row} goes past the limit of ${MAX_COLUMNS} columns. Delete the columns that you do not need.`,
 	);
 
-/** The limit leaves out one row, for the headings. */
+export const tooMany = (limit: number, things: string) =>
+	unreadable(
+		`It has more than the limit of ${groupDigits(limit)} ${things}. Copy the devices to a new file.`,
+	);
+
+export const tooManyRows = () => tooMany(MAX_DEVICES, "rows with data");
+
 export function addRow(rows: SheetRow[], row: SheetRow): void {
-	if (rows.push(row) > MAX_ROWS + 1) {
-		throw unreadable(
-			`It has more than the limit of ${groupDigits(MAX_ROWS)} rows with data.`,
-		);
-	}
+	if (rows.push(row) > MAX_FILLED_ROWS) throw tooManyRows();
 }

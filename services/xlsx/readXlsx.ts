@@ -1,12 +1,12 @@
 import { damaged, MAX_UNPACKED_MB, unreadable } from "@/services/xlsx/limits";
 import { numberFormatsIn } from "@/services/xlsx/numberFormats";
 import { scanCells, scanStrings } from "@/services/xlsx/scanCells";
-import type { IncomingSheet, SheetRow } from "@/services/xlsx/workbook";
+import type { IncomingSheet } from "@/services/xlsx/workbook";
 import { openXlsxPackage, type XlsxPackage } from "@/services/xlsx/xlsxPackage";
 import { elementsIn, type XmlSink } from "@/services/xlsx/xmlScan";
 import { ZipFault } from "@/services/zip/zipFault";
 import { Refusal } from "@/utils/failure";
-import { Cancelled, type OnProgress } from "@/utils/progress";
+import { Cancelled, type OnProgress, restIfDue } from "@/utils/progress";
 
 type Link = { id: string | undefined; type: string | undefined; path: string };
 
@@ -44,9 +44,9 @@ function notAWorkbook(xlsx: XlsxPackage): Refusal {
 	return unreadable(`It is ${what}. Save it as .xlsx or as CSV UTF-8.`);
 }
 
-async function readFirstSheet(
+async function readTab(
 	xlsx: XlsxPackage,
-	onProgress?: OnProgress,
+	wanted: string | undefined,
 ): Promise<IncomingSheet> {
 	const path =
 		pathOf(await linksOf(xlsx, ""), "officeDocument") ?? "xl/workbook.xml";
@@ -56,35 +56,53 @@ async function readFirstSheet(
 
 	const links = await linksOf(xlsx, path);
 	const linkById = new Map(links.map((link) => [link.id, link]));
-	const sheet = tabs
-		.filter(({ state = "visible" }) => state === "visible")
-		.map(({ id }) => linkById.get(id))
-		.find((link) => !link || link.type === "worksheet");
-	if (!sheet) throw unreadable("It has no visible sheet of cells.");
+	const visible = tabs.flatMap(({ id, name = "", state = "visible" }) => {
+		const link = linkById.get(id);
+		return state === "visible" && link?.type === "worksheet"
+			? { name, path: link.path }
+			: [];
+	});
+	const names = visible.map(({ name }) => name);
+	const sheet = visible.find(({ name }) => name === (wanted ?? name));
+	if (!sheet) {
+		throw unreadable(
+			names.length > 0
+				? `It has no sheet called “${wanted}”, only “${names.join("”, “")}”.`
+				: "It has no visible sheet of cells.",
+		);
+	}
 
 	const dateSystem = elementsIn(workbook, "workbookPr")[0]?.date1904;
 	const is1904 = dateSystem === "1" || dateSystem === "true";
 	const styles = await xlsx.text(pathOf(links, "styles"));
 
-	const rows: SheetRow[] = [];
+	const found: IncomingSheet = {
+		name: sheet.name,
+		tabs: names,
+		rows: [],
+		merges: [],
+		format: "xlsx",
+		is1904,
+	};
 	const strings: string[] = [];
 	const parts: [string, XmlSink][] = [
-		[sheet.path, scanCells(rows, strings, numberFormatsIn(styles, is1904))],
+		[sheet.path, scanCells(found, strings, numberFormatsIn(styles, is1904))],
 	];
 	const stringsPath = pathOf(links, "sharedStrings");
 	if (stringsPath && xlsx.has(stringsPath))
 		parts.unshift([stringsPath, scanStrings(strings)]);
-	await xlsx.stream(parts, onProgress);
-	return { rows, format: "xlsx", is1904 };
+	await xlsx.stream(parts);
+	return found;
 }
 
-/** The first visible worksheet. */
+/** The visible worksheet called `tab`, or else the first. */
 export async function readXlsx(
 	bytes: Uint8Array,
-	onProgress?: OnProgress,
+	onProgress: OnProgress = restIfDue,
+	tab?: string,
 ): Promise<IncomingSheet> {
 	try {
-		return await readFirstSheet(await openXlsxPackage(bytes), onProgress);
+		return await readTab(await openXlsxPackage(bytes, onProgress), tab);
 	} catch (error) {
 		if (error instanceof Refusal || error instanceof Cancelled) throw error;
 		if (error instanceof ZipFault && error.kind === "overflows") {

@@ -2,11 +2,16 @@ import { columnIndex } from "@/services/xlsx/cellNames";
 import {
 	addRow,
 	damaged,
+	MAX_CELLS,
 	MAX_COLUMNS,
+	MAX_ROWS,
+	MAX_TEXT,
+	tooMany,
 	tooManyColumns,
 } from "@/services/xlsx/limits";
+import { addMerges } from "@/services/xlsx/mergedCells";
 import type { NumberFormat } from "@/services/xlsx/numberFormats";
-import type { Cell, SheetRow } from "@/services/xlsx/workbook";
+import type { Cell, IncomingSheet, SheetRow } from "@/services/xlsx/workbook";
 import {
 	attributesIn,
 	inPieces,
@@ -27,6 +32,10 @@ const FORMULA = new RegExp(`<${PREFIX}f[\\s/>]`);
 const ROW_NUMBER = /\sr\s*=\s*["'](\d+)/;
 const SHEET_END = new RegExp(`</${PREFIX}worksheet\\s*>`);
 const STRING_START = new RegExp(`<${PREFIX}si[\\s/>]`);
+const MAX_STRINGS = 4_000_000;
+/** Excel's own limits. */
+const LAST_COLUMN = 16_383;
+const MAX_KINDS = 65_490;
 
 /** What a cell's attributes say. */
 type CellKind = {
@@ -41,18 +50,22 @@ export function scanStrings(strings: string[]): XmlSink {
 		const items = xml.split(STRING_START);
 		for (let index = 1; index < items.length; index++)
 			strings.push(textOfRuns(items[index] as string));
+		if (strings.length > MAX_STRINGS) throw tooMany(MAX_STRINGS, "texts");
 	});
 }
 
-/** Adds each row that holds data to `rows`. The size that a sheet claims is never read. */
+/** Adds the rows that hold data, and the merges, to a sheet. The size that it claims is never read. */
 export function scanCells(
-	rows: SheetRow[],
+	{ rows, merges }: IncomingSheet,
 	strings: readonly string[],
 	formats: readonly (NumberFormat | undefined)[],
 ): XmlSink {
 	// A sheet repeats a few sets of attributes and column names, so each is read once.
 	const kinds = new Map<string, CellKind>();
 	const columns = new Map<string, number>();
+	let rowCount = 0;
+	let cellCount = 0;
+	let textLength = 0;
 	let rowNumber = 0;
 	let column = -1;
 	let cells: SheetRow["cells"] | undefined;
@@ -66,12 +79,14 @@ export function scanCells(
 			format: formats[Number(s ?? 0)],
 			isEmpty: attributes.endsWith("/"),
 		};
-		if (!r) kinds.set(attributes, kind);
+		if (!r && kinds.set(attributes, kind).size > MAX_KINDS)
+			throw tooMany(MAX_KINDS, "styles");
 		return kind;
 	}
 
 	function readColumn(letters: string): number {
 		const index = columnIndex(letters);
+		if (index > LAST_COLUMN) throw tooManyColumns(rowNumber);
 		columns.set(letters, index);
 		return index;
 	}
@@ -81,6 +96,7 @@ export function scanCells(
 			case "s": {
 				const text = strings[+value];
 				if (text === undefined) throw damaged();
+				textLength += text.length;
 				return text;
 			}
 			case "n": {
@@ -103,6 +119,9 @@ export function scanCells(
 
 	/** A cell with more inside it than a value: a formula, or a string of its own. */
 	function cellWithin(kind: CellKind, xml: string): Cell {
+		// Some writers keep a number beside the text that the user typed.
+		const own = kind.type === "inlineStr" && textOfRuns(xml);
+		if (own) return own;
 		const value = VALUE.exec(xml)?.[1];
 		if (value && (kind.type === "str" || value.trim()))
 			return cellOf(kind, value);
@@ -118,6 +137,7 @@ export function scanCells(
 			if (attributes === undefined) {
 				const stated = ROW_NUMBER.exec(parts[at + 3] as string)?.[1];
 				rowNumber = stated ? +stated : rowNumber + 1;
+				rowCount++;
 				column = -1;
 				cells = undefined;
 				continue;
@@ -142,11 +162,21 @@ export function scanCells(
 			}
 			cells[column] = cell;
 		}
+		cellCount += (parts.length - 1) / PARTS_PER_TAG;
+	}
+
+	function checkLimits(): void {
+		if (column > LAST_COLUMN) throw tooManyColumns(rowNumber);
+		if (rowCount > MAX_ROWS) throw tooMany(MAX_ROWS, "rows");
+		if (cellCount > MAX_CELLS) throw tooMany(MAX_CELLS, "cells");
+		if (textLength > MAX_TEXT) throw tooMany(MAX_TEXT, "characters");
 	}
 
 	let lastPiece = "";
-	const pieces = inPieces("row", (xml) => {
+	const pieces = inPieces("(?:c|row|mergeCell)", (xml) => {
 		scan(xml);
+		addMerges(merges, xml);
+		checkLimits();
 		lastPiece = xml;
 	});
 	return {

@@ -4,7 +4,10 @@ export type Cell =
 	| string
 	| number
 	| boolean
-	| { day: Day }
+	/** `serial` is there where the format shows a time too. */
+	| { day: Day; serial?: number }
+	/** A number whose format shows so many decimals, and perhaps a currency. */
+	| { value: number; places: number; sign?: string }
 	/** A number whose format adds zeros or text, as in `004210`. */
 	| { value: number; shown: string }
 	/** Such as `#REF!`. Empty for a formula that was saved without its result. */
@@ -13,7 +16,14 @@ export type Cell =
 /** `number` is the sheet's own, from 1. An empty cell is undefined. */
 export type SheetRow = { number: number; cells: (Cell | undefined)[] };
 
+/** Rows that share the cell at their top. */
+export type Merge = { column: number; top: number; bottom: number };
+
 export type IncomingSheet = {
+	/** Its tab's name, and those of all visible tabs. A CSV file has none. */
+	name: string;
+	tabs: string[];
+	merges: Merge[];
 	/** Only those that hold data. */
 	rows: SheetRow[];
 	format: "csv" | "xlsx";
@@ -33,6 +43,7 @@ export function textOf(cell: Cell | undefined): string {
 		// A spreadsheet shows 15 digits, which hides the noise in 1299.9899999999998.
 		return String(Number.isInteger(cell) ? cell : Number(cell.toPrecision(15)));
 	}
+	if ("places" in cell) return textOf(cell.value);
 	return "day" in cell ? cell.day : "shown" in cell ? cell.shown : cell.error;
 }
 
@@ -45,3 +56,6 @@ export function plainValue(cell: Cell | undefined): string | number | boolean {
 export function isBlank(cell: Cell | undefined): boolean {
 	return cell === undefined || (typeof cell === "string" && cell.trim() === "");
 }
+
+export const isError = (cell: Cell | undefined): cell is { error: string } =>
+	typeof cell === "object" && "error" in cell;

@@ -1,4 +1,4 @@
-import { damaged } from "@/services/xlsx/limits";
+import { damaged, tooMany } from "@/services/xlsx/limits";
 import { unescapeText } from "@/services/xlsx/xmlText";
 
 /** Some writers put a namespace before every name, as in `<x:row>`. */
@@ -18,10 +18,18 @@ export function attributesIn(tag: string): Attributes {
 	return attributes;
 }
 
+/** Excel itself stops at 65,490 styles. */
+const MAX_ELEMENTS = 100_000;
+
 /** The attributes of each element called `name`. */
 export function elementsIn(xml: string, name: string): Attributes[] {
-	const tags = xml.match(new RegExp(`<${PREFIX}${name}[\\s/>][^<]*`, "g"));
-	return (tags ?? []).map(attributesIn);
+	const elements: Attributes[] = [];
+	const tags = new RegExp(`<${PREFIX}${name}[\\s/>][^<]*`, "g");
+	for (const [tag] of xml.matchAll(tags)) {
+		if (elements.push(attributesIn(tag)) > MAX_ELEMENTS)
+			throw tooMany(MAX_ELEMENTS, "styles or sheets");
+	}
+	return elements;
 }
 
 /** What stands between the start and the end of the first element called `name`. */

@@ -43,7 +43,7 @@ test("a messy file is matched, asked about, previewed and applied", async ({
 		"Asset Tag;Model;Category;Status;Purchased;Cost;RAM;Desk",
 		"EQ-000001;ThinkPad T14;Laptop;In use;05/06/2024;1.299;16 GB;Room 2",
 		"A-2;Galaxy Tab;Tablet;Lost;;;;",
-		"A-3;U2723QE;Monitor;Repair;tbd;;;",
+		"A-3;U2723QE;Monitor;Repair;soon;;;",
 	].join("\r\n");
 	const checkAccess = async () => expect(await accessFaults(page)).toEqual([]);
 	const tick = (name: string) =>
@@ -53,10 +53,9 @@ test("a messy file is matched, asked about, previewed and applied", async ({
 	await checkAccess();
 	await app.pickFile("Choose a file", upload("office.csv", messy));
 
-	await expect(app.text("Headings in row 3 · 3 rows below")).toBeVisible();
+	await expect(app.button(/^Headings in row 3, 3 rows below/)).toBeVisible();
 	await expect(app.button("Answer above to preview")).toBeDisabled();
 	await checkAccess();
-	await app.tap("Use Model as the name");
 	await app.radio("Day first: 5 Jun 2024").click();
 	await app.radio("Thousands: 1299").click();
 	await page.mouse.wheel(0, 2000);
@@ -77,13 +76,12 @@ test("a messy file is matched, asked about, previewed and applied", async ({
 	await expect(app.radio("Day first: 5 Jun 2024")).toBeChecked();
 	await app.tap("Preview");
 	await app.tab("Updates").click();
-	await expect(app.text(/Name: Sales-01 → ThinkPad T14/)).toBeVisible();
+	await expect(app.text(/Model: blank → ThinkPad T14/)).toBeVisible();
 	await checkAccess();
 	await app.tap("Confirm");
 	await expect(app.heading("Import finished")).toBeVisible();
 	await app.tab("Errors").click();
-	await expect(app.text("Row 6")).toBeVisible();
-	await expect(app.text(/^Purchase date “tbd”/)).toBeVisible();
+	await expect(app.text("Row 6 “soon”")).toBeVisible();
 	await checkAccess();
 
 	const { store, index } = await app.storedLedger();
@@ -98,8 +96,48 @@ test("a messy file is matched, asked about, previewed and applied", async ({
 	expect(index.byQrId("A-2")).toMatchObject({
 		type: "Other",
 		status: "Discarded",
-		notes: "Type: Tablet",
+		name: "Galaxy Tab",
+		notes: "Type: Tablet\nStatus: Lost",
 	});
+});
+
+test("an untidy ledger goes in whole in nine taps, and Undo import outlives a restart", async ({
+	app,
+	page,
+}) => {
+	const tick = (name: RegExp) => page.getByRole("checkbox", { name });
+	await app.open();
+	await app.tap("Import");
+	await app.pickFile("Choose a file", "tests/fixtures/untidy-ledger.csv");
+	const taps = [
+		app.radio("Use £ for the ledger"),
+		app.tab(/^Unknown words/),
+		app.button(/^Lost,/),
+		app.radio("Discarded"),
+		app.button("Preview"),
+		tick(/^Import 1 row with a bad cell anyway/),
+		tick(/^Give the default life/),
+		tick(/^Keep 7 other columns in the notes/),
+		app.button("Confirm"),
+	];
+	for (const control of taps) await control.click();
+	await expect(app.text("429New")).toBeVisible();
+	await expect(app.text(/^225 devices got new QR IDs/)).toBeVisible();
+
+	const devices = (await app.storedLedger()).store.list("devices");
+	expect(devices).toHaveLength(429);
+	expect(devices.every(({ notes }) => notes.includes("Supplier: "))).toBe(true);
+	await app.tap("Done");
+	await app.menu("Book value");
+	await expect(app.text(/^£\d{2,3},\d{3}/).first()).toBeVisible();
+
+	await page.reload();
+	await app.menu("Import / Export");
+	await app.tap("Undo import");
+	await app.dialog().getByRole("button", { name: "Undo import" }).click();
+	await expect(app.text("Undone")).toBeVisible();
+	await app.tap("Back");
+	await expect(app.text("No equipment yet")).toBeVisible();
 });
 
 test("a second import of untagged rows asks before it doubles them", async ({

@@ -4,7 +4,7 @@ import { pickDocument } from "@/services/platform/pickDocument";
 import { shareFile } from "@/services/platform/share";
 import { add } from "@/tests/support/ledgers";
 import { openApp, tap } from "@/tests/support/phoneApp";
-import { cellsOf, fileOf } from "@/tests/support/spreadsheets";
+import { cellsOf, fileOf, fixture } from "@/tests/support/spreadsheets";
 
 jest.mock("@/services/platform/pickDocument");
 jest.mock("@/services/platform/share");
@@ -31,6 +31,57 @@ test("Confirm tapped twice imports once", async () => {
 	await heading("Import finished");
 	expect(ledger.store.count("devices")).toBe(2);
 	expect(file.release).toHaveBeenCalled();
+});
+
+test("another sheet is picked, and its new devices are offered labels", async () => {
+	await openApp();
+	await tap("Import");
+	await choose(fixture("three-tabs.xlsx"));
+	await tap(/^Sheet “Read me”, Not read: In use, Disposed of/);
+	await tap("In use", "radio");
+	await screen.findByText("Sheet “In use”");
+	await tap("Preview");
+	await screen.findByText(
+		"The sheet has 6 rows: 4 of devices, 1 of headings, 1 total.",
+	);
+	await tap(/^Import 1 row with a bad cell anyway/, "checkbox");
+	await tap("Confirm");
+	await tap("Print 4 labels");
+	await heading("Print labels");
+});
+
+test("another row of headings is picked, and the new IDs are given", async () => {
+	await openApp();
+	await tap("Import");
+	await choose("Name,Type\nHostname,Price\nFront,5\nBack,6");
+	await tap(/^Headings in row 1/);
+	await tap("Row 2: Hostname, Price", "radio");
+	await screen.findByText("2 rows below · 1 row above: Name, Type");
+	await tap("Preview");
+	await tap(/^Give the default life to 2 devices/, "checkbox");
+	await screen.findByText(/\$5 · 5 years/);
+	await tap("Confirm");
+	await screen.findByText(
+		"2 devices got new QR IDs, from EQ-000001 to EQ-000002.",
+	);
+});
+
+test("one update is left out with a tap", async () => {
+	await openApp((target) => {
+		add(target, "A");
+		add(target, "B");
+	});
+	await tap("More");
+	await tap("Import / Export");
+	await choose("qrId,user\nEQ-000001,Kim\nEQ-000002,Lee");
+	await tap("Preview");
+	await tap(/^Row 2 · A/, "checkbox");
+	await tap("Confirm");
+	await heading("Import finished");
+	expect(ledger.store.list("devices").map(({ user }) => user)).toEqual([
+		null,
+		"Lee",
+	]);
 });
 
 test("a file in another encoding is refused with the cause", async () => {
@@ -72,7 +123,7 @@ test("the filtered list is exported alone", async () => {
 	await tap("Import / Export");
 	await tap("Export the filtered list");
 	const { name, bytes } = await act(() => shared);
-	expect(name).toMatch(/^Equipment-\d{4}-\d\d-\d\d\.xlsx$/);
+	expect(name).toMatch(/^Equipment-\d{4}-\d\d-\d\d-filtered-Printer\.xlsx$/);
 	const { D2, D3 } = await cellsOf(bytes);
 	expect([D2, D3]).toEqual(["Laser", undefined]);
 });

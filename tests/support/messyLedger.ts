@@ -29,7 +29,7 @@ export function messyCsv(devices: Device[]): string {
 			device.location,
 			STATUS_WORDS[device.status],
 			device.purchaseDate?.split("-").reverse().join(".") ?? "N/A",
-			`${(device.purchasePrice / 100).toFixed(2).replace(".", ",")} €`,
+			`${(device.purchasePrice / 100).toFixed(2).replace(".", ",")} $`,
 			device.usefulLifeYears,
 		];
 		return index % 50 === 49 ? [cells.join(";"), ";;;"] : [cells.join(";")];

@@ -1,15 +1,23 @@
 import { existsSync, readFileSync } from "node:fs";
 import { resolve } from "node:path";
 import JSZip from "jszip";
-import type { Choices } from "@/services/import/choices";
+import { type Choices, withAnswer } from "@/services/import/choices";
 import {
 	applyImport,
+	checkRows,
+	loadFile,
+	type OpenImport,
 	openImport,
-	planImport,
 	surveySheet,
 } from "@/services/import/importer";
-import { countsOf } from "@/services/import/planCounts";
+import {
+	countsOf,
+	type PlanOptions,
+	planImport,
+	reasonOf,
+} from "@/services/import/planImport";
 import { readSheet } from "@/services/import/readSheet";
+import type { Ledger } from "@/services/ledger/ledger";
 import { columnName } from "@/services/xlsx/cellNames";
 import { plainValue } from "@/services/xlsx/workbook";
 import { memoryLedger } from "@/tests/support/ledgers";
@@ -24,23 +32,83 @@ export function fileOf(content: string | Uint8Array, name?: string) {
 	};
 }
 
-/** Takes a file through every step. `choose` stands for the user on the mapping screen. */
+export const lines = (...rows: string[]) => `${rows.join("\n")}\n`;
+
+export const openFile = async (
+	content: string | Uint8Array,
+	{ ledger = memoryLedger(), tab = undefined, name = undefined } = {},
+) => openImport(ledger, await loadFile(fileOf(content, name)), tab);
+
+type User = PlanOptions & {
+	ledger?: Ledger;
+	tab?: string;
+	/** What the user changes on the mapping screen. */
+	choose?: (opened: OpenImport) => Partial<Choices>;
+	/** The label of each answer that the user taps there. */
+	answers?: (string | RegExp)[];
+};
+
+/** Takes a file through every step. */
 export async function importFile(
 	content: string | Uint8Array,
-	ledger = memoryLedger(),
-	choose: (opened: any) => Partial<Choices> = () => ({}),
+	{ ledger = memoryLedger(), tab, choose, answers = [], ...options }: User = {},
 ) {
-	const opened = await openImport(fileOf(content));
-	const choices = { ...opened.choices, ...choose(opened) };
-	const survey = await surveySheet(opened.table, choices.mapping);
-	const plan = await planImport(ledger, { ...opened, choices, survey });
-	const added = applyImport(ledger, plan);
-	return { ...opened, survey, plan, added, counts: countsOf(plan) };
+	const opened = await openFile(content, { ledger, tab });
+	let choices = { ...opened.choices, ...choose?.(opened) };
+	const surveyOf = () => surveySheet(ledger, opened.table, choices.mapping);
+	for (const answer of answers) {
+		const [[question, { value }]] = (await surveyOf()).questions.flatMap(
+			(asked) =>
+				asked.options
+					.filter(({ label }) =>
+						answer instanceof RegExp ? answer.test(label) : label === answer,
+					)
+					.map((option) => [asked, option] as const),
+		);
+		choices = withAnswer(choices, question, value);
+	}
+	const survey = await surveyOf();
+	const checked = await checkRows(ledger, { ...opened, choices, survey });
+	const plan = planImport(checked, options);
+	return {
+		...opened,
+		ledger,
+		survey,
+		checked,
+		plan,
+		added: applyImport(ledger, plan, opened.file.name),
+		counts: countsOf(plan),
+		questions: survey.questions.map(({ text }) => text),
+		errors: plan.errors.map((error) => ({
+			row: error.row,
+			reason: reasonOf(error),
+		})),
+	};
 }
+
+/** Imports one column of values beside a name. */
+export async function importColumn(
+	heading: string,
+	cells: string[],
+	user: User = {},
+) {
+	const rows = cells.map((cell, index) => `PC-${index},"${cell}"`);
+	const result = await importFile(lines(`Name,"${heading}"`, ...rows), user);
+	const [field] =
+		Object.entries(result.choices.mapping).find(([, column]) => column === 1) ??
+		[];
+	return { ...result, values: result.added.map((device) => device[field]) };
+}
+
+export const sheetOf = async (content: string | Uint8Array, name?: string) =>
+	readSheet(await loadFile(fileOf(content, name)));
+
+export const fixture = (name: string) =>
+	new Uint8Array(readFileSync(`tests/fixtures/${name}`));
 
 /** A file's cells as `{ A1: value }`. */
 export async function cellsOf(content: string | Uint8Array, name?: string) {
-	const { rows } = await readSheet(fileOf(content, name));
+	const { rows } = await sheetOf(content, name);
 	return Object.fromEntries(
 		rows.flatMap(({ number, cells }) =>
 			cells.flatMap((cell, column) =>
@@ -99,3 +167,11 @@ export function outsideSamples(folder: string): [string, any, Uint8Array][] {
 		new Uint8Array(readFileSync(`${path}/${name}`)),
 	]);
 }
+
+export const workbookOf = (rows: string[], formats?: string[]) =>
+	zipOf(workbookParts(rows.join(""), formats));
+
+/** A number under the style whose format is `formats[style - 1]`. */
+export const styled = (style: number, value: number) => ({
+	xml: `<c s="${style}"><v>${value}</v></c>`,
+});

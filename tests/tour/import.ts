@@ -1,18 +1,39 @@
 import { type Guide, LONG_NAME } from "@/tests/tour/guide";
 
-export async function importLeg({ app, look, confirm, reach }: Guide) {
-	const CSV = `Asset Tag;Name;Category;Status;Purchased;RAM\nN-1;${LONG_NAME};Laptop;Lost;05/06/2024;16 GB\nN-2;Tablet;Slate;In use;tbd;\nEQ-000002;Renamed;;;;`;
+export async function importLeg({ app, page, look, confirm, reach }: Guide) {
+	const CSV = [
+		LONG_NAME,
+		"Asset Tag;Name;Category;Status;Purchased;Cost (£);RAM",
+		`N-1;${LONG_NAME};Laptop;Lost;05/06/2024;;16 GB`,
+		"N-2;Tablet;Slate;In use;soon;;",
+		`;${LONG_NAME};Monitor;Spare;05/06/2024;189;`,
+		"EQ-000002;Renamed;;;;;",
+	].join("\n");
+	const pick = async (file) => {
+		await app.pickFile("Choose a file", file);
+		await app.heading("Match columns").waitFor();
+	};
 
 	await app.menu("Import / Export");
 	await look("Import / Export");
-	await app.pickFile("Choose a file", {
+	await pick("tests/fixtures/three-tabs.xlsx");
+	await app.tap(/^Sheet/);
+	await look("Sheet dialog");
+	await app.radio("In use").click();
+	await app.button(/^Sheet “In use”/).waitFor();
+	await app.tap(/^Headings in row/);
+	await look("Headings dialog");
+	await confirm("Cancel");
+	await app.tap("Back");
+
+	await pick({
 		name: "office.csv",
 		mimeType: "text/csv",
 		buffer: Buffer.from(CSV),
 	});
-	await app.heading("Match columns").waitFor();
 	await look("Match columns");
 	await app.radio(/^Day first/).click();
+	await app.radio(/^Take the numbers/).click();
 	await reach(app.button(/^Asset Tag,/));
 	await look("Column dialog");
 	await confirm("Done");
@@ -21,8 +42,17 @@ export async function importLeg({ app, look, confirm, reach }: Guide) {
 	await app.tap("Preview");
 	await app.heading("Preview").waitFor();
 	await look("Preview");
+	await page.getByRole("checkbox", { name: /^Keep 1 other column/ }).click();
+	for (const list of ["Updates", "New", "Skipped"]) {
+		await app.tab(list).click();
+		await look(`Preview of ${list}`);
+	}
 	await app.tap("Confirm");
 	await app.heading("Import finished").waitFor();
 	await look("Import finished");
-	await app.tap("Done");
+	await app.tap("Undo import");
+	await look("Undo import dialog");
+	await confirm("Undo import");
+	await app.heading("Import / Export").waitFor();
+	await app.tap("Back");
 }

@@ -1,0 +1,168 @@
+import { undoImport } from "@/services/import/importUndo";
+import { add, memoryLedger } from "@/tests/support/ledgers";
+import {
+	importColumn,
+	importFile,
+	lines,
+	rowXml,
+	styled,
+	workbookOf,
+} from "@/tests/support/spreadsheets";
+
+test.each([
+	[
+		["2,450.00", "1,200,000", "1,299"],
+		[245_000, 120_000_000, 129_900],
+	],
+	[
+		["849,90", "1.299"],
+		[84_990, 129_900],
+	],
+	[
+		["0", "", "-", "tbc"],
+		[0, null, null, null],
+	],
+	[
+		["1.29999E+03", "1091.59663865546", "$5", "USD 6"],
+		[129_999, 109_160, 500, 600],
+	],
+])("%j", async (texts, cents) => {
+	expect((await importColumn("Price", texts)).values).toEqual(cents);
+});
+
+test("1.500 alone is asked about", async () => {
+	const read = (...answers: RegExp[]) =>
+		importColumn("Price", ["1.500"], { answers });
+	expect(await read()).toMatchObject({
+		questions: ["Which price is 1.500?"],
+		values: [],
+	});
+	expect((await read(/^Thousands/)).values).toEqual([150_000]);
+	expect((await read(/^Decimals/)).values).toEqual([150]);
+});
+
+test.each(["1.5 MIO", "12 TSD", "12k€", "50¢", "1200²", "12万", "1.2345"])(
+	"%s is an error",
+	async (text) => {
+		const { counts } = await importColumn("Price", [text, "5.00"]);
+		expect(counts).toMatchObject({ new: 1, error: 1 });
+	},
+);
+
+test("a calculated price is rounded, and a typed one never", async () => {
+	const cells = [
+		styled(1, 1091.59663865546),
+		styled(1, 10.005),
+		1 / 3,
+		1.299,
+		styled(2, 1299.99),
+	];
+	const { added, errors } = await importFile(
+		await workbookOf(
+			[rowXml("Name", "Price"), ...cells.map((cell) => rowXml("A", cell))],
+			["#,##0.00", "#,##0"],
+		),
+	);
+	expect(added.map(({ purchasePrice }) => purchasePrice)).toEqual([
+		109_160, 1001, 33, 129_999,
+	]);
+	expect(errors).toMatchObject([{ row: 5 }]);
+});
+
+describe("thousands", () => {
+	test.each([
+		["取得価額(千円)", "120", 120_000],
+		["取得価額（万円）", "1.5", 15_000],
+		["Cost in thousands", "1.25", 125_000],
+		["Cost ($000)", "12", 1_200_000],
+		["Anschaffungskosten in TEUR", "1,5", 150_000],
+		["Prix (k€)", "2", 200_000],
+		["Precio en miles de euros", "2", 200_000],
+	])("%s %s", async (heading, text, minorUnits) => {
+		const answers = /円|€|eur/i.test(heading) ? [/for the ledger$/] : [];
+		expect((await importColumn(heading, [text], { answers })).values).toEqual([
+			minorUnits,
+		]);
+	});
+
+	test("a unit in the title is asked about", async () => {
+		const text = lines("Amounts in thousands", "Name,Cost", "A,2");
+		expect((await importFile(text)).counts.error).toBe(1);
+		expect(
+			(await importFile(text, { answers: ["120,000"] })).added[0].purchasePrice,
+		).toBe(200_000);
+	});
+});
+
+describe("another currency", () => {
+	test.each([
+		["Price", "¥120,000", "¥"],
+		["Price", "€1200", "€"],
+		["Cost (£)", "1200", "£"],
+		["price_chf", "1200", "chf"],
+	])(
+		"%s %s is asked about once, and never taken unasked",
+		async (heading, text, sign) => {
+			const { questions, values } = await importColumn(heading, [text, text], {
+				withBadCells: true,
+			});
+			expect(questions[0]).toContain(`are in ${sign}, and the ledger is in $`);
+			expect(values).toEqual([]);
+		},
+	);
+
+	test("it may show in a cell's format, or in a column of its own", async () => {
+		const book = await workbookOf(
+			[rowXml("Name", "Price"), rowXml("A", styled(1, 12))],
+			["#,##0.00\\ [$€-407]"],
+		);
+		for (const file of [book, "Name,Price,Currency\nA,12,€"])
+			expect((await importFile(file)).questions).toEqual([
+				expect.stringContaining("are in €"),
+			]);
+	});
+
+	test("an empty ledger takes it, decimals included, until the import is undone", async () => {
+		const { ledger, values } = await importColumn("Price", ["120000円"], {
+			answers: ["Use ¥ for the ledger"],
+		});
+		expect(values).toEqual([120_000]);
+		expect(ledger.settings()).toMatchObject({
+			currencySymbol: "¥",
+			currencyDecimals: 0,
+		});
+		undoImport(ledger);
+		expect(ledger.settings()).toMatchObject({
+			currencySymbol: "$",
+			currencyDecimals: 2,
+		});
+	});
+
+	test("a ledger with devices keeps its own, and may keep the amounts in the notes", async () => {
+		const ledger = memoryLedger();
+		add(ledger, "A");
+		const { survey, added } = await importColumn("Cost (£)", ["12"], {
+			ledger,
+			answers: ["Keep them in the notes"],
+		});
+		expect(survey.questions[0].options.map(({ value }) => value)).toEqual([
+			"same",
+			"notes",
+		]);
+		expect(added).toMatchObject([
+			{ purchasePrice: null, notes: "Purchase price: 12 £" },
+		]);
+	});
+
+	test("a row that differs from its column is an error", async () => {
+		const euros = await importColumn("Price", ["€1", "2 EUR", "€3", "$4"], {
+			answers: ["Take the numbers as $"],
+		});
+		expect(euros.values).toEqual([100, 200, 300]);
+		expect(euros.errors[0].reason).toMatch(
+			/This is in \$, and its column is in €/,
+		);
+		const dollars = await importColumn("Price", ["1", "2", "3", "€4"]);
+		expect(dollars).toMatchObject({ questions: [], errors: [{ row: 5 }] });
+	});
+});
