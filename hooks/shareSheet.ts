@@ -33,11 +33,17 @@ export async function shareSheet(
 	});
 }
 
-export async function shareDevices(devices: readonly Device[]): Promise<void> {
+/** A part of the ledger never takes the file name of the whole. */
+export async function shareDevices(
+	devices: readonly Device[],
+	filter?: string,
+): Promise<void> {
 	const { deviceSheet } = await import("@/services/reports/deviceSheet");
 	const today = localDay(ledger.now());
 	const { currencyDecimals } = ledger.settings();
-	await shareSheet(`Equipment ${today}`, () =>
+	const isAll = devices.length === ledger.store.count("devices");
+	const part = filter ? `filtered ${filter}` : isAll ? "" : "selection";
+	await shareSheet(`Equipment ${today} ${part}`, () =>
 		deviceSheet(devices, currencyDecimals, today),
 	);
 }

@@ -8,11 +8,8 @@ import { SORT_KEYS } from "@/domain/sort";
 import { valuationDate, valuationOf } from "@/domain/valuation";
 import { checkBackup, restoreBackup } from "@/services/backup/restoreBackup";
 import { writeBackup } from "@/services/backup/writeBackup";
-import {
-	applyImport,
-	openImport,
-	planImport,
-} from "@/services/import/importer";
+import { applyImport, checkRows, openImport } from "@/services/import/importer";
+import { planImport } from "@/services/import/planImport";
 import { writeSheets } from "@/services/labels/sheet";
 import { byScan, recordScan } from "@/services/ledger/checks";
 import { editDevice } from "@/services/ledger/devices";
@@ -52,8 +49,8 @@ const digest = (value: unknown) =>
 const idsOf = (rows) => rows.map(({ device }) => device.qrId);
 
 async function importInto(ledger, name: string, bytes: Uint8Array) {
-	const opened = await openImport({ name, ...sourceOf(bytes) });
-	applyImport(ledger, await planImport(ledger, opened));
+	const opened = await openImport(ledger, { name, bytes });
+	applyImport(ledger, planImport(await checkRows(ledger, opened)), name);
 	return [ledger.store.count("devices"), digest(ledger.store.list("devices"))];
 }
 
