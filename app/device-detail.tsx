@@ -1,32 +1,45 @@
 import Pencil from "lucide-react-native/icons/pencil";
+import { useLayoutEffect, useRef } from "react";
+import { BookValueFact } from "@/components/device/BookValueFact";
+import { DeviceActions } from "@/components/device/DeviceActions";
 import { DeviceFacts } from "@/components/device/DeviceFacts";
 import { DeviceHeading } from "@/components/device/DeviceHeading";
-import { DeviceRecord } from "@/components/device/DeviceRecord";
-import { StatusControl } from "@/components/device/StatusControl";
+import { DeviceStatus } from "@/components/device/DeviceStatus";
+import { HistoryCard } from "@/components/device/HistoryCard";
+import { NotFoundAlarm } from "@/components/device/NotFoundAlarm";
+import { useDeviceRecord } from "@/components/device/useDeviceRecord";
+import { LabelCard } from "@/components/labels/LabelCard";
+import { DevicePhotos } from "@/components/photo/DevicePhotos";
 import { DeviceInRound } from "@/components/round/DeviceInRound";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Screen, ScrollingBody } from "@/components/ui/Screen";
-import { useAfterPaint } from "@/components/ui/useAfterPaint";
-import { ledger } from "@/config/ledger";
+import { LongBody } from "@/components/ui/LongBody";
+import { Screen } from "@/components/ui/Screen";
+import { DepreciationCard } from "@/components/value/DepreciationCard";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
-import { STATUS_LABELS, type Status } from "@/domain/statuses";
-import { useDevice, useSettings } from "@/hooks/useLedger";
-import { editDevice } from "@/services/ledger/devices";
-import { doWithUndo } from "@/stores/undo";
-
-const SECTIONS = ["Assignment", "Network", "Identity"] as const;
+import type { FieldKey, Section } from "@/domain/fields";
+import { useSettings } from "@/hooks/useLedger";
+import { useToday } from "@/hooks/useToday";
 
 export default function DeviceDetailScreen({
 	navigation,
 	route,
 }: ScreenProps<"DeviceDetail">) {
 	const { deviceId } = route.params;
-	const device = useDevice(deviceId);
-	const belowFold = useAfterPaint(device);
-	const settings = useSettings();
+	const device = useDeviceRecord(deviceId);
+	const currency = useSettings();
+	const today = useToday();
+
+	// Deleted here, or taken back by the Undo of its adding.
+	const wasShown = useRef(false);
+	const isShown = device !== undefined;
+	useLayoutEffect(() => {
+		if (wasShown.current && !isShown && navigation.isFocused())
+			navigation.goBack();
+		wasShown.current = isShown;
+	}, [isShown, navigation]);
 
 	if (!device) {
 		return (
@@ -38,41 +51,44 @@ export default function DeviceDetailScreen({
 		);
 	}
 
-	const changeStatus = (status: Status) =>
-		doWithUndo(
-			() => editDevice(ledger, deviceId, { status }),
-			() => `${device.name} is now ${STATUS_LABELS[status]}`,
-		);
+	const edit = (focus?: FieldKey) =>
+		navigation.navigate("DeviceForm", { deviceId, focus });
+	const purchase = { device, currency, today, onEnter: edit };
+	const factsOf = (section: Section) => (
+		<DeviceFacts section={section} device={device} currency={currency} />
+	);
+	const cardOf = (section: Section) => (
+		<Card title={section}>{factsOf(section)}</Card>
+	);
 
 	return (
 		<Screen
 			title="Device"
 			onBack={navigation.goBack}
-			footer={
-				<Button
-					label="Edit"
-					icon={Pencil}
-					onPress={() => navigation.navigate("DeviceForm", { deviceId })}
-				/>
-			}
+			footer={<Button label="Edit" icon={Pencil} onPress={() => edit()} />}
 		>
-			<ScrollingBody key={deviceId}>
+			<LongBody
+				key={deviceId}
+				sections={{
+					Identity: cardOf("Identity"),
+					"Purchase and depreciation": <DepreciationCard {...purchase} />,
+					Notes: cardOf("Notes"),
+					History: <HistoryCard deviceId={deviceId} />,
+					Photos: <DevicePhotos deviceId={deviceId} />,
+					Label: <LabelCard device={device} />,
+				}}
+				ending={<DeviceActions device={device} />}
+			>
 				<DeviceHeading device={device} />
-				<StatusControl status={device.status} onChoose={changeStatus} />
+				<DeviceStatus deviceId={deviceId} />
+				<NotFoundAlarm deviceId={deviceId} />
+				<Card title="Assignment">
+					{factsOf("Assignment")}
+					<BookValueFact {...purchase} />
+				</Card>
 				<DeviceInRound device={device} />
-				{SECTIONS.map((section) => (
-					<Card key={section} title={section}>
-						<DeviceFacts
-							section={section}
-							device={device}
-							currency={settings}
-						/>
-					</Card>
-				))}
-				{belowFold?.id === deviceId && (
-					<DeviceRecord device={belowFold} navigation={navigation} />
-				)}
-			</ScrollingBody>
+				{cardOf("Network")}
+			</LongBody>
 		</Screen>
 	);
 }

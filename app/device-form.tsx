@@ -1,12 +1,8 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import {
-	DeviceFieldInput,
-	type Focusable,
-} from "@/components/device/DeviceFieldInput";
-import { KindPicker } from "@/components/device/KindPicker";
+import { DeviceFieldInput } from "@/components/device/DeviceFieldInput";
 import { useDeviceForm } from "@/components/device/useDeviceForm";
 import { useLeaveGuard } from "@/components/device/useLeaveGuard";
 import { ActionRow } from "@/components/ui/ActionRow";
@@ -16,31 +12,18 @@ import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { Fact } from "@/components/ui/Fact";
 import { FormBody } from "@/components/ui/FormBody";
 import { Screen } from "@/components/ui/Screen";
-import { useAfterPaint } from "@/components/ui/useAfterPaint";
 import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import { depreciationOn } from "@/domain/depreciation";
 import { anotherLike, BLANK_INPUT, type DeviceInput } from "@/domain/device";
-import {
-	FIELD_KEYS,
-	FIELDS,
-	type FieldKey,
-	fieldsIn,
-	hasField,
-	LEADING_FIELDS,
-} from "@/domain/fields";
-import type { Kind } from "@/domain/kinds";
-import { formatAmount } from "@/domain/money";
+import { FIELDS, type FieldKey } from "@/domain/fields";
+import { formOrder } from "@/domain/formOrder";
+import { moneyAmong } from "@/domain/money";
 import { useToday } from "@/hooks/useToday";
-import { upcomingQrId } from "@/services/ledger/devices";
-import { suggestValues } from "@/services/ledger/knownValues";
 import { tryOrReport } from "@/stores/toast";
 
 type Params = ScreenProps<"DeviceForm">["route"]["params"];
-
-const SUGGESTIONS = 6;
-const FIELDS_IN_VIEW = 6;
 
 function newDeviceFor({
 	likeDeviceId = "",
@@ -66,40 +49,16 @@ export default function DeviceFormScreen({
 	const [editing] = useState(() =>
 		ledger.store.get("devices", params.deviceId ?? ""),
 	);
-	const form = useDeviceForm(
-		editing ?? newDeviceFor(params),
-		editing,
-		params.seenInRound,
-	);
+	const [start] = useState(() => editing ?? newDeviceFor(params));
+	const form = useDeviceForm(start, editing, params.seenInRound);
+	const { leading, others } = formOrder(start, !editing, form.preview);
 	const guard = useLeaveGuard(form.isDirty);
-	const today = useToday();
 	const insets = useSafeAreaInsets();
-	const [showsAll, setShowsAll] = useState(false);
 	const [focus, setFocus] = useState(params.focus && { key: params.focus });
-	const inputs = useRef<Partial<Record<FieldKey, Focusable | null>>>({});
-	// What is below the fold comes a frame later, unless the form opens there.
-	const isSettled = useAfterPaint(true) || params.focus !== undefined;
-	const isSaved = useRef(false);
-
-	// After the render, because the field may have been folded away until now.
-	useEffect(() => {
-		if (focus) inputs.current[focus.key]?.focus();
-	}, [focus]);
-
-	const depreciation = depreciationOn(form.preview, today);
-	const kind = form.draft.type as Kind;
-	const leading: FieldKey[] = [
-		"name",
-		"qrId",
-		...LEADING_FIELDS[kind],
-		...fieldsIn("Purchase"),
-	];
-	const others = FIELD_KEYS.filter(
-		(key) =>
-			key !== "type" &&
-			!leading.includes(key) &&
-			hasField(form.preview.status, key),
+	const [showsAll, setShowsAll] = useState(
+		focus !== undefined && others.includes(focus.key),
 	);
+	const isSaved = useRef(false);
 
 	function save() {
 		const refused = form.validate();
@@ -123,23 +82,13 @@ export default function DeviceFormScreen({
 	const inputFor = (key: FieldKey) => (
 		<DeviceFieldInput
 			key={key}
-			ref={(input) => {
-				inputs.current[key] = input;
-			}}
 			fieldKey={key}
+			isNew={!editing}
 			text={form.draft[key]}
-			onChange={(text) => form.change(key, text)}
+			onChange={form.change}
 			problem={form.problems[key]}
-			note={form.noteOn(key)}
-			revealKey={focus?.key === key && focus}
-			placeholder={
-				key === "qrId" && !editing
-					? `Automatic: ${upcomingQrId(ledger).qrId}`
-					: undefined
-			}
-			currencySymbol={ledger.settings().currencySymbol}
-			today={today}
-			suggest={(typed) => suggestValues(ledger, key, typed, SUGGESTIONS)}
+			note={form.notes[key]}
+			focusKey={focus?.key === key && focus}
 		/>
 	);
 
@@ -154,23 +103,8 @@ export default function DeviceFormScreen({
 			}
 		>
 			<FormBody>
-				<KindPicker
-					kind={kind}
-					onChoose={(chosen) => form.change("type", chosen)}
-				/>
-				{leading.slice(0, isSettled ? undefined : FIELDS_IN_VIEW).map(inputFor)}
-				{depreciation && (
-					<Card>
-						<Fact
-							label="Monthly depreciation"
-							value={formatAmount(depreciation.monthly, ledger.settings())}
-						/>
-						<Fact
-							label="Book value today"
-							value={formatAmount(depreciation.bookValue, ledger.settings())}
-						/>
-					</Card>
-				)}
+				{leading.map(inputFor)}
+				<DepreciationPreview device={form.preview} />
 				{showsAll ? (
 					others.map(inputFor)
 				) : (
@@ -194,5 +128,18 @@ export default function DeviceFormScreen({
 				/>
 			)}
 		</Screen>
+	);
+}
+
+function DepreciationPreview({ device }: { device: DeviceInput }) {
+	const depreciation = depreciationOn(device, useToday());
+	if (!depreciation) return null;
+	const { monthly, bookValue } = depreciation;
+	const money = moneyAmong([monthly, bookValue], ledger.settings());
+	return (
+		<Card>
+			<Fact label="Monthly depreciation" value={money(monthly)} />
+			<Fact label="Book value today" value={money(bookValue)} />
+		</Card>
 	);
 }

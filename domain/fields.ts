@@ -1,6 +1,5 @@
 import { formatDay } from "@/domain/days";
 import type { DeviceFields, DeviceInput } from "@/domain/device";
-import type { Kind } from "@/domain/kinds";
 import { type Currency, formatAmount } from "@/domain/money";
 import { MAX_QR_ID_LENGTH } from "@/domain/qrId";
 import { STATUS_LABELS, type Status } from "@/domain/statuses";
@@ -8,11 +7,15 @@ import { countOf } from "@/utils/text";
 
 export type FieldKey = keyof DeviceFields;
 
+export type FieldValue = string | number | null;
+
 export type Section =
 	"Identity" | "Network" | "Assignment" | "Purchase" | "Notes";
 
 export type Field = {
 	label: string;
+	/** Its name in a row of names, such as "Add IP, MAC, port". */
+	short?: string;
 	section: Section;
 	/** Decides the keyboard and the rule that reads what was typed. */
 	input:
@@ -49,6 +52,7 @@ export const FIELDS: Record<FieldKey, Field> = {
 	name: { label: "Name", section: "Identity", input: "words", maxLength: 100 },
 	manufacturer: {
 		label: "Manufacturer",
+		short: "make",
 		section: "Identity",
 		input: "words",
 		suggests: true,
@@ -61,6 +65,7 @@ export const FIELDS: Record<FieldKey, Field> = {
 	},
 	serial: {
 		label: "Serial number",
+		short: "serial",
 		section: "Identity",
 		input: "code",
 		identifies: true,
@@ -68,6 +73,7 @@ export const FIELDS: Record<FieldKey, Field> = {
 	os: { label: "OS", section: "Identity", input: "words", suggests: true },
 	ip: {
 		label: "IP address",
+		short: "IP",
 		section: "Network",
 		input: "ip",
 		example: "192.168.1.10",
@@ -75,6 +81,7 @@ export const FIELDS: Record<FieldKey, Field> = {
 	},
 	mac: {
 		label: "MAC address",
+		short: "MAC",
 		section: "Network",
 		input: "mac",
 		example: "AA:BB:CC:DD:EE:FF",
@@ -94,14 +101,21 @@ export const FIELDS: Record<FieldKey, Field> = {
 		suggests: true,
 	},
 	status: { label: "Status", section: "Assignment", input: "status" },
-	purchaseDate: { label: "Purchase date", section: "Purchase", input: "day" },
+	purchaseDate: {
+		label: "Purchase date",
+		short: "date",
+		section: "Purchase",
+		input: "day",
+	},
 	purchasePrice: {
 		label: "Purchase price",
+		short: "price",
 		section: "Purchase",
 		input: "amount",
 	},
 	usefulLifeYears: {
 		label: "Useful life",
+		short: "life",
 		section: "Purchase",
 		input: "years",
 	},
@@ -134,27 +148,23 @@ export function missingPurchaseFields(device: DeviceFields): FieldKey[] {
 	return fieldsIn("Purchase").filter((key) => device[key] === null);
 }
 
-/** What the form asks first for each kind. */
-export const LEADING_FIELDS: Record<Kind, FieldKey[]> = {
-	PC: ["os", "ip", "mac", "user", "location"],
-	Display: ["manufacturer", "model", "port", "user", "location"],
-	Printer: ["manufacturer", "model", "ip", "mac", "location"],
-	Network: ["ip", "mac", "port", "location"],
-	Peripheral: ["manufacturer", "model", "port", "user", "location"],
-	Other: ["manufacturer", "model", "user", "location"],
-};
+/** A label inside a sentence: "serial number", but "IP address". */
+export const labelInSentence = (key: FieldKey) =>
+	FIELDS[key].label.replace(/^[A-Z][a-z]/, (start) => start.toLowerCase());
+
+export const shortLabels = (keys: readonly FieldKey[]) =>
+	keys.map((key) => FIELDS[key].short ?? labelInSentence(key)).join(", ");
 
 /** A field's value as the user reads it, or null for a blank. */
-export function showField(
-	device: DeviceInput,
+export function showValue(
 	key: FieldKey,
+	value: FieldValue,
 	currency: Currency,
 ): string | null {
-	const value = device[key];
 	if (value === null) return null;
 	switch (FIELDS[key].input) {
 		case "status":
-			return STATUS_LABELS[device.status];
+			return STATUS_LABELS[value as Status];
 		case "day":
 			return formatDay(String(value));
 		case "amount":
@@ -165,3 +175,9 @@ export function showField(
 			return String(value);
 	}
 }
+
+export const showField = (
+	device: DeviceInput,
+	key: FieldKey,
+	currency: Currency,
+) => showValue(key, device[key], currency);

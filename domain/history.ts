@@ -1,13 +1,11 @@
 import type { Moment } from "@/domain/days";
 import type { Device } from "@/domain/device";
-import { FIELD_KEYS, type FieldKey } from "@/domain/fields";
+import { FIELD_KEYS, type FieldKey, type FieldValue } from "@/domain/fields";
 
 export const WAYS = ["edit", "batch", "import", "round"] as const;
 
 /** By which way a device was changed. */
 export type Way = (typeof WAYS)[number];
-
-type FieldValue = string | number | null;
 
 export type FieldChange = [field: FieldKey, from: FieldValue, to: FieldValue];
 

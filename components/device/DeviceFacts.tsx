@@ -1,10 +1,14 @@
-import { Fact } from "@/components/ui/Fact";
+import { useNavigation } from "@react-navigation/native";
+import partition from "lodash/partition";
+import { DeviceFact } from "@/components/device/DeviceFact";
+import { FactButton } from "@/components/ui/Fact";
+import type { ScreenProps } from "@/constants/routes";
 import type { Device } from "@/domain/device";
 import {
-	FIELDS,
+	type FieldKey,
 	fieldsIn,
-	hasField,
 	type Section,
+	shortLabels,
 	showField,
 } from "@/domain/fields";
 import type { Currency } from "@/domain/money";
@@ -16,18 +20,38 @@ type DeviceFactsProps = {
 };
 
 /** Detail shows these above the sections. */
-const SHOWN_AT_TOP = ["name", "qrId", "status"];
+const SHOWN_AT_TOP: FieldKey[] = ["name", "qrId", "status", "discardedOn"];
 
+/** A section's facts. Its blanks shrink to one row, but for the user and the location, which are a tap from being filled. */
 export function DeviceFacts({ section, device, currency }: DeviceFactsProps) {
-	return fieldsIn(section)
-		.filter(
-			(key) => !SHOWN_AT_TOP.includes(key) && hasField(device.status, key),
-		)
-		.map((key) => (
-			<Fact
-				key={key}
-				label={FIELDS[key].label}
-				value={showField(device, key, currency)}
-			/>
-		));
+	const navigation = useNavigation<ScreenProps<"DeviceDetail">["navigation"]>();
+	const keys = fieldsIn(section).filter((key) => !SHOWN_AT_TOP.includes(key));
+	const [blanks, filled] = partition(keys, (key) => device[key] === null);
+	const isShrunk = section !== "Assignment" && blanks.length > 1;
+	// The depreciation card asks for its blanks in the spec's words.
+	const isAskedElsewhere = section === "Purchase";
+	return (
+		<>
+			{(isShrunk || isAskedElsewhere ? filled : keys).map((key) => (
+				<DeviceFact
+					key={key}
+					deviceId={device.id}
+					fieldKey={key}
+					value={showField(device, key, currency)}
+				/>
+			))}
+			{isShrunk && !isAskedElsewhere && (
+				<FactButton
+					value={null}
+					invitation={`Add ${shortLabels(blanks)}`}
+					onPress={() =>
+						navigation.navigate("DeviceForm", {
+							deviceId: device.id,
+							focus: blanks[0],
+						})
+					}
+				/>
+			)}
+		</>
+	);
 }

@@ -1,28 +1,35 @@
-import { type Ref, useState } from "react";
+import { memo, type Ref, useEffect, useRef, useState } from "react";
 import { Platform, type TextInput, type TextInputProps } from "react-native";
+import { KindField } from "@/components/device/KindField";
+import { KindPicker } from "@/components/device/KindPicker";
 import { StatusControl } from "@/components/device/StatusControl";
 import { Chip, ChipStrip } from "@/components/ui/Chip";
 import { DayField } from "@/components/ui/DayField";
 import { TextField } from "@/components/ui/TextField";
-import type { Day } from "@/domain/days";
+import { ledger } from "@/config/ledger";
+import { localDay } from "@/domain/days";
 import { FIELDS, type Field, type FieldKey } from "@/domain/fields";
+import type { Kind } from "@/domain/kinds";
 import type { Status } from "@/domain/statuses";
+import { upcomingQrId } from "@/services/ledger/devices";
+import { suggestValues } from "@/services/ledger/knownValues";
 
-export type Focusable = { focus(): void };
-
-type DeviceFieldInputProps = {
+type DeviceFieldInputProps = Pick<
+	TextInputProps,
+	"autoFocus" | "onSubmitEditing"
+> & {
 	fieldKey: FieldKey;
 	text: string;
-	onChange: (text: string) => void;
+	onChange: (key: FieldKey, text: string) => void;
+	/** It belongs to a device that is being added. */
+	isNew?: boolean;
 	problem?: string;
 	note?: string;
-	revealKey?: unknown;
-	placeholder?: string;
-	currencySymbol: string;
-	today: Day;
-	suggest: (typed: string) => string[];
-	ref: Ref<Focusable>;
+	/** Each new value brings the field into view and gives it the focus. */
+	focusKey?: unknown;
 };
+
+const SUGGESTIONS = 6;
 
 const PLAIN_LETTERS = Platform.select({
 	ios: "ascii-capable",
@@ -42,66 +49,82 @@ const KEYBOARDS: Partial<Record<Field["input"], TextInputProps>> = {
 	mac: { autoCapitalize: "characters", keyboardType: PLAIN_LETTERS },
 	amount: { inputMode: "decimal" },
 	years: { inputMode: "numeric" },
-	paragraph: { multiline: true, autoCorrect: true },
+	paragraph: { multiline: true, autoCorrect: true, onSubmitEditing: undefined },
 };
 
+function placeholderOf(key: FieldKey, isNew?: boolean): string | undefined {
+	const { example } = FIELDS[key];
+	if (key === "qrId" && isNew) return `Automatic: ${upcomingQrId(ledger).qrId}`;
+	return example && `e.g. ${example}`;
+}
+
+function unitOf(input: Field["input"]): string | undefined {
+	if (input === "amount") return ledger.settings().currencySymbol;
+	return input === "years" ? "years" : undefined;
+}
+
 /** The control that a field's entry in the table asks for. */
-export function DeviceFieldInput({
+export const DeviceFieldInput = memo(function DeviceFieldInput({
 	fieldKey,
 	text,
 	onChange,
-	placeholder,
-	currencySymbol,
-	today,
-	suggest,
-	ref,
-	...frame
+	isNew,
+	problem,
+	note,
+	focusKey,
+	...typing
 }: DeviceFieldInputProps) {
-	const { label, input, example, suggests } = FIELDS[fieldKey];
+	const { label, input, suggests } = FIELDS[fieldKey];
+	const frame = { label, problem, note, revealKey: focusKey };
+	const change = (changed: string) => onChange(fieldKey, changed);
 	// Suggestions outlast the focus: a tap on one, or on the next field, must not land on a shifted form.
 	const [offersValues, setOffersValues] = useState(false);
+	const control = useRef<{ focus(): void }>(null);
+	useEffect(() => {
+		if (focusKey) control.current?.focus();
+	}, [focusKey]);
 
 	if (input === "status")
-		return <StatusControl status={text as Status} onChoose={onChange} />;
+		return <StatusControl status={text as Status} onChoose={change} />;
+	if (input === "kind") {
+		const Picker = isNew ? KindPicker : KindField;
+		return <Picker kind={text as Kind} onChoose={change} />;
+	}
 	if (input === "day") {
 		return (
 			<DayField
 				{...frame}
-				ref={ref}
-				label={label}
+				ref={control}
 				day={text || null}
-				today={today}
-				onChange={(day) => onChange(day ?? "")}
+				today={localDay(ledger.now())}
+				onChange={(day) => change(day ?? "")}
 			/>
 		);
 	}
 
-	const suggestions = suggests && offersValues ? suggest(text) : [];
+	const suggestions =
+		suggests && offersValues
+			? suggestValues(ledger, fieldKey, text, SUGGESTIONS)
+			: [];
 	function pick(value: string) {
 		setOffersValues(false);
-		onChange(value);
+		change(value);
 	}
 	function type(typed: string) {
 		setOffersValues(true);
-		onChange(typed);
+		change(typed);
 	}
 	return (
 		<TextField
 			{...frame}
+			{...typing}
 			{...KEYBOARDS[input]}
-			ref={ref as Ref<TextInput>}
-			label={label}
+			ref={control as Ref<TextInput>}
 			value={text}
 			onChangeText={type}
-			onFocus={() => setOffersValues(true)}
-			placeholder={placeholder ?? (example && `e.g. ${example}`)}
-			unit={
-				input === "amount"
-					? currencySymbol
-					: input === "years"
-						? "years"
-						: undefined
-			}
+			onFocus={suggests && (() => setOffersValues(true))}
+			placeholder={placeholderOf(fieldKey, isNew)}
+			unit={unitOf(input)}
 			below={
 				suggestions.length > 0 && (
 					<ChipStrip>
@@ -113,4 +136,4 @@ export function DeviceFieldInput({
 			}
 		/>
 	);
-}
+});

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { KindIcon } from "@/components/device/KindIcon";
+import { useFactPanels } from "@/components/device/useFactPanels";
 import { AppText } from "@/components/ui/AppText";
+import { TouchArea } from "@/components/ui/Touchable";
 import { colors, space } from "@/constants/theme";
 import type { Device } from "@/domain/device";
 
@@ -9,24 +11,37 @@ type DeviceHeadingProps = { device: Device };
 /** Past this, a name at full size would push the status control below the fold. */
 const LONG_NAME = 40;
 
+/** With the name's own line, this makes a thumb's height. */
+const NAME_REACH = { top: space.medium };
+
 export function DeviceHeading({ device }: DeviceHeadingProps) {
+	const { id, name, qrId, manufacturer, model } = device;
+	const { edit, copy, panel } = useFactPanels(id, "name", name);
 	return (
 		<View style={styles.heading}>
 			<View style={styles.disc}>
 				<KindIcon kind={device.type} />
 			</View>
 			<View style={styles.text}>
-				<AppText
-					role="heading"
-					variant={device.name.length > LONG_NAME ? "strong" : "title"}
-					selectable
-				>
-					{device.name}
+				{/* Not a button, so that it stays the screen's heading. A screen reader renames through Edit. */}
+				<TouchArea hitSlop={NAME_REACH} onPress={edit} onLongPress={copy}>
+					<AppText
+						role="heading"
+						variant={name.length > LONG_NAME ? "strong" : "title"}
+					>
+						{name}
+					</AppText>
+				</TouchArea>
+				<AppText color={colors.onSelected} selectable>
+					{qrId}
 				</AppText>
-				<AppText color={colors.muted} selectable>
-					{device.qrId}
-				</AppText>
+				{(manufacturer ?? model) !== null && (
+					<AppText variant="note" color={colors.muted} numberOfLines={2}>
+						{[manufacturer, model].join(" ").trim()}
+					</AppText>
+				)}
 			</View>
+			{panel}
 		</View>
 	);
 }

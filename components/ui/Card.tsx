@@ -1,13 +1,17 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { colors, RADIUS, space } from "@/constants/theme";
 
-type CardProps = { title?: string; children: ReactNode };
+type CardProps = {
+	title?: string;
+	style?: StyleProp<ViewStyle>;
+	children?: ReactNode;
+};
 
-export function Card({ title, children }: CardProps) {
+export function Card({ title, style, children }: CardProps) {
 	return (
-		<View style={styles.card}>
+		<View style={[styles.card, style]}>
 			{title ? (
 				<AppText role="heading" variant="label" color={colors.link}>
 					{title}

@@ -1,12 +1,9 @@
 import CalendarIcon from "lucide-react-native/icons/calendar";
 import { type Ref, useImperativeHandle, useState } from "react";
-import { Keyboard, StyleSheet } from "react-native";
-import { AppText } from "@/components/ui/AppText";
+import { Keyboard } from "react-native";
 import { DayPicker } from "@/components/ui/DayPicker";
+import { FieldButton } from "@/components/ui/FieldButton";
 import { FieldFrame, type FieldFrameProps } from "@/components/ui/FieldFrame";
-import { Icon } from "@/components/ui/Icon";
-import { Touchable } from "@/components/ui/Touchable";
-import { colors } from "@/constants/theme";
 import { type Day, formatDay } from "@/domain/days";
 
 type DayFieldProps = FieldFrameProps & {
@@ -30,17 +27,15 @@ export function DayField({
 		setPicking(true);
 	}
 	useImperativeHandle(ref, () => ({ focus: openPicker }));
-	const shown = day ? formatDay(day) : "Choose a date";
 	return (
 		<FieldFrame {...frame}>
-			<Touchable
-				label={`${frame.label}, ${shown}`}
+			<FieldButton
+				label={frame.label}
+				value={day && formatDay(day)}
+				placeholder="Choose a date"
+				icon={CalendarIcon}
 				onPress={openPicker}
-				style={styles.button}
-			>
-				<AppText color={day ? colors.text : colors.muted}>{shown}</AppText>
-				<Icon of={CalendarIcon} size="medium" color={colors.muted} />
-			</Touchable>
+			/>
 			{isPicking && (
 				<DayPicker
 					title={frame.label}
@@ -53,13 +48,3 @@ export function DayField({
 		</FieldFrame>
 	);
 }
-
-const styles = StyleSheet.create({
-	button: {
-		flex: 1,
-		flexDirection: "row",
-		alignItems: "center",
-		justifyContent: "space-between",
-		padding: 12,
-	},
-});

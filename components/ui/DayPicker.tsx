@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { MonthStepper } from "@/components/ui/MonthStepper";
 import { Panel } from "@/components/ui/Panel";
+import { SpokenText } from "@/components/ui/SpokenText";
 import { Touchable } from "@/components/ui/Touchable";
 import { colors, RADIUS } from "@/constants/theme";
 import { type Day, firstDayOf, formatDay, monthOf } from "@/domain/days";
@@ -13,6 +14,8 @@ type DayPickerProps = {
 	title: string;
 	day: Day | null;
 	today: Day;
+	/** Why a day cannot be chosen, if it cannot. The picker then says so, and stays open. */
+	problemWith?: (day: Day) => string | undefined;
 	onChoose: (day: Day | null) => void;
 	onClose: () => void;
 };
@@ -21,11 +24,15 @@ export function DayPicker({
 	title,
 	day,
 	today,
+	problemWith,
 	onChoose,
 	onClose,
 }: DayPickerProps) {
 	const [month, setMonth] = useState(monthOf(day ?? today));
+	const [problem, setProblem] = useState<string>();
 	function choose(chosen: Day | null) {
+		const refusal = chosen && problemWith?.(chosen);
+		if (refusal) return setProblem(refusal);
 		onClose();
 		onChoose(chosen);
 	}
@@ -39,6 +46,11 @@ export function DayPicker({
 				)
 			}
 		>
+			{problem !== undefined && (
+				<SpokenText isNews role="alert" variant="note" color={colors.error}>
+					{problem}
+				</SpokenText>
+			)}
 			<MonthStepper month={month} onChange={setMonth} />
 			<Calendar
 				initialDate={firstDayOf(month)}

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import type { TextInputProps } from "react-native";
-import { Button } from "@/components/ui/Button";
-import { Panel } from "@/components/ui/Panel";
+import { SavePanel } from "@/components/ui/SavePanel";
 import { TextField } from "@/components/ui/TextField";
 import { describeFailure } from "@/utils/failure";
 import type { Parsed } from "@/utils/parsed";
@@ -33,7 +32,6 @@ export function EditPanel<Value>({
 }: EditPanelProps<Value>) {
 	const [typed, setTyped] = useState(initial);
 	const [problem, setProblem] = useState<string>();
-	const [isLeaving, setLeaving] = useState(false);
 
 	function save() {
 		const parsed = parse(typed);
@@ -51,24 +49,13 @@ export function EditPanel<Value>({
 		setProblem(undefined);
 	}
 
-	if (isLeaving) {
-		return (
-			<Panel
-				key="leaving"
-				title="Discard your change?"
-				message="What you typed has not been saved."
-				closeLabel="Keep editing"
-				onClose={() => setLeaving(false)}
-				action={<Button tone="danger" label="Discard" onPress={onClose} />}
-			/>
-		);
-	}
 	return (
-		<Panel
+		<SavePanel
 			title={title}
 			message={message}
-			onClose={typed === initial ? onClose : () => setLeaving(true)}
-			action={<Button label="Save" onPress={save} />}
+			isChanged={typed !== initial}
+			onSave={save}
+			onClose={onClose}
 		>
 			{/* Uncontrolled: a portal redraws a moment late, which would move the cursor. */}
 			<TextField
@@ -80,6 +67,6 @@ export function EditPanel<Value>({
 				onChangeText={edit}
 				onSubmitEditing={save}
 			/>
-		</Panel>
+		</SavePanel>
 	);
 }

@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { Touchable } from "@/components/ui/Touchable";
 import { colors, space } from "@/constants/theme";
 
 type FactProps = { label: string; value: string | null };
@@ -19,12 +20,63 @@ export const Fact = memo(function Fact({ label, value }: FactProps) {
 	);
 });
 
+type FactButtonProps = {
+	label?: string;
+	value: string | null;
+	/** Stands where there is no value, and says what a tap does. */
+	invitation: string;
+	/** The card's heading says what it is. */
+	hidesLabel?: boolean;
+	onPress: () => void;
+	onCopy?: () => void;
+};
+
+const COPY_ACTION = [{ name: "longpress", label: "Copy" }];
+
+/** A fact that a tap changes. */
+export function FactButton({
+	label,
+	value,
+	invitation,
+	hidesLabel,
+	onPress,
+	onCopy,
+}: FactButtonProps) {
+	const shown = value ?? invitation;
+	return (
+		<Touchable
+			label={label ? `${label}, ${shown}` : shown}
+			accessibilityActions={onCopy && COPY_ACTION}
+			onAccessibilityAction={onCopy}
+			onPress={onPress}
+			onLongPress={onCopy}
+			style={[styles.fact, styles.button]}
+		>
+			{label !== undefined && !hidesLabel && (
+				<AppText variant="note" color={colors.muted}>
+					{label}
+				</AppText>
+			)}
+			<AppText color={value === null ? colors.link : undefined}>
+				{shown}
+			</AppText>
+		</Touchable>
+	);
+}
+
 const styles = StyleSheet.create({
 	fact: {
 		flexDirection: "row",
 		flexWrap: "wrap",
 		alignItems: "center",
+		alignContent: "center",
 		justifyContent: "space-between",
 		columnGap: space.medium,
+	},
+	// It takes up its card's gap, so that rows of a thumb's height touch.
+	button: {
+		minHeight: 44,
+		marginVertical: -space.hair,
+		paddingVertical: space.hair,
 	},
 });

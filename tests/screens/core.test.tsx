@@ -35,6 +35,7 @@ test("a duplicate QR ID blocks saving, and names its holder", async () => {
 	await openApp(withTwo);
 	await tap("Add");
 	await type("Name", "Copy");
+	await tap(/^More fields/);
 	await type("QR ID", "eq-000002");
 	await tap("Save");
 	expect(

@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import CopyPlus from "lucide-react-native/icons/copy-plus";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import { useState } from "react";
+import { View } from "react-native";
+import { saveEdit } from "@/components/device/saveDevice";
+import { ActionRow } from "@/components/ui/ActionRow";
+import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
+import { ledger } from "@/config/ledger";
+import { STATUS_LOOKS } from "@/constants/looks";
+import type { ScreenProps } from "@/constants/routes";
+import { colors } from "@/constants/theme";
+import { type Device, isActive } from "@/domain/device";
+import { deleteDevice } from "@/services/ledger/devices";
+import { tryOrReport } from "@/stores/toast";
+import { doWithUndo } from "@/stores/undo";
+
+type DeviceActionsProps = { device: Device };
+
+export function DeviceActions({ device }: DeviceActionsProps) {
+	const navigation = useNavigation<ScreenProps<"DeviceDetail">["navigation"]>();
+	const [isDeleting, setDeleting] = useState(false);
+	return (
+		<View>
+			<ActionRow
+				label="Add another like this"
+				icon={CopyPlus}
+				onPress={() =>
+					navigation.navigate("DeviceForm", { likeDeviceId: device.id })
+				}
+			/>
+			<ActionRow
+				label="Delete"
+				icon={Trash2}
+				color={colors.error}
+				onPress={() => setDeleting(true)}
+			/>
+			{isDeleting && (
+				<DeletePanel device={device} onClose={() => setDeleting(false)} />
+			)}
+		</View>
+	);
+}
+
+function DeletePanel({
+	device,
+	onClose,
+}: DeviceActionsProps & { onClose: () => void }) {
+	const remove = () =>
+		doWithUndo(
+			() => deleteDevice(ledger, device.id),
+			() => `Deleted ${device.name}`,
+		);
+	function discard() {
+		onClose();
+		tryOrReport(() => saveEdit(device.id, { status: "Discarded" }));
+	}
+	return (
+		<ConfirmPanel
+			title={`Delete ${device.name}?`}
+			message="Its record, history and photos are removed. It also leaves past book values, as if it had never been bought."
+			confirmLabel="Delete"
+			onConfirm={remove}
+			onClose={onClose}
+		>
+			{isActive(device) && (
+				<ActionRow
+					label="Discard instead"
+					caption="Keeps the record, and past book values"
+					icon={STATUS_LOOKS.Discarded.icon}
+					color={colors.link}
+					onPress={discard}
+				/>
+			)}
+		</ConfirmPanel>
+	);
+}

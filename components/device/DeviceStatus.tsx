@@ -1,0 +1,50 @@
+import { StyleSheet, View } from "react-native";
+import { DeviceFact } from "@/components/device/DeviceFact";
+import { StatusControl } from "@/components/device/StatusControl";
+import { saveEdit } from "@/components/device/saveDevice";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { colors, space } from "@/constants/theme";
+import { formatDay, localDay } from "@/domain/days";
+import { STATUS_LABELS } from "@/domain/statuses";
+import { useDevice } from "@/hooks/useLedger";
+import { tryOrReport } from "@/stores/toast";
+
+type DeviceStatusProps = { deviceId: string };
+
+/** The status, which one tap saves, and since when it holds. */
+export function DeviceStatus({ deviceId }: DeviceStatusProps) {
+	const device = useDevice(deviceId);
+	if (!device) return null;
+	const { status, statusSince, discardedOn } = device;
+	return (
+		<View style={styles.status}>
+			<StatusControl
+				status={status}
+				onChoose={(chosen) =>
+					tryOrReport(() => saveEdit(deviceId, { status: chosen }))
+				}
+			/>
+			{status === "Discarded" ? (
+				<Card style={styles.discard}>
+					<DeviceFact
+						deviceId={deviceId}
+						fieldKey="discardedOn"
+						value={discardedOn && formatDay(discardedOn)}
+					/>
+				</Card>
+			) : (
+				statusSince !== null && (
+					<AppText variant="note" color={colors.muted} centered>
+						{`${STATUS_LABELS[status]} since ${formatDay(localDay(new Date(statusSince)))}`}
+					</AppText>
+				)
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	status: { gap: space.small },
+	discard: { paddingVertical: space.small },
+});

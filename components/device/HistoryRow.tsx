@@ -1,0 +1,37 @@
+import { memo } from "react";
+import { type StyleProp, View, type ViewStyle } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { colors } from "@/constants/theme";
+import { formatMoment } from "@/domain/days";
+import type { HistoryEntry } from "@/domain/history";
+import { showChanges, WAY_LABELS } from "@/domain/historyText";
+import type { Currency } from "@/domain/money";
+import { dotted } from "@/utils/text";
+
+type HistoryRowProps = {
+	entry: HistoryEntry;
+	currency: Currency;
+	/** Long text is cut to this many lines for each field. */
+	lines?: number;
+	style?: StyleProp<ViewStyle>;
+};
+
+export const HistoryRow = memo(function HistoryRow({
+	entry,
+	currency,
+	lines,
+	style,
+}: HistoryRowProps) {
+	return (
+		<View accessible style={style}>
+			{showChanges(entry, currency).map(({ label, from, to }) => (
+				<AppText key={label} numberOfLines={lines}>
+					{`${label}: ${from} → ${to}`}
+				</AppText>
+			))}
+			<AppText variant="caption" color={colors.muted}>
+				{dotted(formatMoment(entry.at), WAY_LABELS[entry.way])}
+			</AppText>
+		</View>
+	);
+});

@@ -1,0 +1,36 @@
+import { ledger } from "@/config/ledger";
+import type { Device, DeviceFields } from "@/domain/device";
+import {
+	FIELDS,
+	type FieldKey,
+	labelInSentence,
+	showField,
+} from "@/domain/fields";
+import { editDevice } from "@/services/ledger/devices";
+import { recordAct } from "@/services/ledger/undo";
+import { offerUndo } from "@/stores/undo";
+
+function describeEdit(device: Device, keys: FieldKey[]): string {
+	const [key, another] = keys;
+	if (!key || another || key === "name" || FIELDS[key].input === "paragraph")
+		return `Saved ${device.name}`;
+	const value = showField(device, key, ledger.settings());
+	if (key === "status") return `${device.name} is now ${value}`;
+	return `${device.name}: ${labelInSentence(key)} ${value === null ? "cleared" : `is now ${value}`}`;
+}
+
+/** Unlike `doWithUndo`, it throws, so that a panel can show the failure beside the text that it keeps. */
+export function saveWithUndo(
+	write: () => Device,
+	describe: (device: Device) => string,
+): Device {
+	const { result, undo } = recordAct(ledger, write);
+	if (undo) offerUndo(describe(result), undo);
+	return result;
+}
+
+export const saveEdit = (deviceId: string, fields: Partial<DeviceFields>) =>
+	saveWithUndo(
+		() => editDevice(ledger, deviceId, fields),
+		(device) => describeEdit(device, Object.keys(fields) as FieldKey[]),
+	);

@@ -1,0 +1,102 @@
+import mapValues from "lodash/mapValues";
+import { formatDay } from "@/domain/days";
+import {
+	type Device,
+	type DeviceInput,
+	isDiscardedBeforePurchase,
+} from "@/domain/device";
+import { type Draft, parseDraft } from "@/domain/draft";
+import { FIELD_KEYS, FIELDS, hasField, labelInSentence } from "@/domain/fields";
+import { counterAfter, nextQrId, qrKey } from "@/domain/qrId";
+import { qrIdConflict } from "@/services/ledger/devices";
+import { otherHolder } from "@/services/ledger/knownValues";
+import type { Ledger } from "@/services/ledger/ledger";
+
+export type Reviewed = {
+	/** The typed fields that read well. */
+	input: Partial<DeviceInput>;
+	/** The device as it would be saved. A field that does not read is blank. */
+	preview: DeviceInput;
+	/** These block saving. */
+	problems: Partial<Draft>;
+	/** These do not. */
+	notes: Partial<Draft>;
+};
+
+/** The refusal goes to the date that was typed: stored dates that are out of order block nothing else. */
+function datesOutOfOrder(
+	typed: Partial<DeviceInput>,
+	device: DeviceInput,
+): Partial<Draft> {
+	const { status, purchaseDate, discardedOn } = device;
+	if (!hasField(status, "discardedOn") || !isDiscardedBeforePurchase(device))
+		return {};
+	if (typed.discardedOn)
+		return {
+			discardedOn: `Choose a day on or after the purchase, ${formatDay(String(purchaseDate))}.`,
+		};
+	return typed.purchaseDate
+		? {
+				purchaseDate: `Choose a day on or before the discard, ${formatDay(String(discardedOn))}.`,
+			}
+		: {};
+}
+
+function noteOnQrId(ledger: Ledger, qrId: string, editing?: Device) {
+	const settings = ledger.settings();
+	const lastQrSeq = counterAfter(settings, qrId);
+	const notes: string[] = [];
+	if (editing && qrKey(qrId) !== qrKey(editing.qrId))
+		notes.push(`The printed label ${editing.qrId} will stop working.`);
+	if (lastQrSeq > settings.lastQrSeq) {
+		const next = nextQrId(
+			{ ...settings, lastQrSeq },
+			(taken) => ledger.index.byQrId(taken) !== undefined,
+		);
+		notes.push(
+			`This raises the counter: the next automatic ID will be ${next.qrId}. If that is on a printed sticker, change the prefix in Settings.`,
+		);
+	}
+	return notes.join(" ") || undefined;
+}
+
+function notesOn(
+	ledger: Ledger,
+	input: Partial<DeviceInput>,
+	editing?: Device,
+): Partial<Draft> {
+	const notes: Partial<Draft> = {};
+	if (input.qrId) notes.qrId = noteOnQrId(ledger, input.qrId, editing);
+	for (const key of FIELD_KEYS) {
+		const value = FIELDS[key].identifies && input[key];
+		const holder =
+			value && otherHolder(ledger, key, String(value), editing?.id);
+		if (holder)
+			notes[key] = `${holder.name} has the same ${labelInSentence(key)}.`;
+	}
+	return notes;
+}
+
+/** Holds what was typed, in the form or in one fact's panel, against the rules and the ledger. */
+export function reviewDraft(
+	ledger: Ledger,
+	typed: Partial<Draft>,
+	start: DeviceInput,
+	editing?: Device,
+): Reviewed {
+	const { input, problems } = parseDraft(typed, ledger.settings());
+	const preview = {
+		...start,
+		...mapValues(problems, () => null),
+		...input,
+	} as DeviceInput;
+	const conflict = input.qrId && qrIdConflict(ledger, input.qrId, editing?.id);
+	if (conflict) problems.qrId = conflict;
+	if (editing && input.qrId === null) problems.qrId = "Enter a QR ID.";
+	return {
+		input,
+		preview,
+		problems: { ...problems, ...datesOutOfOrder(input, preview) },
+		notes: notesOn(ledger, input, editing),
+	};
+}
