@@ -7,6 +7,7 @@ import AddSeveralScreen from "@/app/add-several";
 import BookValueScreen from "@/app/book-value";
 import DeviceDetailScreen from "@/app/device-detail";
 import DeviceFormScreen from "@/app/device-form";
+import DeviceHistoryScreen from "@/app/device-history";
 import DeviceListScreen from "@/app/device-list";
 import ImportExportScreen from "@/app/import-export";
 import InventoryScreen from "@/app/inventory";
@@ -77,6 +78,10 @@ export default function Navigator() {
 						<Stack.Screen name="Tabs" component={Tabs} />
 						<Stack.Screen name="Scanner" component={ScannerScreen} />
 						<Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
+						<Stack.Screen
+							name="DeviceHistory"
+							component={DeviceHistoryScreen}
+						/>
 						<Stack.Screen name="DeviceForm" component={DeviceFormScreen} />
 						<Stack.Screen name="AddSeveral" component={AddSeveralScreen} />
 						<Stack.Screen name="RoundScanner" component={RoundScannerScreen} />

@@ -15,6 +15,7 @@ export type StackRoutes = {
 	Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 	Scanner: undefined;
 	DeviceDetail: { deviceId: string };
+	DeviceHistory: { deviceId: string };
 	DeviceForm: {
 		/** The device to edit. Without it, the form adds one. */
 		deviceId?: string;
