@@ -7,6 +7,7 @@ import { useDeviceForm } from "@/components/device/useDeviceForm";
 import { useLeaveGuard } from "@/components/device/useLeaveGuard";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Card } from "@/components/ui/Card";
 import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { Fact } from "@/components/ui/Fact";
@@ -60,14 +61,24 @@ export default function DeviceFormScreen({
 	);
 	const isSaved = useRef(false);
 
-	function save() {
+	/** Where it is not, this goes to the first field that needs mending. */
+	function isValid(): boolean {
 		const refused = form.validate();
 		const first = [...leading, ...others].find((key) => refused.includes(key));
-		if (first) {
-			if (others.some((key) => refused.includes(key))) setShowsAll(true);
-			setFocus({ key: first });
-			return;
-		}
+		if (others.some((key) => refused.includes(key))) setShowsAll(true);
+		if (first) setFocus({ key: first });
+		return first === undefined;
+	}
+
+	function addSeveral() {
+		if (!isValid()) return;
+		guard.leaveBy(() =>
+			navigation.replace("AddSeveral", { first: form.preview, isTyped: true }),
+		);
+	}
+
+	function save() {
+		if (!isValid()) return;
 		const device = !isSaved.current && tryOrReport(form.write);
 		if (!device) return;
 		isSaved.current = true;
@@ -98,7 +109,12 @@ export default function DeviceFormScreen({
 			onBack={navigation.goBack}
 			footer={
 				<KeyboardStickyView offset={{ opened: insets.bottom }}>
-					<Button label="Save" onPress={save} />
+					<ButtonRow>
+						{!editing && !params.seenInRound && (
+							<Button tone="plain" label="Add several" onPress={addSeveral} />
+						)}
+						<Button label="Save" onPress={save} />
+					</ButtonRow>
 				</KeyboardStickyView>
 			}
 		>

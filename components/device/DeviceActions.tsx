@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import CopyPlus from "lucide-react-native/icons/copy-plus";
+import PackagePlus from "lucide-react-native/icons/package-plus";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 import { View } from "react-native";
@@ -10,7 +11,7 @@ import { ledger } from "@/config/ledger";
 import { STATUS_LOOKS } from "@/constants/looks";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
-import { type Device, isActive } from "@/domain/device";
+import { anotherLike, type Device, isActive } from "@/domain/device";
 import { deleteDevice } from "@/services/ledger/devices";
 import { tryOrReport } from "@/stores/toast";
 import { doWithUndo } from "@/stores/undo";
@@ -27,6 +28,15 @@ export function DeviceActions({ device }: DeviceActionsProps) {
 				icon={CopyPlus}
 				onPress={() =>
 					navigation.navigate("DeviceForm", { likeDeviceId: device.id })
+				}
+			/>
+			<ActionRow
+				label="Add several"
+				icon={PackagePlus}
+				onPress={() =>
+					navigation.navigate("AddSeveral", {
+						first: anotherLike(device, ledger.store.list("devices")),
+					})
 				}
 			/>
 			<ActionRow

@@ -3,6 +3,7 @@ import { Platform, type TextInput, type TextInputProps } from "react-native";
 import { KindField } from "@/components/device/KindField";
 import { KindPicker } from "@/components/device/KindPicker";
 import { StatusControl } from "@/components/device/StatusControl";
+import { ScanFieldButton } from "@/components/scan/ScanFieldButton";
 import { Chip, ChipStrip } from "@/components/ui/Chip";
 import { DayField } from "@/components/ui/DayField";
 import { TextField } from "@/components/ui/TextField";
@@ -125,6 +126,7 @@ export const DeviceFieldInput = memo(function DeviceFieldInput({
 			onFocus={suggests && (() => setOffersValues(true))}
 			placeholder={placeholderOf(fieldKey, isNew)}
 			unit={unitOf(input)}
+			trailing={<ScanFieldButton fieldKey={fieldKey} onScan={change} />}
 			below={
 				suggestions.length > 0 && (
 					<ChipStrip>
