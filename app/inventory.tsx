@@ -1,34 +1,28 @@
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
+import History from "lucide-react-native/icons/history";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import { useCallback, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { NewRound } from "@/components/round/NewRound";
+import { OpenRoundLine } from "@/components/round/OpenRoundLine";
 import { PastRounds } from "@/components/round/PastRounds";
-import { RoundProgress } from "@/components/round/RoundProgress";
 import { RoundRooms } from "@/components/round/RoundRooms";
 import { useRoundExport } from "@/components/round/useRound";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Card } from "@/components/ui/Card";
-import { Chip } from "@/components/ui/Chip";
-import { ChipCloud } from "@/components/ui/ChipCloud";
 import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { FormBody } from "@/components/ui/FormBody";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
-import { TextField } from "@/components/ui/TextField";
+import { Touchable } from "@/components/ui/Touchable";
 import { ledger } from "@/config/ledger";
 import type { TabProps } from "@/constants/routes";
-import { colors } from "@/constants/theme";
-import { formatDay } from "@/domain/days";
+import { colors, space, TOUCH_SIZE } from "@/constants/theme";
 import type { Round } from "@/domain/round";
 import { useLedger, useLedgerInFront } from "@/hooks/useLedger";
-import { useToday } from "@/hooks/useToday";
 import { openRound } from "@/services/ledger/roundMembership";
-import {
-	finishRound,
-	openProgress,
-	startRound,
-} from "@/services/ledger/rounds";
+import { finishRound, openProgress } from "@/services/ledger/rounds";
 import { tryOrReport } from "@/stores/toast";
 import { countOf } from "@/utils/text";
 
@@ -36,36 +30,12 @@ type Navigation = Pick<TabProps<"Inventory">, "navigation">;
 
 export default function InventoryScreen({ navigation }: TabProps<"Inventory">) {
 	const round = useLedgerInFront(openRound);
-	return round ? (
-		<OpenRound round={round} navigation={navigation} />
-	) : (
-		<NoRound navigation={navigation} />
-	);
-}
-
-function NoRound({ navigation }: Navigation) {
-	const today = useToday();
-	const [name, setName] = useState<string>();
-	const total = useLedger(({ index }) => index.activeCount());
-	const start = () => tryOrReport(() => startRound(ledger, name ?? ""));
+	if (round)
+		return <OpenRound key={round.id} round={round} navigation={navigation} />;
 	return (
 		<Screen title="Inventory">
 			<FormBody>
-				<Card title="New round">
-					<AppText color={colors.onSelected}>
-						{total === 0
-							? "There are no devices to check yet. Any that you add will join the round."
-							: `There ${total === 1 ? "is" : "are"} ${countOf(total, "device")} to find. You can stop and carry on at any time.`}
-					</AppText>
-					<TextField
-						label="Round name"
-						value={name ?? formatDay(today)}
-						onChangeText={setName}
-						maxLength={100}
-						selectTextOnFocus
-					/>
-					<Button label="Start round" onPress={start} />
-				</Card>
+				<NewRound />
 				<Card title="Past rounds">
 					<PastRounds
 						onOpen={(roundId) =>
@@ -88,8 +58,8 @@ function OpenRound({ round, navigation }: Navigation & { round: Round }) {
 		(deviceId: string) => navigation.navigate("DeviceDetail", { deviceId }),
 		[navigation],
 	);
-	const showResults = () =>
-		navigation.navigate("RoundResults", { roundId: round.id });
+	const showResults = (isJustFinished?: boolean) =>
+		navigation.navigate("RoundResults", { roundId: round.id, isJustFinished });
 	const left = total - checked;
 
 	return (
@@ -104,33 +74,39 @@ function OpenRound({ round, navigation }: Navigation & { round: Round }) {
 				/>
 			}
 			footer={
-				<ButtonRow>
-					<Button
-						tone="plain"
+				<View style={styles.footer}>
+					<Touchable
 						label="Finish round"
 						onPress={() => setFinishing(true)}
-					/>
-					<Button
-						label="Scan"
-						icon={ScanLine}
-						onPress={() => navigation.navigate("RoundScanner")}
-					/>
-				</ButtonRow>
+						style={styles.finish}
+					>
+						<AppText variant="label" color={colors.link}>
+							Finish round
+						</AppText>
+					</Touchable>
+					<View style={styles.scan}>
+						<Button
+							label="Scan"
+							icon={ScanLine}
+							onPress={() => navigation.navigate("RoundScanner")}
+						/>
+					</View>
+				</View>
 			}
 		>
 			<RoundRooms onOpen={openDevice}>
-				<RoundProgress progress={{ checked, total }}>
-					{round.name}
-				</RoundProgress>
-				<ChipCloud>
-					<Chip label="Results so far" onPress={showResults} />
-					{hasPastRounds && (
-						<Chip
-							label="Past rounds"
-							onPress={() => navigation.navigate("PastRounds")}
-						/>
-					)}
-				</ChipCloud>
+				<OpenRoundLine
+					round={round}
+					progress={{ checked, total }}
+					onResults={() => showResults()}
+				/>
+				{hasPastRounds && (
+					<IconButton
+						label="Past rounds"
+						icon={History}
+						onPress={() => navigation.navigate("PastRounds")}
+					/>
+				)}
 			</RoundRooms>
 			{isFinishing && (
 				<ConfirmPanel
@@ -143,7 +119,7 @@ function OpenRound({ round, navigation }: Navigation & { round: Round }) {
 					tone={left === 0 ? "primary" : "danger"}
 					confirmLabel="Finish round"
 					onConfirm={() =>
-						tryOrReport(() => finishRound(ledger)) && showResults()
+						tryOrReport(() => finishRound(ledger)) && showResults(true)
 					}
 					onClose={() => setFinishing(false)}
 				/>
@@ -151,3 +127,9 @@ function OpenRound({ round, navigation }: Navigation & { round: Round }) {
 		</Screen>
 	);
 }
+
+const styles = StyleSheet.create({
+	footer: { flexDirection: "row", flexWrap: "wrap", columnGap: space.huge },
+	finish: { justifyContent: "center", minHeight: TOUCH_SIZE },
+	scan: { flexGrow: 1, minWidth: "50%" },
+});

@@ -1,66 +1,94 @@
-import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { KindIcon } from "@/components/device/KindIcon";
-import { RoundProgress } from "@/components/round/RoundProgress";
+import { BackupReminder } from "@/components/backup/BackupReminder";
+import { FollowUp } from "@/components/round/FollowUp";
+import { ResultLine } from "@/components/round/ResultLine";
+import { colorOf, ResultsSummary } from "@/components/round/ResultsSummary";
+import { moveWithUndo } from "@/components/round/resultActs";
 import { useOpenGroups } from "@/components/round/useOpenGroups";
-import { useRoundExport } from "@/components/round/useRound";
-import { AppText } from "@/components/ui/AppText";
+import { useLeaveWithout, useRoundExport } from "@/components/round/useRound";
 import { Button } from "@/components/ui/Button";
 import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { GroupedList } from "@/components/ui/GroupedList";
-import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
-import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";
-import { colors, space } from "@/constants/theme";
-import { formatMoment } from "@/domain/days";
 import type { Round } from "@/domain/round";
-import { isFoundElsewhere } from "@/domain/roundResults";
-import { summariseRound } from "@/domain/roundSummary";
-import {
-	deleteFinishedRound,
-	openProgress,
-	resultRows,
-} from "@/services/ledger/rounds";
+import { type Section, summariseRound } from "@/domain/roundSummary";
+import { useLedger, useLedgerInFront } from "@/hooks/useLedger";
+import { deviceToMove } from "@/services/ledger/checks";
+import { deleteFinishedRound, resultRows } from "@/services/ledger/rounds";
 import { showToast, tryOrReport } from "@/stores/toast";
-import { dotted, groupDigits } from "@/utils/text";
+import { groupDigits } from "@/utils/text";
 
-const sectionsOf = (round: Round) =>
-	summariseRound(round, resultRows(ledger, round)).sections.map(
-		({ title, rows }) => ({ title, items: rows }),
-	);
+type Props = ScreenProps<"RoundResults">;
 
-export default function RoundResultsScreen({
-	navigation,
-	route,
-}: ScreenProps<"RoundResults">) {
-	// Nothing on this screen changes a round, so it reads the results once.
-	const [round] = useState(
-		() => ledger.store.get("rounds", route.params.roundId) as Round,
+/** A longer section starts folded, so that it does not hide those below it. */
+const LONGEST_OPEN = 20;
+
+const startsOpen = ({ isException, rows }: Section) =>
+	isException && rows.length <= LONGEST_OPEN;
+
+function moveAll({ title, isException, rows }: Section) {
+	const movable = isException
+		? rows.filter((row) => deviceToMove(ledger, row))
+		: [];
+	return (
+		movable.length > 0 && (
+			<Button
+				tone="plain"
+				label="Move all"
+				aria-label={`Move all, ${title}`}
+				onPress={() => moveWithUndo(movable)}
+			/>
+		)
 	);
-	const [sections] = useState(() => sectionsOf(round));
-	const { isOpen, toggle } = useOpenGroups(false);
-	const [isDeleting, setDeleting] = useState(false);
-	const exporting = useRoundExport();
+}
+
+export default function RoundResultsScreen(props: Props) {
+	const { roundId } = props.route.params;
+	const stored = useLedger(({ store }) => store.get("rounds", roundId));
+	useLeaveWithout(stored);
+	// A deleted round's screen stays as it was while it slides away.
+	const [round] = useState(stored);
+	return round ? <Results {...props} round={round} /> : null;
+}
+
+function Results({ navigation, route, round }: Props & { round: Round }) {
+	const devices = useLedgerInFront(({ store }) => store.list("devices"));
+	const checks = useLedgerInFront(({ store }) => store.list("checks"));
+	const notes = useLedgerInFront(({ store }) => store.list("roundNotes"));
+	// The tables stand for what is read through the ledger, and cannot change a finished round.
+	const changes = useMemo(() => ({}), [devices, checks, notes]);
+	const source = round.finishedAt ?? changes;
+	const summary = useMemo(
+		() => summariseRound(round, resultRows(ledger, round)),
+		[round, source],
+	);
+	const { isOpen: isToggled, toggle } = useOpenGroups(false);
+	const [opened] = useState(() => summary.sections.map(startsOpen));
 	const groups = useMemo(
 		() =>
-			sections.map((section) => ({
-				...section,
-				count: groupDigits(section.items.length),
-				isOpen: isOpen(section.title),
-			})),
-		[sections, isOpen],
+			summary.sections
+				.map((section, place) => ({
+					title: section.title,
+					count: groupDigits(section.rows.length),
+					color: colorOf(section, round),
+					action: moveAll(section),
+					items: section.rows,
+					isOpen: opened[place] !== isToggled(section.title),
+				}))
+				.filter(({ items }) => items.length > 0),
+		[summary, round, opened, isToggled, changes],
 	);
+	const [isDeleting, setDeleting] = useState(false);
+	const exporting = useRoundExport();
 
 	const remove = () =>
 		tryOrReport(() => {
 			deleteFinishedRound(ledger, round.id);
-			navigation.goBack();
 			showToast(`Deleted ${round.name}`);
 		});
 
@@ -79,6 +107,7 @@ export default function RoundResultsScreen({
 			}
 			footer={
 				<Button
+					tone="plain"
 					label="Export round results"
 					icon={FileSpreadsheet}
 					isBusy={exporting.isBusy}
@@ -90,37 +119,19 @@ export default function RoundResultsScreen({
 				groups={groups}
 				onToggle={toggle}
 				header={
-					<View style={styles.header}>
-						<RoundProgress progress={round.progress ?? openProgress(ledger)}>
-							{round.name}
-						</RoundProgress>
-						<AppText variant="caption" color={colors.muted}>
-							{dotted(
-								`Started ${formatMoment(round.startedAt)}`,
-								round.finishedAt &&
-									`Finished ${formatMoment(round.finishedAt)}`,
-							)}
-						</AppText>
-					</View>
+					<ResultsSummary round={round} summary={summary}>
+						{round.finishedAt && <FollowUp round={round} changes={changes} />}
+						{route.params.isJustFinished && <BackupReminder afterRound />}
+					</ResultsSummary>
 				}
 				renderItem={(row) => (
-					<ListRow
-						title={row.name ?? row.qrId}
-						caption={dotted(row.name && row.qrId, row.location, row.user)}
-						detail={dotted(
-							row.foundAt &&
-								(!row.location || isFoundElsewhere(row)) &&
-								`Found in ${row.foundAt}`,
-							row.reason,
-							row.at && formatMoment(row.at),
-						)}
-						icon={
-							row.type ? (
-								<KindIcon kind={row.type} />
-							) : (
-								<Icon of={CircleQuestionMark} color={colors.muted} />
-							)
+					<ResultLine
+						round={round}
+						row={row}
+						onOpen={(deviceId) =>
+							navigation.navigate("DeviceDetail", { deviceId })
 						}
+						onRegister={(qrId) => navigation.navigate("DeviceForm", { qrId })}
 					/>
 				)}
 			/>
@@ -136,7 +147,3 @@ export default function RoundResultsScreen({
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({
-	header: { gap: space.small, paddingBottom: space.small },
-});

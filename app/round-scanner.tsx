@@ -1,10 +1,16 @@
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { LeftInRoom } from "@/components/round/LeftInRoom";
 import { PlacePicker } from "@/components/round/PlacePicker";
 import { RoundCard } from "@/components/round/RoundCard";
 import { RoundProgress } from "@/components/round/RoundProgress";
-import { useOpenProgress, useOpenRound } from "@/components/round/useRound";
+import { UnsavedCard } from "@/components/round/UnsavedCard";
+import {
+	useLeaveWithout,
+	useOpenProgress,
+	useOpenRound,
+} from "@/components/round/useRound";
 import { useRoundScans } from "@/components/round/useRoundScans";
 import { AssignCode } from "@/components/scan/AssignCode";
 import { ScanView } from "@/components/scan/ScanView";
@@ -14,30 +20,33 @@ import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";
 import { colors, RADIUS, space } from "@/constants/theme";
 import { useLedger } from "@/hooks/useLedger";
-import { recordScan } from "@/services/ledger/checks";
+import { asFirstSeen, seeDevice } from "@/services/ledger/checks";
 import { placeIn, useWhereabouts } from "@/stores/whereabouts";
 
 export default function RoundScannerScreen({
 	navigation,
 }: ScreenProps<"RoundScanner">) {
-	const roundId = useOpenRound()?.id;
+	const round = useOpenRound();
+	useLeaveWithout(round);
 	const progress = useOpenProgress();
-	const place = useWhereabouts((whereabouts) => placeIn(roundId, whereabouts));
-	const [isPickingPlace, setPickingPlace] = useState(false);
+	const place = useWhereabouts((it) => placeIn(round?.id, it));
+	const [panel, setPanel] = useState<"place" | "left">();
 	const [assigning, setAssigning] = useState<string>();
-	const { shown, sighting, record, attempt, undo } = useRoundScans();
-	const controls = useScanControls(record);
+	const scans = useRoundScans();
+	const { shown, sighting, attempt } = scans;
+	const controls = useScanControls(scans.record);
+	const closePanel = () => setPanel(undefined);
 
 	// The form checks the device that it registers. Its card then takes the place of the unknown code's.
-	const registeredId = useLedger(({ index, store }) => {
-		const device =
-			shown?.kind === "unknown" ? index.byQrId(shown.code) : undefined;
-		return device && store.get("checks", device.id)?.deviceId;
-	});
+	const registeredId = useLedger(({ index }) =>
+		shown?.kind === "unknown" ? index.byQrId(shown.code)?.id : undefined,
+	);
 	// biome-ignore lint/correctness/useExhaustiveDependencies: only a newly registered device matters
 	useEffect(() => {
 		if (registeredId)
-			attempt(() => ({ kind: "checked", deviceId: registeredId }));
+			attempt(registeredId, () =>
+				asFirstSeen(seeDevice(ledger, registeredId, sighting)),
+			);
 	}, [registeredId]);
 
 	return (
@@ -52,31 +61,45 @@ export default function RoundScannerScreen({
 							label={place ? `In ${place}` : "Set where you are"}
 							icon={MapPin}
 							iconColor={colors.link}
-							onPress={() => setPickingPlace(true)}
+							onPress={() => setPanel("place")}
 						/>
 					</RoundProgress>
 				</View>
 			}
 		>
+			{scans.unsaved.length > 0 && (
+				<UnsavedCard
+					unsaved={scans.unsaved}
+					isBrief={shown !== undefined}
+					onDismiss={scans.forgetUnsaved}
+				/>
+			)}
 			{shown && (
 				<RoundCard
 					shown={shown}
-					sighting={sighting}
-					attempt={attempt}
-					onUndo={undo}
+					scans={scans}
+					place={place}
+					onListLeft={() => setPanel("left")}
 					onRegister={(qrId) =>
 						navigation.navigate("DeviceForm", { qrId, seenInRound: sighting })
 					}
 					onAssign={setAssigning}
 				/>
 			)}
-			{isPickingPlace && (
+			{panel === "place" && (
 				<PlacePicker
 					place={place}
-					onChoose={(chosen) =>
-						useWhereabouts.setState({ roundId, place: chosen })
+					onChoose={scans.setPlace}
+					onClose={closePanel}
+				/>
+			)}
+			{panel === "left" && place && (
+				<LeftInRoom
+					place={place}
+					onOpen={(deviceId) =>
+						navigation.navigate("DeviceDetail", { deviceId })
 					}
-					onClose={() => setPickingPlace(false)}
+					onClose={closePanel}
 				/>
 			)}
 			{assigning !== undefined && (
@@ -84,12 +107,8 @@ export default function RoundScannerScreen({
 					code={assigning}
 					onAssign={(assign) => {
 						setAssigning(undefined);
-						attempt(() =>
-							recordScan(
-								ledger,
-								{ kind: "device", device: assign() },
-								sighting,
-							),
+						attempt(assigning, () =>
+							asFirstSeen(seeDevice(ledger, assign().id, sighting)),
 						);
 					}}
 					onClose={() => setAssigning(undefined)}

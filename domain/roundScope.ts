@@ -65,6 +65,8 @@ export function namesInBrief(names: readonly string[], limit: number): string {
 		: names.join(", ");
 }
 
+export const NAMED_ON_SCREEN = 3;
+
 /** The scope in words. A screen gives a `limit` to the locations named; an export names them all. */
 export function describeScope(scope: Scope | null, limit = Infinity): string {
 	if (!scope) return "All devices";

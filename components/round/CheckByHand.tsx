@@ -1,4 +1,6 @@
+import uniq from "lodash/uniq";
 import { useState } from "react";
+import { changeSelection } from "@/components/list/changeSelection";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { ChipCloud } from "@/components/ui/ChipCloud";
@@ -7,10 +9,15 @@ import { TextField } from "@/components/ui/TextField";
 import { ledger } from "@/config/ledger";
 import type { Device } from "@/domain/device";
 import { DEFAULT_REASON, USUAL_REASONS } from "@/domain/roundResults";
+import { devicesWithIds } from "@/services/ledger/batch";
 import { byHand, checkDevice, uncheckDevice } from "@/services/ledger/checks";
+import { tickOf } from "@/services/ledger/roundMembership";
 import { doWithUndo } from "@/stores/undo";
+import { countOf, dotted } from "@/utils/text";
 
-type CheckByHandProps = { device: Device; onClose: () => void };
+type CheckByHandProps = { deviceIds: string[]; onClose: () => void };
+
+export const awaitsCheck = (device: Device) => tickOf(ledger, device) === false;
 
 export function takeCheckBack(device: Device): void {
 	doWithUndo(
@@ -19,21 +26,31 @@ export function takeCheckBack(device: Device): void {
 	);
 }
 
-export function CheckByHand({ device, onClose }: CheckByHandProps) {
+/** Checks those of the devices that the open round is waiting for, all with one reason. */
+export function CheckByHand({ deviceIds, onClose }: CheckByHandProps) {
 	const [typed, setTyped] = useState("");
-	function check(reason: string) {
+	const [[first, ...others]] = useState(() =>
+		devicesWithIds(ledger, deviceIds).filter(awaitsCheck),
+	);
+	const isOne = first !== undefined && others.length === 0;
+	const subject = isOne ? first.name : countOf(others.length + 1, "device");
+
+	function check(usual?: string) {
 		onClose();
-		doWithUndo(
-			() => checkDevice(ledger, device.id, byHand(reason)),
-			() => `Checked ${device.name}`,
+		const sighting = byHand(dotted(...uniq([usual, typed.trim()])));
+		changeSelection(
+			deviceIds,
+			(device) =>
+				awaitsCheck(device) && checkDevice(ledger, device.id, sighting),
+			() => `Checked ${subject}`,
 		);
 	}
 	return (
 		<Panel
-			title={`Check ${device.name} by hand`}
-			message="The results will show why it was not scanned."
+			title={`Check ${subject} by hand`}
+			message={`The results will show why ${isOne ? "it was" : "they were"} not scanned.`}
 			onClose={onClose}
-			action={<Button label="Mark checked" onPress={() => check(typed)} />}
+			action={<Button label="Mark checked" onPress={() => check()} />}
 		>
 			<ChipCloud>
 				{USUAL_REASONS.map((reason) => (

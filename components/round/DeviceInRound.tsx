@@ -8,9 +8,10 @@ import { Card } from "@/components/ui/Card";
 import { Fact } from "@/components/ui/Fact";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
-import { type Device, isActive } from "@/domain/device";
+import type { Device } from "@/domain/device";
 import { useLedger } from "@/hooks/useLedger";
 import { lastCheckedAt } from "@/services/ledger/lastSeen";
+import { isInRound } from "@/services/ledger/roundMembership";
 import { dotted } from "@/utils/text";
 
 type DeviceInRoundProps = { device: Device };
@@ -21,6 +22,7 @@ export function DeviceInRound({ device }: DeviceInRoundProps) {
 	const hasRounds = useLedger(({ store }) => store.count("rounds") > 0);
 	const round = useOpenRound();
 	const check = useCheck(id);
+	const isCounted = useLedger((ledger) => isInRound(ledger, device));
 	const [isChecking, setChecking] = useState(false);
 	const checkedAt = useLedger((ledger) => lastCheckedAt(ledger, id));
 	if (!hasRounds) return null;
@@ -40,7 +42,7 @@ export function DeviceInRound({ device }: DeviceInRoundProps) {
 					onPress={() => takeCheckBack(device)}
 				/>
 			)}
-			{round && !check && isActive(device) && (
+			{round && !check && isCounted && (
 				<ActionRow
 					label="Mark checked"
 					caption={`Not yet checked in ${round.name}`}
@@ -49,7 +51,7 @@ export function DeviceInRound({ device }: DeviceInRoundProps) {
 				/>
 			)}
 			{isChecking && (
-				<CheckByHand device={device} onClose={() => setChecking(false)} />
+				<CheckByHand deviceIds={[id]} onClose={() => setChecking(false)} />
 			)}
 		</Card>
 	);

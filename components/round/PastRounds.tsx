@@ -6,6 +6,7 @@ import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
+import { describeScope, NAMED_ON_SCREEN } from "@/domain/roundScope";
 import { useLedger } from "@/hooks/useLedger";
 import { finishedRounds } from "@/services/ledger/rounds";
 
@@ -21,11 +22,12 @@ export function PastRounds({ onOpen }: PastRoundsProps) {
 		);
 	return (
 		<View>
-			{rounds.map(({ id, name, finishedAt, progress }) => (
+			{rounds.map(({ id, name, finishedAt, progress, scope }) => (
 				<ListRow
 					key={id}
 					title={name}
 					caption={`Finished ${finishedAt && formatMoment(finishedAt)}`}
+					detail={scope ? describeScope(scope, NAMED_ON_SCREEN) : undefined}
 					icon={<Icon of={ClipboardCheck} color={colors.muted} />}
 					badge={
 						progress

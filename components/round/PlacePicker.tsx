@@ -1,15 +1,12 @@
+import uniqBy from "lodash/uniqBy";
 import { useState } from "react";
-import { Button } from "@/components/ui/Button";
-import { Chip } from "@/components/ui/Chip";
-import { ChipCloud } from "@/components/ui/ChipCloud";
-import { Panel } from "@/components/ui/Panel";
-import { TextField } from "@/components/ui/TextField";
+import { type Pickable, PickPanel } from "@/components/ui/PickPanel";
 import { ledger } from "@/config/ledger";
 import { parseField } from "@/domain/draft";
-import { isSamePlace } from "@/domain/rooms";
+import { placeKey, roomsOf } from "@/domain/rooms";
 import { openRooms } from "@/services/ledger/rounds";
 import { useScanHold } from "@/stores/scanHold";
-import { looseKey } from "@/utils/text";
+import { groupDigits } from "@/utils/text";
 
 type PlacePickerProps = {
 	place: string | null;
@@ -17,61 +14,36 @@ type PlacePickerProps = {
 	onClose: () => void;
 };
 
-const SHOWN_ROOMS = 24;
+/** The round's rooms, then the ledger's others, so that a move does not start a second spelling of one. */
+function placesToOffer(place: string | null): Pickable[] {
+	const inRound = openRooms(ledger).map(({ location, unchecked }) => ({
+		location,
+		count: `${groupDigits(unchecked.length)} left`,
+	}));
+	const others = roomsOf(ledger.store.list("devices")).map(({ location }) => ({
+		location,
+		count: "Not in this round",
+	}));
+	const rooms = uniqBy([...inRound, ...others], ({ location }) =>
+		placeKey(location),
+	).flatMap(({ location, count }) =>
+		location === null ? [] : { value: location, label: location, count },
+	);
+	return place ? [{ value: null, label: "No room" }, ...rooms] : rooms;
+}
 
 export function PlacePicker({ place, onChoose, onClose }: PlacePickerProps) {
 	useScanHold();
-	const [typed, setTyped] = useState("");
-	const [rooms] = useState(() => openRooms(ledger));
-	const { value, problem } = parseField("location", typed, ledger.settings());
-	const offered = rooms.filter(
-		({ location }) =>
-			location !== null && looseKey(location).includes(looseKey(value ?? "")),
-	);
-
-	function choose(chosen: string | null) {
-		onClose();
-		// The ledger's own spelling, so that a move does not start a second name for the room.
-		onChoose(
-			chosen &&
-				(rooms.find(({ location }) => location && isSamePlace(location, chosen))
-					?.location ??
-					chosen),
-		);
-	}
-
+	const [options] = useState(() => placesToOffer(place));
 	return (
-		<Panel
+		<PickPanel
 			title="Where are you?"
 			message="A device that is recorded somewhere else will be flagged."
+			options={options}
+			value={place}
+			parseNew={(typed) => parseField("location", typed, ledger.settings())}
+			onPick={onChoose}
 			onClose={onClose}
-			action={
-				value ? (
-					<Button label="I am here" onPress={() => choose(value)} />
-				) : (
-					place && (
-						<Button tone="plain" label="Clear" onPress={() => choose(null)} />
-					)
-				)
-			}
-		>
-			<TextField
-				label="Location"
-				value={typed}
-				onChangeText={setTyped}
-				problem={problem}
-				autoCapitalize="words"
-			/>
-			<ChipCloud>
-				{offered.slice(0, SHOWN_ROOMS).map(({ location, unchecked }) => (
-					<Chip
-						key={location}
-						label={String(location)}
-						count={`${unchecked.length} left`}
-						onPress={() => choose(location)}
-					/>
-				))}
-			</ChipCloud>
-		</Panel>
+		/>
 	);
 }

@@ -4,33 +4,42 @@ import CheckCheck from "lucide-react-native/icons/check-check";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import CircleX from "lucide-react-native/icons/circle-x";
+import Eye from "lucide-react-native/icons/eye";
 import MapPin from "lucide-react-native/icons/map-pin";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useEffect } from "react";
 import { formatProgress } from "@/components/round/RoundProgress";
+import { dismissStray } from "@/components/round/resultActs";
 import { useCheck } from "@/components/round/useRound";
-import type { ShownScan } from "@/components/round/useRoundScans";
+import {
+	type RoundScans,
+	type ShownScan,
+	seenDeviceOn,
+} from "@/components/round/useRoundScans";
 import { ScanCard, type ScanCardProps } from "@/components/scan/ScanCard";
 import { Button } from "@/components/ui/Button";
 import { ledger } from "@/config/ledger";
 import { KIND_LOOKS } from "@/constants/looks";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
-import type { Sighting } from "@/domain/round";
+import { isSamePlace } from "@/domain/rooms";
 import { isFoundElsewhere } from "@/domain/roundResults";
-import { useDevice } from "@/hooks/useLedger";
-import { moveToWhereFound, returnToRound } from "@/services/ledger/checks";
-import { openProgress } from "@/services/ledger/rounds";
+import { useDevice, useLedger } from "@/hooks/useLedger";
+import {
+	moveToWhereFound,
+	returnToRound,
+	whereFound,
+} from "@/services/ledger/checks";
+import { leftIn, openProgress } from "@/services/ledger/rounds";
 import { announce } from "@/services/platform/announce";
-import { dotted } from "@/utils/text";
+import { dotted, groupDigits } from "@/utils/text";
 
 type RoundCardProps = {
 	shown: ShownScan;
-	sighting: Sighting;
-	/** Runs a button's write, and shows what it returns. */
-	attempt: (write: () => ShownScan) => void;
-	onUndo: (() => void) | undefined;
+	scans: RoundScans;
+	/** Where the user says they are. */
+	place: string | null;
+	onListLeft: () => void;
 	onRegister: (code: string) => void;
 	onAssign: (code: string) => void;
 };
@@ -53,8 +62,8 @@ const LOOKS: Record<
 	},
 	repeat: { verdict: "Already checked", icon: CheckCheck, color: colors.link },
 	outside: {
-		verdict: "Seen, but not in this round",
-		icon: MapPin,
+		verdict: "Also seen, not in this round",
+		icon: Eye,
 		color: colors.onSelected,
 	},
 	undone: {
@@ -78,12 +87,6 @@ const LOOKS: Record<
 		icon: CircleX,
 		color: colors.error,
 	},
-	failed: {
-		verdict: "Not saved",
-		icon: TriangleAlert,
-		color: colors.text,
-		fill: colors.danger,
-	},
 };
 
 /** Keeps the card from growing over the camera. */
@@ -93,18 +96,21 @@ const brief = (text: string | null | undefined) =>
 /** What the last scan of a round did, and what can be done about it. */
 export function RoundCard({
 	shown,
-	sighting,
-	attempt,
-	onUndo,
+	scans,
+	place,
+	onListLeft,
 	onRegister,
 	onAssign,
 }: RoundCardProps) {
 	const deviceId = "deviceId" in shown ? shown.deviceId : "";
 	const device = useDevice(deviceId);
 	const check = useCheck(deviceId);
-	const isElsewhere =
-		device && check && isFoundElsewhere({ ...device, ...check });
-	const canMove = isElsewhere || (check?.foundAt && device?.location === null);
+	const foundAt = useLedger(() => whereFound(ledger, deviceId));
+	const left = useLedger(() => (place ? leftIn(ledger, place) : undefined));
+	const location = device?.location ?? null;
+	const isElsewhere = isFoundElsewhere({ location, foundAt });
+	const room = place ?? foundAt;
+	const canMove = seenDeviceOn(shown) && room && !isSamePlace(room, location);
 	const look =
 		LOOKS[shown.kind === "checked" && isElsewhere ? "elsewhere" : shown.kind];
 
@@ -112,48 +118,45 @@ export function RoundCard({
 	const detail = dotted(
 		shown.kind === "checked" && formatProgress(openProgress(ledger)),
 		shown.kind === "undone" && (check ? "Still checked" : "Not checked"),
-		shown.kind === "failed" && shown.problem,
 		shown.kind === "repeat" && check && formatMoment(check.checkedAt),
 		(shown.kind === "unknown" || shown.kind === "discarded") &&
 			"Noted in the results",
+		check?.method === "Scan" && check.reason,
 		brief(device?.user),
-		isElsewhere
-			? `Recorded in ${brief(device.location)}`
-			: brief(device?.location),
+		location && (canMove || isElsewhere)
+			? `Recorded in ${brief(location)}`
+			: brief(location),
 	);
 	const verdict = shown.kind === "undone" ? shown.verdict : look.verdict;
-	const spoken = dotted(verdict, subject, detail);
+	const leftHere =
+		left === undefined
+			? undefined
+			: `${left === 0 ? "None" : groupDigits(left)} left in this room`;
+	const spoken = dotted(verdict, subject, detail, leftHere);
 	// biome-ignore lint/correctness/useExhaustiveDependencies: each scan is spoken once, even if it reads like the last
 	useEffect(() => announce(spoken), [shown]);
 
-	const after =
-		(
-			kind: "checked" | "repeat",
-			write: (target: typeof ledger, id: string, seen: Sighting) => unknown,
-		) =>
-		() =>
-			attempt(() => {
-				write(ledger, deviceId, sighting);
-				return { kind, deviceId };
-			});
-
 	const buttons = [
-		onUndo && <Button key="undo" tone="plain" label="Undo" onPress={onUndo} />,
+		scans.undo && (
+			<Button key="undo" tone="plain" label="Undo" onPress={scans.undo} />
+		),
 		canMove && (
 			<Button
 				key="move"
-				label="Move here"
-				onPress={after(
-					shown.kind === "repeat" ? "repeat" : "checked",
-					moveToWhereFound,
-				)}
+				tone={isSamePlace(room, foundAt) ? "primary" : "plain"}
+				label={`Move to ${brief(room)}`}
+				onPress={() => scans.seeIn(room, (id) => moveToWhereFound(ledger, id))}
 			/>
 		),
 		shown.kind === "discarded" && (
 			<Button
 				key="return"
 				label="Return to operation"
-				onPress={after("checked", returnToRound)}
+				onPress={() =>
+					scans.attempt(deviceId, () =>
+						returnToRound(ledger, deviceId, scans.sighting),
+					)
+				}
 			/>
 		),
 		shown.kind === "unknown" && (
@@ -171,18 +174,26 @@ export function RoundCard({
 				onPress={() => onAssign(shown.code)}
 			/>
 		),
-		shown.kind === "failed" && (
-			<Button
-				key="retry"
-				tone="plain"
-				label="Try again"
-				onPress={shown.retry}
-			/>
+		leftHere && left !== 0 && shown.kind !== "unknown" && (
+			<Button key="left" tone="plain" label={leftHere} onPress={onListLeft} />
 		),
 	].filter(Boolean);
 
+	function dismiss(code: string) {
+		scans.clearCard();
+		dismissStray(code);
+	}
+
 	return (
-		<ScanCard {...look} verdict={verdict} subject={subject} detail={detail}>
+		<ScanCard
+			{...look}
+			verdict={verdict}
+			subject={subject}
+			detail={dotted(detail, left === 0 && leftHere)}
+			onDismiss={
+				shown.kind === "unknown" ? () => dismiss(shown.code) : undefined
+			}
+		>
 			{buttons.length > 0 && buttons}
 		</ScanCard>
 	);

@@ -1,33 +1,30 @@
 import sumBy from "lodash/sumBy";
 import ChevronsDownUp from "lucide-react-native/icons/chevrons-down-up";
 import ChevronsUpDown from "lucide-react-native/icons/chevrons-up-down";
-import Hand from "lucide-react-native/icons/hand";
-import Undo2 from "lucide-react-native/icons/undo-2";
-import { memo, type ReactNode, useMemo, useState } from "react";
+import Search from "lucide-react-native/icons/search";
+import SearchX from "lucide-react-native/icons/search-x";
+import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { KindIcon } from "@/components/device/KindIcon";
-import { CheckByHand, takeCheckBack } from "@/components/round/CheckByHand";
+import { CheckByHand } from "@/components/round/CheckByHand";
+import { RoundRow } from "@/components/round/RoundRow";
 import { useOpenGroups } from "@/components/round/useOpenGroups";
 import { AppText } from "@/components/ui/AppText";
 import { GroupedList } from "@/components/ui/GroupedList";
 import { IconButton } from "@/components/ui/IconButton";
-import { ListRow } from "@/components/ui/ListRow";
 import { SearchField } from "@/components/ui/SearchField";
 import { Segments } from "@/components/ui/Segments";
 import { ledger } from "@/config/ledger";
 import { colors, space } from "@/constants/theme";
-import { formatMoment } from "@/domain/days";
 import type { Device } from "@/domain/device";
-import type { Check } from "@/domain/round";
-import { isFoundElsewhere } from "@/domain/roundResults";
+import { NO_LOCATION } from "@/domain/rooms";
 import { useLedgerInFront } from "@/hooks/useLedger";
 import { openRooms } from "@/services/ledger/rounds";
-import { dotted, groupDigits } from "@/utils/text";
+import { groupDigits } from "@/utils/text";
 
 type Side = "unchecked" | "checked";
 
 type RoundRoomsProps = {
-	/** Stands above the tabs. */
+	/** Stands above the tabs, in one line with the button that folds the list. */
 	children: ReactNode;
 	onOpen: (deviceId: string) => void;
 };
@@ -35,7 +32,8 @@ type RoundRoomsProps = {
 /** The open round's Checked and Unchecked tabs, room by room. */
 export function RoundRooms({ children, onOpen }: RoundRoomsProps) {
 	const [side, setSide] = useState<Side>("unchecked");
-	const [query, setQuery] = useState("");
+	// Undefined while the search is put away, to leave its room to the rows.
+	const [query, setQuery] = useState<string>();
 	const [checking, setChecking] = useState<Device>();
 	const { areOpen, isOpen, toggle, toggleAll } = useOpenGroups(true);
 
@@ -51,7 +49,7 @@ export function RoundRooms({ children, onOpen }: RoundRoomsProps) {
 			rooms
 				.filter((room) => room[side].length > 0)
 				.map((room) => {
-					const title = room.location ?? "No location";
+					const title = room.location ?? NO_LOCATION;
 					const count = `${groupDigits(room[side].length)} of ${groupDigits(room.checked.length + room.unchecked.length)}`;
 					return {
 						title,
@@ -70,7 +68,7 @@ export function RoundRooms({ children, onOpen }: RoundRoomsProps) {
 	function emptyMessage() {
 		if (query) return "No matches";
 		if (rooms.length === 0)
-			return "This round has no devices. Any that you add or import will join it.";
+			return "This round has no devices. Any that you add or import will join it, if they fit its scope.";
 		return side === "checked"
 			? "Nothing is checked yet. Tap Scan to begin."
 			: "Everything is checked. You can finish the round.";
@@ -83,32 +81,43 @@ export function RoundRooms({ children, onOpen }: RoundRoomsProps) {
 				onToggle={toggle}
 				header={
 					<View style={styles.header}>
-						{children}
-						<Segments
-							label="Devices"
-							role="tab"
-							options={[
-								tab("unchecked", "Unchecked"),
-								tab("checked", "Checked"),
-							]}
-							value={side}
-							onChoose={setSide}
-						/>
-						<View style={styles.tools}>
-							<View style={styles.search}>
-								<SearchField
-									value={query}
-									onChange={setQuery}
-									placeholder="Name, user, location…"
-								/>
-							</View>
+						<View style={styles.line}>
+							{children}
 							<IconButton
 								label={areOpen ? "Show rooms only" : "Show devices"}
 								icon={areOpen ? ChevronsDownUp : ChevronsUpDown}
-								fill={colors.panel}
 								onPress={toggleAll}
 							/>
 						</View>
+						<View style={styles.line}>
+							<View style={styles.tabs}>
+								<Segments
+									label="Devices"
+									role="tab"
+									options={[
+										tab("unchecked", "Unchecked"),
+										tab("checked", "Checked"),
+									]}
+									value={side}
+									onChoose={setSide}
+								/>
+							</View>
+							<IconButton
+								label={
+									query === undefined ? "Search the round" : "Close search"
+								}
+								icon={query === undefined ? Search : SearchX}
+								onPress={() => setQuery(query === undefined ? "" : undefined)}
+							/>
+						</View>
+						{query !== undefined && (
+							<SearchField
+								autoFocus
+								value={query}
+								onChange={setQuery}
+								placeholder="Name, user, location…"
+							/>
+						)}
 					</View>
 				}
 				empty={
@@ -117,7 +126,7 @@ export function RoundRooms({ children, onOpen }: RoundRoomsProps) {
 					</AppText>
 				}
 				renderItem={(device) => (
-					<Row
+					<RoundRow
 						device={device}
 						check={ledger.store.get("checks", device.id)}
 						onOpen={onOpen}
@@ -126,57 +135,19 @@ export function RoundRooms({ children, onOpen }: RoundRoomsProps) {
 				)}
 			/>
 			{checking && (
-				<CheckByHand device={checking} onClose={() => setChecking(undefined)} />
+				<CheckByHand
+					deviceIds={[checking.id]}
+					onClose={() => setChecking(undefined)}
+				/>
 			)}
 		</>
 	);
 }
 
-type RowProps = Pick<RoundRoomsProps, "onOpen"> & {
-	device: Device;
-	check: Check | undefined;
-	onCheck: (device: Device) => void;
-};
-
-const Row = memo(function Row({ device, check, onOpen, onCheck }: RowProps) {
-	return (
-		<ListRow
-			title={device.name}
-			caption={
-				check
-					? dotted(
-							isFoundElsewhere({ ...device, ...check }) &&
-								`Found in ${check.foundAt}`,
-							check.method === "Manual" && `By hand: ${check.reason}`,
-							formatMoment(check.checkedAt),
-						)
-					: dotted(device.qrId, device.user)
-			}
-			icon={<KindIcon kind={device.type} />}
-			action={
-				check ? (
-					<IconButton
-						label={`Uncheck ${device.name}`}
-						icon={Undo2}
-						onPress={() => takeCheckBack(device)}
-					/>
-				) : (
-					<IconButton
-						label={`Check ${device.name} by hand`}
-						icon={Hand}
-						fill={colors.panel}
-						onPress={() => onCheck(device)}
-					/>
-				)
-			}
-			onPress={() => onOpen(device.id)}
-		/>
-	);
-});
-
 const styles = StyleSheet.create({
-	header: { gap: 12, paddingBottom: space.hair },
-	tools: { flexDirection: "row", alignItems: "center", gap: space.small },
-	search: { flex: 1 },
+	header: { gap: space.small },
+	// The icons' own padding reaches into the gutter.
+	line: { flexDirection: "row", alignItems: "center", marginRight: -12 },
+	tabs: { flex: 1, marginRight: space.hair },
 	empty: { paddingVertical: space.huge },
 });

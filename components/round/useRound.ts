@@ -1,11 +1,15 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { ledger } from "@/config/ledger";
+import type { ScreenProps } from "@/constants/routes";
 import type { Progress, Round } from "@/domain/round";
 import { shareSheet } from "@/hooks/shareSheet";
 import { useJob } from "@/hooks/useJob";
 import { useLedger } from "@/hooks/useLedger";
 import { openRound } from "@/services/ledger/roundMembership";
 import { openProgress, resultRows } from "@/services/ledger/rounds";
-import { roundSheet } from "@/services/reports/roundSheet";
+import { roundSheets } from "@/services/reports/roundSheet";
+import { doWithUndo } from "@/stores/undo";
 
 export const useOpenRound = () => useLedger(openRound);
 
@@ -19,6 +23,28 @@ export function useOpenProgress(): Progress {
 	};
 }
 
+/** Starts a round, with Undo. Gives whether it did. */
+export const startWithUndo = (start: () => Round): boolean =>
+	doWithUndo(start, ({ name }) => `Started ${name}`) !== undefined;
+
+const useStack = () => useNavigation<ScreenProps<"Tabs">["navigation"]>();
+
+/** Gives the function that leads to the open round, from any screen. */
+export function useShowRound(): () => void {
+	const navigation = useStack();
+	return () =>
+		navigation.navigate("Tabs", { screen: "Inventory" }, { pop: true });
+}
+
+/** Closes a round's screen once the round is gone, as when its start is undone. */
+export function useLeaveWithout(round: Round | undefined): void {
+	const navigation = useStack();
+	const mustLeave = useIsFocused() && !round;
+	useEffect(() => {
+		if (mustLeave) navigation.goBack();
+	}, [mustLeave, navigation]);
+}
+
 export function useRoundExport() {
 	const { isBusy, run } = useJob();
 	return {
@@ -26,7 +52,7 @@ export function useRoundExport() {
 		share: (round: Round) =>
 			run(() =>
 				shareSheet(`Round ${round.name}`, () =>
-					roundSheet(round, resultRows(ledger, round)),
+					roundSheets(round, resultRows(ledger, round)),
 				),
 			),
 	};

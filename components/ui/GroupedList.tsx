@@ -1,16 +1,20 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { type ReactElement, useMemo } from "react";
-import { StyleSheet } from "react-native";
+import { type ReactElement, type ReactNode, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { RowList } from "@/components/ui/RowList";
 import { Touchable } from "@/components/ui/Touchable";
 import { useAfterPaint } from "@/components/ui/useAfterPaint";
-import { colors, space, TOUCH_SIZE } from "@/constants/theme";
+import { colors, space } from "@/constants/theme";
 
 type Group<Item> = {
 	title: string;
+	/** Makes the heading stand out. */
+	color?: string;
+	/** A control beside the heading. */
+	action?: ReactNode;
 	count: string;
 	items: readonly Item[];
 	isOpen: boolean;
@@ -64,45 +68,67 @@ export function GroupedList<Item extends object>({
 			ListHeaderComponent={header}
 			ListEmptyComponent={empty}
 			renderItem={({ item: { group, item } }) =>
-				item ? (
-					renderItem(item)
-				) : (
-					<Touchable
-						label={`${group.title}, ${group.count}`}
-						aria-expanded={group.isOpen}
-						onPress={() => onToggle(group.title)}
-						style={styles.heading}
-					>
-						<Icon
-							of={group.isOpen ? ChevronDown : ChevronRight}
-							size="medium"
-							color={colors.link}
-						/>
-						<AppText variant="label" numberOfLines={2} style={styles.title}>
-							{group.title}
-						</AppText>
-						<AppText
-							style={styles.count}
-							variant="note"
-							color={colors.onSelected}
-							tabular
-						>
-							{group.count}
-						</AppText>
-					</Touchable>
-				)
+				item ? renderItem(item) : <Heading group={group} onToggle={onToggle} />
 			}
 		/>
 	);
 }
 
+type HeadingProps = {
+	group: Group<unknown>;
+	onToggle: (title: string) => void;
+};
+
+function Heading({ group, onToggle }: HeadingProps) {
+	return (
+		<View style={styles.line}>
+			<Touchable
+				label={`${group.title}, ${group.count}`}
+				aria-expanded={group.isOpen}
+				onPress={() => onToggle(group.title)}
+				style={styles.heading}
+			>
+				<Icon
+					of={group.isOpen ? ChevronDown : ChevronRight}
+					size="medium"
+					color={group.color ?? colors.link}
+				/>
+				<AppText
+					variant="label"
+					color={group.color}
+					numberOfLines={2}
+					style={styles.title}
+				>
+					{group.title}
+				</AppText>
+				<AppText
+					style={styles.count}
+					variant="note"
+					color={group.color ?? colors.onSelected}
+					tabular
+				>
+					{group.count}
+				</AppText>
+			</Touchable>
+			{group.action}
+		</View>
+	);
+}
+
 const styles = StyleSheet.create({
+	line: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		gap: space.small,
+		marginTop: space.small,
+	},
 	heading: {
+		flexGrow: 1,
+		flexBasis: "55%",
 		flexDirection: "row",
 		alignItems: "center",
 		gap: space.small,
-		minHeight: TOUCH_SIZE,
-		marginTop: space.small,
+		minHeight: 44,
 		paddingHorizontal: 12,
 		borderRadius: 12,
 		backgroundColor: colors.card,

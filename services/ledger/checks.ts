@@ -2,7 +2,11 @@ import { type Device, type DeviceInput, isActive } from "@/domain/device";
 import { qrKey } from "@/domain/qrId";
 import { isSamePlace } from "@/domain/rooms";
 import type { ResultRow, Sighting } from "@/domain/round";
-import { DEFAULT_REASON, isFoundElsewhere } from "@/domain/roundResults";
+import {
+	DEFAULT_REASON,
+	isCheckedRow,
+	isFoundElsewhere,
+} from "@/domain/roundResults";
 import type { Scan } from "@/domain/scan";
 import {
 	addDevice,
@@ -90,6 +94,10 @@ export function recordScan(
 	return scan;
 }
 
+/** For a device that the same act has brought into the round, and checked for the label seen before. */
+export const asFirstSeen = (scan: RoundScan): RoundScan =>
+	scan.kind === "repeat" ? { ...scan, kind: "checked" } : scan;
+
 export function dismissCode(ledger: Ledger, code: string): void {
 	ledger.store.delete("roundNotes", noteId("UnknownSeen", qrKey(code)));
 }
@@ -98,10 +106,10 @@ export function returnToRound(
 	ledger: Ledger,
 	deviceId: string,
 	sighting: Sighting,
-): void {
-	ledger.store.transaction(() => {
+): RoundScan {
+	return ledger.store.transaction(() => {
 		editDevice(ledger, deviceId, { status: "InOperation" }, "round");
-		seeDevice(ledger, deviceId, sighting);
+		return asFirstSeen(seeDevice(ledger, deviceId, sighting));
 	});
 }
 
@@ -118,12 +126,24 @@ export function registerInRound(
 	});
 }
 
+const lastSightingOf = (ledger: Ledger, deviceId: string) =>
+	ledger.store.get("checks", deviceId) ??
+	noteOn(ledger, "AlsoSeen", deviceId)?.row;
+
 /** The room where the open round saw the device. */
-export function whereFound(ledger: Ledger, deviceId: string): string | null {
-	const seen =
-		ledger.store.get("checks", deviceId) ??
-		noteOn(ledger, "AlsoSeen", deviceId)?.row;
-	return seen?.foundAt ?? null;
+export const whereFound = (ledger: Ledger, deviceId: string) =>
+	lastSightingOf(ledger, deviceId)?.foundAt ?? null;
+
+/** Whether the device was seen somewhere other than its record says, or in no named room. */
+export function isPlaceInDoubt(ledger: Ledger, deviceId: string): boolean {
+	const foundAt = whereFound(ledger, deviceId);
+	const device = ledger.store.get("devices", deviceId);
+	const isSeen = lastSightingOf(ledger, deviceId) !== undefined;
+	return (
+		isSeen &&
+		device !== undefined &&
+		(foundAt === null || !isSamePlace(foundAt, device.location))
+	);
 }
 
 export function moveToWhereFound(ledger: Ledger, deviceId: string): void {
@@ -137,6 +157,7 @@ export function deviceToMove(
 	row: ResultRow,
 ): Device | undefined {
 	if (row.deviceId === null || !isFoundElsewhere(row)) return undefined;
+	if (!isCheckedRow(row) && row.outcome !== "AlsoSeen") return undefined;
 	const device = store.get("devices", row.deviceId);
 	return device &&
 		isActive(device) &&

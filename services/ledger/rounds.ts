@@ -60,21 +60,22 @@ export function devicesInScope({ store }: Ledger, scope: Scope | null) {
 export const countable = ({ store }: Ledger, deviceIds: readonly string[]) =>
 	deviceIds.filter((id) => isActive(store.get("devices", id)));
 
-/** The devices that a finished round did not find, which are still in use and have not turned up. */
-export function stillMissing(ledger: Ledger, round: Round): string[] {
-	const missing = resultRows(ledger, round).flatMap(({ outcome, deviceId }) =>
-		outcome === "NotFound" && deviceId ? deviceId : [],
+/** Of the devices that a finished round did not find: how many have turned up, and which are still to be chased. */
+export function missingSince(ledger: Ledger, round: Round) {
+	const [found, lost] = partition(
+		resultRows(ledger, round).flatMap(({ outcome, deviceId }) =>
+			outcome === "NotFound" && deviceId ? deviceId : [],
+		),
+		(id) => turnedUpAt(ledger, round, id),
 	);
-	return countable(ledger, missing).filter(
-		(id) => !turnedUpAt(ledger, round, id),
-	);
+	return { turnedUp: found.length, stillMissing: countable(ledger, lost) };
 }
 
 export function startFollowUp(ledger: Ledger, round: Round): Round {
 	return startRound(
 		ledger,
 		`Follow-up ${todayInWords(ledger)}`,
-		chosenScope(stillMissing(ledger, round), round.name),
+		chosenScope(missingSince(ledger, round).stillMissing, round.name),
 	);
 }
 

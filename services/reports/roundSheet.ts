@@ -1,5 +1,5 @@
 import type { Outcome, ResultRow, Round } from "@/domain/round";
-import { summariseRound } from "@/domain/roundSummary";
+import { type RoundSummary, summariseRound } from "@/domain/roundSummary";
 import type { OutgoingSheet } from "@/services/xlsx/outgoingSheet";
 
 const METHODS: Partial<Record<Outcome, string>> = {
@@ -8,11 +8,7 @@ const METHODS: Partial<Record<Outcome, string>> = {
 };
 
 /** A row for each device or stray code, the exceptions first. */
-export function roundSheet(
-	round: Round,
-	rows: readonly ResultRow[],
-): OutgoingSheet {
-	const { sections } = summariseRound(round, rows);
+function rowSheet({ sections }: RoundSummary): OutgoingSheet {
 	return {
 		name: "Round results",
 		headings: [
@@ -44,4 +40,54 @@ export function roundSheet(
 			]),
 		),
 	};
+}
+
+function summarySheet(round: Round, summary: RoundSummary): OutgoingSheet {
+	const counts = (isCounted: boolean) =>
+		summary.sections
+			.filter((section) => section.isCounted === isCounted)
+			.map(({ title, rows }) => [title, rows.length]);
+	const headed = (...headings: string[]) =>
+		headings.map((heading) => ({ heading }));
+	return {
+		name: "Summary",
+		headings: ["Round"],
+		rows: [
+			["Name", { remark: round.name }],
+			["Scope", { remark: summary.scope }],
+			["Started", { moment: round.startedAt }],
+			["Finished", round.finishedAt ? { moment: round.finishedAt } : "Not yet"],
+			[],
+			[{ heading: "In the round" }, summary.progress.total],
+			...counts(true),
+			[],
+			headed("Not counted"),
+			...counts(false),
+			[],
+			headed(
+				"Location",
+				"Devices",
+				"Checked",
+				"Of these, elsewhere",
+				"Unchecked",
+			),
+			...summary
+				.byLocation()
+				.map((it) => [
+					it.location,
+					it.total,
+					it.checked,
+					it.elsewhere,
+					it.notFound,
+				]),
+		],
+	};
+}
+
+export function roundSheets(
+	round: Round,
+	rows: readonly ResultRow[],
+): OutgoingSheet[] {
+	const summary = summariseRound(round, rows);
+	return [rowSheet(summary), summarySheet(round, summary)];
 }

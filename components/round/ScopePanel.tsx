@@ -1,0 +1,126 @@
+import xor from "lodash/xor";
+import Square from "lucide-react-native/icons/square";
+import SquareCheck from "lucide-react-native/icons/square-check";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { ActionRow } from "@/components/ui/ActionRow";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Panel } from "@/components/ui/Panel";
+import { SearchField } from "@/components/ui/SearchField";
+import { colors, RADIUS } from "@/constants/theme";
+import { countOf, groupDigits, looseKey } from "@/utils/text";
+
+export type ScopeOption<Value> = { value: Value; label: string; count: number };
+
+type ScopePanelProps<Value> = {
+	title: string;
+	options: readonly ScopeOption<Value>[];
+	/** None stands for all. */
+	chosen: Value[];
+	onChoose: (chosen: Value[]) => void;
+	onClose: () => void;
+};
+
+const SHOWN = 12;
+
+/** Some of the locations or kinds, with how many devices they hold. */
+export function ScopePanel<Value extends string | null>({
+	title,
+	options,
+	chosen,
+	onChoose,
+	onClose,
+}: ScopePanelProps<Value>) {
+	const [ticked, setTicked] = useState(chosen);
+	const [typed, setTyped] = useState("");
+	const [limit, setLimit] = useState(SHOWN);
+	const wanted = looseKey(typed.trim());
+	const matches = options.filter(({ label }) =>
+		looseKey(label).includes(wanted),
+	);
+	const picked = options.filter(({ value }) => ticked.includes(value));
+	const count = (picked.length > 0 ? picked : options).reduce(
+		(sum, option) => sum + option.count,
+		0,
+	);
+	const unticked = matches.filter((option) => !picked.includes(option));
+
+	function finish() {
+		onClose();
+		onChoose(picked.map(({ value }) => value));
+	}
+	return (
+		<Panel
+			title={title}
+			message={
+				picked.length > 0
+					? `${groupDigits(picked.length)} chosen, with ${countOf(count, "device")}`
+					: `With none chosen, all count: ${countOf(count, "device")}`
+			}
+			onClose={onClose}
+			action={<Button label="Done" onPress={finish} />}
+		>
+			{options.length > SHOWN && (
+				<View style={styles.field}>
+					<SearchField value={typed} onChange={setTyped} placeholder="Search" />
+				</View>
+			)}
+			<View>
+				{matches.length === 0 && (
+					<AppText color={colors.onSelected}>Nothing matches.</AppText>
+				)}
+				{wanted !== "" && unticked.length > 1 && (
+					<ActionRow
+						label={`Choose these ${groupDigits(matches.length)}`}
+						color={colors.link}
+						onPress={() =>
+							setTicked([...ticked, ...unticked.map(({ value }) => value)])
+						}
+					/>
+				)}
+				{matches.slice(0, limit).map((option) => {
+					const isTicked = picked.includes(option);
+					return (
+						<ActionRow
+							key={option.value ?? ""}
+							role="checkbox"
+							aria-checked={isTicked}
+							label={option.label}
+							aria-label={`${option.label}, ${countOf(option.count, "device")}`}
+							icon={isTicked ? SquareCheck : Square}
+							color={isTicked ? colors.link : undefined}
+							trailing={
+								<AppText
+									variant="note"
+									color={colors.onSelected}
+									tabular
+									style={styles.count}
+								>
+									{groupDigits(option.count)}
+								</AppText>
+							}
+							onPress={() => setTicked(xor(ticked, [option.value]))}
+						/>
+					);
+				})}
+				{matches.length > limit && (
+					<ActionRow
+						label={`Show more (${groupDigits(matches.length - limit)})`}
+						color={colors.link}
+						onPress={() => setLimit(limit * 4)}
+					/>
+				)}
+			</View>
+		</Panel>
+	);
+}
+
+const styles = StyleSheet.create({
+	field: {
+		borderRadius: RADIUS,
+		borderWidth: 1,
+		borderColor: colors.inputLine,
+	},
+	count: { flexShrink: 0 },
+});
