@@ -1,10 +1,11 @@
 import MapPin from "lucide-react-native/icons/map-pin";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { LeftInRoom } from "@/components/round/LeftInRoom";
 import { PlacePicker } from "@/components/round/PlacePicker";
 import { RoundCard } from "@/components/round/RoundCard";
 import { RoundProgress } from "@/components/round/RoundProgress";
+import { StrayCard } from "@/components/round/StrayCard";
 import { UnsavedCard } from "@/components/round/UnsavedCard";
 import {
 	useLeaveWithout,
@@ -12,15 +13,11 @@ import {
 	useOpenRound,
 } from "@/components/round/useRound";
 import { useRoundScans } from "@/components/round/useRoundScans";
-import { AssignCode } from "@/components/scan/AssignCode";
 import { ScanView } from "@/components/scan/ScanView";
 import { useScanControls } from "@/components/scan/useScanControls";
 import { Chip } from "@/components/ui/Chip";
-import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";
 import { colors, RADIUS, space } from "@/constants/theme";
-import { useLedger } from "@/hooks/useLedger";
-import { asFirstSeen, seeDevice } from "@/services/ledger/checks";
 import { placeIn, useWhereabouts } from "@/stores/whereabouts";
 
 export default function RoundScannerScreen({
@@ -31,23 +28,10 @@ export default function RoundScannerScreen({
 	const progress = useOpenProgress();
 	const place = useWhereabouts((it) => placeIn(round?.id, it));
 	const [panel, setPanel] = useState<"place" | "left">();
-	const [assigning, setAssigning] = useState<string>();
 	const scans = useRoundScans();
-	const { shown, sighting, attempt } = scans;
+	const { shown } = scans;
 	const controls = useScanControls(scans.record);
 	const closePanel = () => setPanel(undefined);
-
-	// The form checks the device that it registers. Its card then takes the place of the unknown code's.
-	const registeredId = useLedger(({ index }) =>
-		shown?.kind === "unknown" ? index.byQrId(shown.code)?.id : undefined,
-	);
-	// biome-ignore lint/correctness/useExhaustiveDependencies: only a newly registered device matters
-	useEffect(() => {
-		if (registeredId)
-			attempt(registeredId, () =>
-				asFirstSeen(seeDevice(ledger, registeredId, sighting)),
-			);
-	}, [registeredId]);
 
 	return (
 		<ScanView
@@ -74,18 +58,17 @@ export default function RoundScannerScreen({
 					onDismiss={scans.forgetUnsaved}
 				/>
 			)}
-			{shown && (
-				<RoundCard
-					shown={shown}
-					scans={scans}
-					place={place}
-					onListLeft={() => setPanel("left")}
-					onRegister={(qrId) =>
-						navigation.navigate("DeviceForm", { qrId, seenInRound: sighting })
-					}
-					onAssign={setAssigning}
-				/>
-			)}
+			{shown &&
+				("deviceId" in shown ? (
+					<RoundCard
+						shown={shown}
+						scans={scans}
+						place={place}
+						onListLeft={() => setPanel("left")}
+					/>
+				) : (
+					<StrayCard shown={shown} scans={scans} />
+				))}
 			{panel === "place" && (
 				<PlacePicker
 					place={place}
@@ -100,18 +83,6 @@ export default function RoundScannerScreen({
 						navigation.navigate("DeviceDetail", { deviceId })
 					}
 					onClose={closePanel}
-				/>
-			)}
-			{assigning !== undefined && (
-				<AssignCode
-					code={assigning}
-					onAssign={(assign) => {
-						setAssigning(undefined);
-						attempt(assigning, () =>
-							asFirstSeen(seeDevice(ledger, assign().id, sighting)),
-						);
-					}}
-					onClose={() => setAssigning(undefined)}
 				/>
 			)}
 		</ScanView>

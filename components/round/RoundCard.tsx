@@ -2,14 +2,11 @@ import truncate from "lodash/truncate";
 import Archive from "lucide-react-native/icons/archive";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
-import CircleX from "lucide-react-native/icons/circle-x";
 import Eye from "lucide-react-native/icons/eye";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useEffect } from "react";
 import { formatProgress } from "@/components/round/RoundProgress";
-import { dismissStray } from "@/components/round/resultActs";
 import { useCheck } from "@/components/round/useRound";
 import {
 	type RoundScans,
@@ -19,7 +16,6 @@ import {
 import { ScanCard, type ScanCardProps } from "@/components/scan/ScanCard";
 import { Button } from "@/components/ui/Button";
 import { ledger } from "@/config/ledger";
-import { KIND_LOOKS } from "@/constants/looks";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
 import { isSamePlace } from "@/domain/rooms";
@@ -34,18 +30,18 @@ import { leftIn, openProgress } from "@/services/ledger/rounds";
 import { announce } from "@/services/platform/announce";
 import { dotted, groupDigits } from "@/utils/text";
 
+type DeviceScan = Extract<ShownScan, { deviceId: string }>;
+
 type RoundCardProps = {
-	shown: ShownScan;
+	shown: DeviceScan;
 	scans: RoundScans;
 	/** Where the user says they are. */
 	place: string | null;
 	onListLeft: () => void;
-	onRegister: (code: string) => void;
-	onAssign: (code: string) => void;
 };
 
 const LOOKS: Record<
-	ShownScan["kind"] | "elsewhere",
+	DeviceScan["kind"] | "elsewhere",
 	Pick<ScanCardProps, "icon" | "color" | "fill" | "verdict">
 > = {
 	checked: {
@@ -77,32 +73,15 @@ const LOOKS: Record<
 		color: colors.onSelected,
 		fill: colors.selected,
 	},
-	unknown: {
-		verdict: "Unknown code",
-		icon: CircleQuestionMark,
-		color: KIND_LOOKS.Network.color,
-	},
-	unusable: {
-		verdict: "Not an equipment code",
-		icon: CircleX,
-		color: colors.error,
-	},
 };
 
 /** Keeps the card from growing over the camera. */
 const brief = (text: string | null | undefined) =>
 	truncate(text ?? "", { length: 40, omission: "…" });
 
-/** What the last scan of a round did, and what can be done about it. */
-export function RoundCard({
-	shown,
-	scans,
-	place,
-	onListLeft,
-	onRegister,
-	onAssign,
-}: RoundCardProps) {
-	const deviceId = "deviceId" in shown ? shown.deviceId : "";
+/** What the last scan of a device did to the round, and what can be done about it. */
+export function RoundCard({ shown, scans, place, onListLeft }: RoundCardProps) {
+	const { deviceId } = shown;
 	const device = useDevice(deviceId);
 	const check = useCheck(deviceId);
 	const foundAt = useLedger(() => whereFound(ledger, deviceId));
@@ -114,13 +93,12 @@ export function RoundCard({
 	const look =
 		LOOKS[shown.kind === "checked" && isElsewhere ? "elsewhere" : shown.kind];
 
-	const subject = shown.kind === "unknown" ? shown.code : device?.name;
+	const subject = device?.name;
 	const detail = dotted(
 		shown.kind === "checked" && formatProgress(openProgress(ledger)),
 		shown.kind === "undone" && (check ? "Still checked" : "Not checked"),
 		shown.kind === "repeat" && check && formatMoment(check.checkedAt),
-		(shown.kind === "unknown" || shown.kind === "discarded") &&
-			"Noted in the results",
+		shown.kind === "discarded" && "Noted in the results",
 		check?.method === "Scan" && check.reason,
 		brief(device?.user),
 		location && (canMove || isElsewhere)
@@ -159,30 +137,10 @@ export function RoundCard({
 				}
 			/>
 		),
-		shown.kind === "unknown" && (
-			<Button
-				key="register"
-				label="Register new device with this ID"
-				onPress={() => onRegister(shown.code)}
-			/>
-		),
-		shown.kind === "unknown" && (
-			<Button
-				key="assign"
-				tone="plain"
-				label="Use for an existing device"
-				onPress={() => onAssign(shown.code)}
-			/>
-		),
-		leftHere && left !== 0 && shown.kind !== "unknown" && (
+		leftHere && left !== 0 && (
 			<Button key="left" tone="plain" label={leftHere} onPress={onListLeft} />
 		),
 	].filter(Boolean);
-
-	function dismiss(code: string) {
-		scans.clearCard();
-		dismissStray(code);
-	}
 
 	return (
 		<ScanCard
@@ -190,9 +148,6 @@ export function RoundCard({
 			verdict={verdict}
 			subject={subject}
 			detail={dotted(detail, left === 0 && leftHere)}
-			onDismiss={
-				shown.kind === "unknown" ? () => dismiss(shown.code) : undefined
-			}
 		>
 			{buttons.length > 0 && buttons}
 		</ScanCard>

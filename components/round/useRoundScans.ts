@@ -1,15 +1,16 @@
 import { useState } from "react";
 import { ledger } from "@/config/ledger";
+import type { Device } from "@/domain/device";
 import type { Sighting } from "@/domain/round";
-import { ID_TYPED } from "@/domain/roundResults";
-import type { Scan, ScanSource } from "@/domain/scan";
+import { acceptedSuggestion, type Scan, type ScanSource } from "@/domain/scan";
 import {
-	byHand,
 	byScan,
+	dismissCode,
 	isPlaceInDoubt,
 	type RoundScan,
 	recordScan,
 	seeDevice,
+	sightingOf,
 } from "@/services/ledger/checks";
 import { openRound } from "@/services/ledger/roundMembership";
 import { recordAct, type Undo, undoAct } from "@/services/ledger/undo";
@@ -87,10 +88,20 @@ export function useRoundScans() {
 	};
 
 	function record(scan: Scan, source: ScanSource): void {
-		const place = placeIn(openRound(ledger)?.id);
-		const seen = source === "typed" ? byHand(ID_TYPED, place) : byScan(place);
+		const seen = sightingOf(scan, source, placeIn(openRound(ledger)?.id));
 		attempt(keyOf(scan), () => {
 			setSighting(seen);
+			return recordScan(ledger, scan, seen);
+		});
+	}
+
+	/** Takes an unknown code for the serial of the device that it suggested. */
+	function accept(code: string, device: Device): void {
+		const scan = acceptedSuggestion(device);
+		const seen = sightingOf(scan, "camera", sighting.foundAt);
+		attempt(device.id, () => {
+			setSighting(seen);
+			dismissCode(ledger, code);
 			return recordScan(ledger, scan, seen);
 		});
 	}
@@ -126,6 +137,7 @@ export function useRoundScans() {
 		sighting,
 		unsaved,
 		record,
+		accept,
 		attempt,
 		seeIn,
 		setPlace,

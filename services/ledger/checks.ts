@@ -4,10 +4,12 @@ import { isSamePlace } from "@/domain/rooms";
 import type { ResultRow, Sighting } from "@/domain/round";
 import {
 	DEFAULT_REASON,
+	ID_TYPED,
 	isCheckedRow,
 	isFoundElsewhere,
+	MATCHED_BY,
 } from "@/domain/roundResults";
-import type { Scan } from "@/domain/scan";
+import type { Scan, ScanSource } from "@/domain/scan";
 import {
 	addDevice,
 	editDevice,
@@ -41,6 +43,20 @@ export const byScan = (foundAt: string | null): Sighting => ({
 	reason: null,
 	foundAt,
 });
+
+/** How a scan saw its device. A typed ID does not prove that the label was seen. */
+export function sightingOf(
+	scan: Scan,
+	source: ScanSource,
+	foundAt: string | null,
+): Sighting {
+	if (source === "typed") return byHand(ID_TYPED, foundAt);
+	const matchedBy = scan.kind === "device" ? scan.matchedBy : undefined;
+	return {
+		...byScan(foundAt),
+		reason: matchedBy ? MATCHED_BY[matchedBy] : null,
+	};
+}
 
 /** Stores that a device was seen, whether or not the round counts it. */
 export function seeDevice(
