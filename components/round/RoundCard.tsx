@@ -76,7 +76,7 @@ const LOOKS: Record<
 };
 
 /** Keeps the card from growing over the camera. */
-const brief = (text: string | null | undefined) =>
+export const brief = (text: string | null | undefined) =>
 	truncate(text ?? "", { length: 40, omission: "…" });
 
 /** What the last scan of a device did to the round, and what can be done about it. */

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import CircleX from "lucide-react-native/icons/circle-x";
 import { useEffect, useState } from "react";
+import { brief } from "@/components/round/RoundCard";
 import { dismissStray } from "@/components/round/resultActs";
 import type { RoundScans } from "@/components/round/useRoundScans";
 import { AssignCode } from "@/components/scan/AssignCode";
@@ -82,22 +83,21 @@ function UnknownCode({ shown, scans }: StrayCardProps<"unknown">) {
 			>
 				{suggestion && (
 					<Button
-						label={`Check ${suggestion.name}`}
+						label={`Check ${brief(suggestion.name)}`}
 						onPress={() => scans.accept(code, suggestion)}
 					/>
 				)}
-				<Button
-					tone={suggestion ? "plain" : "primary"}
-					label="Register new device with this ID"
-					onPress={register("qrId")}
-				/>
-				{isBarcode && (
+				{isBarcode && !suggestion && (
 					<Button
-						tone="plain"
 						label="Register with this serial"
 						onPress={register("serial")}
 					/>
 				)}
+				<Button
+					tone={isBarcode || suggestion ? "plain" : "primary"}
+					label="Register new device with this ID"
+					onPress={register("qrId")}
+				/>
 				<Button
 					tone="plain"
 					label="Use for an existing device"

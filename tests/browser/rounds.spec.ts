@@ -42,6 +42,7 @@ test("a walk past 50 labels, with repeats, strangers and a reload, exports the r
 			add(ledger, `PC-${number}`, {
 				location: "Floor 1",
 				user: `Desk ${number}`,
+				serial: `SN-${number}`,
 			});
 		add(ledger, "Old", { status: "Discarded" });
 		startRound(ledger, "Spring");
@@ -84,6 +85,10 @@ test("a walk past 50 labels, with repeats, strangers and a reload, exports the r
 			row.Time instanceof Date,
 		]),
 	).toEqual([
+		[id(52), "PC-52", "Not found", null, null, false],
+		["STICKER-7", null, "Unknown code seen", null, null, true],
+		[id(53), "Old", "Discarded device seen", null, null, true],
+		[id(51), "PC-51", "Checked", "Manual", "In repair", true],
 		...Array.from({ length: 50 }, (_, index) => [
 			id(index + 1),
 			`PC-${index + 1}`,
@@ -92,12 +97,9 @@ test("a walk past 50 labels, with repeats, strangers and a reload, exports the r
 			null,
 			true,
 		]),
-		[id(51), "PC-51", "Checked", "Manual", "In repair", true],
-		[id(52), "PC-52", "Not found", null, null, false],
-		[id(53), "Old", "Discarded device seen", null, null, true],
-		["STICKER-7", null, "Unknown code seen", null, null, true],
 	]);
-	expect(rows[0]).toMatchObject({
+	expect(rows[4]).toMatchObject({
+		Serial: "SN-1",
 		Type: "PC",
 		User: "Desk 1",
 		Location: "Floor 1",
@@ -134,17 +136,18 @@ test("a device in the wrong room is flagged, and moves with one tap", async ({
 	await app.tab("Inventory").click();
 	await app.tap("Scan");
 	await app.tap("Set where you are");
-	await app.fill({ Location: "Room 2" });
-	await app.tap("I am here");
+	await app.search().fill("Room 2");
+	await app.tap("Room 2, New");
 	await app.showCodes(id(1));
 	await expect(app.text("Checked, but recorded elsewhere")).toBeVisible();
-	await app.tap("Move here");
+	await app.tap("Move to Room 2");
 	await app.showCodes(id(2));
 	await expect(app.text("2 / 3")).toBeVisible();
 	await app.tap("Back");
 	await app.tap("Results so far");
-	await app.tap("Found elsewhere, 1");
-	await expect(app.text("Second")).toBeVisible();
+	await expect(app.button("Found elsewhere, 2")).toBeVisible();
+	await expect(app.row("First")).toContainText("Moved from Room 1");
+	await expect(app.button("Move Second to Room 2")).toBeVisible();
 	const { index } = await app.storedLedger();
 	expect([1, 2].map((number) => index.byQrId(id(number)).location)).toEqual([
 		"Room 2",

@@ -1,7 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { impactAsync, notificationAsync } from "expo-haptics";
 import { AccessibilityInfo } from "react-native";
 import { ledger } from "@/config/ledger";
+import { byScan, checkDevice } from "@/services/ledger/checks";
 import { openProgress, startRound } from "@/services/ledger/rounds";
 import { add } from "@/tests/support/ledgers";
 import { openApp, scan, tap, type } from "@/tests/support/phoneApp";
@@ -16,7 +17,7 @@ jest.mock("expo-haptics", () => ({
 async function openRoundScanner() {
 	await openApp((target) => {
 		add(target, "Sales-01", { user: "Front desk", location: "Room 1" });
-		add(target, "Sales-02");
+		add(target, "Sales-02", { serial: "PF3K9Q2A" });
 		add(target, "Old", { status: "Discarded" });
 		startRound(target, "Spring");
 	});
@@ -38,7 +39,7 @@ test("five events of one label give one check, one pulse and one announcement", 
 	expect(openProgress(ledger).checked).toBe(0);
 });
 
-test("a check that cannot be stored says so, and the count stays", async () => {
+test("a check that cannot be stored names its device, and stays in view past the next label", async () => {
 	await openRoundScanner();
 	jest.spyOn(ledger.store, "put").mockImplementationOnce(() => {
 		throw new Error("The disk is full.");
@@ -47,8 +48,12 @@ test("a check that cannot be stored says so, and the count stays", async () => {
 	expect(screen.getByText("Not saved")).toBeOnTheScreen();
 	expect(screen.getByText("0 / 2")).toBeOnTheScreen();
 	expect(notificationAsync.mock.calls).toEqual([["error"]]);
+	expect(screen.getByText("Sales-01")).toBeOnTheScreen();
+	await scan("EQ-000002");
+	expect(screen.getByText("Not saved: Sales-01")).toBeOnTheScreen();
 	await tap("Try again");
-	expect(screen.getByText("1 / 2")).toBeOnTheScreen();
+	expect(screen.getByText("2 / 2")).toBeOnTheScreen();
+	expect(screen.queryByText(/Not saved/)).toBeNull();
 });
 
 test("a discarded device and an unknown code can each be brought into the round", async () => {
@@ -74,4 +79,92 @@ test("a round with no devices says so", async () => {
 	expect(screen.getByText("0 / 0")).toBeOnTheScreen();
 	expect(screen.getByText(/This round has no devices/)).toBeOnTheScreen();
 	expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({ now: 0 });
+});
+
+async function setRoom(name: string) {
+	await tap(/^(Set where you are|In )/);
+	await type("Search", name);
+	await tap(new RegExp(`^${name}, `));
+}
+
+const foundAt = (qrId: string) =>
+	ledger.store.get("checks", ledger.index.byQrId(qrId).id).foundAt;
+
+test("changing the room re-judges a flagged card, whose button names its room", async () => {
+	await openRoundScanner();
+	await setRoom("Sales");
+	await scan("EQ-000001");
+	expect(screen.getByText("Move to Sales")).toBeOnTheScreen();
+	await setRoom("Lab");
+	expect(foundAt("EQ-000001")).toBe("Lab");
+	await tap("Move to Lab");
+	expect(ledger.index.byQrId("EQ-000001").location).toBe("Lab");
+});
+
+test("walking on to the next room does not flag the last device of this one", async () => {
+	await openRoundScanner();
+	await setRoom("Room 1");
+	await scan("EQ-000001");
+	expect(screen.getByText(/None left in this room/)).toBeOnTheScreen();
+	await setRoom("Lab");
+	expect(foundAt("EQ-000001")).toBe("Room 1");
+});
+
+test("with no room set, a flagged device is offered the room where it was found", async () => {
+	await openRoundScanner();
+	const { id } = ledger.index.byQrId("EQ-000001");
+	await act(async () => checkDevice(ledger, id, byScan("Lab")));
+	await scan("EQ-000001");
+	await tap("Move to Lab");
+	expect(ledger.index.byQrId("EQ-000001").location).toBe("Lab");
+});
+
+test("the card lists what is left in the room, and a check by hand keeps both reasons", async () => {
+	await openRoundScanner();
+	await setRoom("Room 1");
+	await scan("EQ-000002");
+	await tap("1 left in this room");
+	await tap("Check Sales-01 by hand");
+	await type("Reason", "ticket 42");
+	await tap("In repair");
+	const { id } = ledger.index.byQrId("EQ-000001");
+	expect(ledger.store.get("checks", id).reason).toBe("In repair · ticket 42");
+});
+
+test("a code that ends with a serial counts only after a tap, and leaves no unknown code", async () => {
+	await openRoundScanner();
+	await scan("1SPF3K9Q2A");
+	expect(openProgress(ledger).checked).toBe(0);
+	await tap("Check Sales-02");
+	expect(screen.getByText(/1 \/ 2 · Matched by serial/)).toBeOnTheScreen();
+	expect(ledger.store.count("roundNotes")).toBe(0);
+});
+
+test("a selection starts a round of its own, and is then checked by hand with one reason", async () => {
+	await openApp((target) => {
+		for (const name of ["A", "B", "C"]) add(target, name);
+	});
+	const row = await screen.findByRole("button", { name: /^A, / });
+	await act(async () => fireEvent(row, "longPress"));
+	await tap(/^B, /);
+	await tap("More");
+	await tap("Start a round of these");
+	expect(screen.getByText("Start a round of 2 devices?")).toBeOnTheScreen();
+	await tap("Start round");
+	expect(await screen.findByText(/2 chosen devices/)).toBeOnTheScreen();
+	await tap("List", "tab");
+	await tap("More");
+	await tap("Check by hand");
+	await tap("With remote user");
+	expect(openProgress(ledger)).toEqual({ checked: 2, total: 2 });
+});
+
+test("undoing the start of a round closes its camera", async () => {
+	await openApp((target) => add(target, "A"));
+	await tap("Inventory", "tab");
+	await tap("Start round");
+	await tap("Scan");
+	await tap("Undo");
+	expect(await screen.findByText("New round")).toBeOnTheScreen();
+	expect(ledger.store.count("rounds")).toBe(0);
 });

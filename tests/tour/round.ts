@@ -2,6 +2,7 @@ import { type Guide, LONG_NAME } from "@/tests/tour/guide";
 
 export async function roundLeg({
 	app,
+	page,
 	look,
 	dialog,
 	confirm,
@@ -11,27 +12,44 @@ export async function roundLeg({
 }: Guide) {
 	await app.tab("Inventory").click();
 	await look("New round");
+	await dialog("Locations");
+	await app.tap("Kinds");
+	await page.getByRole("checkbox", { name: /^PC/ }).click();
+	await look("Kinds dialog");
+	await confirm("Done");
 	await app.fill({ "Round name": LONG_NAME });
 	await app.tap("Start round");
 	await look("Round");
-	await reach(app.button(/by hand$/));
-	await look("By hand dialog");
-	await confirm("Cancel");
+	await app.tap("Search the round");
+	await look("Round search");
+	await app.tap("Close search");
 	await app.tap("Past rounds");
 	await look("Past rounds");
 	await app.tap("Back");
+	await reach(app.button(/by hand$/));
+	await look("By hand dialog");
+	await confirm("Cancel");
 	await app.tap("Scan");
 	await app.tap("Set where you are");
 	await look("Place dialog");
-	await app.button(/^Room/).first().click();
+	await app
+		.button(/^Room.* left$/)
+		.first()
+		.click();
 	await card(devices[0].qrId, "Checked, but recorded elsewhere");
+	await dialog(/left in this room$/, "Close");
 	await card(devices[1].qrId, "Discarded, not counted");
+	const outsider = devices
+		.slice(2)
+		.find(({ type, status }) => type !== "PC" && status !== "Discarded");
+	await card(outsider.qrId, "Also seen, not in this round");
 	await card("STICKER-8", "Unknown code");
 	await app.showCodes();
 	await app.tap("Back");
 	await dialog("Finish round", "Finish round");
-	await reach(app.button(/^Found elsewhere/));
 	await look("Round results");
+	await reach(app.button("Move all"));
+	await look("Round results, moved");
 	await dialog("Delete round");
 	await app.tap("Back");
 	await app.tab("List").click();
