@@ -5,10 +5,12 @@ import { BackupReminder } from "@/components/backup/BackupReminder";
 import { FollowUp } from "@/components/round/FollowUp";
 import { ResultLine } from "@/components/round/ResultLine";
 import { colorOf, ResultsSummary } from "@/components/round/ResultsSummary";
+import { RoundReportButton } from "@/components/round/RoundReportButton";
 import { moveWithUndo } from "@/components/round/resultActs";
 import { useOpenGroups } from "@/components/round/useOpenGroups";
 import { useLeaveWithout, useRoundExport } from "@/components/round/useRound";
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { GroupedList } from "@/components/ui/GroupedList";
 import { IconButton } from "@/components/ui/IconButton";
@@ -106,13 +108,17 @@ function Results({ navigation, route, round }: Props & { round: Round }) {
 				)
 			}
 			footer={
-				<Button
-					tone="plain"
-					label="Export round results"
-					icon={FileSpreadsheet}
-					isBusy={exporting.isBusy}
-					onPress={() => exporting.share(round)}
-				/>
+				<ButtonRow>
+					<RoundReportButton round={round} />
+					<Button
+						tone="plain"
+						label="Export"
+						aria-label="Export round results"
+						icon={FileSpreadsheet}
+						isBusy={exporting.isBusy}
+						onPress={() => exporting.share(round)}
+					/>
+				</ButtonRow>
 			}
 		>
 			<GroupedList

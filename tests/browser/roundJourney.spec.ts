@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import { expect, test } from "@/tests/support/browserTest";
 import { add } from "@/tests/support/ledgers";
 
@@ -72,6 +73,17 @@ test("one floor is checked, the misplaced are moved, and a follow-up finds one m
 		"Checked by scan, 5",
 	];
 	await expectSections(...sections);
+
+	const { path } = await app.download("Round report");
+	const report = String(execFileSync("pdftotext", ["-layout", path, "-"]));
+	for (const line of [
+		/1F Lab, 1F Sales/,
+		/Not found +2/,
+		/EQ-000003 +PC-3 +SN-3/,
+		/EQ-000005 +PC-5 +SN-5/,
+		/EQ-000009 +PC-9 +SN-9/,
+	])
+		expect(report).toMatch(line);
 
 	await app.tap("Move all, Found elsewhere");
 	await app.tap("Move PC-9 to 1F Sales");
