@@ -36,7 +36,7 @@ export type StackRoutes = {
 		isTyped?: boolean;
 	};
 	RoundScanner: undefined;
-	RoundResults: { roundId: string };
+	RoundResults: { roundId: string; isJustFinished?: boolean };
 	PastRounds: undefined;
 	BookValue: undefined;
 	ValuedDevices: ValuedList;

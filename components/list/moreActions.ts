@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import Share from "lucide-react-native/icons/share";
 import type { ComponentType } from "react";
+import { ROUND_ACTIONS } from "@/components/round/selectionActions";
 import { DISCARD_DATE_ACTION } from "@/components/value/discardDateAction";
 import type { Device } from "@/domain/device";
 import { shareDevices } from "@/hooks/shareSheet";
@@ -20,4 +21,5 @@ export type MoreAction = {
 export const MORE_ACTIONS: readonly MoreAction[] = [
 	{ label: "Export", icon: Share, job: shareDevices },
 	DISCARD_DATE_ACTION,
+	...ROUND_ACTIONS,
 ];
