@@ -74,6 +74,7 @@ export function DateValue({ today }: { today: Day }) {
 				main="bookValue"
 				figures={FIGURES}
 				barOf="cost"
+				showsCount
 				currency={settings}
 			/>
 			<BudgetCard

@@ -18,7 +18,7 @@ export function DefaultLifeOffer({ devices }: { devices: readonly Device[] }) {
 	return (
 		<>
 			<AppText variant="caption" color={colors.muted} centered>
-				{dotted(...lives)}
+				{dotted(...lives.map((life) => life.replaceAll(" ", "\u00a0")))}
 			</AppText>
 			<Button
 				label={`Give ${countOf(devices.length, "device")} the default life`}

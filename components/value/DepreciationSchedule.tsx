@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { colors, space } from "@/constants/theme";
-import type { Day } from "@/domain/days";
+import { type Day, formatDay } from "@/domain/days";
 import type { Terms } from "@/domain/depreciation";
 import { formatYearShort } from "@/domain/financialYear";
 import { moneyAmong } from "@/domain/money";
@@ -13,7 +13,6 @@ type DepreciationScheduleProps = { terms: Terms; disposalDay?: Day };
 const COLUMNS = [
 	["Opening", "opening"],
 	["Expense", "expense"],
-	["Written off", "writtenOff"],
 	["Closing", "closing"],
 ] as const;
 
@@ -23,16 +22,16 @@ export function DepreciationSchedule({
 	disposalDay,
 }: DepreciationScheduleProps) {
 	const settings = useSettings();
-	const years = scheduleOf(terms, settings.yearEndMonth, disposalDay);
-	const columns = COLUMNS.filter(
-		([, key]) => key !== "writtenOff" || years.some((row) => row[key] > 0),
+	// A write-off stands under Closing, with a line of its own below: a fifth column would not fit a phone.
+	const years = scheduleOf(terms, settings.yearEndMonth, disposalDay).map(
+		(row) => ({ ...row, closing: row.closing + row.writtenOff }),
 	);
 	const money = moneyAmong(
-		years.flatMap((row) => columns.map(([, key]) => row[key])),
+		years.flatMap((row) => COLUMNS.map(([, key]) => row[key])),
 		settings,
 	);
 	const spoken = years.map((row) => {
-		const figures = columns.map(
+		const figures = COLUMNS.map(
 			([heading, key]) => `${heading.toLowerCase()} ${money(row[key])}`,
 		);
 		return `${formatYearShort(row.lastMonth)}: ${figures.join(", ")}.`;
@@ -46,26 +45,33 @@ export function DepreciationSchedule({
 				{heading}
 			</AppText>
 			{years.map((row) => (
-				<AppText key={row.lastMonth} variant="caption" tabular>
+				<AppText key={row.lastMonth} variant="note" tabular>
 					{cell(row)}
 				</AppText>
 			))}
 		</View>
 	);
 	return (
-		<ScrollView
-			horizontal
-			accessible
-			focusable
-			role="figure"
-			aria-label={spoken.join(" ")}
-			contentContainerStyle={styles.table}
-		>
-			{column("Year", (row) => formatYearShort(row.lastMonth))}
-			{columns.map(([heading, key]) =>
-				column(heading, (row) => money(row[key])),
+		<>
+			<ScrollView
+				horizontal
+				accessible
+				focusable
+				role="figure"
+				aria-label={spoken.join(" ")}
+				contentContainerStyle={styles.table}
+			>
+				{column("Year", (row) => formatYearShort(row.lastMonth))}
+				{COLUMNS.map(([heading, key]) =>
+					column(heading, (row) => money(row[key])),
+				)}
+			</ScrollView>
+			{disposalDay && (
+				<AppText variant="caption" color={colors.muted}>
+					The last value is written off on {formatDay(disposalDay)}.
+				</AppText>
 			)}
-		</ScrollView>
+		</>
 	);
 }
 

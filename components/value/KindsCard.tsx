@@ -16,6 +16,7 @@ type KindsCardProps<Key extends string> = {
 	figures: readonly (readonly [label: string, key: Key])[];
 	/** With it, a grey bar shows this figure, and its coloured part the main one. */
 	barOf?: Key;
+	showsCount?: boolean;
 	currency: Currency;
 };
 
@@ -33,6 +34,7 @@ export function KindsCard<Key extends string>({
 	main,
 	figures,
 	barOf,
+	showsCount,
 	currency,
 }: KindsCardProps<Key>) {
 	const kinds = KINDS.filter((kind) => byKind[kind].devices > 0);
@@ -53,7 +55,7 @@ export function KindsCard<Key extends string>({
 					<View key={kind} accessible style={styles.kind}>
 						{ICONS[kind]}
 						<AppText style={styles.name}>
-							{dotted(kind, groupDigits(totals.devices))}
+							{dotted(kind, showsCount && groupDigits(totals.devices))}
 						</AppText>
 						<AppText variant="strong" tabular>
 							{money(totals[main])}
@@ -95,11 +97,13 @@ const Figure = memo(function Figure({ label, amount, isPaired }: FigureProps) {
 	return (
 		<AppText
 			variant="caption"
-			color={colors.onSelected}
-			tabular
+			color={colors.muted}
 			style={isPaired && styles.paired}
 		>
-			{`${label}\n${amount}`}
+			{`${label}\n`}
+			<AppText variant="caption" tabular>
+				{amount}
+			</AppText>
 		</AppText>
 	);
 });

@@ -30,16 +30,18 @@ export function ValueLine({
 	const variant = sign === "=" ? "strong" : "body";
 	const content = (
 		<>
-			<View style={styles.name}>
-				<AppText variant={variant} color={color}>
-					{sign ? `${sign} ${label}` : label}
-					{caption ? (
-						<AppText variant="caption" color={colors.muted}>
-							{`\n${caption}`}
-						</AppText>
-					) : null}
-				</AppText>
-				{onPress && CHEVRON}
+			<View style={styles.text}>
+				<View style={styles.name}>
+					<AppText variant={variant} color={color}>
+						{sign ? `${sign} ${label}` : label}
+					</AppText>
+					{onPress && CHEVRON}
+				</View>
+				{caption ? (
+					<AppText variant="caption" color={colors.muted}>
+						{caption}
+					</AppText>
+				) : null}
 			</View>
 			{amount ? (
 				<AppText variant={variant} tabular style={styles.amount}>
@@ -71,14 +73,14 @@ const styles = StyleSheet.create({
 		alignContent: "center",
 		columnGap: space.small,
 		minHeight: 44,
-		paddingVertical: 2,
+		paddingVertical: space.hair,
 	},
 	total: { borderTopWidth: 1, borderTopColor: colors.inputLine },
 	name: {
 		flexDirection: "row",
 		alignItems: "center",
 		gap: space.hair,
-		maxWidth: "100%",
 	},
+	text: { maxWidth: "100%" },
 	amount: { marginLeft: "auto" },
 });

@@ -1,7 +1,7 @@
 import { formatDay, formatMonth } from "@/domain/days";
 import { lastMonthOfLifeOf } from "@/domain/depreciation";
 import type { Device } from "@/domain/device";
-import { describeMissing, writeOffOf } from "@/domain/disposal";
+import { describeMissing, lacksOnlyLife, writeOffOf } from "@/domain/disposal";
 import type { ValuedList } from "@/domain/valuedLists";
 
 export type ListLook = {
@@ -53,7 +53,8 @@ export const LIST_LOOKS: Record<ValuedList["list"], ListLook> = {
 	leftOut: {
 		title: "Left out",
 		say: describeMissing,
-		orderOf: describeMissing,
+		// Those that the button would fill come first.
+		orderOf: (device) => (lacksOnlyLife(device) ? "" : describeMissing(device)),
 		isToFill: true,
 	},
 };

@@ -1,5 +1,3 @@
-import { joinBytes } from "@/utils/joinBytes";
-
 const BATCH = 64;
 
 /** Collects text as UTF-8 a batch at a time, so that no long string is held or encoded in one go. */
@@ -16,13 +14,9 @@ export function createByteWriter() {
 			if (batch.push(text) === BATCH) flush();
 		},
 		/** All that was written, between `start` and `end`. */
-		wrap(start: string, end: string): Uint8Array {
+		wrap(start: string, end: string): Uint8Array[] {
 			flush();
-			return joinBytes([
-				encoder.encode(start),
-				...chunks.splice(0),
-				encoder.encode(end),
-			]);
+			return [encoder.encode(start), ...chunks, encoder.encode(end)];
 		},
 	};
 }

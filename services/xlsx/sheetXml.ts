@@ -116,7 +116,7 @@ export function createSheetWriter(idOf: (text: string) => number) {
 		rows.write(`${xml}</row>`);
 	}
 
-	function finish(): Uint8Array {
+	function finish(): Uint8Array[] {
 		const widths = columns.map(
 			({ width }, index) =>
 				`<col min="${index + 1}" max="${index + 1}" width="${Math.min(Math.ceil(width * 1.15) + 2, MAX_COLUMN_WIDTH)}" customWidth="1"/>`,

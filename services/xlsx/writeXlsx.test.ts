@@ -74,3 +74,17 @@ test("several sheets keep their order and share their texts, under tabs that dif
 	);
 	expect(progress.slice(0, 2)).toEqual([0, 2 / 3]);
 });
+
+test.each([
+	["stored", 200],
+	["compressed", 1900],
+])("a %s workbook passes its checksums", async (how, count) => {
+	const rows = Array.from({ length: count }, (_, row) => [
+		String(row).padEnd(10_000, "x"),
+	]);
+	const bytes = await writeXlsx({ name: "Notes", headings: ["a"], rows });
+	const zip = await JSZip.loadAsync(bytes, { checkCRC32: true });
+	const texts = await zip.file("xl/sharedStrings.xml").async("uint8array");
+	expect(texts.length).toBeGreaterThan(count * 10_000);
+	expect(bytes.length > texts.length).toBe(how === "stored");
+});

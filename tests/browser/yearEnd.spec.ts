@@ -49,7 +49,7 @@ test("Year opens on the last finished year, as a sum that leads to its devices",
 	await expect(app.text("Written off on 20 Sep 2025")).toBeVisible();
 	await app.tap("Year by year");
 	await expect(page.getByRole("figure")).toHaveAccessibleName(
-		/2025\/26: opening \$330, expense \$50, written off \$280, closing \$0\.$/,
+		/2025\/26: opening \$330, expense \$50, closing \$280\.$/,
 	);
 	await app.tap("Back");
 	await app.tap("Back");
