@@ -27,3 +27,10 @@ export function toggleSelected(deviceId: string): void {
 export function endSelection(): void {
 	useSelection.setState({ ids: undefined });
 }
+
+export function unselectDeleted(): void {
+	useSelection.setState(({ ids }) => ({
+		ids:
+			ids && new Set([...ids].filter((id) => ledger.store.get("devices", id))),
+	}));
+}

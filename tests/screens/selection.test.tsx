@@ -50,7 +50,8 @@ test("a device deleted meanwhile is skipped and counted, and the selection stays
 	expect(users()).toEqual([null, null]);
 	await tap("User");
 	await tap("Nobody");
-	await screen.findByText(/^Nothing to change/);
+	await screen.findByText("Nothing to change");
+	await heading("2 selected");
 });
 
 test("a batch that fails changes nothing, and keeps the selection", async () => {
