@@ -1,7 +1,6 @@
 import { useRef, useState } from "react";
-import { dismissFailure, reportFailure, showToast } from "@/stores/toast";
+import { runReported } from "@/stores/job";
 import { letScreenDraw } from "@/utils/letScreenDraw";
-import { Cancelled } from "@/utils/progress";
 
 export type JobRunner = {
 	isBusy: boolean;
@@ -17,18 +16,12 @@ export function useJob(): JobRunner {
 		if (isRunning.current) return;
 		isRunning.current = true;
 		setBusy(true);
-		dismissFailure();
-		try {
+		await runReported(async () => {
 			await letScreenDraw();
 			await job();
-		} catch (error) {
-			if (error instanceof Cancelled)
-				showToast(`${error.message} was cancelled`);
-			else reportFailure(error);
-		} finally {
-			isRunning.current = false;
-			setBusy(false);
-		}
+		});
+		isRunning.current = false;
+		setBusy(false);
 	}
 
 	return { isBusy, run };

@@ -1,5 +1,6 @@
 import { create } from "zustand";
 import { announce } from "@/services/platform/announce";
+import { dismissFailure, reportFailure, showToast } from "@/stores/toast";
 import { letScreenDraw } from "@/utils/letScreenDraw";
 import { Cancelled, type OnProgress, restIfDue } from "@/utils/progress";
 
@@ -36,5 +37,16 @@ export async function withProgress<Result>(
 		return await work(onProgress);
 	} finally {
 		useRunningJob.setState({ job: undefined });
+	}
+}
+
+/** Runs `job`, and tells the user if it fails or was cancelled. */
+export async function runReported(job: () => Promise<unknown>): Promise<void> {
+	dismissFailure();
+	try {
+		await job();
+	} catch (error) {
+		if (error instanceof Cancelled) showToast(`${error.message} was cancelled`);
+		else reportFailure(error);
 	}
 }

@@ -19,9 +19,12 @@ export function describeUndone({ undone, skipped }: Undone): string {
 }
 
 /** Says what was done, with Undo beside it on whichever screen is in front. */
-export function offerUndo(message: string, undo: Undo): void {
-	const takeBack = () =>
-		tryOrReport(() => showToast(describeUndone(undoAct(ledger, undo))));
+export function offerUndo(
+	message: string,
+	undo: Undo,
+	takeBack = () =>
+		tryOrReport(() => showToast(describeUndone(undoAct(ledger, undo)))),
+): void {
 	const stopWatching = ledger.store.subscribe(() => {
 		if (!canUndo(ledger, undo)) dismissToast();
 	});

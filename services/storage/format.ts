@@ -1,4 +1,4 @@
-import { seal, unseal } from "@/services/storage/seal";
+import { extend, seal, unseal } from "@/services/storage/seal";
 import type { Change } from "@/services/storage/store";
 import { type Row, specOf, type Table } from "@/services/storage/tables";
 import { FORMAT_VERSION, upgradeRow } from "@/services/storage/upgrades";
@@ -50,12 +50,17 @@ export function unpackWrite(
 	return { table, id, row: stored === null ? undefined : read(stored) };
 }
 
-export function encodeJournalEntry(changes: readonly Change[]): string {
+/** With `earlier`, an entry that this gave, it holds the writes of both. */
+export function encodeJournalEntry(
+	changes: readonly Change[],
+	earlier?: string,
+): string {
 	// A row written twice, like the counter during an import, is stored once.
 	const writes = new Map<string, Write>();
 	for (const { table, id, after } of changes)
 		writes.set(table + id, { table, id, row: after });
-	return seal(Array.from(writes.values(), packWrite));
+	const items = Array.from(writes.values(), packWrite);
+	return earlier ? (extend(earlier, items) as string) : seal(items);
 }
 
 export function decodeJournalEntry(value: string) {

@@ -7,6 +7,7 @@ import type {
 	Change,
 	LedgerStore,
 	Listener,
+	LongTransaction,
 	Staging,
 } from "@/services/storage/store";
 import {
@@ -18,6 +19,7 @@ import {
 	type Table,
 	type Tables,
 } from "@/services/storage/tables";
+import { Refusal } from "@/utils/failure";
 
 /** What the store needs of a table. A `Map` is one. */
 export type RowMap = Pick<Map<string, Row>, "get" | "size"> & {
@@ -54,7 +56,9 @@ export function rowMapsOf(tables: Tables): RowMaps {
 
 /** Where the rows are kept between launches. If any call throws, memory stays as it was. */
 type Keeper = {
-	commit(changes: readonly Change[]): void;
+	/** Does the slow part of `commit` ahead of it, adding to what it gave `earlier`. */
+	encode?(changes: readonly Change[], earlier?: string): string;
+	commit(changes: readonly Change[], encoded?: string): void;
 	replaceAll(tables: Tables): RowMaps;
 	stage(): Staging<RowMaps>;
 };
@@ -80,6 +84,7 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 	let maps = initial;
 	let lists: Partial<Record<Table, readonly Row[]>> = {};
 	let pending: Change[] | undefined;
+	let commits = 0;
 	const subscribers = new Set<Listener>();
 	const watchers: Listener[] = [];
 
@@ -97,7 +102,12 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 		return change;
 	}
 
-	function transaction<Result>(work: () => Result): Result {
+	function takeBack(changes: Change[]): void {
+		for (const { table, id, before, after } of changes.reverse())
+			apply(table, id, after, before);
+	}
+
+	function transaction<Result>(work: () => Result, encoded?: string): Result {
 		const outer = pending;
 		const changes = outer ?? [];
 		const start = changes.length;
@@ -105,17 +115,15 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 		pending = changes;
 		try {
 			result = work();
-			if (!outer && changes.length > 0) keeper.commit(changes);
+			if (!outer && changes.length > 0) keeper.commit(changes, encoded);
 		} catch (error) {
-			for (const { table, id, before, after } of changes
-				.splice(start)
-				.reverse())
-				apply(table, id, after, before);
+			takeBack(changes.splice(start));
 			throw error;
 		} finally {
 			pending = outer;
 		}
 		if (!outer && changes.length > 0) {
+			commits++;
 			for (const subscriber of subscribers) subscriber(changes);
 		}
 		return result;
@@ -134,7 +142,39 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 	const replace = (table: Table, id: string, after: Row | undefined) =>
 		write(table, id, maps[table].get(id), after);
 
+	function beginLong(): LongTransaction {
+		const commitsBefore = commits;
+		const planned: Change[] = [];
+		let encoded: string | undefined;
+		return {
+			add(work) {
+				const changes: Change[] = [];
+				pending = changes;
+				try {
+					const result = work();
+					if (changes.length > 0) encoded = keeper.encode?.(changes, encoded);
+					planned.push(...changes);
+					return result;
+				} finally {
+					pending = undefined;
+					takeBack(changes);
+				}
+			},
+			commit() {
+				if (commits !== commitsBefore)
+					throw new Refusal(
+						"The ledger changed meanwhile, so nothing was saved. Try again.",
+					);
+				transaction(() => {
+					for (const { table, id, before, after } of planned)
+						write(table, id, before, after);
+				}, encoded);
+			},
+		};
+	}
+
 	function switchTo(next: RowMaps): void {
+		commits++;
 		maps = next;
 		lists = {};
 		for (const listener of [...watchers, ...subscribers]) listener("replaced");
@@ -156,6 +196,7 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 		add: (table, row) => write(table, idOf(row), undefined, row),
 		delete: (table, id) => replace(table, id, undefined),
 		transaction,
+		beginLong,
 		record: (work) =>
 			transaction(() => {
 				const changes = pending as Change[];

@@ -23,6 +23,14 @@ export type Staging<Switched = void> = {
 	discard(): void;
 };
 
+/** One transaction that is worked out in turns. Until `commit`, the store shows none of it, so it can just be dropped. */
+export type LongTransaction = {
+	/** `work` does not see what earlier turns wrote, so each must keep to rows of its own. */
+	add<Result>(work: () => Result): Result;
+	/** Stores every turn in one write. It refuses if anything else was written meanwhile. */
+	commit(): void;
+};
+
 /** Rows are never changed in place, and `list` gives the same array until its table changes. */
 export interface LedgerStore {
 	/** Of a table in parts, this and `count` read every part. */
@@ -48,6 +56,7 @@ export interface LedgerStore {
 		result: Result;
 		changes: readonly Change[];
 	};
+	beginLong(): LongTransaction;
 	/** Swaps the whole ledger in one write. Only this and `stage` may replace data that cannot be read. */
 	replaceAll(tables: Tables): void;
 	/** `replaceAll` for a ledger that is too large to hold at once. */

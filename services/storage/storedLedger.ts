@@ -158,9 +158,9 @@ export function openStoredLedger(
 			switchWhole(tables);
 			return runOn(tables);
 		},
-		commit(changes) {
+		encode: encodeJournalEntry,
+		commit(changes, entry = encodeJournalEntry(changes)) {
 			if (problem) throw new Refusal(problem);
-			const entry = encodeJournalEntry(changes);
 			// The devices take no more than this, so an ordinary ledger is never measured.
 			const atMost = tableCharacters + keys.journal().characters + entry.length;
 			if (atMost > MAX_DEVICE_CHARACTERS)
