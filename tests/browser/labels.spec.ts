@@ -3,8 +3,8 @@ import { mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import type { BrowserApp } from "@/tests/support/browserApp";
 import { expect, test } from "@/tests/support/browserTest";
+import { devicesInUse } from "@/tests/support/devicesInUse";
 import { add } from "@/tests/support/ledgers";
-import { seededDevices } from "@/tests/support/seededDevices";
 
 // Millimetres, written out apart from the app's own table: paper, label, across and down, margins, pitches.
 const PUBLISHED = {
@@ -13,13 +13,6 @@ const PUBLISHED = {
 	L7651: [210, 297, 38.1, 21.17, 5, 13, 4.67, 10.9, 40.64, 21.17],
 	L6009: [210, 297, 45.72, 21.17, 4, 12, 9.75, 21.41, 48.26, 21.17],
 };
-
-const devicesInUse = (count: number) =>
-	seededDevices(count).map((device) => ({
-		...device,
-		status: "InOperation" as const,
-		discardedOn: null,
-	}));
 
 const dots = (mm: number) => Math.round((mm * 300) / 25.4);
 const inkIn = (greys: Buffer) =>
@@ -197,7 +190,7 @@ test("a long job shows its progress and can be cancelled", async ({
 }) => {
 	const downloads: unknown[] = [];
 	page.on("download", (download) => downloads.push(download));
-	await app.open(seededDevices(4000));
+	await app.open(devicesInUse(4000));
 	await app.menu("Print labels");
 	await app.tap("Share PDF");
 	await expect(page.getByRole("progressbar")).toHaveAttribute(

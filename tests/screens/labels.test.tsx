@@ -4,9 +4,9 @@ import { PDFDocument } from "@cantoo/pdf-lib";
 import { screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { devicesInUse } from "@/tests/support/devicesInUse";
 import { add, tablesWith } from "@/tests/support/ledgers";
 import { openApp, tap } from "@/tests/support/phoneApp";
-import { seededDevices } from "@/tests/support/seededDevices";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 const share = jest.mocked(shareAsync);
@@ -19,15 +19,7 @@ async function openPrint(fill) {
 }
 
 const withDevices = (count: number) => (ledger) =>
-	ledger.store.replaceAll(
-		tablesWith(
-			seededDevices(count).map((device) => ({
-				...device,
-				status: "InOperation",
-				discardedOn: null,
-			})),
-		),
-	);
+	ledger.store.replaceAll(tablesWith(devicesInUse(count)));
 
 async function sharedPageSizes() {
 	await tap("Share PDF");
@@ -68,7 +60,7 @@ test("a roll takes a page for each label, and no start position", async () => {
 });
 
 test("an ID that format 1 stored with half a surrogate pair is pointed out, and fails no sheet", async () => {
-	const [first, second] = seededDevices(2);
+	const [first, second] = devicesInUse(2);
 	await openPrint((ledger) =>
 		ledger.store.replaceAll(
 			tablesWith([
