@@ -64,7 +64,7 @@ export async function writeSheets(
 			const cell = cellAt(stock, place++);
 			const { png, box } = letter(label, layout);
 			const name = `Text${place}`;
-			pictures[name] = pdf.addInk(png);
+			pictures[name] = pdf.addPicture(png);
 			operators.push(
 				`q ${transform(1, 0, 0, 1, cell.x, cell.y)}`,
 				codeOperators(label.qrId, layout),

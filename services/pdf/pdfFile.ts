@@ -50,26 +50,37 @@ export function createPdf({ title, paper, isTrueSize }: PdfOptions) {
 		height,
 	);
 
+	function addGrey(
+		png: Uint8Array,
+		extras: { Decode?: number[]; SMask?: PDFRef } = {},
+	): PDFRef {
+		const { width, height, deflatedRows } = readGreyPng(png);
+		return context.register(
+			context.stream(deflatedRows, {
+				Type: "XObject",
+				Subtype: "Image",
+				Width: width,
+				Height: height,
+				ColorSpace: "DeviceGray",
+				BitsPerComponent: 8,
+				Filter: "FlateDecode",
+				DecodeParms: { Predictor: 15, Columns: width },
+				...extras,
+			}),
+		);
+	}
+
 	return {
 		context,
 
-		/** White is left out, so that the picture hides nothing beside it. */
-		addInk(greyPng: Uint8Array): PDFRef {
-			const { width, height, deflatedRows } = readGreyPng(greyPng);
-			return context.register(
-				context.stream(deflatedRows, {
-					Type: "XObject",
-					Subtype: "Image",
-					Width: width,
-					Height: height,
-					ColorSpace: "DeviceGray",
-					BitsPerComponent: 8,
-					Filter: "FlateDecode",
-					DecodeParms: { Predictor: 15, Columns: width },
-					Mask: [255, 255],
-				}),
-			);
-		},
+		addPicture: (greyPng: Uint8Array) => addGrey(greyPng),
+
+		/** Black, as opaque as the picture is dark, so that it hides nothing beside it. */
+		addInk: (greyPng: Uint8Array) =>
+			addGrey(greyPng, {
+				Decode: [0, 0],
+				SMask: addGrey(greyPng, { Decode: [1, 0] }),
+			}),
 
 		addPage(operators: readonly string[], resources: PDFDict | PDFRef): void {
 			const drawing = `${toMillimetres}\n${operators.join("\n")}`;

@@ -7,7 +7,7 @@ export type Column = {
 
 export type Table = {
 	title: string;
-	/** One sentence under the title. */
+	/** A line under the table. */
 	note?: string;
 	columns: readonly Column[];
 	rows: readonly (readonly string[])[];

@@ -163,12 +163,7 @@ export async function writeReport(
 			FIRM,
 		);
 		const continued = [bands.text(`${title}, continued`, MUTED), headings];
-		const opening = [
-			bands.text(title, HEADING),
-			note ? bands.text(note, MUTED) : gap(0),
-			gap(1),
-			headings,
-		];
+		const opening = [bands.text(title, HEADING), gap(1), headings];
 		flow.skip(SECTION_GAP);
 		for (const [index, cells] of rows.entries()) {
 			await onProgress(rowsDone++, 2 * allRows);
@@ -177,6 +172,7 @@ export async function writeReport(
 			else flow.put([row], continued);
 		}
 		if (total) flow.put([bands.row(places, total, STRONG, FIRM)], continued);
+		if (note) flow.put([gap(1), bands.text(note, BODY)]);
 	}
 
 	flow.put([

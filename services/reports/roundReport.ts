@@ -32,7 +32,7 @@ function countsTable({ sections, progress }: RoundSummary): Table {
 		total: ["In the round", groupDigits(progress.total)],
 		note:
 			others.length > 0
-				? `Not in these counts. ${dotted(...others)}`
+				? `Outside these counts · ${dotted(...others)}`
 				: undefined,
 	};
 }
