@@ -1,4 +1,3 @@
-import type { PDFRef } from "@cantoo/pdf-lib";
 import {
 	type Label,
 	type LabelLayout,
@@ -14,6 +13,7 @@ import {
 	pictureAt,
 	transform,
 } from "@/services/pdf/pdfFile";
+import type { PDFRef } from "@/services/pdf/pdfLib";
 import type { OnProgress } from "@/utils/progress";
 
 export type SheetJob = {

@@ -1,8 +1,8 @@
-import { PDFHexString, type PDFRef } from "@cantoo/pdf-lib";
 import chunk from "lodash/chunk";
 import memoize from "lodash/memoize";
 import type { Ink } from "@/services/pdf/greyPng";
 import { numbers, type PdfFile, transform } from "@/services/pdf/pdfFile";
+import { PDFHexString, type PDFRef } from "@/services/pdf/pdfLib";
 import { hexByte, type Typeface, UNITS_PER_EM } from "@/services/pdf/typeface";
 
 /** Draws text in any script. Its measures are in ems, from the start of the baseline. */

@@ -1,5 +1,5 @@
-import { mergeUint8Arrays } from "@cantoo/pdf-lib";
 import type { Box } from "@/domain/paper";
+import { joinBytes } from "@/utils/joinBytes";
 
 /** Text as a greyscale PNG, and where it goes. */
 export type Ink = { png: Uint8Array; box: Box };
@@ -27,6 +27,6 @@ export function readGreyPng(png: Uint8Array) {
 	return {
 		width: view.getUint32(16),
 		height: view.getUint32(20),
-		deflatedRows: mergeUint8Arrays(parts),
+		deflatedRows: joinBytes(parts),
 	};
 }

@@ -1,5 +1,5 @@
-import { StandardFontEmbedder } from "@cantoo/pdf-lib";
 import type { PdfFile } from "@/services/pdf/pdfFile";
+import { StandardFontEmbedder } from "@/services/pdf/pdfLib";
 import { hexByte, type Typeface, UNITS_PER_EM } from "@/services/pdf/typeface";
 
 type StandardName = Parameters<typeof StandardFontEmbedder.for>[0];

@@ -1,12 +1,12 @@
+import { type Box, MM_PER_INCH, type Size } from "@/domain/paper";
+import { readGreyPng } from "@/services/pdf/greyPng";
 import {
 	PDFContext,
 	type PDFDict,
 	PDFHexString,
 	type PDFRef,
 	PDFWriter,
-} from "@cantoo/pdf-lib";
-import { type Box, MM_PER_INCH, type Size } from "@/domain/paper";
-import { readGreyPng } from "@/services/pdf/greyPng";
+} from "@/services/pdf/pdfLib";
 import { wellFormed } from "@/utils/wellFormed";
 
 const POINTS_PER_MM = 72 / MM_PER_INCH;

@@ -1,4 +1,4 @@
-import type { PDFRef } from "@cantoo/pdf-lib";
+import type { PDFRef } from "@/services/pdf/pdfLib";
 
 /** One way of putting a line of text on a page. */
 export type Typeface = {

@@ -155,6 +155,7 @@ export async function writeReport(
 	let rowsDone = 0;
 
 	async function putTable({ title, note, columns, rows, total }: Table) {
+		if (rows.length === 0) return;
 		const places = bands.cells(columns);
 		const headings = bands.row(
 			places,

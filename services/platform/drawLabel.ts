@@ -17,6 +17,7 @@ import {
 } from "@/services/platform/greyCanvas";
 import { loadTypesetter } from "@/services/platform/labelText";
 import { loadSkia } from "@/services/platform/skia";
+import { restIfDue } from "@/utils/progress";
 
 const SINGLE_LABEL_PIXELS = 1200;
 
@@ -29,9 +30,11 @@ async function labelDrawing(
 	const pixelsPerMm = width / size.width;
 	const pixels = (mm: number) => Math.round(mm * pixelsPerMm);
 	const layout = labelLayout(size);
+	const code = qrCodeOf(label.qrId);
+	const text = typeset(label, layout);
+	await restIfDue();
 
 	function drawCode(canvas: SkCanvas) {
-		const code = qrCodeOf(label.qrId);
 		// Whole pixels to a module keep every edge sharp.
 		const at = placeCode(layout.code, code.size, pixelsPerMm * MM_PER_INCH);
 		const ink = Skia.Paint();
@@ -49,7 +52,6 @@ async function labelDrawing(
 		height: pixels(size.height),
 		draw(canvas) {
 			drawCode(canvas);
-			const text = typeset(label, layout);
 			const scale = (text.box.width * pixelsPerMm) / text.width;
 			canvas.translate(pixels(text.box.x), pixels(text.box.y));
 			canvas.scale(scale, scale);

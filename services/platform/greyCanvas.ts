@@ -1,6 +1,8 @@
 import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
+import type { Size } from "@/domain/paper";
 import { readGrey, type SkiaApi } from "@/services/platform/skia";
 import { Refusal } from "@/utils/failure";
+import { restIfDue } from "@/utils/progress";
 
 /** What `draw` puts on white, in pixels. */
 export type Drawing = {
@@ -38,11 +40,11 @@ export function greyPixels(
 
 function encoded<Result>(
 	Skia: SkiaApi,
-	drawing: Drawing,
+	{ width, height }: Size,
+	greys: Uint8Array,
 	encode: (image: SkImage) => Result,
 ): Result {
-	const { width, height } = drawing;
-	const pixels = Skia.Data.fromBytes(greyPixels(Skia, drawing));
+	const pixels = Skia.Data.fromBytes(greys);
 	const image = allocated(
 		Skia.Image.MakeImage({ width, height, ...GREY }, pixels, width),
 	);
@@ -55,7 +57,16 @@ function encoded<Result>(
 }
 
 export const greyPng = (Skia: SkiaApi, drawing: Drawing) =>
-	encoded(Skia, drawing, (image) => image.encodeToBytes());
+	encoded(Skia, drawing, greyPixels(Skia, drawing), (image) =>
+		image.encodeToBytes(),
+	);
 
-export const greyPngUri = (Skia: SkiaApi, drawing: Drawing) =>
-	`data:image/png;base64,${encoded(Skia, drawing, (image) => image.encodeToBase64())}`;
+/** Drawing and packing a large picture each fill a turn, so the screen may draw between them. */
+export async function greyPngUri(
+	Skia: SkiaApi,
+	drawing: Drawing,
+): Promise<string> {
+	const greys = greyPixels(Skia, drawing);
+	await restIfDue();
+	return `data:image/png;base64,${encoded(Skia, drawing, greys, (image) => image.encodeToBase64())}`;
+}

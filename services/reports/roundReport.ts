@@ -121,6 +121,10 @@ export function roundReport(
 		({ isException, rows }) => isException && rows.length > 0,
 	);
 	const exceptionCount = sumBy(exceptions, ({ rows }) => rows.length);
+	const findings =
+		exceptionCount === 0
+			? "no exceptions"
+			: countOf(exceptionCount, "exception");
 	return {
 		kind: round.finishedAt ? "Round report" : "Interim round report",
 		title: round.name,
@@ -135,7 +139,7 @@ export function roundReport(
 			],
 			["Printed", formatMoment(now)],
 		],
-		headline: `${groupDigits(checked)} of ${countOf(total, "device")} checked, with ${exceptionCount === 0 ? "no exceptions" : countOf(exceptionCount, "exception")}`,
+		headline: `${groupDigits(checked)} of ${countOf(total, "device")} checked${round.finishedAt ? `, with ${findings}` : " so far"}`,
 		tables: [
 			countsTable(summary),
 			locationsTable(summary),
