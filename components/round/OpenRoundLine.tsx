@@ -1,9 +1,8 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
-import { formatProgress } from "@/components/round/RoundProgress";
+import { formatProgress, RoundBar } from "@/components/round/RoundProgress";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
-import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Touchable } from "@/components/ui/Touchable";
 import { colors, space } from "@/constants/theme";
 import type { Progress, Round } from "@/domain/round";
@@ -50,12 +49,7 @@ export function OpenRoundLine({
 					{about}
 				</AppText>
 			</Touchable>
-			<ProgressBar
-				label="Devices checked"
-				done={progress.checked}
-				total={progress.total}
-				color={colors.good}
-			/>
+			<RoundBar {...progress} />
 		</View>
 	);
 }

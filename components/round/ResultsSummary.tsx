@@ -42,7 +42,7 @@ export function ResultsSummary({
 	);
 	const parts = [
 		...exceptions,
-		{ title: "Checked as recorded", count: inOrder, color: undefined },
+		{ title: "As recorded", count: inOrder, color: undefined },
 	];
 	return (
 		<View style={styles.summary}>

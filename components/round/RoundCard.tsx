@@ -6,6 +6,7 @@ import Eye from "lucide-react-native/icons/eye";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
 import { formatProgress } from "@/components/round/RoundProgress";
 import { useCheck } from "@/components/round/useRound";
 import {
@@ -16,7 +17,7 @@ import {
 import { ScanCard, type ScanCardProps } from "@/components/scan/ScanCard";
 import { Button } from "@/components/ui/Button";
 import { ledger } from "@/config/ledger";
-import { colors } from "@/constants/theme";
+import { colors, space } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
 import { isSamePlace } from "@/domain/rooms";
 import { isFoundElsewhere } from "@/domain/roundResults";
@@ -116,11 +117,18 @@ export function RoundCard({ shown, scans, place, onListLeft }: RoundCardProps) {
 
 	const buttons = [
 		scans.undo && (
-			<Button key="undo" tone="plain" label="Undo" onPress={scans.undo} />
+			<Button
+				key="undo"
+				tone="plain"
+				label="Undo"
+				onPress={scans.undo}
+				style={styles.undo}
+			/>
 		),
 		canMove && (
 			<Button
 				key="move"
+				style={styles.wide}
 				tone={isSamePlace(room, foundAt) ? "primary" : "plain"}
 				label={`Move to ${brief(room)}`}
 				onPress={() => scans.seeIn(room, (id) => moveToWhereFound(ledger, id))}
@@ -129,6 +137,7 @@ export function RoundCard({ shown, scans, place, onListLeft }: RoundCardProps) {
 		shown.kind === "discarded" && (
 			<Button
 				key="return"
+				style={styles.wide}
 				label="Return to operation"
 				onPress={() =>
 					scans.attempt(deviceId, () =>
@@ -138,7 +147,13 @@ export function RoundCard({ shown, scans, place, onListLeft }: RoundCardProps) {
 			/>
 		),
 		leftHere && left !== 0 && (
-			<Button key="left" tone="plain" label={leftHere} onPress={onListLeft} />
+			<Button
+				key="left"
+				style={styles.wide}
+				tone="plain"
+				label={leftHere}
+				onPress={onListLeft}
+			/>
 		),
 	].filter(Boolean);
 
@@ -149,7 +164,14 @@ export function RoundCard({ shown, scans, place, onListLeft }: RoundCardProps) {
 			subject={subject}
 			detail={dotted(detail, left === 0 && leftHere)}
 		>
-			{buttons.length > 0 && buttons}
+			{buttons.length > 0 && <View style={styles.buttons}>{buttons}</View>}
 		</ScanCard>
 	);
 }
+
+// Unlike in a ButtonRow, Undo may be narrow, so that a small phone fits another button beside it.
+const styles = StyleSheet.create({
+	buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.small },
+	undo: { flexGrow: 1 },
+	wide: { flexGrow: 4 },
+});

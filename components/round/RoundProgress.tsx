@@ -15,6 +15,15 @@ type RoundProgressProps = {
 export const formatProgress = ({ checked, total }: Progress) =>
 	`${groupDigits(checked)} / ${groupDigits(total)}`;
 
+export const RoundBar = ({ checked, total }: Progress) => (
+	<ProgressBar
+		label="Devices checked"
+		done={checked}
+		total={total}
+		color={colors.good}
+	/>
+);
+
 export function RoundProgress({ progress, children }: RoundProgressProps) {
 	return (
 		<View style={styles.progress}>
@@ -30,12 +39,7 @@ export function RoundProgress({ progress, children }: RoundProgressProps) {
 					{formatProgress(progress)}
 				</AppText>
 			</View>
-			<ProgressBar
-				label="Devices checked"
-				done={progress.checked}
-				total={progress.total}
-				color={colors.good}
-			/>
+			<RoundBar {...progress} />
 		</View>
 	);
 }

@@ -6,10 +6,13 @@ import { StyleSheet, View } from "react-native";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { CountedRow } from "@/components/ui/CountedRow";
 import { Panel } from "@/components/ui/Panel";
 import { SearchField } from "@/components/ui/SearchField";
+import { SHORT_LIST, ShortList } from "@/components/ui/ShortList";
 import { colors, RADIUS } from "@/constants/theme";
-import { countOf, groupDigits, looseKey } from "@/utils/text";
+import { searchKey } from "@/utils/searchKey";
+import { countOf, groupDigits } from "@/utils/text";
 
 export type ScopeOption<Value> = { value: Value; label: string; count: number };
 
@@ -22,8 +25,6 @@ type ScopePanelProps<Value> = {
 	onClose: () => void;
 };
 
-const SHOWN = 12;
-
 /** Some of the locations or kinds, with how many devices they hold. */
 export function ScopePanel<Value extends string | null>({
 	title,
@@ -34,10 +35,9 @@ export function ScopePanel<Value extends string | null>({
 }: ScopePanelProps<Value>) {
 	const [ticked, setTicked] = useState(chosen);
 	const [typed, setTyped] = useState("");
-	const [limit, setLimit] = useState(SHOWN);
-	const wanted = looseKey(typed.trim());
+	const wanted = searchKey(typed.trim());
 	const matches = options.filter(({ label }) =>
-		looseKey(label).includes(wanted),
+		searchKey(label).includes(wanted),
 	);
 	const picked = options.filter(({ value }) => ticked.includes(value));
 	const count = (picked.length > 0 ? picked : options).reduce(
@@ -61,7 +61,7 @@ export function ScopePanel<Value extends string | null>({
 			onClose={onClose}
 			action={<Button label="Done" onPress={finish} />}
 		>
-			{options.length > SHOWN && (
+			{options.length > SHORT_LIST && (
 				<View style={styles.field}>
 					<SearchField value={typed} onChange={setTyped} placeholder="Search" />
 				</View>
@@ -79,38 +79,25 @@ export function ScopePanel<Value extends string | null>({
 						}
 					/>
 				)}
-				{matches.slice(0, limit).map((option) => {
-					const isTicked = picked.includes(option);
-					return (
-						<ActionRow
-							key={option.value ?? ""}
-							role="checkbox"
-							aria-checked={isTicked}
-							label={option.label}
-							aria-label={`${option.label}, ${countOf(option.count, "device")}`}
-							icon={isTicked ? SquareCheck : Square}
-							color={isTicked ? colors.link : undefined}
-							trailing={
-								<AppText
-									variant="note"
-									color={colors.onSelected}
-									tabular
-									style={styles.count}
-								>
-									{groupDigits(option.count)}
-								</AppText>
-							}
-							onPress={() => setTicked(xor(ticked, [option.value]))}
-						/>
-					);
-				})}
-				{matches.length > limit && (
-					<ActionRow
-						label={`Show more (${groupDigits(matches.length - limit)})`}
-						color={colors.link}
-						onPress={() => setLimit(limit * 4)}
-					/>
-				)}
+				<ShortList
+					items={matches}
+					renderItem={(option) => {
+						const isTicked = picked.includes(option);
+						return (
+							<CountedRow
+								key={option.value ?? ""}
+								role="checkbox"
+								aria-checked={isTicked}
+								label={option.label}
+								count={groupDigits(option.count)}
+								isChosen={false}
+								icon={isTicked ? SquareCheck : Square}
+								color={isTicked ? colors.link : undefined}
+								onPress={() => setTicked(xor(ticked, [option.value]))}
+							/>
+						);
+					}}
+				/>
 			</View>
 		</Panel>
 	);
@@ -122,5 +109,4 @@ const styles = StyleSheet.create({
 		borderWidth: 1,
 		borderColor: colors.inputLine,
 	},
-	count: { flexShrink: 0 },
 });
