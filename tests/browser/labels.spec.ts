@@ -221,3 +221,48 @@ test("a list past the limit is refused at once", async ({ app }) => {
 	).toBeVisible();
 	await expect(app.button("Share PDF")).toBeHidden();
 });
+
+test("one device goes on any place of a sheet, even if it is Discarded", async ({
+	app,
+}) => {
+	await app.open(devicesInUse(5), (ledger) =>
+		add(ledger, "AAA old", { status: "Discarded" }),
+	);
+	await app.row("AAA old").click();
+	await app.tap("Print on a sheet or roll");
+	await expect(app.heading("1 label on 1 sheet")).toBeVisible();
+	await app.tap("Start later");
+	const { cells } = printed((await app.download("Share PDF")).path, "5160");
+	expect(cells.filter(({ greys }) => inkIn(greys) > 0)).toEqual([cells[1]]);
+	expect(codesIn([cells[1]])).toEqual(["EQ-000006"]);
+});
+
+test("a selection gets just its labels, without the Discarded", async ({
+	app,
+}) => {
+	await app.open([], (ledger) => {
+		for (const name of ["A", "B", "C"]) add(ledger, name);
+		add(ledger, "D", { status: "Discarded" });
+	});
+	await app.menu("Select");
+	for (const name of ["C", "A", "D"]) await app.row(name).click();
+	await app.tap("Labels");
+	await expect(app.text("1 Discarded device left out")).toBeVisible();
+	const { cells } = printed((await app.download("Share PDF")).path, "5160");
+	expect(codesIn(cells.filter(({ greys }) => inkIn(greys) > 0))).toEqual([
+		"EQ-000001",
+		"EQ-000003",
+	]);
+});
+
+test("a stored ID with half a surrogate pair opens, and costs a sheet no label", async ({
+	app,
+}) => {
+	const [broken, ...others] = devicesInUse(3);
+	await app.open([{ ...broken, name: "AAA", qrId: "EQ-\ud83d" }, ...others]);
+	const { cells } = await sharedSheet(app, "5160");
+	expect(codesIn(cells.slice(1, 3)).sort()).toEqual(["EQ-000002", "EQ-000003"]);
+	await app.tap("Back");
+	await app.row("AAA").click();
+	expect((await app.download("Share/Print QR")).name).toBe("label-EQ.png");
+});
