@@ -1,5 +1,6 @@
 import { expect, test } from "@/tests/support/browserTest";
 import { add } from "@/tests/support/ledgers";
+import { accessFaults } from "@/tests/support/pageFaults";
 import { rowsOf } from "@/tests/support/readSheet";
 
 const LAPTOP = {
@@ -66,12 +67,12 @@ test("Detail catches up with a new month when the app comes back", async ({
 }) => {
 	await app.open([], (ledger) => add(ledger, "Sales-01", LAPTOP));
 	await app.row("Sales-01").click();
-	await expect(app.text("$90,000")).toBeVisible();
+	await expect(app.text("$90,000")).toHaveCount(2);
 	await page.clock.setSystemTime("2027-02-01T07:00:00Z");
 	await page.evaluate(() =>
 		document.dispatchEvent(new Event("visibilitychange")),
 	);
-	await expect(app.text("$87,500")).toBeVisible();
+	await expect(app.text("$87,500")).toHaveCount(2);
 });
 
 test("the ledger's value at a month end shows its gaps, and exports the same figures", async ({
@@ -141,6 +142,7 @@ test("a change of decimals shows the totals first, and waits for a yes", async (
 		await app.tap("Decimals");
 		await app.radio(/^0 decimals/).click();
 		await expect(app.text("$25.39 becomes $64")).toHaveCount(2);
+		expect(await accessFaults(app.page)).toEqual([]);
 		await app.tap(answer);
 		await expect(app.button(`Decimals, ${decimals}`)).toBeVisible();
 	}

@@ -101,6 +101,51 @@ test("a selection's discard date moves its devices out of the past", async ({
 	await expect(app.button("Disposals, 2 devices, $1,800")).toBeVisible();
 });
 
+test("a discard date comes by import, and is corrected on Detail and in the form", async ({
+	app,
+}) => {
+	await app.open();
+	await app.tap("Import");
+	await app.pickFile("Choose a file", {
+		name: "old.csv",
+		mimeType: "text/csv",
+		buffer: Buffer.from(
+			"Name,Status,Purchase date,Price,Useful life,Disposal Date\nOld PC,Disposed,2025-01-10,1200,4,2026-06-30\n",
+		),
+	});
+	for (const step of ["Preview", "Confirm", "Done", "Book value"])
+		await app.tap(step);
+	await app.radio("Year").click();
+	await app.tap("Disposals, 1 device, $775");
+	await app.tap("Old PC");
+	await app.tap("Discard date, 30 Jun 2026");
+	await app.tap("Previous month");
+	await app.tap("4 May 2026");
+	await expect(app.text("Written off on 4 May 2026")).toBeVisible();
+	await app.tap("Edit");
+	await app.tap("Discard date, 4 May 2026");
+	await app.tap("Previous month");
+	await app.tap("7 Apr 2026");
+	await app.tap("Save");
+	await expect(app.text("Written off on 7 Apr 2026")).toBeVisible();
+	await app.tap("Back");
+	await app.tap("Back");
+	await expect(app.button("Disposals, 1 device, $825")).toBeVisible();
+});
+
+test("after a left-out device's date is picked, the form stays on the purchase fields", async ({
+	app,
+}) => {
+	await app.open([], (ledger) => add(ledger, "Bare"));
+	await app.tap("Book value");
+	await app.tap("1 device left out");
+	await app.tap("Bare");
+	await app.tap("4 Jan 2027");
+	await expect(app.button("Purchase date, 4 Jan 2027")).toBeInViewport();
+	await app.page.waitForTimeout(1000);
+	await expect(app.field("Purchase price")).toBeInViewport();
+});
+
 test("the replacement budget exports its list", async ({ app }) => {
 	await app.open([], (ledger) => {
 		add(ledger, "Overdue", { ...OLD_PC, usefulLifeYears: 1 });
