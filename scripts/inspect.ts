@@ -80,10 +80,12 @@ async function importOf(file: LoadedFile, tab?: string) {
 		questions: questionsIn(opened, tab !== undefined),
 		offers: offersOf(checked, plan).map(({ label }) => label),
 		counts: countsOf(plan),
-		devices: applyImport(ledger, plan, file.name).map((device, index) => ({
-			row: plan.additions[index]?.row,
-			...pick(device, FIELD_KEYS),
-		})),
+		devices: (await applyImport(ledger, plan, file.name)).map(
+			(device, index) => ({
+				row: plan.additions[index]?.row,
+				...pick(device, FIELD_KEYS),
+			}),
+		),
 		errors: plan.errors.map((error) => ({
 			row: error.row,
 			reason: reasonOf(error),

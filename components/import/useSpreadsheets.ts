@@ -123,8 +123,12 @@ export function useSpreadsheets() {
 			run(async () => {
 				const added = await withProgress("Importing", async (onProgress) => {
 					const { applyImport } = await loadImporter();
-					await onProgress(0, 1);
-					const devices = applyImport(ledger, plan, file.name);
+					const devices = await applyImport(
+						ledger,
+						plan,
+						file.name,
+						onProgress,
+					);
 					// Sorted now, in a turn of its own, the list is ready for the way back.
 					await letScreenDraw();
 					ledger.list.order();

@@ -1,70 +1,134 @@
-import type { Device } from "@/domain/device";
+import chunk from "lodash/chunk";
+import isMatch from "lodash/isMatch";
+import sortBy from "lodash/sortBy";
+import type { Device, DeviceInput } from "@/domain/device";
 import type { Currency } from "@/domain/money";
 import { counterAfter, nextQrId, qrKey } from "@/domain/qrId";
 import { IMPORT_UNDO } from "@/services/import/importUndo";
-import type { ImportPlan } from "@/services/import/planImport";
+import type {
+	Addition,
+	ImportPlan,
+	Update,
+} from "@/services/import/planImport";
 import { addDevice, editDevice } from "@/services/ledger/devices";
 import type { Ledger } from "@/services/ledger/ledger";
-import { updateSettings } from "@/services/ledger/settings";
-import { endUndos, recordKeptAct } from "@/services/ledger/undo";
+import {
+	endUndos,
+	keepUndo,
+	recordAct,
+	type Undo,
+} from "@/services/ledger/undo";
 import { Refusal } from "@/utils/failure";
-import { dotted, groupDigits } from "@/utils/text";
+import { letScreenDraw } from "@/utils/letScreenDraw";
+import { eachPaced, type OnProgress, restIfDue } from "@/utils/progress";
+import { dotted, groupDigits, naturalKey } from "@/utils/text";
+
+const DEVICES_PER_TURN = 100;
 
 /** The inputs with their QR IDs, and the counter after them. */
-function withQrIds(ledger: Ledger, { additions, reserved }: ImportPlan) {
+async function withQrIds(
+	ledger: Ledger,
+	{ additions, reserved }: ImportPlan,
+	updates: Update[],
+	onProgress: OnProgress,
+) {
 	const { qrPrefix, lastQrSeq } = ledger.settings();
 	const counter = { qrPrefix, lastQrSeq };
+	const given = [
+		...additions.map(({ input }) => input),
+		...updates.map(({ changes }) => changes),
+	];
 	// In order, so that a long run of IDs carries the counter along however the file is sorted.
-	const ownIds = additions.flatMap(({ input }) => input.qrId ?? []).sort();
-	for (const qrId of ownIds) counter.lastQrSeq = counterAfter(counter, qrId);
+	const ownIds = sortBy(
+		given.flatMap(({ qrId }) => qrId ?? []),
+		naturalKey,
+	);
+	const raise = (qrId: string) => {
+		counter.lastQrSeq = counterAfter(counter, qrId);
+	};
+	await eachPaced(ownIds, raise, onProgress);
 
 	const isTaken = (qrId: string) =>
 		reserved.has(qrKey(qrId)) || ledger.index.byQrId(qrId) !== undefined;
-	const inputs = additions.map(({ input }) => {
-		if (input.qrId !== null) return input;
+	const inputs: DeviceInput[] = [];
+	function number({ input }: Addition) {
+		if (input.qrId !== null) return inputs.push(input);
 		const { qrId, sequence } = nextQrId(counter, isTaken);
 		counter.lastQrSeq = sequence;
-		return { ...input, qrId };
-	});
+		return inputs.push({ ...input, qrId });
+	}
+	await eachPaced(additions, number, onProgress);
+	// The new IDs may have brought the counter within reach of more of the file's own.
+	if (ownIds.length < inputs.length) await eachPaced(ownIds, raise, onProgress);
 	return { inputs, lastQrSeq: counter.lastQrSeq };
 }
 
-function adoptCurrency(ledger: Ledger, currency: Currency): void {
-	const settings = ledger.settings();
-	if (
-		settings.currencySymbol === currency.currencySymbol &&
-		settings.currencyDecimals === currency.currencyDecimals
-	)
-		return;
+function makeWayFor(ledger: Ledger, currency: Currency): void {
+	if (isMatch(ledger.settings(), currency)) return;
 	if (ledger.store.count("devices") > 0)
 		throw new Refusal(
 			"The ledger has changed since the preview. Choose the file again.",
 		);
 	// An earlier Undo would bring back a price in the old currency.
 	endUndos(ledger);
-	ledger.store.put("settings", { ...settings, ...currency });
 }
 
-/** Applies the whole plan or none of it, and keeps its Undo. Returns the new devices, in the order of their rows. */
-export function applyImport(
+/**
+ * Applies the whole plan or none of it, and keeps its Undo. It is one transaction, worked out between redraws.
+ * Returns the new devices, in the order of their rows.
+ */
+export async function applyImport(
 	ledger: Ledger,
 	plan: ImportPlan,
 	fileName: string,
-): Device[] {
-	const { inputs, lastQrSeq } = withQrIds(ledger, plan);
+	onProgress: OnProgress = restIfDue,
+): Promise<Device[]> {
 	const updates = plan.updates.filter(({ isTaken }) => isTaken);
-	function apply() {
-		adoptCurrency(ledger, plan.currency);
-		if (lastQrSeq > ledger.settings().lastQrSeq)
-			updateSettings(ledger, { lastQrSeq });
-		for (const { device, changes } of updates)
-			editDevice(ledger, device.id, changes, "import");
-		return inputs.map((input) => addDevice(ledger, input, "import"));
+	if (updates.length + plan.additions.length === 0) return [];
+	const transaction = ledger.store.beginLong();
+	const { inputs, lastQrSeq } = await withQrIds(
+		ledger,
+		plan,
+		updates,
+		onProgress,
+	);
+	const settings = { ...ledger.settings(), ...plan.currency, lastQrSeq };
+	// A turn does not see what earlier ones wrote, so each is shown the settings that they end with.
+	const settled = { ...ledger, settings: () => settings };
+
+	const added: Device[] = [];
+	const writes = [
+		...updates.map(
+			({ device, changes }) =>
+				() =>
+					editDevice(settled, device.id, changes, "import"),
+		),
+		...inputs.map(
+			(input) => () => added.push(addDevice(settled, input, "import")),
+		),
+	];
+	const undos: (Undo | undefined)[] = [];
+	const record = (act: () => unknown) =>
+		undos.push(transaction.add(() => recordAct(ledger, act).undo));
+
+	transaction.add(() => makeWayFor(ledger, plan.currency));
+	record(() => ledger.store.put("settings", settings));
+	const turns = chunk(writes, DEVICES_PER_TURN);
+	for (const [index, turn] of turns.entries()) {
+		record(() => turn.map((write) => write()));
+		await onProgress(index + 1, turns.length);
 	}
+
 	const summary = dotted(
 		fileName,
 		inputs.length > 0 && `${groupDigits(inputs.length)} new`,
 		updates.length > 0 && `${groupDigits(updates.length)} updated`,
 	);
-	return recordKeptAct(ledger, IMPORT_UNDO, apply, () => summary);
+	await letScreenDraw();
+	const steps = undos.reverse().flatMap((undo) => undo?.steps ?? []);
+	transaction.add(() => keepUndo(ledger, IMPORT_UNDO, steps, summary));
+	await letScreenDraw();
+	await onProgress(1, 1);
+	transaction.commit();
+	return added;
 }

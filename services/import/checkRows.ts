@@ -104,7 +104,9 @@ export async function checkRows(
 			isTrusted: Boolean(own && !device),
 		});
 		return {
-			...reading,
+			values: reading.values,
+			noteLines: reading.noteLines,
+			faults: reading.faults,
 			row,
 			device,
 			former,

@@ -24,6 +24,13 @@ const EAST_ASIAN = /[\u3040-\u9fff\uac00-\ud7af]/;
 const NO_DATE =
 	/^(?:0[0./-]*|(?:1900|0001)[./-]0?1[./-]0?[01]|0?[01][./-]0?[01][./-](?:1900|0001)|1899-12-3[01])(?:[T ]\d\d?:.*)?$/;
 
+/** As in `Bought (dd/mm/yyyy)`, `TT.MM.JJJJ` and `jj/mm/aaaa`. */
+const ORDER_PATTERNS: Record<DayOrder, RegExp> = {
+	DMY: /\b[dtj]{1,2}[./-]mm?[./-][yja]{2}/i,
+	MDY: /\bmm?[./-][dtj]{1,2}[./-][yja]{2}/i,
+	YMD: /\byy(?:yy)?[./-]mm?[./-]d/i,
+};
+
 async function findOrder(
 	subject: Subject,
 ): Promise<{ evident?: DayOrder; question?: Question<DayOrder> }> {
@@ -44,6 +51,10 @@ async function findOrder(
 		if (differentDays > 1) doubtful ??= { text, days };
 	}
 	await eachText(subject, weigh, isText);
+	const stated = fitting.find((order) =>
+		ORDER_PATTERNS[order].test(column.heading),
+	);
+	if (stated) return { evident: stated };
 	if (fitting.length === 1 || (fitting.length > 1 && !doubtful))
 		return { evident: fitting[0] };
 

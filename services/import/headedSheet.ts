@@ -4,6 +4,7 @@ import { MAX_DEVICES } from "@/domain/device";
 import { findHeader } from "@/services/import/headerRow";
 import { type OwnColumns, ownColumnsIn } from "@/services/import/ownExport";
 import { isTotal } from "@/services/import/totals";
+import { unitsIn } from "@/services/import/unitsRow";
 import { columnName } from "@/services/xlsx/cellNames";
 import { tooManyRows } from "@/services/xlsx/limits";
 import {
@@ -53,13 +54,17 @@ export async function headedSheetOf(
 			: filled.find(({ number }) => number === headerRow)) ?? NO_HEADER;
 	const headings = Array.from(header.cells, textOf);
 
+	const next =
+		header === NO_HEADER ? undefined : filled[filled.indexOf(header) + 1];
+	const units = next && unitsIn(next);
+
 	function roleOf(row: SheetRow): OtherRow["role"] | undefined {
 		if (row.number < header.number) return "above";
 		// Sheets laid out for printing repeat their headings on each page.
 		const isHeadings =
 			header !== NO_HEADER &&
 			headings.every((heading, index) => textOf(row.cells[index]) === heading);
-		if (isHeadings) return "headings";
+		if (isHeadings || (units && row === next)) return "headings";
 		return isTotal(row) ? "total" : undefined;
 	}
 
@@ -77,7 +82,10 @@ export async function headedSheetOf(
 	if (rows.length > MAX_DEVICES) throw tooManyRows();
 
 	const columns = samples.flatMap((sample = "", index) => {
-		const heading = headings[index];
+		const unit = units?.[index];
+		const heading = unit
+			? `${headings[index] ?? ""} (${unit})`
+			: headings[index];
 		return heading || sample
 			? { index, heading: heading || `Column ${columnName(index)}`, sample }
 			: [];

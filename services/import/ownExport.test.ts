@@ -147,6 +147,15 @@ describe("a row whose QR ID was changed", () => {
 		expect(ids(ledger)).toEqual(expected);
 	});
 
+	test("in the app, after the export, is left out", async () => {
+		const ledger = memoryLedger();
+		const { id } = add(ledger, "A");
+		const file = await exportOf(ledger);
+		editDevice(ledger, id, { qrId: "NEW-1" });
+		expect((await importFile(file, { ledger })).plan.tally.outdated).toBe(1);
+		expect(ids(ledger)).toEqual(["NEW-1"]);
+	});
+
 	test("is another device where its original is still in the sheet", async () => {
 		const ledger = memoryLedger();
 		add(ledger, "A");

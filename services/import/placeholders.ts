@@ -23,7 +23,7 @@ const BY_FIELD: Partial<Record<FieldKey, Set<string>>> = {
 		`${NO_CODE}, no tag, no asset tag, no asset information, untagged, not tagged, no label, unassigned, ${UNSET}`,
 	),
 	serial: setOf(
-		`${NO_CODE}, no serial, system serial number, chassis serial number, serial number, 0123456789, ${UNSET}`,
+		`${NO_CODE}, no serial, system serial number, chassis serial number, serial number, ${UNSET}`,
 	),
 	manufacturer: setOf(`system manufacturer, ${UNSET}`),
 	model: setOf(`system product name, ${UNSET}`),
@@ -44,6 +44,7 @@ const DASHES = /^[-‐–—―−ー_/]*$/;
 /** Whether a cell's text only says that there is nothing to say. */
 export function isPlaceholder(field: FieldKey, text: string): boolean {
 	if (field === "notes" || text.length > MAX_LENGTH) return false;
+	if (/[1-9]/.test(text)) return field === "serial" && text === "0123456789";
 	const key = keyOf(text);
 	if (
 		DASHES.test(key) ||

@@ -152,12 +152,10 @@ export function planImport(
 		}
 		if (faults.length > 0) tally.badCells++;
 		if (faults.length > 0 && !options.withBadCells) return fail(row, faults);
-		if (former) tally.changedIds++;
-
-		const device =
-			options.changedIds === "change"
-				? (former ?? checked.device)
-				: checked.device;
+		// In an outdated row, it is likelier the app that has changed the ID.
+		if (former && !checked.isOutdated) tally.changedIds++;
+		const isRenumbered = checked.isOutdated || options.changedIds === "change";
+		const device = checked.device ?? (isRenumbered ? former : undefined);
 		const lines = [
 			...checked.noteLines,
 			...faults.flatMap(({ label, text }) => (text ? `${label}: ${text}` : [])),

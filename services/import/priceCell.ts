@@ -16,7 +16,7 @@ import { type Cell, plainValue, textOf } from "@/services/xlsx/workbook";
 import { narrow } from "@/utils/text";
 
 /** How a CSV file holds the result of a formula, or a number too wide for its column. */
-const CALCULATED = /^\d+(?:[.,]\d{5,}|(?:[.,]\d+)?E[+-]\d\d?)$/i;
+export const CALCULATED = /^\d+(?:[.,]\d{5,}|(?:[.,]\d+)?E[+-]\d\d?)$/i;
 /** Nobody types a price with as many decimals. */
 const CALCULATED_PLACES = 4;
 

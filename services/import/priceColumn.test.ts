@@ -27,7 +27,10 @@ test.each([
 		[129_999, 109_160, 500, 600],
 	],
 ])("%j", async (texts, cents) => {
-	expect((await importColumn("Price", texts)).values).toEqual(cents);
+	expect(await importColumn("Price", texts)).toMatchObject({
+		questions: [],
+		values: cents,
+	});
 });
 
 test("1.500 alone is asked about", async () => {
@@ -83,6 +86,24 @@ describe("thousands", () => {
 		expect((await importColumn(heading, [text], { answers })).values).toEqual([
 			minorUnits,
 		]);
+	});
+
+	test("a row of units is part of the headings", async () => {
+		const { added, counts } = await importFile(
+			lines(
+				"Name,Cost,Life,Bought",
+				",k$,(months),mm/dd/yyyy",
+				"A,2,24,05/06/2024",
+			),
+		);
+		expect(added).toMatchObject([
+			{
+				purchasePrice: 200_000,
+				usefulLifeYears: 2,
+				purchaseDate: "2024-05-06",
+			},
+		]);
+		expect(counts.error).toBe(0);
 	});
 
 	test("a unit in the title is asked about", async () => {

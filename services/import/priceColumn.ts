@@ -21,7 +21,7 @@ import {
 	type Subject,
 	unanswered,
 } from "@/services/import/columnStudy";
-import { readPrice, signOf } from "@/services/import/priceCell";
+import { CALCULATED, readPrice, signOf } from "@/services/import/priceCell";
 import {
 	currencyOf,
 	signInHeading,
@@ -55,7 +55,7 @@ async function findMark(
 	const marks = new Set<DecimalMark>();
 	let doubtful: string | undefined;
 	function weigh(text: string) {
-		if (text.length > MAX_VALUE_LENGTH) return;
+		if (text.length > MAX_VALUE_LENGTH || CALCULATED.test(text)) return;
 		const mark = evidentDecimalMark(text);
 		if (mark) marks.add(mark);
 		else doubtful ??= narrow(text).match(/\d+[.,]\d+/)?.[0];

@@ -110,12 +110,9 @@ export function cellReaders(
 			if (!isLiteral && isPlaceholder(key, text)) return BLANK;
 			if (!translate) return parseField(key, text, currency);
 			const translated = translate(text, cell, row);
-			return "text" in translated
-				? {
-						...parseField(key, translated.text, currency),
-						forNotes: translated.forNotes,
-					}
-				: translated;
+			if (!("text" in translated)) return translated;
+			const { value, problem } = parseField(key, translated.text, currency);
+			return { value, problem, forNotes: translated.forNotes };
 		};
 	};
 }

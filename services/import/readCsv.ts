@@ -4,6 +4,7 @@ import Papa, { type ParseResult } from "papaparse";
 import { countHeadings } from "@/services/import/headings";
 import {
 	addRow,
+	MAX_CELLS,
 	MAX_COLUMNS,
 	MAX_ROWS,
 	tooMany,
@@ -15,6 +16,7 @@ import { type OnProgress, restIfDue } from "@/utils/progress";
 import { groupDigits } from "@/utils/text";
 
 const DELIMITERS = [",", ";", "\t", "|"];
+const DATA = /[^\s,;|"]/;
 const BATCH_LENGTH = 65_536;
 const MAX_ROW_LENGTH = 1_000_000;
 const SAMPLE_ROWS = 30;
@@ -60,13 +62,28 @@ function cellsOf(texts: string[], row: number): SheetRow["cells"] {
 
 const withLineFeeds = (text: string) => text.replace(/\r\n?/g, "\n");
 
+/** A spreadsheet saves its formatted rows too, which can be a million rows of separators. */
+async function withoutEmptyEnd(text: string, onProgress: OnProgress) {
+	let from = text.length - BATCH_LENGTH;
+	while (from > 0 && !DATA.test(text.slice(from, from + BATCH_LENGTH))) {
+		from -= BATCH_LENGTH;
+		await onProgress(0, 1);
+	}
+	// A batch to spare, since the last cell may end in line breaks and a quote.
+	const lineEnd = /[\r\n]/g;
+	lineEnd.lastIndex = from + 2 * BATCH_LENGTH;
+	return text.slice(0, lineEnd.exec(text)?.index);
+}
+
 export async function readCsv(
-	text: string,
+	wholeText: string,
 	onProgress: OnProgress = restIfDue,
 ): Promise<IncomingSheet> {
+	const text = await withoutEmptyEnd(wholeText, onProgress);
 	const delimiter = delimiterOf(withLineFeeds(text.slice(0, BATCH_LENGTH)));
 	const rows: SheetRow[] = [];
 	let number = 0;
+	let cellCount = 0;
 	let cutRow = "";
 	for (let from = 0; from < text.length; ) {
 		// A long row doubles the batch, so that it is not parsed over and over.
@@ -87,6 +104,7 @@ export async function readCsv(
 		}
 		for (const texts of data) {
 			number++;
+			cellCount += texts.length;
 			if (texts.some(holdsText))
 				addRow(rows, { number, cells: cellsOf(texts, number) });
 		}
@@ -96,8 +114,8 @@ export async function readCsv(
 				`Row ${number + 1} is over the limit of ${groupDigits(MAX_ROW_LENGTH)} characters. Look for a quotation mark in it that is not closed.`,
 			);
 		}
-		// A line end after the last row counts as one more.
-		if (number > MAX_ROWS + 1) throw tooMany(MAX_ROWS, "rows");
+		if (number > MAX_ROWS) throw tooMany(MAX_ROWS, "rows");
+		if (cellCount > MAX_CELLS) throw tooMany(MAX_CELLS, "cells");
 		from = to;
 		await onProgress(from, text.length);
 	}

@@ -159,7 +159,10 @@ describe("limits", () => {
 			expect(sheetOf(await file)).rejects.toThrow(limit);
 		const stored = (parts) =>
 			zipOf({ ...workbookParts(""), ...parts }, "STORE");
-		await refused(`Name${"\r\n".repeat(1_100_000)}`, /1,048,576 rows/);
+		const emptyRows = `Name${",\r\n".repeat(1_100_000)}`;
+		expect((await sheetOf(emptyRows)).rows).toHaveLength(1);
+		await refused(`${emptyRows}A`, /1,048,576 rows/);
+		await refused(`a${",".repeat(900_000)}\n`.repeat(9), /8,000,000 cells/);
 		await refused(
 			",".repeat(3_000_000),
 			/Row 1 is over the limit of 1,000,000 characters/,

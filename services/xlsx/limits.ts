@@ -11,8 +11,8 @@ export const MAX_COLUMNS = 256;
 const MAX_FILLED_ROWS = MAX_DEVICES * 1.1;
 /** Excel's own limit, which counts empty rows too. */
 export const MAX_ROWS = 1_048_576;
-/** Empty ones included. A full sheet of devices fits. */
-export const MAX_CELLS = 13_000_000;
+/** Empty ones included. */
+export const MAX_CELLS = 8_000_000;
 /** In characters. A text that cells share counts once for each of them. */
 export const MAX_TEXT = 64_000_000;
 

@@ -76,7 +76,7 @@ export async function importFile(
 		survey,
 		checked,
 		plan,
-		added: applyImport(ledger, plan, opened.file.name),
+		added: await applyImport(ledger, plan, opened.file.name),
 		counts: countsOf(plan),
 		questions: survey.questions.map(({ text }) => text),
 		errors: plan.errors.map((error) => ({
