@@ -14,7 +14,7 @@ import { deleteDevice, editDevice } from "@/services/ledger/devices";
 import { addPhoto, deletePhoto } from "@/services/ledger/photos";
 import { finishRound, startRound } from "@/services/ledger/rounds";
 import { changeDecimals, updateSettings } from "@/services/ledger/settings";
-import { recordKeptAct, undoKeptAct } from "@/services/ledger/undo";
+import { keepUndo, recordAct, undoKeptAct } from "@/services/ledger/undo";
 import { deleteAllData, tablesOf } from "@/services/ledger/wholeLedger";
 import { mapFiles } from "@/tests/support/backups";
 import {
@@ -167,12 +167,8 @@ test.each([
 ])("%s ends every pending Undo", (_name, act) => {
 	const ledger = memoryLedger();
 	startRound(ledger, "");
-	recordKeptAct(
-		ledger,
-		"import",
-		() => add(ledger, "Kept"),
-		({ name }) => name,
-	);
+	const kept = recordAct(ledger, () => add(ledger, "Kept"));
+	keepUndo(ledger, "import", kept.undo.steps, "One device");
 	const undo = undoable(ledger, () => add(ledger, "A"));
 	act(ledger);
 	expect(undo).toThrow("no longer be undone");
@@ -187,7 +183,7 @@ test("a kept Undo outlives a restart, and the counter stays up", async () => {
 		ACTS.batch(ledger, null, 1),
 		ACTS.setting(ledger, null, 1),
 	];
-	recordKeptAct(ledger, "import", act, () => "Six devices");
+	keepUndo(ledger, "import", recordAct(ledger, act).undo.steps, "Six devices");
 	compact();
 	const next = launch(storage).ledger;
 	expect(next.store.get("keptUndos", "import").summary).toBe("Six devices");

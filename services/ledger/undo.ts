@@ -78,7 +78,8 @@ export function undoAct(ledger: Ledger, undo: Undo): Undone {
 		undo.steps.filter((step) => stampOf(ledger, step) === step.stamp),
 	);
 	const devices = undo.steps.filter(({ deviceId }) => deviceId !== null);
-	const rest = undo.steps.find(({ deviceId }) => deviceId === null);
+	// An act that was worked out in turns can have several.
+	const rest = undo.steps.filter(({ deviceId }) => deviceId === null);
 
 	return ledger.store.transaction(() => {
 		function take(step: UndoStep): boolean {
@@ -93,7 +94,7 @@ export function undoAct(ledger: Ledger, undo: Undo): Undone {
 		}
 		const undone = devices.filter(take).length;
 		const skipped = devices.length - undone;
-		const isRestUndone = rest !== undefined && skipped === 0 && take(rest);
+		const isRestUndone = skipped === 0 && rest.filter(take).length > 0;
 		// An ID that comes back may have been scanned meanwhile, as an unknown code.
 		claimStrayCodes(ledger);
 		return devices.length > 0
@@ -109,29 +110,22 @@ export function filesHeldBy({ steps }: Undo): string[] {
 	);
 }
 
-/** Runs an act, and stores its Undo with it under `name`, in place of the last. It must delete no photo. */
-export function recordKeptAct<Result>(
+/** Stores an act's Undo under `name`, in place of the last. It goes in the act's transaction, which must delete no photo. */
+export function keepUndo(
 	ledger: Ledger,
 	name: string,
-	act: () => Result,
-	summarise: (result: Result) => string,
-): Result {
-	return ledger.store.transaction(() => {
-		ledger.store.delete("keptUndos", name);
-		const { result, undo } = recordAct(ledger, act);
-		if (undo) {
-			ledger.store.put("keptUndos", {
-				id: name,
-				summary: summarise(result),
-				at: ledger.now().toISOString(),
-				format: FORMAT_VERSION,
-				steps: undo.steps.map((step) => ({
-					...step,
-					writes: step.writes.map(packWrite),
-				})),
-			});
-		}
-		return result;
+	steps: Undo["steps"],
+	summary: string,
+): void {
+	ledger.store.put("keptUndos", {
+		id: name,
+		summary,
+		at: ledger.now().toISOString(),
+		format: FORMAT_VERSION,
+		steps: steps.map((step) => ({
+			...step,
+			writes: step.writes.map(packWrite),
+		})),
 	});
 }
 

@@ -50,7 +50,7 @@ const idsOf = (rows) => rows.map(({ device }) => device.qrId);
 
 async function importInto(ledger, name: string, bytes: Uint8Array) {
 	const opened = await openImport(ledger, { name, bytes });
-	applyImport(ledger, planImport(await checkRows(ledger, opened)), name);
+	await applyImport(ledger, planImport(await checkRows(ledger, opened)), name);
 	return [ledger.store.count("devices"), digest(ledger.store.list("devices"))];
 }
 
