@@ -66,7 +66,7 @@ export function createDeviceList(
 	stored?: StoredOrder,
 ): DeviceList {
 	let items: Listed[] | undefined;
-	/** The list before a change too large to follow row by row. Its keys make the next sort cheap. */
+	/** The list before a change too large to follow row by row. Its keys and its order make the next sort cheap. */
 	let outdated: readonly Listed[] = [];
 	let sortKey = chosenSort();
 	let isSearchable = false;
@@ -134,11 +134,14 @@ export function createDeviceList(
 	});
 
 	function everyDevice(): Listed[] {
-		const byId = new Map(outdated.map((item) => [item.device.id, item]));
+		const kept: Listed[] = [];
+		for (const old of outdated) {
+			const device = store.get("devices", old.device.id);
+			if (device) kept.push(relisted(old, device));
+		}
 		outdated = [];
-		return store
-			.list("devices")
-			.map((device) => relisted(byId.get(device.id), device));
+		const hasAll = kept.length === store.count("devices");
+		return hasAll ? kept : store.list("devices").map(listed);
 	}
 
 	function inOrder(): Listed[] {

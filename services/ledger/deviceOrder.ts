@@ -20,10 +20,10 @@ export const listed = (device: Device): Listed => ({
 });
 
 /** The item for a device as it is now, with those of its keys that still hold. */
-export function relisted(old: Listed | undefined, device: Device): Listed {
-	if (old?.device === device) return old;
+export function relisted(old: Listed, device: Device): Listed {
+	if (old.device === device) return old;
 	const item = listed(device);
-	if (old?.device.name === device.name && old.device.qrId === device.qrId)
+	if (old.device.name === device.name && old.device.qrId === device.qrId)
 		item.tieKey = old.tieKey;
 	return item;
 }

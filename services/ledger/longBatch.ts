@@ -30,9 +30,10 @@ async function inTurns<Item, Result>(
 		results.push(transaction.add(() => work(item)));
 		await onProgress(results.length, items.length);
 	}
-	// Storing it and redrawing the list take a turn of their own.
+	// Storing it takes a whole turn, and so does redrawing the list.
 	await letScreenDraw();
-	transaction.commit();
+	await transaction.commit(letScreenDraw);
+	await letScreenDraw();
 	return results;
 }
 

@@ -207,3 +207,30 @@ test("Clear brings the All chip back into view", async ({ app }) => {
 	await app.tap("Clear");
 	await expect(app.radio("All 120")).toBeInViewport({ ratio: 1 });
 });
+
+test("a change to 1,000 devices shows its progress, and is undone whole", async ({
+	app,
+}) => {
+	await app.open(seededDevices(1000));
+	const before = await stored(app);
+	await app.menu("Select");
+	await app.tap("Select all");
+	await app.tap("Location");
+	await app.dialog().getByRole("searchbox").fill("Annex");
+	await Promise.all([
+		app.page.waitForFunction(
+			"document.body.innerText.includes('Changing 1,000 devices')",
+		),
+		app.tap("Annex"),
+	]);
+	await app.text("1,000 devices moved to Annex").waitFor();
+	await expect(app.button(/, In Operation, .*Annex,/).first()).toBeVisible();
+	const { devices } = await stored(app);
+	expect(
+		devices.filter(({ location }: any) => location === "Annex"),
+	).toHaveLength(1000);
+	await app.tap("Undo");
+	await app.text("Undone").waitFor();
+	expect(await stored(app)).toEqual(before);
+	await expect(app.heading("1,000 selected")).toBeVisible();
+});
