@@ -1,3 +1,4 @@
+import noop from "lodash/noop";
 import {
 	createPartedRows,
 	type PartedRows,
@@ -107,7 +108,15 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 			apply(table, id, after, before);
 	}
 
-	function transaction<Result>(work: () => Result, encoded?: string): Result {
+	function tell(changes: readonly Change[]): void {
+		for (const subscriber of subscribers) subscriber(changes);
+	}
+
+	function transaction<Result>(
+		work: () => Result,
+		encoded?: string,
+		onStored = tell,
+	): Result {
 		const outer = pending;
 		const changes = outer ?? [];
 		const start = changes.length;
@@ -124,7 +133,7 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 		}
 		if (!outer && changes.length > 0) {
 			commits++;
-			for (const subscriber of subscribers) subscriber(changes);
+			onStored(changes);
 		}
 		return result;
 	}
@@ -160,15 +169,21 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 					takeBack(changes);
 				}
 			},
-			commit() {
+			async commit(pause) {
 				if (commits !== commitsBefore)
 					throw new Refusal(
 						"The ledger changed meanwhile, so nothing was saved. Try again.",
 					);
-				transaction(() => {
-					for (const { table, id, before, after } of planned)
-						write(table, id, before, after);
-				}, encoded);
+				transaction(
+					() => {
+						for (const { table, id, before, after } of planned)
+							write(table, id, before, after);
+					},
+					encoded,
+					noop,
+				);
+				await pause();
+				if (planned.length > 0) tell(planned);
 			},
 		};
 	}

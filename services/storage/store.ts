@@ -27,8 +27,8 @@ export type Staging<Switched = void> = {
 export type LongTransaction = {
 	/** `work` does not see what earlier turns wrote, so each must keep to rows of its own. */
 	add<Result>(work: () => Result): Result;
-	/** Stores every turn in one write. It refuses if anything else was written meanwhile. */
-	commit(): void;
+	/** Stores every turn in one write, unless anything else was written meanwhile. Subscribers hear of it after `pause`. */
+	commit(pause: () => Promise<void>): Promise<void>;
 };
 
 /** Rows are never changed in place, and `list` gives the same array until its table changes. */
