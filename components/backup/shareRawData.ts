@@ -1,9 +1,18 @@
 import { storedLedger } from "@/config/ledger";
-import { shareFile } from "@/services/platform/share";
+import { streamOutgoingFile } from "@/services/platform/share";
+import { handOverReady } from "@/stores/handOver";
+import { restIfDue } from "@/utils/progress";
 
-export const shareRawData = () =>
-	shareFile({
-		name: "ledger-raw-data.json",
-		mimeType: "application/json",
-		bytes: new TextEncoder().encode(storedLedger.rawData()),
-	});
+export async function shareRawData(): Promise<void> {
+	const name = "ledger-raw-data.json";
+	const file = await streamOutgoingFile(
+		{ name, mimeType: "application/json" },
+		async (write) => {
+			for (const text of storedLedger.rawData()) {
+				await write(new TextEncoder().encode(text));
+				await restIfDue();
+			}
+		},
+	);
+	await handOverReady(name, file);
+}

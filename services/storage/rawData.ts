@@ -1,14 +1,15 @@
 import type { Instance } from "@/services/storage/instance";
 
-const entriesOf = (instance: Instance) =>
-	instance
-		.getAllKeys()
-		.map((key) => [key, instance.getString(key) ?? ""] as const);
-
-export function rawDataOf(instances: readonly Instance[]): string {
-	return JSON.stringify(
-		instances.map((instance) => Object.fromEntries(entriesOf(instance))),
-	);
+/** JSON with an object for each instance, a value at a time: years of rounds do not fit in one string. */
+export function* rawDataOf(instances: readonly Instance[]): Generator<string> {
+	for (const [place, instance] of instances.entries()) {
+		yield place === 0 ? "[{" : "},{";
+		for (const [index, key] of instance.getAllKeys().entries()) {
+			const pair = JSON.stringify({ [key]: instance.getString(key) ?? "" });
+			yield `${index > 0 ? "," : ""}${pair.slice(1, -1)}`;
+		}
+	}
+	yield "}]";
 }
 
 /** The highest QR counter that can still be made out in data that does not load. */

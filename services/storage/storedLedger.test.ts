@@ -190,6 +190,8 @@ function filledStorage(count = 2) {
 	return { storage, contents: contentsOf(app.ledger) };
 }
 
+const rawTextOf = (stored) => [...stored.rawData()].join("");
+
 const keyLike = (instance, start) =>
 	instance.getAllKeys().find((key) => key.startsWith(start));
 
@@ -226,12 +228,15 @@ test.each([
 		const { storage } = filledStorage();
 		storage.instances.forEach(damage);
 		const { ledger, stored, compact } = launch(storage);
-		const raw = stored.rawData();
+		const raw = rawTextOf(stored);
+		expect(JSON.parse(raw)).toEqual(
+			storage.instances.map(({ values }) => Object.fromEntries(values)),
+		);
 		expect(stored.problem()).toMatch(problem);
 		expect(() => add(ledger, "New")).toThrow(problem);
 		compact();
 		await stored.repair();
-		expect(stored.rawData()).toBe(raw);
+		expect(rawTextOf(stored)).toBe(raw);
 
 		ledger.store.replaceAll(tablesWith(DEVICES));
 		expect(stored.problem()).toBeUndefined();
@@ -326,7 +331,7 @@ test("a kind that no release knows is unreadable, and starting afresh sets it as
 	for (const { values } of storage.instances)
 		expect([...values.values()]).toEqual(expect.arrayContaining(old));
 	deleteAllData(next.ledger);
-	expect(next.stored.rawData()).not.toContain("PX");
+	expect(rawTextOf(next.stored)).not.toContain("PX");
 });
 
 test("with storage full, a write says so in one sentence and Delete all data still works", () => {

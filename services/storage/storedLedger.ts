@@ -62,7 +62,7 @@ type StoredLedger = {
 	/** The highest QR counter that can be made out in data that cannot be read. */
 	salvagedCounter(): number;
 	/** Every key and value as it is stored, for rescue by hand. */
-	rawData(): string;
+	rawData(): Iterable<string>;
 	/** Compares the two copies of every value, and mends a damaged one. `pause` is awaited after each. */
 	repair(pause?: () => unknown): Promise<void>;
 	journalIsLong(): boolean;

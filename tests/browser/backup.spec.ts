@@ -271,3 +271,21 @@ test("backup and restore work once the network is gone", async ({ app }) => {
 	await restore(app, (await app.download("Save to folder")).path);
 	await expect(app.row("Sales-02")).toBeVisible();
 });
+
+test("the strip moves to a new photo, and cuts the fourth to show that there are more", async ({
+	app,
+	page,
+}) => {
+	await app.open([], withTwo);
+	await app.row("Sales-01").click();
+	for (const count of [1, 2, 3, 4, 5, 6]) {
+		await choosePicture(app, jpeg(100 * count, 100));
+		await expect(app.button(`Photo ${count}`)).toBeInViewport({ ratio: 0.99 });
+	}
+	await page.reload();
+	await app.row("Sales-01").click();
+	await app.button("Add photo").scrollIntoViewIfNeeded();
+	await expect(app.button("Photo 4")).toBeInViewport({ ratio: 0.3 });
+	await expect(app.button("Photo 4")).not.toBeInViewport({ ratio: 0.7 });
+	await page.screenshot({ path: outputPath("strip.png") });
+});
