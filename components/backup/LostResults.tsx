@@ -1,19 +1,51 @@
 import DatabaseZap from "lucide-react-native/icons/database-zap";
+import { useState } from "react";
+import { Button } from "@/components/ui/Button";
+import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Screen } from "@/components/ui/Screen";
 import { ledger } from "@/config/ledger";
 import type { Round } from "@/domain/round";
+import { deleteFinishedRound } from "@/services/ledger/rounds";
+import { showToast, tryOrReport } from "@/stores/toast";
 
 /** Results that were damaged in both copies read as none, here and in a backup made since. */
 export const hasLostResults = ({ id, progress }: Round): boolean =>
 	Boolean(progress?.total) &&
 	!ledger.store.get("roundResults", id)?.rows.length;
 
-export function LostResults({ round }: { round: Round }) {
+type LostResultsProps = { round: Round; onBack(): void };
+
+/** In place of results that would otherwise read as "nothing missing". */
+export function LostResults({ round, onBack }: LostResultsProps) {
+	const [isDeleting, setDeleting] = useState(false);
+	const remove = () =>
+		tryOrReport(() => {
+			deleteFinishedRound(ledger, round.id);
+			showToast(`Deleted ${round.name}`);
+		});
 	return (
-		<EmptyState
-			icon={DatabaseZap}
-			title="These results are damaged"
-			message={`The rows of ${round.name} cannot be read. An earlier backup still has them, or you can delete the round.`}
-		/>
+		<Screen title="Round results" onBack={onBack}>
+			<EmptyState
+				icon={DatabaseZap}
+				title="These results are damaged"
+				message={`The rows of ${round.name} cannot be read. An earlier backup may still have them.`}
+			>
+				<Button
+					tone="plain"
+					label="Delete round"
+					onPress={() => setDeleting(true)}
+				/>
+			</EmptyState>
+			{isDeleting && (
+				<ConfirmPanel
+					title={`Delete ${round.name}?`}
+					message="Your devices stay as they are."
+					confirmLabel="Delete"
+					onConfirm={remove}
+					onClose={() => setDeleting(false)}
+				/>
+			)}
+		</Screen>
 	);
 }

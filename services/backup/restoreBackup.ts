@@ -1,3 +1,5 @@
+import chunk from "lodash/chunk";
+import difference from "lodash/difference";
 import { type Photo, photoPath } from "@/domain/photo";
 import type { Settings } from "@/domain/settings";
 import {
@@ -11,7 +13,7 @@ import {
 	entryNameOf,
 	pieceNameOf,
 } from "@/services/backup/backupLayout";
-import type { DumpHeading } from "@/services/backup/dump";
+import { type DumpHeading, ROWS_PER_STEP } from "@/services/backup/dump";
 import { createLedgerCheck, rereadRows } from "@/services/ledger/checkLedger";
 import type { Ledger } from "@/services/ledger/ledger";
 import {
@@ -23,7 +25,10 @@ import {
 	byPart,
 	idOf,
 	partOf,
+	type Row,
+	specOf,
 	TABLE_NAMES,
+	type Table,
 	type Tables,
 } from "@/services/storage/tables";
 import type { ZipEntry, ZipSource } from "@/services/zip/zipDirectory";
@@ -34,7 +39,7 @@ import { eachPaced, type OnProgress } from "@/utils/progress";
 export type CheckedBackup = DumpHeading & {
 	format: number;
 	archive: Archive;
-	/** Without the finished rounds' results and the history, which are read again as they are stored. */
+	/** Without the devices' notes, the finished rounds' results and the history, which are read again as they are stored. */
 	tables: Tables;
 	settings: Settings;
 	/** By photo ID. A photo that the archive lacks has none. */
@@ -81,17 +86,19 @@ async function checkArchive(
 
 type Pass = ReturnType<typeof passOver>;
 
-async function stagePieces(
+/** What the check did not keep whole. */
+const READ_AGAIN: Table[] = ["devices", "roundResults"];
+
+async function stageFromArchive(
 	staging: Staging,
-	{ format, pieces, tables }: CheckedBackup,
+	{ format, pieces }: CheckedBackup,
 	pass: Pass,
 ): Promise<void> {
-	if (format === 1 && tables.rounds.length > 0) {
-		await pass.dump((table, rows) => {
-			if (table === "roundResults")
-				staging.add(table, rereadRows(table, rows(), format));
-		});
-	}
+	await pass.dump((table, rows) => {
+		if (READ_AGAIN.includes(table))
+			staging.add(table, rereadRows(table, rows(), format));
+	});
+	staging.complete("devices");
 	for (const part of pieces) {
 		const { table, rows } = await pass.piece(part);
 		const checked = rereadRows(table, rows, format);
@@ -100,12 +107,16 @@ async function stagePieces(
 	}
 }
 
-async function stageTables(staging: Staging, tables: Tables, pass: Pass) {
-	for (const table of TABLE_NAMES) {
-		for (const [, rows] of byPart(table, tables[table])) {
+async function stageKept(staging: Staging, tables: Tables, pass: Pass) {
+	for (const table of difference(TABLE_NAMES, READ_AGAIN)) {
+		const runs = specOf(table).partOf
+			? byPart(table, tables[table]).map(([, rows]) => rows)
+			: chunk<Row>(tables[table], ROWS_PER_STEP);
+		for (const rows of runs) {
 			await pass.pause();
 			staging.add(table, rows);
 		}
+		staging.complete(table);
 	}
 }
 
@@ -144,9 +155,9 @@ export async function restoreBackup(
 			paths.push(filePath);
 			await files.write(filePath, await pass.bytes(entry));
 		}
-		await stagePieces(staging, backup, pass);
+		await stageFromArchive(staging, backup, pass);
 		const tables = { ...backup.tables, settings: [settings], photos };
-		await stageTables(staging, tables, pass);
+		await stageKept(staging, tables, pass);
 		// A second browser window that starts meanwhile takes staged files for leftovers.
 		const present = new Set(await files.list());
 		if (!paths.every((path) => present.has(path)))

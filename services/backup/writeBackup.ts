@@ -14,7 +14,13 @@ import { BrokenLedger, createLedgerCheck } from "@/services/ledger/checkLedger";
 import type { Ledger } from "@/services/ledger/ledger";
 import type { PhotoFiles } from "@/services/ledger/photoFiles";
 import type { LedgerStore } from "@/services/storage/store";
-import { partOf, type Row, type Table } from "@/services/storage/tables";
+import {
+	partOf,
+	perTable,
+	type Row,
+	type Table,
+	type Tables,
+} from "@/services/storage/tables";
 import { FORMAT_VERSION } from "@/services/storage/upgrades";
 import { createZipWriter } from "@/services/zip/zipWriter";
 import { Refusal } from "@/utils/failure";
@@ -109,8 +115,11 @@ async function writeArchive(
 	}
 
 	const check = createLedgerCheck();
+	const tables = perTable((table) =>
+		DUMPED_TABLES.includes(table) ? store.list(table) : [],
+	) as Tables;
 	for (const table of DUMPED_TABLES) {
-		for (const some of chunk<Row>(store.list(table), ROWS_PER_STEP)) {
+		for (const some of chunk<Row>(tables[table], ROWS_PER_STEP)) {
 			check.take(table, some, FORMAT_VERSION);
 			await pause();
 		}
@@ -123,7 +132,7 @@ async function writeArchive(
 		const json = new TextEncoder().encode(JSON.stringify(rows));
 		await add(pieceNameOf(piece.part), [json]);
 	}
-	const tables = await check.finish(pause);
+	await check.finish(pause);
 	const heading = { createdAt, pieces: pieces.map(({ part }) => part) };
 	await add(DUMP_NAME, await encodeDump(heading, tables, pause));
 

@@ -4,7 +4,7 @@ import { isActive, MAX_DEVICES } from "@/domain/device";
 import { deviceIdOfEntry } from "@/domain/history";
 import { spellingKey } from "@/domain/qrId";
 import type { Check } from "@/domain/round";
-import { createLastSeenTally } from "@/services/ledger/tallyLastSeen";
+import { createLastSeenTally } from "@/domain/tallyLastSeen";
 import {
 	BACKED_UP_TABLES,
 	idOf,
@@ -121,7 +121,7 @@ function checkFinishedRounds(
 
 /**
  * Checks a ledger as its rows come: their shape, that IDs are unique and that references hold. Both calls throw
- * `BrokenLedger`. Of the tables in parts it keeps only what the rules need, so their size costs no memory.
+ * `BrokenLedger`. It keeps no notes, results or history, so their size costs no memory.
  */
 export function createLedgerCheck() {
 	const kept = perTable<Row[]>(() => []);
@@ -139,12 +139,14 @@ export function createLedgerCheck() {
 					historyOwners.add(deviceIdOfEntry(row as Rows["history"]));
 				else ids[table].add(idOf(row));
 				if (table === "roundResults") lastSeen.add(row as Rows["roundResults"]);
-				if (!specOf(table).partOf) kept[table].push(row);
+				if (table === "devices")
+					kept.devices.push({ ...row, notes: null } as Row);
+				else if (!specOf(table).partOf) kept[table].push(row);
 			}
 			return rows;
 		},
 
-		/** Gives the tables that a launch reads, and `lastSeen` built anew. */
+		/** Gives what it kept of the tables, and `lastSeen` built anew. */
 		async finish(pause: () => unknown): Promise<Tables> {
 			demand(tables.settings.length === 1, "The settings are missing.");
 			await pause();

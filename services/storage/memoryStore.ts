@@ -73,6 +73,7 @@ export function createMemoryStore(tables: Tables): LedgerStore {
 			const added = perTable<(readonly Row[])[]>(() => []);
 			return {
 				add: (table, rows) => added[table].push(rows),
+				complete: () => {},
 				commit: () =>
 					rowMapsOf(perTable((table) => added[table].flat()) as Tables),
 				discard: () => {},

@@ -20,12 +20,35 @@ export const textOf = (items: readonly unknown[]) =>
 		.slice(1, -1)
 		.replace(/[&<>\u0080-\uffff]/g, escapeUnit);
 
-const wrap = (crc: number, text: string) =>
-	`{"format":${FORMAT_VERSION},"crc":${crc},"items":[${text}${END}`;
+const startFor = (crc: number) =>
+	`{"format":${FORMAT_VERSION},"crc":${crc},"items":[`;
+
+const wrap = (crc: number, text: string) => startFor(crc) + text + END;
 
 export function seal(items: readonly unknown[]): string {
 	const text = textOf(items);
 	return wrap(crc32(text, FORMAT_VERSION), text);
+}
+
+/** `seal` for a list that comes in runs. It holds their text, and none of the items. */
+export function createSealer() {
+	const texts: string[] = [];
+	let crc = FORMAT_VERSION;
+	return {
+		add(items: readonly unknown[]): void {
+			if (items.length === 0) return;
+			const run = `${texts.length > 0 ? "," : ""}${textOf(items)}`;
+			// Escaped text stays at two bytes a character until it is parsed, and one such run would double the whole.
+			const text = run.includes("\\u") ? JSON.parse(JSON.stringify(run)) : run;
+			crc = crc32(text, crc);
+			texts.push(text);
+		},
+		/** Lets go of the runs. Undefined where there were no items. */
+		finish: (): string | undefined =>
+			texts.length > 0
+				? [startFor(crc), ...texts.splice(0), END].join("")
+				: undefined,
+	};
 }
 
 function partsOf(sealed: string) {

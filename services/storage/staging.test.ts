@@ -12,8 +12,10 @@ const NEW = tablesWith(seededDevices(5));
 
 function stageNew({ store }) {
 	const staging = store.stage();
-	staging.add("devices", NEW.devices);
+	staging.add("devices", NEW.devices.slice(0, 2));
+	staging.add("devices", NEW.devices.slice(2));
 	staging.add("settings", NEW.settings);
+	for (const table of ["devices", "settings"]) staging.complete(table);
 	return staging;
 }
 
@@ -46,9 +48,9 @@ test.each([0, 1])(
 		storage.instances[full] = withRoom(storage.instances[full], 600);
 		const staging = launch(storage).ledger.store.stage();
 		staging.add("settings", NEW.settings);
-		expect(() => staging.add("devices", NEW.devices)).toThrow(
-			/^Storage is full/,
-		);
+		staging.complete("settings");
+		staging.add("devices", NEW.devices);
+		expect(() => staging.complete("devices")).toThrow(/^Storage is full/);
 		staging.discard();
 		for (const { values } of storage.instances) expect(values).toEqual(before);
 	},

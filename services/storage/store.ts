@@ -15,8 +15,10 @@ export type Listener = (changes: readonly Change[] | "replaced") => void;
 
 /** A replacement of the whole ledger, stored beside it a part at a time. */
 export type Staging<Switched = void> = {
-	/** `rows` are all that their parts will hold. */
+	/** A table in parts must come a whole part at a time. Any other may come in runs. */
 	add(table: Table, rows: readonly Row[]): void;
+	/** Stores a table that has all its rows, which leaves `commit` less to do. */
+	complete(table: Table): void;
 	/** Switches to what was added, in one write. */
 	commit(): Switched;
 	/** Frees what was added. It does nothing after `commit`, and never fails. */

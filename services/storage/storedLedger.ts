@@ -7,7 +7,7 @@ import {
 	textOfPart,
 	textsOfTables,
 } from "@/services/storage/compaction";
-import { encodeJournalEntry, encodeRows } from "@/services/storage/format";
+import { encodeJournalEntry } from "@/services/storage/format";
 import { type Instance, partKey } from "@/services/storage/instance";
 import { createKeySpace } from "@/services/storage/keySpace";
 import { type Loaded, loadNewest } from "@/services/storage/load";
@@ -27,14 +27,13 @@ import {
 	MAX_DEVICE_CHARACTERS,
 	refuseIfTooMuchText,
 } from "@/services/storage/sizeLimit";
+import { createStaging } from "@/services/storage/staging";
 import type { LedgerStore, Staging } from "@/services/storage/store";
 import {
-	byPart,
 	emptyTables,
 	idOf,
 	partOf,
 	perTable,
-	type Row,
 	specOf,
 	type Tables,
 	tableOfPart,
@@ -131,24 +130,14 @@ export function openStoredLedger(
 	}
 
 	function stage(): Staging<RowMaps> {
-		const staged = keys.stage();
-		const wholeTables = perTable<readonly Row[]>(() => []);
-		let deviceCharacters = 0;
+		const staging = createStaging(keys.stage());
 		return {
-			add(table, rows) {
-				if (!specOf(table).partOf) wholeTables[table] = rows;
-				for (const [part, some] of byPart(table, rows)) {
-					const text = encodeRows(table, some);
-					if (table === "devices") deviceCharacters = text.length;
-					staged.write(part, text);
-				}
-			},
+			...staging,
 			commit() {
-				staged.adopt();
-				tableCharacters = deviceCharacters;
-				return runOn(wholeTables as Tables);
+				const { tables, characters } = staging.commit();
+				tableCharacters = characters;
+				return runOn(tables);
 			},
-			discard: staged.discard,
 		};
 	}
 

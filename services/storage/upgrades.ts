@@ -1,8 +1,7 @@
-import attempt from "lodash/attempt";
 import { localDay } from "@/domain/days";
-import { lastSeenIn } from "@/domain/lastSeen";
 import type { ResultRow } from "@/domain/round";
 import { DECEMBER } from "@/domain/settings";
+import { createLastSeenTally } from "@/domain/tallyLastSeen";
 import type { Table, Tables } from "@/services/storage/tables";
 
 type OlderRow = Record<string, unknown>;
@@ -48,16 +47,14 @@ export function upgradeRow(
 	return upgraded;
 }
 
-/** The tables that follow from the others, for an upgrade and a restore to build. */
+/** The tables that follow from the others, built anew from a stored ledger. */
 export function derivedTables(
 	{ rounds, devices }: Pick<Tables, "rounds" | "devices">,
 	rowsOfRound: (roundId: string) => readonly ResultRow[] | undefined,
 ): Pick<Tables, "lastSeen"> {
-	return {
-		lastSeen: lastSeenIn(devices, rounds, (roundId) => {
-			// One damaged round must not keep the ledger from opening.
-			const rows = attempt(rowsOfRound, roundId);
-			return Array.isArray(rows) ? rows : [];
-		}),
-	};
+	const tally = createLastSeenTally(rounds);
+	for (const { id, state } of rounds) {
+		if (state === "Finished") tally.add({ id, rows: rowsOfRound(id) ?? [] });
+	}
+	return { lastSeen: tally.of(devices) };
 }

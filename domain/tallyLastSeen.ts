@@ -1,8 +1,11 @@
 import type { Device } from "@/domain/device";
 import { type LastSeen, lastSeenAfter } from "@/domain/lastSeen";
-import type { ResultRow, Round, RoundResult } from "@/domain/round";
+import type { ResultRow, Round } from "@/domain/round";
 
-/** Sums up finished rounds one at a time, in the order of `rounds`, which may still be growing. Only those that come early are held. */
+/**
+ * Sums up finished rounds one at a time, and holds only those that come before their turn. `rounds` may still be
+ * growing. They are in the order that they were started, which holds even where the clock was wrong.
+ */
 export function createLastSeenTally(rounds: readonly Round[]) {
 	const seen = new Map<string | null, LastSeen | undefined>();
 	const waiting = new Map<string, readonly ResultRow[]>();
@@ -20,7 +23,7 @@ export function createLastSeenTally(rounds: readonly Round[]) {
 	}
 
 	return {
-		add({ id, rows }: RoundResult): void {
+		add({ id, rows }: { id: string; rows: readonly ResultRow[] }): void {
 			waiting.set(id, rows);
 			catchUp();
 		},
