@@ -8,6 +8,7 @@ import { startPhotoCare } from "@/components/photo/photoCare";
 import { ledger, storedLedger } from "@/config/ledger";
 import { clearInbox } from "@/services/platform/pickDocument";
 import { clearOutbox } from "@/services/platform/share";
+import { watchForChanges } from "@/stores/backupHabit";
 import { afterPaint } from "@/utils/afterPaint";
 import { restIfDue } from "@/utils/progress";
 
@@ -32,6 +33,7 @@ export function startHousekeeping(): () => void {
 		void repairOnce();
 	}, QUIET_MS);
 	const unsubscribe = ledger.store.subscribe(tidyWhenQuiet);
+	const stopWatching = watchForChanges();
 	const appState = AppState.addEventListener("change", (state) => {
 		if (state === "background") compact();
 	});
@@ -41,6 +43,7 @@ export function startHousekeeping(): () => void {
 		cancelStart();
 		tidyWhenQuiet.cancel();
 		unsubscribe();
+		stopWatching();
 		stopPhotoCare();
 		appState.remove();
 	};

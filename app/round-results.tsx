@@ -2,6 +2,7 @@ import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useMemo, useState } from "react";
 import { BackupReminder } from "@/components/backup/BackupReminder";
+import { hasLostResults, LostResults } from "@/components/backup/LostResults";
 import { FollowUp } from "@/components/round/FollowUp";
 import { ResultLine } from "@/components/round/ResultLine";
 import { colorOf, ResultsSummary } from "@/components/round/ResultsSummary";
@@ -55,6 +56,9 @@ export default function RoundResultsScreen(props: Props) {
 	useLeaveWithout(stored);
 	// A deleted round's screen stays as it was while it slides away.
 	const [round] = useState(stored);
+	const [isLost] = useState(() => stored && hasLostResults(stored));
+	if (round && isLost)
+		return <LostResults round={round} onBack={props.navigation.goBack} />;
 	return round ? <Results {...props} round={round} /> : null;
 }
 

@@ -1,5 +1,4 @@
 import type { Moment } from "@/domain/days";
-import type { Device } from "@/domain/device";
 import type { ResultRow, Round } from "@/domain/round";
 import { wasChecked } from "@/domain/roundResults";
 
@@ -22,18 +21,4 @@ export function lastSeenAfter(
 	if (wasChecked(row)) return { deviceId, checkedAt: row.at, missingIn: null };
 	if (row.outcome !== "NotFound") return before;
 	return { deviceId, checkedAt: before?.checkedAt ?? null, missingIn: roundId };
-}
-
-/** `rounds` are in the order that they were started, which holds even where the clock was wrong. */
-export function lastSeenIn(
-	devices: readonly Pick<Device, "id">[],
-	rounds: readonly Round[],
-	rowsOfRound: (roundId: string) => readonly ResultRow[],
-): LastSeen[] {
-	const seen = new Map<string | null, LastSeen | undefined>();
-	for (const { id, state } of rounds) {
-		for (const row of state === "Finished" ? rowsOfRound(id) : [])
-			seen.set(row.deviceId, lastSeenAfter(seen.get(row.deviceId), id, row));
-	}
-	return devices.flatMap(({ id }) => seen.get(id) ?? []);
 }

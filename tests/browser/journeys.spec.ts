@@ -57,7 +57,7 @@ test("check 12: with the network cut, add, scan, import and export all succeed",
 	await app.menu("Settings");
 	await app.pickFile(
 		"Restore a backup",
-		(await app.download("Create backup")).path,
+		(await app.download("Save to folder")).path,
 	);
 	await app.tap("Replace all data");
 	await expect(app.row("Imported")).toBeVisible();

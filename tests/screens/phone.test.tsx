@@ -126,7 +126,7 @@ test.each([0, 1])(
 		const { ledger: next, stored } = launch(storage);
 		expect(contentsOf(next)).toEqual(contentsOf(first));
 		await stored.repair();
-		const [a, b] = JSON.parse(stored.rawData());
+		const [a, b] = JSON.parse([...stored.rawData()].join(""));
 		expect(a).toEqual(b);
 	},
 );
