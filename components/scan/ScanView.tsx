@@ -3,12 +3,14 @@ import ImageIcon from "lucide-react-native/icons/image";
 import Keyboard from "lucide-react-native/icons/keyboard";
 import { Children, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DevicePicker } from "@/components/scan/DevicePicker";
 import { NoCamera } from "@/components/scan/NoCamera";
 import { ScanCamera } from "@/components/scan/ScanCamera";
 import { ScanChoices } from "@/components/scan/ScanChoices";
 import { ScanControl } from "@/components/scan/ScanControl";
+import { useAim } from "@/components/scan/useAim";
 import type { ScanControls } from "@/components/scan/useScanControls";
 import { Viewfinder } from "@/components/scan/Viewfinder";
 import { Header } from "@/components/ui/Header";
@@ -42,20 +44,23 @@ export function ScanView({
 	children,
 }: ScanViewProps) {
 	const insets = useSafeAreaInsets();
+	const aim = useAim();
 	const { camera, lens, typing, choosing, readsBarcodes } = controls;
 	const hasLens = camera === "on" || camera === "off";
 	const hasCard = Children.toArray(children).length > 0;
 	return (
-		<View style={styles.screen}>
-			{camera === "on" && <ScanCamera {...controls} />}
+		<View style={styles.screen} onLayout={aim.onScreenLayout}>
+			<Animated.View style={[StyleSheet.absoluteFill, aim.pictureStyle]}>
+				{camera === "on" && <ScanCamera {...controls} />}
+			</Animated.View>
 			<Band style={{ paddingTop: insets.top }} isFlush>
 				<Header title={title} onBack={onBack} />
 			</Band>
-			<View style={styles.middle}>
+			<View style={styles.middle} onLayout={aim.onAreaLayout}>
 				<ScrollView bounces={false} contentContainerStyle={styles.scrolling}>
 					{status ? <Band style={styles.aboveWindow}>{status}</Band> : null}
 					{hasLens ? (
-						<Viewfinder lens={lens} />
+						<Viewfinder lens={lens} onWindowMoved={aim.onWindowMoved} />
 					) : (
 						<NoCamera reader={controls} isBrief={hasCard} />
 					)}
@@ -125,7 +130,7 @@ function Band({ style, isFlush, children }: BandProps) {
 }
 
 const styles = StyleSheet.create({
-	screen: { flex: 1, backgroundColor: colors.screen },
+	screen: { flex: 1, overflow: "hidden", backgroundColor: colors.screen },
 	middle: { flex: 1 },
 	scrolling: { flexGrow: 1 },
 	band: { backgroundColor: colors.scrim },

@@ -10,6 +10,8 @@ type ViewfinderProps = {
 	lens: Lens;
 	/** The window is shaped for a barcode. */
 	isWide?: boolean;
+	/** Gives the height of its middle, from the top of the parent. */
+	onWindowMoved?: (middle: number) => void;
 };
 
 const LARGEST_SIDE = 264;
@@ -24,18 +26,18 @@ const FULL_PINCH = 5;
 const MASK = `${colors.screen}59`;
 const STROKE = 4;
 
+const heightForWindow = (height: number) =>
+	height >= HEIGHT_FOR_SLIDER ? height - MARGIN : height;
+
 /** A light mask with a rounded window, and the lens's controls around it. It guides the aim: the whole picture is scanned. */
-export function Viewfinder({ lens, isWide }: ViewfinderProps) {
+export function Viewfinder({ lens, isWide, onWindowMoved }: ViewfinderProps) {
 	const [size, setSize] = useState<{ width: number; height: number }>();
 	const hasSlider = !size || size.height >= HEIGHT_FOR_SLIDER;
 	const across = Math.floor(
 		Math.min((size?.width ?? 0) - 2 * MARGIN, LARGEST_SIDE),
 	);
 	const down = Math.floor(
-		Math.min(
-			(size?.height ?? 0) - space.medium - (hasSlider ? MARGIN : 0),
-			across,
-		),
+		Math.min(heightForWindow(size?.height ?? 0) - space.medium, across),
 	);
 	const zoomAt = (scale: number) =>
 		lens.savedZoom + Math.log(scale) / Math.log(FULL_PINCH);
@@ -47,7 +49,10 @@ export function Viewfinder({ lens, isWide }: ViewfinderProps) {
 	return (
 		<View
 			style={styles.finder}
-			onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+			onLayout={({ nativeEvent: { layout } }) => {
+				setSize(layout);
+				onWindowMoved?.(layout.y + heightForWindow(layout.height) / 2);
+			}}
 		>
 			<GestureDetector gesture={pinch} touchAction="pan-y">
 				<View style={StyleSheet.absoluteFill}>
