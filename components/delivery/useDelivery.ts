@@ -2,6 +2,7 @@ import { useMemo, useRef, useState } from "react";
 import { ledger } from "@/config/ledger";
 import { arrivalsOf, type Delivery, startDelivery } from "@/domain/delivery";
 import type { DeviceInput } from "@/domain/device";
+import type { BoxChoice } from "@/domain/scanReadings";
 import { useLedger } from "@/hooks/useLedger";
 import { addArrivals } from "@/services/ledger/delivery";
 import { doWithUndo } from "@/stores/undo";
@@ -14,6 +15,7 @@ export function useDelivery(first: DeviceInput) {
 	const [delivery, setDelivery] = useState(() => startDelivery(first));
 	// One frame can bring several serials before the next draw.
 	const current = useRef(delivery);
+	const box = useRef<BoxChoice>(undefined);
 	const [savedIds, setSavedIds] = useState<string[]>([]);
 	const stored = useLedger(({ store }) => store.list("devices"));
 	const arrivals = useMemo(
@@ -24,6 +26,8 @@ export function useDelivery(first: DeviceInput) {
 	return {
 		delivery,
 		arrivals,
+		/** Which of a box's codes is the serial. It is kept here, so that it outlives a Save that is undone. */
+		box,
 		latest: () => current.current,
 		change(next: Delivery) {
 			current.current = next;

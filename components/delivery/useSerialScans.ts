@@ -1,5 +1,5 @@
 import uniqBy from "lodash/uniqBy";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import type { DeliveryState } from "@/components/delivery/useDelivery";
 import { useCodeReader } from "@/components/scan/useCodeReader";
 import {
@@ -9,12 +9,7 @@ import {
 import { ledger } from "@/config/ledger";
 import { arrivalsOf, MAX_UNITS, withSerial } from "@/domain/delivery";
 import type { Decoded } from "@/domain/scan";
-import {
-	type BoxChoice,
-	judgeCode,
-	type Reading,
-	readingsOf,
-} from "@/domain/scanReadings";
+import { judgeCode, type Reading, readingsOf } from "@/domain/scanReadings";
 import { holderOfSerial } from "@/services/ledger/delivery";
 import { pulse } from "@/services/platform/haptics";
 import { PICTURE_LIMIT } from "@/services/platform/readImage";
@@ -26,7 +21,7 @@ export type SerialScans = ReturnType<typeof useSerialScans>;
 
 /** Puts each box's serial into the delivery. Which code that is, and without which prefix, the user says once. */
 export function useSerialScans(state: DeliveryState, isPaused: boolean) {
-	const box = useRef<BoxChoice>(undefined);
+	const { box } = state;
 	const [notice, setNotice] = useState<Notice>();
 	const [doubtful, setDoubtful] = useState<Reading>();
 

@@ -1,0 +1,52 @@
+import { execFileSync } from "node:child_process";
+import { showBox } from "@/tests/support/barcodes";
+import { expect, test } from "@/tests/support/browserTest";
+
+const LAPTOPS = Array.from({ length: 20 }, (_, index) => ({
+	name: `LT-${String(index + 1).padStart(2, "0")}`,
+	qrId: `EQ-${String(index + 1).padStart(6, "0")}`,
+	serial: `PF${(2_000_000_000 + index * 7_654_321).toString(36).toUpperCase()}`,
+	model: "ThinkPad T14",
+}));
+
+test("twenty laptops are registered from their boxes, and their labels printed, in twenty taps or fewer", async ({
+	app,
+	page,
+}) => {
+	test.slow();
+	await app.open([]);
+	await page.evaluate(
+		"window.taps = 0; addEventListener('pointerdown', () => taps++, true)",
+	);
+	await app.button("Add").first().click();
+	await app.field("Name").click();
+	await page.keyboard.type("LT-01");
+	await app.tap("More fields");
+	await app.field("Model").click();
+	await page.keyboard.type("ThinkPad T14");
+	await app.tap("Add several");
+	for (const [index, { serial }] of LAPTOPS.entries()) {
+		const mac = `001EC947D4${(160 + index).toString(16).toUpperCase()}`;
+		await showBox(app, "1P20W0004PUS", `S${serial}`, mac);
+		if (index === 0) await app.row(serial).click();
+		await expect(app.text(`Added ${serial}`)).toBeVisible();
+	}
+	await app.tap("Save 20 devices");
+	await app.tap("Print labels");
+	const { bytes } = await app.download("Share PDF");
+
+	const taps = await page.evaluate("taps");
+	console.log("Taps for 20 laptops and their labels:", taps);
+	expect(taps).toBeLessThanOrEqual(20);
+	expect((await app.storedLedger()).store.list("devices")).toEqual(
+		expect.arrayContaining(LAPTOPS.map((one) => expect.objectContaining(one))),
+	);
+	const printed = execFileSync(
+		"sh",
+		["-c", "pdftoppm -r 200 -gray - | zbarimg --quiet --raw --nodbus -"],
+		{ input: bytes, encoding: "utf8" },
+	);
+	expect(printed.trim().split("\n").sort()).toEqual(
+		LAPTOPS.map(({ qrId }) => qrId),
+	);
+});

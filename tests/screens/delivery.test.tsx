@@ -1,0 +1,119 @@
+import { screen } from "@testing-library/react-native";
+import { ledger } from "@/config/ledger";
+import { preferences } from "@/services/platform/storage";
+import { add } from "@/tests/support/ledgers";
+import { openApp, scan, tap, type } from "@/tests/support/phoneApp";
+
+const show = (...codes: string[]) =>
+	scan(...codes.map((data) => ({ type: "code128", data })));
+const stored = () =>
+	ledger.store
+		.list("devices")
+		.map(({ qrId, name, serial }) => `${qrId} ${name} ${serial}`)
+		.sort();
+const KNOWN = "EQ-000001 LT-02 PF000001";
+
+async function openForm() {
+	await openApp((target) => add(target, "LT-02", { serial: "PF000001" }));
+	await tap("Add");
+	await type("Name", "LT-01");
+}
+
+async function openList() {
+	await openForm();
+	await tap("Add several");
+}
+
+beforeEach(() => preferences.clearAll());
+
+test("a field's scan button reads barcodes, leaves the switch alone, and removes a prefix only when asked", async () => {
+	await openForm();
+	await tap("More fields");
+	await tap("Scan the serial number");
+	await show("1P20W0004PUS", "SPF3K9Z2A", "EQ-000001");
+	expect(
+		screen.getByTestId("camera").props.barcodeScannerSettings.barcodeTypes,
+	).toContain("code128");
+	expect(screen.queryByRole("button", { name: /^EQ-000001/ })).toBeNull();
+	await tap("PF3K9Z2A, Without the prefix S");
+	expect(screen.getByLabelText("Serial number")).toHaveDisplayValue("PF3K9Z2A");
+	expect(screen.queryByTestId("camera")).toBeNull();
+	expect(preferences.getString("camera.barcodes")).toBeUndefined();
+});
+
+test("the MAC's button passes over other codes, and fills in a lone MAC with no tap", async () => {
+	await openForm();
+	await tap("Scan the MAC address");
+	await show("CNK8181G2C");
+	expect(screen.getByText(/That code is no MAC address/)).toBeOnTheScreen();
+	await show("001EC947D49B");
+	expect(
+		await screen.findByDisplayValue("00:1E:C9:47:D4:9B"),
+	).toBeOnTheScreen();
+});
+
+test("one choice serves every box, repeats are said, and Undo gives the list back", async () => {
+	await openList();
+	await show("1P20W0004PUS", "SPF3K9Z2A", "001EC947D49B");
+	await tap(/^PF3K9Z2A,/);
+	await show("001EC947D4A0", "SPF4M1X7B", "SPF5N2Y8C");
+	await show("SPF000001");
+	expect(screen.getByText(/already in the ledger, as LT-02/)).toBeOnTheScreen();
+	await show("PF4M1X7B");
+	expect(screen.getByText(/already in this list, as LT-03/)).toBeOnTheScreen();
+	await tap("Save 3 devices");
+	expect(stored()).toEqual([
+		KNOWN,
+		"EQ-000002 LT-01 PF3K9Z2A",
+		"EQ-000003 LT-03 PF4M1X7B",
+		"EQ-000004 LT-04 PF5N2Y8C",
+	]);
+	await tap("Undo");
+	expect(stored()).toEqual([KNOWN]);
+	await show("001EC947D4A1", "SPF6P3Z9D");
+	await tap("Save 4 devices");
+	expect(stored()).toHaveLength(5);
+});
+
+test("a code unlike the first is asked about once, and the list can be corrected", async () => {
+	await openList();
+	await show("FGGQ6D1");
+	await screen.findByText("Added FGGQ6D1");
+	await show("33641872405");
+	await tap("Ignore it");
+	await show("33641872999", "CNK8181G2C");
+	await tap("Add it");
+	await show("CNK8181G2D");
+	await tap("Remove LT-03");
+	await tap(/^LT-03/);
+	await type("Name", "Spare");
+	await tap("Save");
+	await tap("Save 2 devices");
+	expect(stored()).toEqual([
+		KNOWN,
+		"EQ-000002 LT-01 FGGQ6D1",
+		"EQ-000003 Spare CNK8181G2D",
+	]);
+});
+
+test("a number needs no camera, leaving asks first, and a failed save keeps the list", async () => {
+	await openList();
+	await tap("Give a number");
+	await type("Number of devices", "3");
+	await tap("Save");
+	await tap("Back");
+	await tap("Keep adding");
+	const newId = jest
+		.spyOn(ledger, "newId")
+		.mockReturnValueOnce("first")
+		.mockImplementationOnce(() => {
+			throw new Error("No room");
+		});
+	await tap("Save 3 devices");
+	newId.mockRestore();
+	expect(stored()).toEqual([KNOWN]);
+	await tap("Save 3 devices");
+	expect(screen.getByText(/LT-01 \(EQ-000002\) to LT-04/)).toBeOnTheScreen();
+	await tap("Done");
+	expect(screen.getByRole("heading", { name: "Equipment" })).toBeOnTheScreen();
+});
