@@ -1,6 +1,5 @@
 import { useState } from "react";
-import { Button } from "@/components/ui/Button";
-import { Panel } from "@/components/ui/Panel";
+import { SavePanel } from "@/components/ui/SavePanel";
 import { TextField } from "@/components/ui/TextField";
 import { ledger } from "@/config/ledger";
 import type { Arrival } from "@/domain/delivery";
@@ -40,14 +39,17 @@ export function ArrivalPanel({
 	}
 
 	return (
-		<Panel
+		<SavePanel
 			title="Correct this device"
 			message={
 				arrivals[0]?.key === arrival.key && others.length > 0
 					? "The other names follow this one."
 					: undefined
 			}
-			action={<Button label="Save" onPress={save} />}
+			isChanged={
+				typedName !== input.name || typedSerial !== (input.serial ?? "")
+			}
+			onSave={save}
 			onClose={onClose}
 		>
 			<TextField
@@ -70,6 +72,6 @@ export function ArrivalPanel({
 				onChangeText={setSerial}
 				onSubmitEditing={save}
 			/>
-		</Panel>
+		</SavePanel>
 	);
 }

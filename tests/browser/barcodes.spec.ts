@@ -129,3 +129,14 @@ test("on a 360 x 640 phone the tallest card leaves the window clear", async ({
 	expect(window.height).toBeGreaterThanOrEqual(100);
 	expect(window.y + window.height).toBeLessThan(card.y);
 });
+
+test("a fact's panel on Detail scans a new serial", async ({ app }) => {
+	await app.open([], (ledger) => add(ledger, "Dock", { serial: "OLD" }));
+	await app.row("Dock").click();
+	await app.tap("Serial number");
+	await app.tap("Scan the serial number");
+	await showBox(app, "CNK8181G2C");
+	await expect(app.field("Serial number")).toHaveValue("CNK8181G2C");
+	await app.tap("Save");
+	await expect(app.button("Serial number, CNK8181G2C")).toBeVisible();
+});
