@@ -3,7 +3,6 @@ import { DeliveryEditor } from "@/components/delivery/DeliveryEditor";
 import { useDelivery } from "@/components/delivery/useDelivery";
 import { useLeaveGuard } from "@/components/device/useLeaveGuard";
 import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
 import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
@@ -27,28 +26,22 @@ export default function AddSeveralScreen({
 		const [first, ...rest] = devicesWithIds(ledger, savedIds);
 		const ends = [first, ...rest.slice(-1)];
 		return (
-			<Screen
-				title="Add several"
-				onBack={navigation.goBack}
-				footer={
-					<ButtonRow>
-						<Button tone="plain" label="Done" onPress={navigation.goBack} />
-						<Button
-							label="Print labels"
-							onPress={() =>
-								navigation.replace("PrintLabels", { deviceIds: savedIds })
-							}
-						/>
-					</ButtonRow>
-				}
-			>
+			<Screen title="Add several" onBack={navigation.goBack}>
 				<EmptyState
 					icon={CircleCheck}
 					title={`${countOf(savedIds.length, "device")} added`}
 					message={ends
 						.map((end) => `${end?.name} (${end?.qrId})`)
 						.join(" to ")}
-				/>
+				>
+					<Button tone="plain" label="Done" onPress={navigation.goBack} />
+					<Button
+						label="Print labels"
+						onPress={() =>
+							navigation.replace("PrintLabels", { deviceIds: savedIds })
+						}
+					/>
+				</EmptyState>
 			</Screen>
 		);
 	}

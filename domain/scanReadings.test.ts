@@ -1,4 +1,9 @@
-import { describeReading, judgeCode, readingsOf } from "@/domain/scanReadings";
+import {
+	describeReading,
+	judgeCode,
+	likeliestFirst,
+	readingsOf,
+} from "@/domain/scanReadings";
 
 const read = (data: string, field: any = "serial") =>
 	readingsOf({ data, type: "code128" }, field);
@@ -23,6 +28,18 @@ test("a reading says what it left out", () => {
 	expect(read("1PEF224A4").map(describeReading)).toEqual([
 		"As scanned",
 		"Without the prefix 1P, which marks a product number",
+	]);
+});
+
+test("a product number and a MAC are listed after the serial", () => {
+	const box = ["1PEF224A4", "001EC947D49B", "FGGQ6D1"].flatMap((code) =>
+		read(code),
+	);
+	expect(likeliestFirst(box).map(({ text }) => text)).toEqual([
+		"FGGQ6D1",
+		"001EC947D49B",
+		"1PEF224A4",
+		"EF224A4",
 	]);
 });
 

@@ -1,3 +1,4 @@
+import sortBy from "lodash/sortBy";
 import { normaliseMac } from "@/domain/network";
 import { codesIn, type Decoded, symbologyOf } from "@/domain/scan";
 
@@ -49,6 +50,15 @@ export function describeReading({ code, removed }: Reading): string {
 		return normaliseMac(code) ? "Has the form of a MAC address" : "As scanned";
 	const without = `Without the prefix ${removed.pattern.exec(code)?.[0].trim()}`;
 	return removed.marks ? `${without}, which marks ${removed.marks}` : without;
+}
+
+/** Codes that say they are something else go last, so that the serial is in view without scrolling. */
+export function likeliestFirst(readings: Reading[]): Reading[] {
+	const isMarked = (code: string) =>
+		PREFIXES.some(({ marks, pattern }) => marks && pattern.test(code));
+	return sortBy(readings, ({ code }) =>
+		isMarked(code) ? 2 : normaliseMac(code) ? 1 : 0,
+	);
 }
 
 /** What the user took as the serial on earlier boxes, and the codes that were passed over. */

@@ -19,7 +19,7 @@ import {
 	parseCount,
 	withCount,
 } from "@/domain/delivery";
-import { countOf, dotted } from "@/utils/text";
+import { dotted, groupDigits } from "@/utils/text";
 
 type DeliveryEditorProps = {
 	state: DeliveryState;
@@ -84,8 +84,8 @@ export function DeliveryEditor({ state, isHeld, onBack }: DeliveryEditorProps) {
 					/>
 					<Button
 						label={
-							arrivals.length > 0
-								? `Save ${countOf(arrivals.length, "device")}`
+							arrivals.length > 1
+								? `Save all ${groupDigits(arrivals.length)}`
 								: "Save"
 						}
 						disabled={arrivals.length === 0}

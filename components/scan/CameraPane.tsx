@@ -2,14 +2,16 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { NoCamera } from "@/components/scan/NoCamera";
 import { ScanCamera } from "@/components/scan/ScanCamera";
 import type { CodeReader } from "@/components/scan/useCodeReader";
-import { Viewfinder } from "@/components/scan/Viewfinder";
+import { heightForWindow, Viewfinder } from "@/components/scan/Viewfinder";
 import { colors, RADIUS } from "@/constants/theme";
 
 const SHARE_OF_SCREEN = 0.29;
 
 /** A small camera with a window for barcodes, above what it has read. */
 export function CameraPane({ reader }: { reader: CodeReader }) {
-	const { height } = useWindowDimensions();
+	const height = Math.round(useWindowDimensions().height * SHARE_OF_SCREEN);
+	// The picture reaches above the pane, so that its middle is the window's.
+	const top = heightForWindow(height) - height;
 	if (reader.camera === "denied" || reader.camera === "failed")
 		return (
 			<View>
@@ -17,8 +19,10 @@ export function CameraPane({ reader }: { reader: CodeReader }) {
 			</View>
 		);
 	return (
-		<View style={[styles.pane, { height: height * SHARE_OF_SCREEN }]}>
-			{reader.camera === "on" && <ScanCamera {...reader} />}
+		<View style={[styles.pane, { height }]}>
+			<View style={[StyleSheet.absoluteFill, { top }]}>
+				{reader.camera === "on" && <ScanCamera {...reader} />}
+			</View>
 			<Viewfinder lens={reader.lens} isWide />
 		</View>
 	);

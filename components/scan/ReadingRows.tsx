@@ -3,7 +3,11 @@ import Scissors from "lucide-react-native/icons/scissors";
 import { View } from "react-native";
 import { readingKey } from "@/components/scan/useReadingChoice";
 import { ActionRow } from "@/components/ui/ActionRow";
-import { describeReading, type Reading } from "@/domain/scanReadings";
+import {
+	describeReading,
+	likeliestFirst,
+	type Reading,
+} from "@/domain/scanReadings";
 
 type ReadingRowsProps = {
 	readings: Reading[];
@@ -13,7 +17,7 @@ type ReadingRowsProps = {
 export function ReadingRows({ readings, onChoose }: ReadingRowsProps) {
 	return (
 		<View>
-			{readings.map((reading) => (
+			{likeliestFirst(readings).map((reading) => (
 				<ActionRow
 					key={readingKey(reading)}
 					label={reading.text}

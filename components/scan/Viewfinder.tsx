@@ -26,7 +26,8 @@ const FULL_PINCH = 5;
 const MASK = `${colors.screen}59`;
 const STROKE = 4;
 
-const heightForWindow = (height: number) =>
+/** How much of the viewfinder's height the slider leaves. */
+export const heightForWindow = (height: number) =>
 	height >= HEIGHT_FOR_SLIDER ? height - MARGIN : height;
 
 /** A light mask with a rounded window, and the lens's controls around it. It guides the aim: the whole picture is scanned. */

@@ -61,7 +61,7 @@ test("one choice serves every box, repeats are said, and Undo gives the list bac
 	expect(screen.getByText(/already in the ledger, as LT-02/)).toBeOnTheScreen();
 	await show("PF4M1X7B");
 	expect(screen.getByText(/already in this list, as LT-03/)).toBeOnTheScreen();
-	await tap("Save 3 devices");
+	await tap("Save all 3");
 	expect(stored()).toEqual([
 		KNOWN,
 		"EQ-000002 LT-01 PF3K9Z2A",
@@ -71,7 +71,7 @@ test("one choice serves every box, repeats are said, and Undo gives the list bac
 	await tap("Undo");
 	expect(stored()).toEqual([KNOWN]);
 	await show("001EC947D4A1", "SPF6P3Z9D");
-	await tap("Save 4 devices");
+	await tap("Save all 4");
 	expect(stored()).toHaveLength(5);
 });
 
@@ -88,7 +88,7 @@ test("a code unlike the first is asked about once, and the list can be corrected
 	await tap(/^LT-03/);
 	await type("Name", "Spare");
 	await tap("Save");
-	await tap("Save 2 devices");
+	await tap("Save all 2");
 	expect(stored()).toEqual([
 		KNOWN,
 		"EQ-000002 LT-01 FGGQ6D1",
@@ -109,10 +109,10 @@ test("a number needs no camera, leaving asks first, and a failed save keeps the 
 		.mockImplementationOnce(() => {
 			throw new Error("No room");
 		});
-	await tap("Save 3 devices");
+	await tap("Save all 3");
 	newId.mockRestore();
 	expect(stored()).toEqual([KNOWN]);
-	await tap("Save 3 devices");
+	await tap("Save all 3");
 	expect(screen.getByText(/LT-01 \(EQ-000002\) to LT-04/)).toBeOnTheScreen();
 	await tap("Done");
 	expect(screen.getByRole("heading", { name: "Equipment" })).toBeOnTheScreen();

@@ -31,7 +31,7 @@ export async function deliveryLeg({ app, look, dialog, confirm }: Guide) {
 	await app.tap("Back");
 	await look("Leave dialog");
 	await confirm("Keep adding");
-	await app.tap("Save 3 devices");
+	await app.tap("Save all 3");
 	await look("Devices added");
 	await app.tap("Done");
 }
