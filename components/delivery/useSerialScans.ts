@@ -1,5 +1,5 @@
 import uniqBy from "lodash/uniqBy";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import type { DeliveryState } from "@/components/delivery/useDelivery";
 import { useCodeReader } from "@/components/scan/useCodeReader";
 import {
@@ -15,6 +15,7 @@ import { pulse } from "@/services/platform/haptics";
 import { PICTURE_LIMIT } from "@/services/platform/readImage";
 import { groupDigits } from "@/utils/text";
 
+type Doubt = { decoded: Decoded; reading: Reading };
 type Notice = { text: string; isRefusal?: boolean };
 
 export type SerialScans = ReturnType<typeof useSerialScans>;
@@ -23,7 +24,8 @@ export type SerialScans = ReturnType<typeof useSerialScans>;
 export function useSerialScans(state: DeliveryState, isPaused: boolean) {
 	const { box } = state;
 	const [notice, setNotice] = useState<Notice>();
-	const [doubtful, setDoubtful] = useState<Reading>();
+	const [doubts, setDoubts] = useState<Doubt[]>([]);
+	const ignoredCodes = useRef(new Set<string>());
 
 	function refuse(text: string) {
 		pulse("warning");
@@ -59,11 +61,13 @@ export function useSerialScans(state: DeliveryState, isPaused: boolean) {
 		const readings = readingsFor(decoded, "serial");
 		if (!box.current) return choice.add(readings);
 		const judgement = judgeCode(box.current, readings);
-		if (!judgement) return;
+		if (!judgement || ignoredCodes.current.has(judgement.reading.code)) return;
 		const { verdict, reading } = judgement;
 		if (verdict === "serial" || holderOf(reading)) return add(reading);
 		pulse("warning");
-		setDoubtful(reading);
+		setDoubts((open) =>
+			uniqBy([...open, { decoded, reading }], "reading.code"),
+		);
 	}
 
 	const isWanted = (code: Decoded) => readingsFor(code, "serial").length > 0;
@@ -85,19 +89,24 @@ export function useSerialScans(state: DeliveryState, isPaused: boolean) {
 		choice,
 		notice,
 		/** A code that is unlike the serials so far. The answer holds for codes like it. */
-		doubtful,
+		doubtful: doubts[0]?.reading,
 		answer(isSerial: boolean) {
-			setDoubtful(undefined);
-			if (!doubtful) return;
-			box.current?.[isSerial ? "taken" : "passed"].push(doubtful);
-			if (isSerial) add(doubtful);
+			const [first, ...others] = doubts;
+			if (!first) return;
+			const { reading } = first;
+			box.current?.[isSerial ? "taken" : "passed"].push(reading);
+			if (isSerial) add(reading);
+			else ignoredCodes.current.add(reading.code);
+			setDoubts([]);
+			for (const { decoded } of others) take(decoded);
 		},
 		/** Call it after a removal. With the last scanned serial gone, the choice among a box's codes is open again. */
 		reconsider() {
 			setNotice(undefined);
 			if (state.latest().units.some(({ serial }) => serial !== null)) return;
 			box.current = undefined;
-			setDoubtful(undefined);
+			ignoredCodes.current.clear();
+			setDoubts([]);
 		},
 	};
 }

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { ledger } from "@/config/ledger";
 import { preferences } from "@/services/platform/storage";
 import { add } from "@/tests/support/ledgers";
@@ -75,15 +75,14 @@ test("one choice serves every box, repeats are said, and Undo gives the list bac
 	expect(stored()).toHaveLength(5);
 });
 
-test("a code unlike the first is asked about once, and the list can be corrected", async () => {
+test("each kind of code unlike the first is asked about once, and the list can be corrected", async () => {
 	await openList();
 	await show("FGGQ6D1");
 	await screen.findByText("Added FGGQ6D1");
-	await show("33641872405");
+	await show("33641872405", "CNK8181G2C", "33641872999", "CNK8181G2D");
 	await tap("Ignore it");
-	await show("33641872999", "CNK8181G2C");
 	await tap("Add it");
-	await show("CNK8181G2D");
+	expect(screen.queryByText("Add it")).toBeNull();
 	await tap("Remove LT-03");
 	await tap(/^LT-03/);
 	await type("Name", "Spare");
@@ -100,7 +99,9 @@ test("a number needs no camera, leaving asks first, and a failed save keeps the 
 	await openList();
 	await tap("Give a number");
 	await type("Number of devices", "3");
-	await tap("Save");
+	await act(async () =>
+		fireEvent(screen.getByLabelText("Number of devices"), "submitEditing"),
+	);
 	await tap("Back");
 	await tap("Keep adding");
 	const newId = jest
