@@ -1,4 +1,5 @@
 import { backupLeg } from "@/tests/tour/backup";
+import { deliveryLeg } from "@/tests/tour/delivery";
 import { deviceLeg } from "@/tests/tour/device";
 import { importLeg } from "@/tests/tour/import";
 import { labelsLeg } from "@/tests/tour/labels";
@@ -15,6 +16,7 @@ export const LEGS = Object.entries({
 	device: deviceLeg,
 	photo: photoLeg,
 	scan: scanLeg,
+	delivery: deliveryLeg,
 	round: roundLeg,
 	value: valueLeg,
 	labels: labelsLeg,
