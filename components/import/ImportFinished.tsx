@@ -24,7 +24,7 @@ type ImportFinishedProps = Pick<StepProps, "onBack"> & {
 function describeNewIds([first, ...others]: Device[]): string | undefined {
 	const last = others[others.length - 1];
 	if (!last) return first && `1 device got a new QR ID: ${first.qrId}.`;
-	return `${countOf(others.length + 1, "device")} got new QR IDs, from ${first?.qrId} to ${last.qrId}.`;
+	return `${countOf(others.length + 1, "device")} got new QR IDs:\n${first?.qrId} to ${last.qrId}`;
 }
 
 /** What an import did. */

@@ -42,7 +42,7 @@ export function errorLines(errors: RowError[]): Line[] {
 const ROLES: Record<OtherRow["role"], string> = {
 	above: "Above the headings",
 	headings: "Headings",
-	total: "A total",
+	footer: "A total or a footer",
 };
 
 /** The rows that are skipped, and those that hold no device. */
@@ -125,10 +125,10 @@ export function accountOf({ rows, otherRows }: HeadedSheet): string {
 		return length > 0 && countOf(length, one, many);
 	};
 	const parts = [
-		countOf(rows.length, "of a device", "of devices"),
+		countOf(rows.length, "with a device", "with devices"),
 		count("headings", "of headings", "of headings"),
 		count("above", "above them", "above them"),
-		count("total", "total", "totals"),
+		count("footer", "total or footer", "totals or footers"),
 		empty > 0 && countOf(empty, "empty", "empty"),
 	];
 	return `The sheet has ${countOf(last, "row")}: ${parts.filter(Boolean).join(", ")}.`;

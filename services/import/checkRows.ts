@@ -64,7 +64,7 @@ function otherColumnsIn({ table, choices, survey }: MatchedSheet): Column[] {
 const linesOf = (columns: Column[], { cells }: SheetRow) =>
 	columns.flatMap(({ index, heading }) => {
 		const text = textOf(cells[index]);
-		return isPlaceholder("port", text) ? [] : `${heading}: ${text}`;
+		return isPlaceholder(undefined, text) ? [] : `${heading}: ${text}`;
 	});
 
 /** Reads each row, and finds its device. Nothing is written. */

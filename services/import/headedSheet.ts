@@ -1,15 +1,15 @@
 import countBy from "lodash/countBy";
 import maxBy from "lodash/maxBy";
 import { MAX_DEVICES } from "@/domain/device";
+import { isFooter } from "@/services/import/footers";
 import { findHeader } from "@/services/import/headerRow";
 import { type OwnColumns, ownColumnsIn } from "@/services/import/ownExport";
-import { isTotal } from "@/services/import/totals";
 import { unitsIn } from "@/services/import/unitsRow";
 import { columnName } from "@/services/xlsx/cellNames";
 import { tooManyRows } from "@/services/xlsx/limits";
 import {
+	type Cell,
 	type IncomingSheet,
-	isBlank,
 	type SheetRow,
 	textOf,
 } from "@/services/xlsx/workbook";
@@ -24,7 +24,7 @@ export type Column = {
 };
 
 /** A row that holds something, but no device. */
-export type OtherRow = SheetRow & { role: "above" | "headings" | "total" };
+export type OtherRow = SheetRow & { role: "above" | "headings" | "footer" };
 
 /** A sheet as headings and the rows of devices below them. */
 export type HeadedSheet = IncomingSheet & {
@@ -41,13 +41,18 @@ export type HeadedSheet = IncomingSheet & {
 
 const NO_HEADER: SheetRow = { number: 0, cells: [] };
 
+/** A rule drawn with dashes or other signs is as good as an empty row. */
+const ONLY_SIGNS = /^[\s\-–—_=*~#.`]*$/;
+const saysSomething = (cell: Cell | undefined) =>
+	cell !== undefined && !(typeof cell === "string" && ONLY_SIGNS.test(cell));
+
 /** `headerRow` is the user's choice, by the sheet's own numbers. */
 export async function headedSheetOf(
 	sheet: IncomingSheet,
 	headerRow: number | undefined,
 	onProgress: OnProgress,
 ): Promise<HeadedSheet> {
-	const filled = sheet.rows.filter(({ cells }) => !cells.every(isBlank));
+	const filled = sheet.rows.filter(({ cells }) => cells.some(saysSomething));
 	const header =
 		(headerRow === undefined
 			? findHeader(filled)
@@ -65,7 +70,7 @@ export async function headedSheetOf(
 			header !== NO_HEADER &&
 			headings.every((heading, index) => textOf(row.cells[index]) === heading);
 		if (isHeadings || (units && row === next)) return "headings";
-		return isTotal(row) ? "total" : undefined;
+		return isFooter(row) ? "footer" : undefined;
 	}
 
 	const rows: SheetRow[] = [];

@@ -23,7 +23,7 @@ for (const field of FIELD_KEYS) {
 const TRIMMINGS = /^\s*(?:HB\.|cf:)|,\s*type:.*|[([（【].*/gis;
 /** As in `Cost in k€`, `Preis TEUR` and `Life in months`. */
 const UNIT =
-	/(?:[\s_,/]+(?:in|en|of|de|d'|[kTM]?(?:USD|EUR|GBP|JPY|CHF|CAD|AUD)|[kTM]?\p{Sc}k?|\p{Sc}?'?000s?|euros?|dollars|yen|thousands|tsd\.?|tausend|milliers|miles|years|yrs|jahren?|ans|années|años|months|monaten?|mois|meses))+\s*$|[千万]?円$/iu;
+	/(?:[\s_,/]+(?:in|en|of|de|d'|[kTM]?(?:USD|EUR|GBP|JPY|CHF|CAD|AUD)|[kTM]?\p{Sc}k?|\p{Sc}?'?000s?|ht|ttc|net(?:to)?|gross|brutto|(?:ex|excl|inc|incl)\.? vat|(?:sin|con) iva|euros?|dollars|yen|thousands|tsd\.?|tausend|milliers|miles|years|yrs|jahren?|ans|années|años|months|monaten?|mois|meses))+\s*$|[千万]?円$/iu;
 /** Which of a device's addresses it is, as in `Wireless MAC` and `IP 2`. */
 const WIRED =
 	/wired|ethernet|\blan\b|有線(?:LAN)?|filaire|cableada|primary|1$/gi;

@@ -42,7 +42,10 @@ const MAX_LENGTH = 30;
 const DASHES = /^[-‐–—―−ー_/]*$/;
 
 /** Whether a cell's text only says that there is nothing to say. */
-export function isPlaceholder(field: FieldKey, text: string): boolean {
+export function isPlaceholder(
+	field: FieldKey | undefined,
+	text: string,
+): boolean {
 	if (field === "notes" || text.length > MAX_LENGTH) return false;
 	if (/[1-9]/.test(text)) return field === "serial" && text === "0123456789";
 	const key = keyOf(text);
@@ -55,5 +58,5 @@ export function isPlaceholder(field: FieldKey, text: string): boolean {
 	if (field === "status") return false;
 	if (NOT_KNOWN.has(key) || /^\?+$/.test(key)) return true;
 	if (field === "serial" && /^(?:0+|x{3,})$/.test(key)) return true;
-	return BY_FIELD[field]?.has(key) ?? false;
+	return Boolean(field && BY_FIELD[field]?.has(key));
 }

@@ -78,7 +78,9 @@ function translatorsFor(
 			const text = knownStatus(word) ?? statuses.get(wordKey(word));
 			return text
 				? { text, forNotes: saysMoreThanItsStatus(word) ? word : "" }
-				: unanswered("Choose what this word means, under Unknown words.");
+				: unanswered(
+						"Choose what this word means, under Unknown words on Match columns.",
+					);
 		}),
 	};
 }

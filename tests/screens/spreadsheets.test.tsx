@@ -42,7 +42,7 @@ test("another sheet is picked, and its new devices are offered labels", async ()
 	await screen.findByText("Sheet “In use”");
 	await tap("Preview");
 	await screen.findByText(
-		"The sheet has 6 rows: 4 of devices, 1 of headings, 1 total.",
+		"The sheet has 6 rows: 4 with devices, 1 of headings, 1 total or footer.",
 	);
 	await tap(/^Import 1 row with a bad cell anyway/, "checkbox");
 	await tap("Confirm");
@@ -61,9 +61,7 @@ test("another row of headings is picked, and the new IDs are given", async () =>
 	await tap(/^Give the default life to 2 devices/, "checkbox");
 	await screen.findByText(/\$5 · 5 years/);
 	await tap("Confirm");
-	await screen.findByText(
-		"2 devices got new QR IDs, from EQ-000001 to EQ-000002.",
-	);
+	await screen.findByText("2 devices got new QR IDs: EQ-000001 to EQ-000002");
 });
 
 test("one update is left out with a tap", async () => {

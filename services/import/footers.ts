@@ -16,13 +16,16 @@ const TOTAL = new RegExp(
 const FIGURE = /^\D{0,4}\d[\d\s.,'’]*\D{0,4}$|^$/;
 const MAX_LENGTH = 60;
 
-/** A row that says "Total" and has only figures after it. */
-export function isTotal({ cells }: SheetRow): boolean {
+/** The small print under a report. */
+const REMARK =
+	/^(?:(?:generated|printed|exported|created|last updated|erstellt|gedruckt|imprime|genere|impreso|generado) (?:on|by|at|from|am|von|le|par|el|por|\d)|(?:page|seite|pagina) \d+ (?:of|von|sur|de) |(?:source|note|stand|quelle|fuente|nota|last updated|出力日|作成日|更新日) ?:|※)/;
+
+/** A row that says "Total", or when it was printed, and has only figures after that. */
+export function isFooter({ cells }: SheetRow): boolean {
 	const first = cells.findIndex((cell) => !isBlank(cell));
-	const label = textOf(cells[first]);
+	const label = looseKey(textOf(cells[first]).slice(0, MAX_LENGTH));
 	return (
-		label.length <= MAX_LENGTH &&
-		TOTAL.test(looseKey(label)) &&
+		(TOTAL.test(label) || REMARK.test(label)) &&
 		cells.slice(first + 1).every((cell) => FIGURE.test(textOf(cell)))
 	);
 }
