@@ -4,7 +4,7 @@ import { listed, wordsIn } from "@/services/import/words";
 import { type SheetRow, textOf } from "@/services/xlsx/workbook";
 
 /** The lower the rank, the more specific the heading. */
-export type HeadingMatch = { field: FieldKey; key: string; rank: number };
+type HeadingMatch = { field: FieldKey; key: string; rank: number };
 
 const keyOf = (heading: string) =>
 	wordsIn(heading.replace(/#|\bn\s?[°º]/gi, " no "))

@@ -8,6 +8,7 @@ import {
 	styled,
 	workbookOf,
 } from "@/tests/support/spreadsheets";
+import { PLAIN_REGION, setRegion } from "@/utils/region";
 
 test.each([
 	[
@@ -31,6 +32,18 @@ test.each([
 		questions: [],
 		values: cents,
 	});
+});
+
+test("a file reads the same in a region with a decimal comma", async () => {
+	setRegion({ decimalMark: ",", groupMark: ".", currencyCode: "EUR" });
+	try {
+		expect(
+			(await importColumn("Price", ["1,299", "31.40", "1.29999E+03"])).values,
+		).toEqual([129_900, 3140, 129_999]);
+		expect((await importColumn("Price", ["1.500"])).questions).toHaveLength(1);
+	} finally {
+		setRegion(PLAIN_REGION);
+	}
 });
 
 test("1.500 alone is asked about", async () => {

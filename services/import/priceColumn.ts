@@ -33,7 +33,7 @@ import { eachPaced } from "@/utils/progress";
 import { groupDigits, narrow } from "@/utils/text";
 
 /** The ledger's currency. An empty ledger is free to take another. */
-export type LedgerCurrency = Currency & { isFree: boolean };
+type LedgerCurrency = Currency & { isFree: boolean };
 
 export type PriceStudy = ColumnStudy & {
 	/** The ledger's currency once the file is in. */

@@ -27,14 +27,14 @@ import {
 } from "@/services/xlsx/workbook";
 
 /** A null value is a blank. */
-export type CellReading = {
+type CellReading = {
 	value?: string | number | null;
 	forNotes?: string;
 	problem?: string;
 	isUnanswered?: true;
 };
 
-export type ReadCell = (text: string, cell: Cell, row: SheetRow) => CellReading;
+type ReadCell = (text: string, cell: Cell, row: SheetRow) => CellReading;
 
 const SCIENTIFIC = /^\d(?:[.,]\d+)?E\+\d+$/i;
 /** What is left of a formula's error in a CSV file. */

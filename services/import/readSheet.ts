@@ -10,7 +10,7 @@ import { readXlsx } from "@/services/xlsx/readXlsx";
 import type { IncomingSheet } from "@/services/xlsx/workbook";
 import { type OnProgress, restIfDue } from "@/utils/progress";
 
-export type IncomingFile = Omit<PickedDocument, "release">;
+type IncomingFile = Omit<PickedDocument, "release">;
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 /** The container of old workbooks, and of new ones that have a password. */

@@ -20,7 +20,7 @@ export type Identity = {
 	sharers?: number[];
 };
 
-export type Identities = {
+type Identities = {
 	byRow: Identity[];
 	/** The comparison keys of the file's QR IDs, those of its bad rows included. None may be generated. */
 	reserved: Set<string>;
