@@ -129,6 +129,6 @@ export async function applyImport(
 	transaction.add(() => keepUndo(ledger, IMPORT_UNDO, steps, summary));
 	await letScreenDraw();
 	await onProgress(1, 1);
-	transaction.commit();
+	await transaction.commit(letScreenDraw);
 	return added;
 }
