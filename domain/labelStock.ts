@@ -91,7 +91,7 @@ export const STOCKS: Record<StockKey, Stock> = {
 		{ dpi: 300, reach: { width: 58.9, height: 22.9 } },
 	),
 	99010: oneToAPage(
-		"Dymo 99010/30252",
+		"Dymo 99010 / 30252",
 		"Roll",
 		{ width: 89, height: 28 },
 		{ dpi: 300, reach: { width: 81.5, height: 25.3 } },
