@@ -9,17 +9,13 @@ export function fetchPdfCode(): void {
 	fetchSkiaFiles();
 }
 
-type Writers = typeof import("@/services/pdf/writers");
-
 /** Makes a PDF behind a progress bar, and hands it over. */
 export async function sharePdf(
 	fileTitle: string,
-	write: (writers: Writers, onProgress: OnProgress) => Promise<Uint8Array>,
+	write: (onProgress: OnProgress) => Promise<Uint8Array>,
 ): Promise<void> {
 	const bytes = await withProgress("Making the PDF", async (onProgress) => {
-		const writers = await import("@/services/pdf/writers");
-		await onProgress(0, 1);
-		const pdf = await write(writers, onProgress);
+		const pdf = await write(onProgress);
 		// A Cancel during the last step still counts.
 		await onProgress(1, 1);
 		return pdf;

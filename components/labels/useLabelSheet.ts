@@ -18,9 +18,11 @@ export function useLabelSheet(labels: readonly Label[]) {
 	const stock = STOCKS[stockKey];
 
 	const makeAndShare = () =>
-		sharePdf(`labels ${stock.name}`, async ({ writeSheets }, onProgress) =>
-			writeSheets({ labels, stock, skipped, onProgress }, await loadLetterer()),
-		);
+		sharePdf(`labels ${stock.name}`, async (onProgress) => {
+			const letter = await loadLetterer();
+			const { writeSheets } = await import("@/services/pdf/writers");
+			return writeSheets({ labels, stock, skipped, onProgress }, letter);
+		});
 
 	return {
 		stockKey,

@@ -11,15 +11,13 @@ import { regionPaper } from "@/services/platform/regionPaper";
 import { roundReport } from "@/services/reports/roundReport";
 
 const shareReport = (round: Round) =>
-	sharePdf(
-		`Round report ${round.name}`,
-		async ({ writeReport }, onProgress) => {
-			const summary = summariseRound(round, resultRows(ledger, round));
-			await onProgress(0, 1);
-			const report = roundReport(round, summary, ledger.now().toISOString());
-			return writeReport({ report, paper: regionPaper(), onProgress }, loadPen);
-		},
-	);
+	sharePdf(`Round report ${round.name}`, async (onProgress) => {
+		const summary = summariseRound(round, resultRows(ledger, round));
+		const report = roundReport(round, summary, ledger.now().toISOString());
+		await onProgress(0, 1);
+		const { writeReport } = await import("@/services/pdf/writers");
+		return writeReport({ report, paper: regionPaper(), onProgress }, loadPen);
+	});
 
 /** Shares a round's results as a PDF for signing. */
 export function RoundReportButton({ round }: { round: Round }) {

@@ -16,7 +16,7 @@ import {
 import type { PDFRef } from "@/services/pdf/pdfLib";
 import type { OnProgress } from "@/utils/progress";
 
-export type SheetJob = {
+type SheetJob = {
 	labels: readonly Label[];
 	stock: Stock;
 	/** Places of the first sheet that are already used. */

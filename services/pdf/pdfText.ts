@@ -10,7 +10,7 @@ import { wellFormed } from "@/utils/wellFormed";
 export type TextStyle = { size: number; isBold?: boolean; isMuted?: boolean };
 
 /** Text broken into lines, and ready to be put on a page. */
-export type SetText = {
+type SetText = {
 	height: number;
 	/** The operators that paint it below `top`. */
 	paint(left: number, top: number, align?: "right"): string;

@@ -15,7 +15,7 @@ import {
 } from "@/services/pdf/report";
 import type { OnProgress } from "@/utils/progress";
 
-export type ReportJob = { report: Report; paper: Size; onProgress: OnProgress };
+type ReportJob = { report: Report; paper: Size; onProgress: OnProgress };
 
 const MARGIN = 16;
 const FOOTER_ROOM = 6;
