@@ -4,6 +4,7 @@ import { PDFDocument } from "@cantoo/pdf-lib";
 import { screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Image } from "react-native";
 import { devicesInUse } from "@/tests/support/devicesInUse";
 import { add, tablesWith } from "@/tests/support/ledgers";
 import { openApp, tap } from "@/tests/support/phoneApp";
@@ -16,6 +17,25 @@ async function openPrint(fill) {
 	await openApp(fill);
 	await tap("More");
 	await tap("Print labels");
+	await previewsDrawn();
+}
+
+/** Pictures arrive in the background: one for each label of the first sheet, and the first again, enlarged. */
+const previewsDrawn = () =>
+	waitFor(() => {
+		const [, labels = "0", medium] =
+			/^(\d+) labels? on (.*)/.exec(
+				screen.queryByText(/^\d+ labels? on /)?.props.children,
+			) ?? [];
+		const expected = medium?.includes("sheet")
+			? Number(labels) + 1
+			: Math.min(1, Number(labels));
+		expect(screen.UNSAFE_queryAllByType(Image).length).toBe(expected);
+	});
+
+async function choose(option: string | RegExp) {
+	await tap(option, "radio");
+	await previewsDrawn();
 }
 
 const withDevices = (count: number) => (ledger) =>
@@ -48,14 +68,14 @@ test("a start position spills onto a second A4 sheet, which reaches the share sh
 test("a roll takes a page for each label, and no start position", async () => {
 	await openPrint(withDevices(3));
 	await tap("Start later");
-	await tap("Rolls and tapes", "radio");
-	await tap(/^Brother DK-11209/, "radio");
+	await choose("Rolls and tapes");
+	await choose(/^Brother DK-11209/);
 	expect(screen.getByText("3 labels on a roll")).toBeOnTheScreen();
 	expect(screen.queryByRole("button", { name: "Start later" })).toBeNull();
 	expect(screen.queryByRole("radio", { name: /^Avery/ })).toBeNull();
 	const label = { width: expect.closeTo(175.75), height: expect.closeTo(82.2) };
 	expect(await sharedPageSizes()).toEqual([label, label, label]);
-	await tap("Sheets", "radio");
+	await choose("Sheets");
 	expect(screen.getByText("3 labels on 1 sheet")).toBeOnTheScreen();
 });
 
@@ -93,7 +113,7 @@ test("a long ID is pointed out only on stock too small for it", async () => {
 		add(ledger, "NAS", { qrId: "https://it.example/hardware/42" }),
 	);
 	expect(screen.queryByText(/very fine/)).toBeNull();
-	await tap(/^Avery L7651/, "radio");
+	await choose(/^Avery L7651/);
 	expect(screen.getByText(/very fine/)).toBeOnTheScreen();
 });
 
