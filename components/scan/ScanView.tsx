@@ -60,7 +60,11 @@ export function ScanView({
 				<ScrollView bounces={false} contentContainerStyle={styles.scrolling}>
 					{status ? <Band style={styles.aboveWindow}>{status}</Band> : null}
 					{hasLens ? (
-						<Viewfinder lens={lens} onWindowMoved={aim.onWindowMoved} />
+						<Viewfinder
+							lens={lens}
+							isWide={readsBarcodes}
+							onWindowMoved={aim.onWindowMoved}
+						/>
 					) : (
 						<NoCamera reader={controls} isBrief={hasCard} />
 					)}
