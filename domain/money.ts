@@ -31,7 +31,7 @@ export function plainAmount(
 }
 
 /** A currency, and whether a whole amount shows its `.00`. */
-export type ShownCurrency = Currency & { showsFraction?: true };
+type ShownCurrency = Currency & { showsFraction?: true };
 
 /** With the separators of the phone's region. */
 export function formatAmount(
@@ -58,7 +58,7 @@ export function currencyAmong(
 	return { currencySymbol, currencyDecimals, showsFraction };
 }
 
-export type Money = (minorUnits: number) => string;
+type Money = (minorUnits: number) => string;
 
 export function moneyAmong(
 	amounts: readonly number[],

@@ -72,7 +72,7 @@ export type Budget = {
 	unpriced: Device[];
 };
 
-export type Valuation = {
+type Valuation = {
 	all: Totals;
 	byKind: Record<Kind, Totals>;
 	budget: Budget;

@@ -55,7 +55,7 @@ export function movementsOf(
 	};
 }
 
-export type YearEnd = {
+type YearEnd = {
 	all: YearTotals;
 	byKind: Record<Kind, YearTotals>;
 	/** Every device in the totals. */

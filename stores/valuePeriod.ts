@@ -3,7 +3,7 @@ import { type Day, type Month, monthOf } from "@/domain/days";
 import { lastFinishedYearEnd, yearEndOf } from "@/domain/financialYear";
 
 /** What Book value shows. Each segment keeps its month while another is open. */
-export type ValuePeriod = {
+type ValuePeriod = {
 	segment: "today" | "monthEnd" | "year";
 	/** Until the user steps, the last that has closed. */
 	monthEnd?: Month;

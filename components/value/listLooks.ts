@@ -4,7 +4,7 @@ import type { Device } from "@/domain/device";
 import { describeMissing, lacksOnlyLife, writeOffOf } from "@/domain/disposal";
 import type { ValuedList } from "@/domain/valuedLists";
 
-export type ListLook = {
+type ListLook = {
 	title: string;
 	/** Why the device is on this list. */
 	say(device: Device): string;

@@ -16,11 +16,14 @@ type Reporter<When> = (
 	when: When,
 	currency: Currency,
 	today: Day,
-) => FinanceReport;
+) => FinanceReport | Promise<FinanceReport>;
 
-function share<When>(report: Reporter<When>, whenOn: (today: Day) => When) {
+async function share<When>(
+	report: Reporter<When>,
+	whenOn: (today: Day) => When,
+) {
 	const today = localDay(ledger.now());
-	const { fileTitle, sheets } = report(
+	const { fileTitle, sheets } = await report(
 		ledger.list.order().devices,
 		whenOn(today),
 		ledger.settings(),

@@ -1,7 +1,5 @@
 import { type Day, formatDay, formatMonth } from "@/domain/days";
-import { termsOf } from "@/domain/depreciation";
 import type { Device } from "@/domain/device";
-import { describeMissing } from "@/domain/disposal";
 import type { Currency } from "@/domain/money";
 import {
 	type Figures,
@@ -15,23 +13,21 @@ import {
 	amountCell,
 	amountCells,
 	basisRows,
-	DEVICE_HEADINGS,
-	deviceCells,
+	devicesSheet,
 	type FinanceReport,
 	headingsOf,
-	inOrderOf,
 	leftOutTable,
 	MONTH_RULE,
 	tableByKind,
 } from "@/services/reports/financeReport";
 
-/** The ledger at one date. A device that is left out has a row too, which says why. */
-export function bookValueReport(
+/** The ledger at one date. */
+export async function bookValueReport(
 	devices: readonly Device[],
 	date: ValuationDate,
 	currency: Currency,
 	today: Day,
-): FinanceReport {
+): Promise<FinanceReport> {
 	const valuation = valuationOf(devices, date);
 	const through = `through ${formatMonth(date.throughMonth)}`;
 	const title = `Book value on ${formatDay(date.day)}, ${through}`;
@@ -42,18 +38,15 @@ export function bookValueReport(
 		[title, (it) => it.bookValue],
 	];
 
-	const leftOut = new Set(valuation.leftOut);
-	const rows = inOrderOf(devices, valuation.counted, valuation.leftOut).map(
-		(device) => {
-			const terms = leftOut.has(device) ? undefined : termsOf(device);
-			return [
-				...deviceCells(device),
-				amountCell(terms?.price, currency),
-				amountCell(terms?.monthly, currency),
-				...amountCells(columns, terms && figuresOf(terms, date), currency),
-				terms ? null : `Left out. ${describeMissing(device)}`,
-			];
-		},
+	const rows = await devicesSheet(
+		devices,
+		valuation,
+		["Cost", "Monthly depreciation", ...headingsOf(columns)],
+		(terms) => [
+			amountCell(terms.price, currency),
+			amountCell(terms.monthly, currency),
+			...amountCells(columns, figuresOf(terms, date), currency),
+		],
 	);
 	const summary = [
 		["Date", { day: date.day }],
@@ -66,18 +59,8 @@ export function bookValueReport(
 		["Not owned: bought later", valuation.boughtLater.length],
 		...MONTH_RULE,
 	];
-	const headings = [
-		...DEVICE_HEADINGS,
-		"Cost",
-		"Monthly depreciation",
-		...headingsOf(columns),
-		"Note",
-	];
 	return {
 		fileTitle: `Book value ${date.day} ${through}`,
-		sheets: [
-			{ name: "Summary", headings: [title], rows: summary },
-			{ name: "Devices", headings, rows },
-		],
+		sheets: [{ name: "Summary", headings: [title], rows: summary }, rows],
 	};
 }

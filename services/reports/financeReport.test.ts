@@ -37,27 +37,38 @@ function expectRowsToSum({ sheets: [summary, devices] }, groupHeading) {
 	expect(sums).toBeGreaterThan(0);
 }
 
-test("every report's rows sum to its summary", () => {
-	fc.assert(
-		fc.property(ownedDevices, days, fc.boolean(), (devices, day, isToday) => {
-			const date = valuationDate(day, isToday ? undefined : monthOf(day));
-			const year = yearEndingWith(monthOf(day));
-			expectRowsToSum(yearEndReport(devices, year, DOLLARS, TODAY), "Type");
-			expectRowsToSum(bookValueReport(devices, date, DOLLARS, TODAY), "Type");
-			expectRowsToSum(budgetReport(devices, date, DOLLARS, TODAY), "Due");
-		}),
+test("every report's rows sum to its summary", async () => {
+	await fc.assert(
+		fc.asyncProperty(
+			ownedDevices,
+			days,
+			fc.boolean(),
+			async (devices, day, isToday) => {
+				const date = valuationDate(day, isToday ? undefined : monthOf(day));
+				const year = yearEndingWith(monthOf(day));
+				expectRowsToSum(
+					await yearEndReport(devices, year, DOLLARS, TODAY),
+					"Type",
+				);
+				expectRowsToSum(
+					await bookValueReport(devices, date, DOLLARS, TODAY),
+					"Type",
+				);
+				expectRowsToSum(budgetReport(devices, date, DOLLARS, TODAY), "Due");
+			},
+		),
 		{ seed: 18, numRuns: 40 },
 	);
 });
 
-test("a year's summary rolls both accounts forward, and says what it left out", () => {
+test("a year's summary rolls both accounts forward, and says what it left out", async () => {
 	const devices = [
 		...yearEndCases.devices.map((it) => boughtOn(it.name, null, it as any)),
 		boughtOn("No life", "2025-01-01", { usefulLifeYears: null }),
 	];
 	const reportTo = (day) =>
 		yearEndReport(devices, yearEndingWith(monthOf(day)), DOLLARS, TODAY);
-	const { fileTitle, sheets } = reportTo("2026-03-31");
+	const { fileTitle, sheets } = await reportTo("2026-03-31");
 	const summary = rowsIn(sheets[0]);
 	expect(summary.filter(([label]) => label === "Total")).toEqual([
 		["Total", 10, 387_756, 138_000, 106_696, 208_801, 210_259],
@@ -75,20 +86,22 @@ test("a year's summary rolls both accounts forward, and says what it left out", 
 		]),
 	);
 	expect(rowsIn(sheets[1]).at(-1).at(-1)).toBe("Left out. No useful life");
-	expect([fileTitle, reportTo("2027-03-31").fileTitle]).toEqual([
+	expect([fileTitle, (await reportTo("2027-03-31")).fileTitle]).toEqual([
 		"Year-end Apr 2025 to Mar 2026",
 		"Year-end Apr 2026 to Mar 2027, forecast",
 	]);
 });
 
-test("on 31 March, Today and Month end say which month they run through", () => {
+test("on 31 March, Today and Month end say which month they run through", async () => {
 	const today = "2027-03-31";
-	const reports = [undefined, monthOf(today)].map((monthEnd) =>
-		bookValueReport(
-			[boughtOn("A", "2026-04-01")],
-			valuationDate(today, monthEnd),
-			DOLLARS,
-			today,
+	const reports = await Promise.all(
+		[undefined, monthOf(today)].map((monthEnd) =>
+			bookValueReport(
+				[boughtOn("A", "2026-04-01")],
+				valuationDate(today, monthEnd),
+				DOLLARS,
+				today,
+			),
 		),
 	);
 	expect(

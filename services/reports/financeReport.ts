@@ -1,5 +1,6 @@
 import countBy from "lodash/countBy";
 import { type Day, formatMonth, type Month } from "@/domain/days";
+import { type Terms, termsOf } from "@/domain/depreciation";
 import type { Device } from "@/domain/device";
 import { describeMissing } from "@/domain/disposal";
 import { isStillToClose } from "@/domain/financialYear";
@@ -9,6 +10,7 @@ import type {
 	OutgoingCell,
 	OutgoingSheet,
 } from "@/services/xlsx/outgoingSheet";
+import { eachPaced } from "@/utils/progress";
 
 export type Row = OutgoingCell[];
 
@@ -37,15 +39,13 @@ export const headingsOf = <Figures>(columns: AmountColumn<Figures>[]) =>
 
 export function amountCells<Figures>(
 	columns: AmountColumn<Figures>[],
-	figures: Figures | undefined,
+	figures: Figures,
 	currency: Currency,
 ): Row {
-	return columns.map(([, read]) =>
-		amountCell(figures && read(figures), currency),
-	);
+	return columns.map(([, read]) => amountCell(read(figures), currency));
 }
 
-export const DEVICE_HEADINGS = [
+const DEVICE_HEADINGS = [
 	"QR ID",
 	"Name",
 	"Type",
@@ -55,7 +55,7 @@ export const DEVICE_HEADINGS = [
 	"Useful life",
 ];
 
-export const deviceCells = (device: Device): Row => [
+const deviceCells = (device: Device): Row => [
 	device.qrId,
 	device.name,
 	device.type,
@@ -65,13 +65,29 @@ export const deviceCells = (device: Device): Row => [
 	device.usefulLifeYears,
 ];
 
-/** The devices of some lists, in the order that `devices` has. */
-export function inOrderOf(
+/** A row for each device that counts or is left out, in the order of `devices`. One that is left out says why. */
+export async function devicesSheet(
 	devices: readonly Device[],
-	...lists: Device[][]
-): Device[] {
-	const wanted = new Set(lists.flat());
-	return devices.filter((device) => wanted.has(device));
+	{ counted, leftOut }: { counted: Device[]; leftOut: Device[] },
+	headings: string[],
+	amountsOf: (terms: Terms, device: Device) => Row,
+): Promise<OutgoingSheet> {
+	const [isCounted, isLeftOut] = [new Set(counted), new Set(leftOut)];
+	const blanks = headings.map(() => null);
+	const rows: Row[] = [];
+	await eachPaced(devices, (device) => {
+		const terms = isCounted.has(device) && termsOf(device);
+		if (terms) rows.push(deviceCells(device).concat(amountsOf(terms, device)));
+		else if (isLeftOut.has(device)) {
+			const note = `Left out. ${describeMissing(device)}`;
+			rows.push(deviceCells(device).concat(blanks, note));
+		}
+	});
+	return {
+		name: "Devices",
+		headings: [...DEVICE_HEADINGS, ...headings, "Note"],
+		rows,
+	};
 }
 
 /** What a reader needs to know before any figure. */

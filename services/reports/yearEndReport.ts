@@ -1,7 +1,6 @@
 import type { Day } from "@/domain/days";
-import { termsOf } from "@/domain/depreciation";
 import type { Device } from "@/domain/device";
-import { describeMissing, disposalDayOf } from "@/domain/disposal";
+import { disposalDayOf } from "@/domain/disposal";
 import {
 	type FinancialYear,
 	formatYear,
@@ -18,11 +17,9 @@ import {
 	type AmountColumn,
 	amountCells,
 	basisRows,
-	DEVICE_HEADINGS,
-	deviceCells,
+	devicesSheet,
 	type FinanceReport,
 	headingsOf,
-	inOrderOf,
 	leftOutTable,
 	MONTH_RULE,
 	tableByKind,
@@ -58,27 +55,26 @@ const ACCOUNTS: Record<string, Column[]> = {
 const COLUMNS = [...new Set(Object.values(ACCOUNTS).flat())];
 
 /** The five figures, and the two accounts that they come from, rolled forward. */
-export function yearEndReport(
+export async function yearEndReport(
 	devices: readonly Device[],
 	year: FinancialYear,
 	currency: Currency,
 	today: Day,
-): FinanceReport {
+): Promise<FinanceReport> {
 	const figures = yearEndFigures(devices, year);
 	const isForecast = isStillToClose(year.lastMonth, today);
 	const title = `Year-end ${formatYear(year.lastMonth)}${isForecast ? ", forecast" : ""}`;
 
-	const leftOut = new Set(figures.leftOut);
-	const rows = inOrderOf(devices, figures.counted, figures.leftOut).map(
-		(device) => {
-			const terms = leftOut.has(device) ? undefined : termsOf(device);
-			const moved = terms && movementsOf(terms, disposalDayOf(device), year);
-			return [
-				...deviceCells(device),
-				...amountCells(COLUMNS, moved, currency),
-				terms ? null : `Left out. ${describeMissing(device)}`,
-			];
-		},
+	const rows = await devicesSheet(
+		devices,
+		figures,
+		headingsOf(COLUMNS),
+		(terms, device) =>
+			amountCells(
+				COLUMNS,
+				movementsOf(terms, disposalDayOf(device), year),
+				currency,
+			),
 	);
 	const summary = [
 		["From", { day: year.firstDay }],
@@ -90,12 +86,8 @@ export function yearEndReport(
 		...leftOutTable(figures.leftOut),
 		...MONTH_RULE,
 	];
-	const headings = [...DEVICE_HEADINGS, ...headingsOf(COLUMNS), "Note"];
 	return {
 		fileTitle: title,
-		sheets: [
-			{ name: "Summary", headings: [title], rows: summary },
-			{ name: "Devices", headings, rows },
-		],
+		sheets: [{ name: "Summary", headings: [title], rows: summary }, rows],
 	};
 }
