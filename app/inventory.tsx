@@ -22,7 +22,7 @@ import { colors, space, TOUCH_SIZE } from "@/constants/theme";
 import type { Round } from "@/domain/round";
 import { useLedger, useLedgerInFront } from "@/hooks/useLedger";
 import { openRound } from "@/services/ledger/roundMembership";
-import { finishRound, openProgress } from "@/services/ledger/rounds";
+import { freezeRound, openProgress } from "@/services/ledger/rounds";
 import { tryOrReport } from "@/stores/toast";
 import { countOf } from "@/utils/text";
 
@@ -119,7 +119,7 @@ function OpenRound({ round, navigation }: Navigation & { round: Round }) {
 					tone={left === 0 ? "primary" : "danger"}
 					confirmLabel="Finish round"
 					onConfirm={() =>
-						tryOrReport(() => finishRound(ledger)) && showResults(true)
+						tryOrReport(() => freezeRound(ledger)) && showResults(true)
 					}
 					onClose={() => setFinishing(false)}
 				/>

@@ -15,6 +15,8 @@ export type Round = {
 	progress: Progress | null;
 	/** Blank for a round of everything. */
 	scope: Scope | null;
+	/** It is finished, but has yet to be added to each device's `LastSeen`. */
+	awaitsLastSeen?: true;
 };
 
 /** Only the open round has checks, so the device alone identifies one. */

@@ -4,6 +4,7 @@ import { formatProgress } from "@/components/round/RoundProgress";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
+import { ShortList } from "@/components/ui/ShortList";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
 import { describeScope, NAMED_ON_SCREEN } from "@/domain/roundScope";
@@ -22,25 +23,28 @@ export function PastRounds({ onOpen }: PastRoundsProps) {
 		);
 	return (
 		<View>
-			{rounds.map(({ id, name, finishedAt, progress, scope }) => (
-				<ListRow
-					key={id}
-					title={name}
-					caption={`Finished ${finishedAt && formatMoment(finishedAt)}`}
-					detail={scope ? describeScope(scope, NAMED_ON_SCREEN) : undefined}
-					icon={<Icon of={ClipboardCheck} color={colors.muted} />}
-					badge={
-						progress
-							? {
-									text: formatProgress(progress),
-									color: colors.text,
-									fill: colors.selected,
-								}
-							: undefined
-					}
-					onPress={() => onOpen(id)}
-				/>
-			))}
+			<ShortList
+				items={rounds}
+				renderItem={({ id, name, finishedAt, progress, scope }) => (
+					<ListRow
+						key={id}
+						title={name}
+						caption={`Finished ${finishedAt && formatMoment(finishedAt)}`}
+						detail={scope ? describeScope(scope, NAMED_ON_SCREEN) : undefined}
+						icon={<Icon of={ClipboardCheck} color={colors.muted} />}
+						badge={
+							progress
+								? {
+										text: formatProgress(progress),
+										color: colors.text,
+										fill: colors.selected,
+									}
+								: undefined
+						}
+						onPress={() => onOpen(id)}
+					/>
+				)}
+			/>
 		</View>
 	);
 }

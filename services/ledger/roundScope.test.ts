@@ -12,10 +12,15 @@ import {
 	sightingOf,
 } from "@/services/ledger/checks";
 import { deleteDevice, editDevice } from "@/services/ledger/devices";
-import { lastCheckedAt, roundThatMissed } from "@/services/ledger/lastSeen";
+import {
+	lastCheckedAt,
+	roundThatMissed,
+	storeLastSeen,
+} from "@/services/ledger/lastSeen";
 import { openRound } from "@/services/ledger/roundMembership";
 import {
 	finishRound,
+	freezeRound,
 	leftIn,
 	missingSince,
 	openProgress,
@@ -212,6 +217,30 @@ test("the last check of a device that was then discarded is the time of its chec
 	setStatus(ledger, a.id, "Discarded");
 	finishRound(ledger);
 	expect(lastCheckedAt(ledger, a.id)).toBe(checkedAt);
+});
+
+test("what the rounds say of a device is the same before and after it is stored", () => {
+	const { ledger, a, b, c, scan } = office();
+	const answers = () =>
+		[a, b, c].map(({ id }) => [
+			lastCheckedAt(ledger, id) !== null,
+			roundThatMissed(ledger, id)?.name,
+		]);
+	scan(a.qrId);
+	freezeRound(ledger);
+	startRound(ledger, "Summer", OFFICE);
+	scan(b.qrId);
+	freezeRound(ledger);
+	const expected = [
+		[true, "Summer"],
+		[true, undefined],
+		[false, "Spring"],
+	];
+	expect(answers()).toEqual(expected);
+	expect(ledger.store.get("lastSeen", b.id).checkedAt).toBeNull();
+	storeLastSeen(ledger);
+	expect(answers()).toEqual(expected);
+	expect(ledger.store.get("lastSeen", b.id).checkedAt).not.toBeNull();
 });
 
 test("with the clock set back, a round does not finish before it starts", () => {

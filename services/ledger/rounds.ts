@@ -11,8 +11,9 @@ import {
 	type Scope,
 } from "@/domain/roundScope";
 import {
-	noteLastSeen,
+	lastSeenOf,
 	rebuildLastSeen,
+	storeLastSeen,
 	turnedUpAt,
 } from "@/services/ledger/lastSeen";
 import type { Ledger } from "@/services/ledger/ledger";
@@ -97,9 +98,10 @@ function devicesInRound(ledger: Ledger, query: string): Device[] {
 }
 
 function splitByCheck({ store }: Ledger, { location, items }: Room<Device>) {
-	const [checked, unchecked] = partition(items, ({ id }) =>
-		store.get("checks", id),
-	);
+	const checked: Device[] = [];
+	const unchecked: Device[] = [];
+	for (const device of items)
+		(store.get("checks", device.id) ? checked : unchecked).push(device);
 	return { location, checked, unchecked };
 }
 
@@ -127,18 +129,20 @@ export function resultRows(ledger: Ledger, round: Round): readonly ResultRow[] {
 		.map((device) => {
 			const check = store.get("checks", device.id);
 			if (check) return checkedRowOf(device, check);
-			const missedBefore = store.get("lastSeen", device.id)?.missingIn;
+			const missedBefore = lastSeenOf(ledger, device.id)?.missingIn;
 			return missingRowOf(device, Boolean(missedBefore));
 		})
 		.concat(noteRowsOf(store.list("roundNotes")));
 }
 
-export function finishRound(ledger: Ledger): Round {
+/** Finishes the open round, and leaves `storeLastSeen`, a third of the writing, for a quiet moment. */
+export function freezeRound(ledger: Ledger): Round {
 	const { store } = ledger;
 	const open = requireOpenRound(ledger);
 	// The clock may have been set back.
 	const end = Math.max(ledger.now().getTime(), Date.parse(open.startedAt));
 	return store.transaction(() => {
+		storeLastSeen(ledger);
 		claimStrayCodes(ledger);
 		const finished: Round = {
 			...open,
@@ -146,10 +150,10 @@ export function finishRound(ledger: Ledger): Round {
 			finishedAt: new Date(end).toISOString(),
 			progress: openProgress(ledger),
 			scope: finishedScope(open.scope),
+			awaitsLastSeen: true,
 		};
 		const rows = [...resultRows(ledger, open)];
 		store.add("roundResults", { id: open.id, rows });
-		noteLastSeen(ledger, open.id, rows);
 		endUndos(ledger);
 		store.put("rounds", finished);
 		for (const { deviceId } of store.list("checks"))
@@ -157,6 +161,15 @@ export function finishRound(ledger: Ledger): Round {
 		for (const { id } of store.list("roundNotes"))
 			store.delete("roundNotes", id);
 		return finished;
+	});
+}
+
+/** Finishes the open round and leaves nothing for later. */
+export function finishRound(ledger: Ledger): Round {
+	return ledger.store.transaction(() => {
+		const { id } = freezeRound(ledger);
+		storeLastSeen(ledger);
+		return ledger.store.get("rounds", id) as Round;
 	});
 }
 

@@ -35,6 +35,7 @@ export const rounds: TableSpec<Round> = {
 		state: z.enum(["Open", "Finished"]),
 		progress: blank(z.object({ checked: count, total: count })),
 		scope: blank(scope),
+		awaitsLastSeen: z.literal(true).optional(),
 	}),
 };
 
