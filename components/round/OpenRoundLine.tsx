@@ -15,31 +15,32 @@ type OpenRoundLineProps = {
 	onResults: () => void;
 };
 
-/** The open round's count, name and scope. A tap shows its results so far. */
+/** The open round's count, name and scope, and the way to its results so far. */
 export function OpenRoundLine({
 	round,
 	progress,
 	onResults,
 }: OpenRoundLineProps) {
-	const count = formatProgress(progress);
 	const about = dotted(
 		round.name,
 		round.scope && describeScope(round.scope, NAMED_ON_SCREEN),
 	);
 	return (
 		<View style={styles.block}>
-			<Touchable
-				label={`Results so far, ${count}, ${about}`}
-				onPress={onResults}
-				style={styles.words}
-			>
-				<AppText variant="subtitle" tabular style={styles.count}>
-					{count}
+			<View style={styles.words}>
+				<AppText variant="subtitle" tabular>
+					{formatProgress(progress)}
 				</AppText>
-				<AppText variant="label" color={colors.link}>
-					Results
-				</AppText>
-				<Icon of={ChevronRight} size="small" color={colors.link} />
+				<Touchable
+					label="Results so far"
+					onPress={onResults}
+					style={styles.link}
+				>
+					<AppText variant="label" color={colors.link}>
+						Results
+					</AppText>
+					<Icon of={ChevronRight} size="medium" color={colors.link} />
+				</Touchable>
 				<AppText
 					variant="caption"
 					color={colors.onSelected}
@@ -48,20 +49,28 @@ export function OpenRoundLine({
 				>
 					{about}
 				</AppText>
-			</Touchable>
+			</View>
 			<RoundBar {...progress} />
 		</View>
 	);
 }
+
+const UNDERLAP = 18;
 
 const styles = StyleSheet.create({
 	block: { flex: 1, gap: space.hair, marginRight: space.hair },
 	words: {
 		flexDirection: "row",
 		flexWrap: "wrap",
+		justifyContent: "space-between",
+	},
+	// Its lower part lies under the next line, so that a thumb's room takes none from the rows.
+	link: {
+		flexDirection: "row",
 		alignItems: "center",
 		minHeight: 44,
+		paddingBottom: UNDERLAP,
+		marginBottom: -UNDERLAP,
 	},
-	count: { flexGrow: 1 },
-	about: { width: "100%" },
+	about: { width: "100%", pointerEvents: "none" },
 });

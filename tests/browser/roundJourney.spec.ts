@@ -111,6 +111,13 @@ test("one floor is checked, the misplaced are moved, and a follow-up finds one m
 	await expectSections(...sections);
 	await expect(app.row("PC-3")).toContainText("Turned up since");
 	await expect(app.row("PC-4")).not.toContainText("Turned up since");
+	await app.row("PC-4").click();
+	await expect(app.text(/Not found/)).toBeVisible();
+	await app.tap("Back");
+	await app.tap("Delete round");
+	await confirm("Delete");
+	await expect(app.button("Start round")).toBeVisible();
+	await expect(app.row("Spring")).toBeHidden();
 });
 
 test("the open round shows six whole rows on a phone with its bars", async ({

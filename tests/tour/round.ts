@@ -48,6 +48,7 @@ export async function roundLeg({
 	await app.tap("Back");
 	await dialog("Finish round", "Finish round");
 	await look("Round results");
+	await reach(app.button("Not found"));
 	await reach(app.button("Move all"));
 	await look("Round results, moved");
 	await dialog("Delete round");
