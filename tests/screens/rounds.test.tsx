@@ -168,3 +168,25 @@ test("undoing the start of a round closes its camera", async () => {
 	expect(await screen.findByText("New round")).toBeOnTheScreen();
 	expect(ledger.store.count("rounds")).toBe(0);
 });
+
+test("a serial that two devices share checks the one that is picked", async () => {
+	await openRoundScanner();
+	await act(async () => add(ledger, "Twin", { serial: "PF3K9Q2A" }));
+	await scan("PF3K9Q2A");
+	expect(openProgress(ledger).checked).toBe(0);
+	await tap(/^Twin/);
+	expect(screen.getByText("1 / 3 · Matched by serial")).toBeOnTheScreen();
+});
+
+test("an unknown barcode that is registered as a serial has one row, checked", async () => {
+	await openRoundScanner();
+	await tap("Barcodes", "switch");
+	await scan({ type: "code128", data: "CN0X12345" });
+	await tap("Register with this serial");
+	await type("Name", "Found");
+	await tap("Save");
+	expect(
+		await screen.findByText("1 / 3 · Matched by serial"),
+	).toBeOnTheScreen();
+	expect(ledger.store.count("roundNotes")).toBe(0);
+});
