@@ -17,7 +17,7 @@ export const MATCHED_BY = {
 	serial: "Matched by serial",
 	mac: "Matched by MAC",
 };
-export const MISSING_AGAIN = "Also missing last time";
+const MISSING_AGAIN = "Also missing last time";
 const AFTER_A_CHECK = "after being checked";
 
 export function isFoundElsewhere({

@@ -4,7 +4,7 @@ import type { Outcome, Progress, ResultRow, Round } from "@/domain/round";
 import { isCheckedRow, isFoundElsewhere } from "@/domain/roundResults";
 import { describeScope } from "@/domain/roundScope";
 
-export type SectionKey = Outcome | "Elsewhere";
+type SectionKey = Outcome | "Elsewhere";
 
 type SectionKind = {
 	key: SectionKey;

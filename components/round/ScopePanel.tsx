@@ -14,7 +14,7 @@ import { colors, RADIUS } from "@/constants/theme";
 import { searchKey } from "@/utils/searchKey";
 import { countOf, groupDigits } from "@/utils/text";
 
-export type ScopeOption<Value> = { value: Value; label: string; count: number };
+type ScopeOption<Value> = { value: Value; label: string; count: number };
 
 type ScopePanelProps<Value> = {
 	title: string;

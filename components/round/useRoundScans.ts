@@ -31,7 +31,7 @@ export type Unsaved = {
 };
 
 /** Runs a write about a device, given by its ID, or about a code, and shows what it returns. */
-export type Attempt = (key: string, write: () => ShownScan) => void;
+type Attempt = (key: string, write: () => ShownScan) => void;
 
 const PULSES: Record<ShownScan["kind"], Pulse> = {
 	checked: "success",
