@@ -6,6 +6,7 @@ import { AppState } from "react-native";
 import { fetchOnDemandCode } from "@/app/onDemand";
 import { startPhotoCare } from "@/components/photo/photoCare";
 import { ledger, storedLedger } from "@/config/ledger";
+import { storeLastSeen } from "@/services/ledger/lastSeen";
 import { clearInbox } from "@/services/platform/pickDocument";
 import { clearOutbox } from "@/services/platform/share";
 import { watchForChanges } from "@/stores/backupHabit";
@@ -29,6 +30,7 @@ export function startHousekeeping(): () => void {
 
 	const repairOnce = once(() => storedLedger.repair(restIfDue).catch(noop));
 	const tidyWhenQuiet = debounce(() => {
+		attempt(storeLastSeen, ledger);
 		if (storedLedger.journalIsLong()) compact();
 		void repairOnce();
 	}, QUIET_MS);

@@ -5,11 +5,11 @@ import { ActionRow } from "@/components/ui/ActionRow";
 import { CountedRow } from "@/components/ui/CountedRow";
 import { Panel } from "@/components/ui/Panel";
 import { SearchField } from "@/components/ui/SearchField";
+import { ShortList } from "@/components/ui/ShortList";
 import { SpokenText } from "@/components/ui/SpokenText";
 import { colors, RADIUS } from "@/constants/theme";
 import type { Parsed } from "@/utils/parsed";
 import { searchKey } from "@/utils/searchKey";
-import { groupDigits } from "@/utils/text";
 
 /** Null is the choice of none, such as "Nobody". */
 export type Pickable = { value: string | null; label: string; count?: string };
@@ -26,8 +26,6 @@ type PickPanelProps = {
 	onClose: () => void;
 };
 
-const SHOWN = 12;
-
 /** One of many names, such as rooms or people: a list with a search, whole names and counts. */
 export function PickPanel({
 	options,
@@ -37,7 +35,6 @@ export function PickPanel({
 	...panel
 }: PickPanelProps) {
 	const [typed, setTyped] = useState("");
-	const [limit, setLimit] = useState(SHOWN);
 	const wanted = searchKey(typed.trim());
 	const matches = wanted
 		? options.filter(({ label }) => searchKey(label).includes(wanted))
@@ -84,22 +81,18 @@ export function PickPanel({
 						onPress={() => pick(fresh.value)}
 					/>
 				) : null}
-				{listed.slice(0, limit).map(({ value: own, label, count }) => (
-					<CountedRow
-						key={own ?? ""}
-						label={label}
-						count={count}
-						isChosen={own === value}
-						onPress={() => pick(own)}
-					/>
-				))}
-				{listed.length > limit && (
-					<ActionRow
-						label={`Show more (${groupDigits(listed.length - limit)})`}
-						color={colors.link}
-						onPress={() => setLimit(limit * 4)}
-					/>
-				)}
+				<ShortList
+					items={listed}
+					renderItem={({ value: own, label, count }) => (
+						<CountedRow
+							key={own ?? ""}
+							label={label}
+							count={count}
+							isChosen={own === value}
+							onPress={() => pick(own)}
+						/>
+					)}
+				/>
 			</View>
 		</Panel>
 	);
