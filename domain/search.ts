@@ -1,6 +1,5 @@
 import type { Device } from "@/domain/device";
-import { searchKey, straighten } from "@/utils/searchKey";
-import { looseKey } from "@/utils/text";
+import { searchKey } from "@/utils/searchKey";
 
 /** Beside the MAC, which is searched without its separators. */
 const SEARCHED = [
@@ -29,10 +28,13 @@ export type Searchable = {
 	macDigits: string;
 };
 
+const BEYOND_ASCII = /[\u0080-\uffff]+/g;
+
+/** The first search does this for every device, so only the letters that need it take the slow way. */
 export function searchTextOf(device: Device): string {
-	return straighten(
-		SEARCHED.map((key) => looseKey(device[key] ?? "")).join(BETWEEN_FIELDS),
-	);
+	let text = "";
+	for (const key of SEARCHED) text += (device[key] ?? "") + BETWEEN_FIELDS;
+	return text.replace(BEYOND_ASCII, searchKey).toLowerCase();
 }
 
 export function macDigitsOf({ mac }: Device): string {

@@ -8,7 +8,6 @@ function straight(mark: string): string {
 	return "‘’‚‛′ʼ".includes(mark) ? "'" : "-";
 }
 
-export const straighten = (loose: string) => loose.replace(CURLY, straight);
-
 /** Text without its case, accents or width, and with plain quotes and dashes. */
-export const searchKey = (text: string) => straighten(looseKey(text));
+export const searchKey = (text: string) =>
+	looseKey(text).replace(CURLY, straight);

@@ -70,6 +70,8 @@ test.each([
 	["KOLN", ["Köln"]],
 	["ｋｏｌｎ", ["Köln"]],
 	["lodz", ["Köln"]],
+	["büro", ["Ten"]],
+	["プリンタ", ["Ten"]],
 	["sn-77", ["Mac"]],
 	["sn77", []],
 	["koln łódź", ["Köln"]],
@@ -100,7 +102,11 @@ test.each([
 		model: "Studio 27″",
 		notes: "Ask O'Brien.\nOrder PO-5512",
 	});
-	add(ledger, "Ten", { ip: "192.168.1.10" });
+	add(ledger, "Ten", {
+		ip: "192.168.1.10",
+		location: "Bu\u0308ro",
+		model: "ﾌﾟﾘﾝﾀ",
+	});
 	add(ledger, "Hundred", { ip: "192.168.1.100" });
 	expect(shown(ledger, "name", text)).toEqual(names);
 });
