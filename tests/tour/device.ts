@@ -1,14 +1,40 @@
 import { type Guide, LONG_NAME } from "@/tests/tour/guide";
 
-export async function deviceLeg({ app, look, dialog }: Guide) {
+export async function deviceLeg({ app, look, dialog, confirm }: Guide) {
 	await app.row(LONG_NAME).click();
 	await look("Detail");
 	await app.radio("Under Maintenance").click();
 	await look("Undo");
 	await app.tap("Undo");
+	await app.tap("User");
+	await look("User panel");
+	await app.tap("Nobody");
+	await look("No user");
+	await app.tap("Undo");
+	await app.button("Location").click({ delay: 700 });
+	await look("Copy panel");
+	await confirm("Cancel");
+	await dialog("Type");
+	await app.tap("Purchase price");
+	await app.fill({ "Purchase price": "12k" });
+	await confirm("Save");
+	await look("Fact with an error");
+	await confirm("Cancel");
+	await look("Dropping a fact");
+	await confirm("Discard");
 	await app.tap("Year by year");
 	await look("Schedule");
-	await dialog("Delete");
+	await app.button("Show all history").scrollIntoViewIfNeeded();
+	await look("History card");
+	await app.tap("Show all history");
+	await look("History");
+	await app.tap("Back");
+	await app.tap("Delete");
+	await look("Delete dialog");
+	await app.tap("Discard instead");
+	await app.button("Discard date").scrollIntoViewIfNeeded();
+	await look("Discarded");
+	await app.tap("Undo");
 	await app.tap("Edit");
 	await look("Form");
 	await app.tap("More fields");
@@ -17,5 +43,8 @@ export async function deviceLeg({ app, look, dialog }: Guide) {
 	await look("Form with an error");
 	await dialog("Purchase date");
 	await dialog("Back", "Discard");
+	await app.tap("Add another like this");
+	await look("New device");
+	await app.tap("Back");
 	await app.tap("Back");
 }
