@@ -1,9 +1,10 @@
 import Pencil from "lucide-react-native/icons/pencil";
-import { useLayoutEffect, useRef } from "react";
+import { useCallback, useLayoutEffect, useRef } from "react";
 import { BookValueFact } from "@/components/device/BookValueFact";
 import { DeviceActions } from "@/components/device/DeviceActions";
 import { DeviceFacts } from "@/components/device/DeviceFacts";
 import { DeviceHeading } from "@/components/device/DeviceHeading";
+import { DevicePurchase } from "@/components/device/DevicePurchase";
 import { DeviceStatus } from "@/components/device/DeviceStatus";
 import { HistoryCard } from "@/components/device/HistoryCard";
 import { NotFoundAlarm } from "@/components/device/NotFoundAlarm";
@@ -16,7 +17,6 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { LongBody } from "@/components/ui/LongBody";
 import { Screen } from "@/components/ui/Screen";
-import { DepreciationCard } from "@/components/value/DepreciationCard";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import type { FieldKey, Section } from "@/domain/fields";
@@ -31,6 +31,11 @@ export default function DeviceDetailScreen({
 	const device = useDeviceRecord(deviceId);
 	const currency = useSettings();
 	const today = useToday();
+	const edit = useCallback(
+		(focus?: FieldKey) =>
+			navigation.navigate("DeviceForm", { deviceId, focus }),
+		[navigation, deviceId],
+	);
 
 	// Deleted here, or taken back by the Undo of its adding.
 	const wasShown = useRef(false);
@@ -51,9 +56,6 @@ export default function DeviceDetailScreen({
 		);
 	}
 
-	const edit = (focus?: FieldKey) =>
-		navigation.navigate("DeviceForm", { deviceId, focus });
-	const purchase = { device, currency, today, onEnter: edit };
 	const factsOf = (section: Section) => (
 		<DeviceFacts section={section} device={device} currency={currency} />
 	);
@@ -67,27 +69,28 @@ export default function DeviceDetailScreen({
 			onBack={navigation.goBack}
 			footer={<Button label="Edit" icon={Pencil} onPress={() => edit()} />}
 		>
-			<LongBody
-				key={deviceId}
-				sections={{
-					Identity: cardOf("Identity"),
-					"Purchase and depreciation": <DepreciationCard {...purchase} />,
-					Notes: cardOf("Notes"),
-					History: <HistoryCard deviceId={deviceId} />,
-					Photos: <DevicePhotos deviceId={deviceId} />,
-					Label: <LabelCard device={device} />,
-				}}
-				ending={<DeviceActions device={device} />}
-			>
+			<LongBody key={deviceId} atFirst={6}>
 				<DeviceHeading device={device} />
 				<DeviceStatus deviceId={deviceId} />
 				<NotFoundAlarm deviceId={deviceId} />
 				<Card title="Assignment">
 					{factsOf("Assignment")}
-					<BookValueFact {...purchase} />
+					<BookValueFact
+						device={device}
+						currency={currency}
+						today={today}
+						onEnter={edit}
+					/>
 				</Card>
 				<DeviceInRound device={device} />
 				{cardOf("Network")}
+				{cardOf("Identity")}
+				<DevicePurchase deviceId={deviceId} onEnter={edit} />
+				{cardOf("Notes")}
+				<HistoryCard deviceId={deviceId} />
+				<DevicePhotos deviceId={deviceId} />
+				<LabelCard device={device} />
+				<DeviceActions device={device} />
 			</LongBody>
 		</Screen>
 	);

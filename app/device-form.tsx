@@ -18,13 +18,16 @@ import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import { depreciationOn } from "@/domain/depreciation";
 import { anotherLike, BLANK_INPUT, type DeviceInput } from "@/domain/device";
-import { FIELDS, type FieldKey } from "@/domain/fields";
+import { FIELDS, type FieldKey, missingPurchaseFields } from "@/domain/fields";
 import { formOrder } from "@/domain/formOrder";
 import { moneyAmong } from "@/domain/money";
 import { useToday } from "@/hooks/useToday";
 import { tryOrReport } from "@/stores/toast";
 
 type Params = ScreenProps<"DeviceForm">["route"]["params"];
+
+/** The field to type in, and the one to bring to the top where that is another. */
+type Focus = { key?: FieldKey; top?: FieldKey };
 
 function newDeviceFor({
 	likeDeviceId = "",
@@ -55,9 +58,11 @@ export default function DeviceFormScreen({
 	const { leading, others } = formOrder(start, !editing, form.preview);
 	const guard = useLeaveGuard(form.isDirty);
 	const insets = useSafeAreaInsets();
-	const [focus, setFocus] = useState(params.focus && { key: params.focus });
+	const [focus, setFocus] = useState<Focus | undefined>(
+		params.focus && { key: params.focus },
+	);
 	const [showsAll, setShowsAll] = useState(
-		focus !== undefined && others.includes(focus.key),
+		params.focus !== undefined && others.includes(params.focus),
 	);
 	const isSaved = useRef(false);
 
@@ -90,15 +95,23 @@ export default function DeviceFormScreen({
 		});
 	}
 
+	/** A picked date leads on to the price and the life, with all three in view. */
+	function changeDate(key: FieldKey, day: string) {
+		form.change(key, day);
+		const blanks = missingPurchaseFields(form.preview);
+		if (day) setFocus({ top: key, key: blanks.find((next) => next !== key) });
+	}
+
 	const inputFor = (key: FieldKey) => (
 		<DeviceFieldInput
 			key={key}
 			fieldKey={key}
 			isNew={!editing}
 			text={form.draft[key]}
-			onChange={form.change}
+			onChange={key === "purchaseDate" ? changeDate : form.change}
 			problem={form.problems[key]}
 			note={form.notes[key]}
+			revealKey={(focus?.top ?? focus?.key) === key && focus}
 			focusKey={focus?.key === key && focus}
 		/>
 	);

@@ -144,7 +144,7 @@ export function hasField(status: Status, key: FieldKey): boolean {
 }
 
 /** What a device still needs for a book value, in the form's order. */
-export function missingPurchaseFields(device: DeviceFields): FieldKey[] {
+export function missingPurchaseFields(device: DeviceInput): FieldKey[] {
 	return fieldsIn("Purchase").filter((key) => device[key] === null);
 }
 

@@ -1,4 +1,4 @@
-import type { Moment } from "@/domain/days";
+import { formatDay, localDay, type Moment } from "@/domain/days";
 import { FIELDS, showValue } from "@/domain/fields";
 import type { FieldChange, HistoryEntry, Way } from "@/domain/history";
 import type { Currency } from "@/domain/money";
@@ -30,13 +30,16 @@ export function showChanges(
 	}));
 }
 
-/** Who had the device before its present user, and until when. `entries` are the newest first. */
+export const dayOfMoment = (moment: Moment) =>
+	formatDay(localDay(new Date(moment)));
+
+/** Who last gave the device up, and when. `entries` are the newest first. */
 export function formerUserIn(
 	entries: readonly HistoryEntry[],
-): { user: string; until: Moment } | undefined {
+): string | undefined {
 	for (const { changes, at } of entries) {
 		const user = changes.find(([key]) => key === "user")?.[1];
-		if (typeof user === "string") return { user, until: at };
+		if (user) return `${user}, until ${dayOfMoment(at)}`;
 	}
 	return undefined;
 }

@@ -26,7 +26,8 @@ type DeviceFieldInputProps = Pick<
 	isNew?: boolean;
 	problem?: string;
 	note?: string;
-	/** Each new value brings the field into view and gives it the focus. */
+	/** Each new value of one brings the field to the top, and of the other gives it the focus. */
+	revealKey?: unknown;
 	focusKey?: unknown;
 };
 
@@ -72,11 +73,12 @@ export const DeviceFieldInput = memo(function DeviceFieldInput({
 	isNew,
 	problem,
 	note,
+	revealKey,
 	focusKey,
 	...typing
 }: DeviceFieldInputProps) {
 	const { label, input, suggests } = FIELDS[fieldKey];
-	const frame = { label, problem, note, revealKey: focusKey };
+	const frame = { label, problem, note, revealKey };
 	const change = (changed: string) => onChange(fieldKey, changed);
 	// Suggestions outlast the focus: a tap on one, or on the next field, must not land on a shifted form.
 	const [offersValues, setOffersValues] = useState(false);

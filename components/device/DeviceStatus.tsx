@@ -5,7 +5,8 @@ import { saveEdit } from "@/components/device/saveDevice";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { colors, space } from "@/constants/theme";
-import { formatDay, localDay } from "@/domain/days";
+import { formatDay } from "@/domain/days";
+import { dayOfMoment } from "@/domain/historyText";
 import { STATUS_LABELS } from "@/domain/statuses";
 import { useDevice } from "@/hooks/useLedger";
 import { tryOrReport } from "@/stores/toast";
@@ -36,7 +37,7 @@ export function DeviceStatus({ deviceId }: DeviceStatusProps) {
 			) : (
 				statusSince !== null && (
 					<AppText variant="note" color={colors.muted} centered>
-						{`${STATUS_LABELS[status]} since ${formatDay(localDay(new Date(statusSince)))}`}
+						{`${STATUS_LABELS[status]} since ${dayOfMoment(statusSince)}`}
 					</AppText>
 				)
 			)}

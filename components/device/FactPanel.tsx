@@ -10,8 +10,10 @@ import { ledger } from "@/config/ledger";
 import { type Day, localDay } from "@/domain/days";
 import type { Device } from "@/domain/device";
 import { FIELDS, type FieldKey } from "@/domain/fields";
+import { formerUserIn } from "@/domain/historyText";
 import { useDevice } from "@/hooks/useLedger";
 import { reviewDraft } from "@/services/ledger/deviceDraft";
+import { historyOf } from "@/services/ledger/history";
 import { tryOrReport } from "@/stores/toast";
 import { describeFailure } from "@/utils/failure";
 
@@ -29,9 +31,12 @@ export function FactPanel({ deviceId, fieldKey, onClose }: FactPanelProps) {
 		tryOrReport(() => saveEdit(deviceId, { [fieldKey]: value }));
 
 	if (fieldKey === "user" || fieldKey === "location") {
+		const former =
+			fieldKey === "user" && formerUserIn(historyOf(ledger, deviceId));
 		return (
 			<ValuePicker
 				field={fieldKey}
+				message={former ? `Before: ${former}` : undefined}
 				value={device[fieldKey]}
 				onPick={save}
 				onClose={onClose}

@@ -8,10 +8,10 @@ import { Card } from "@/components/ui/Card";
 import { Fact } from "@/components/ui/Fact";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
-import { formatDay, formatMoment, localDay } from "@/domain/days";
+import { formatMoment } from "@/domain/days";
 import { formerUserIn } from "@/domain/historyText";
 import { useSettings } from "@/hooks/useLedger";
-import { countOf, dotted } from "@/utils/text";
+import { countOf } from "@/utils/text";
 
 type HistoryCardProps = { deviceId: string };
 
@@ -25,12 +25,7 @@ export function HistoryCard({ deviceId }: HistoryCardProps) {
 	const former = formerUserIn(entries);
 	return (
 		<Card title="History">
-			{former && (
-				<Fact
-					label="Former user"
-					value={`${former.user}, until ${formatDay(localDay(new Date(former.until)))}`}
-				/>
-			)}
+			{former && <Fact label="Former user" value={former} />}
 			{entries.slice(0, LATEST).map((entry) => (
 				<HistoryRow
 					key={entry.id}
@@ -51,10 +46,7 @@ export function HistoryCard({ deviceId }: HistoryCardProps) {
 				/>
 			)}
 			<AppText variant="caption" color={colors.muted}>
-				{dotted(
-					`Added ${formatMoment(device.createdAt)}`,
-					`Updated ${formatMoment(device.updatedAt)}`,
-				)}
+				{`Added ${formatMoment(device.createdAt)}\nUpdated ${formatMoment(device.updatedAt)}`}
 			</AppText>
 		</Card>
 	);

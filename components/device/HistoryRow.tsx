@@ -25,7 +25,7 @@ export const HistoryRow = memo(function HistoryRow({
 	return (
 		<View accessible style={style}>
 			{showChanges(entry, currency).map(({ label, from, to }) => (
-				<AppText key={label} numberOfLines={lines}>
+				<AppText key={label} variant="note" numberOfLines={lines}>
 					{`${label}: ${from} → ${to}`}
 				</AppText>
 			))}

@@ -1,23 +1,26 @@
 import { useRef } from "react";
 import { type Device, isActive } from "@/domain/device";
-import { FIELD_KEYS } from "@/domain/fields";
+import { FIELD_KEYS, type FieldKey } from "@/domain/fields";
 import { useLedger } from "@/hooks/useLedger";
 
-const readsTheSame = (one: Device, other: Device) =>
-	one.id === other.id &&
-	isActive(one) === isActive(other) &&
-	FIELD_KEYS.every((key) => key === "status" || one[key] === other[key]);
+const ALL_BUT_STATUS = FIELD_KEYS.filter((key) => key !== "status");
 
 /**
- * The device for the body of Detail, which a tap between In Operation and Under Maintenance must not redraw.
- * What shows that status, the history or `updatedAt` takes `useDevice` instead.
+ * The device as of the last change to one of `keys`, or to whether it is discarded. A tap between the other two
+ * statuses redraws nothing that uses it. What shows that status or `updatedAt` takes `useDevice` instead.
  */
-export function useDeviceRecord(deviceId: string): Device | undefined {
+export function useDeviceRecord(
+	deviceId: string,
+	keys: readonly FieldKey[] = ALL_BUT_STATUS,
+): Device | undefined {
 	const shown = useRef<Device>(undefined);
 	return useLedger(({ store }) => {
-		const device = store.get("devices", deviceId);
-		if (!device || !shown.current || !readsTheSame(shown.current, device))
-			shown.current = device;
+		const [before, now] = [shown.current, store.get("devices", deviceId)];
+		const readsTheSame =
+			before?.id === now?.id &&
+			isActive(before) === isActive(now) &&
+			keys.every((key) => before?.[key] === now?.[key]);
+		if (!readsTheSame) shown.current = now;
 		return shown.current;
 	});
 }

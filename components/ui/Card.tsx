@@ -6,7 +6,7 @@ import { colors, RADIUS, space } from "@/constants/theme";
 type CardProps = {
 	title?: string;
 	style?: StyleProp<ViewStyle>;
-	children?: ReactNode;
+	children: ReactNode;
 };
 
 export function Card({ title, style, children }: CardProps) {

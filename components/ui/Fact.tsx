@@ -60,6 +60,16 @@ export function FactButton({
 			<AppText color={value === null ? colors.link : undefined}>
 				{shown}
 			</AppText>
+			{value !== null && (
+				<AppText
+					aria-hidden
+					allowFontScaling={false}
+					color={colors.muted}
+					style={styles.chevron}
+				>
+					›
+				</AppText>
+			)}
 		</Touchable>
 	);
 }
@@ -79,4 +89,6 @@ const styles = StyleSheet.create({
 		marginVertical: -space.hair,
 		paddingVertical: space.hair,
 	},
+	// It hangs in the card's padding, so that values stay in one column.
+	chevron: { position: "absolute", right: -12 },
 });

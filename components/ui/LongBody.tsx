@@ -1,7 +1,9 @@
 import {
-	Fragment,
+	Children,
 	type ReactNode,
 	startTransition,
+	use,
+	useCallback,
 	useEffect,
 	useRef,
 	useState,
@@ -13,48 +15,43 @@ import {
 	StyleSheet,
 	View,
 } from "react-native";
-import { Card } from "@/components/ui/Card";
 import { bodyContentStyle } from "@/components/ui/Screen";
-import { space } from "@/constants/theme";
+import { IsCovered } from "@/components/ui/ScreenFrame";
+import { space, TOUCH_SIZE } from "@/constants/theme";
 
 type LongBodyProps = {
-	/** What fills a phone's screen. */
+	/** How many of the sections usually fill a phone's screen. */
+	atFirst: number;
 	children: ReactNode;
-	/** What follows, by heading. Until a section is mounted, its heading holds its place. */
-	sections: Record<string, ReactNode>;
-	/** The end of the page, which comes with the last section. */
-	ending: ReactNode;
 };
 
 const ALL = Number.POSITIVE_INFINITY;
 
-/** A scrolling body that mounts what is in view, and the rest once the user scrolls, tabs or listens towards it. */
-export function LongBody({ children, sections, ending }: LongBodyProps) {
-	const [mounted, setMounted] = useState(0);
-	const edges = useRef({ fold: 0, waitingTop: ALL });
-	const titles = Object.keys(sections);
-	const isWhole = mounted >= titles.length;
+/** Longer than a scan, a tap and Back take, so that those never pay for what is out of sight. */
+const STAY_MS = 1200;
+
+/** Scrolling sections. Those in view mount at once, and the rest when the user scrolls or stays. */
+export function LongBody({ atFirst, children }: LongBodyProps) {
+	const [mounted, setMounted] = useState(atFirst);
+	const edges = useRef({ fold: 0, end: ALL });
 	// In a transition, so that a tap never waits for it.
-	const mountAll = () => startTransition(() => setMounted(ALL));
+	const mountAll = useCallback(
+		() => startTransition(() => setMounted(ALL)),
+		[],
+	);
+	const sections = Children.toArray(children);
+	const isWhole = mounted >= sections.length;
 
 	function fillView(measured: Partial<typeof edges.current>) {
-		const { fold, waitingTop } = Object.assign(edges.current, measured);
-		if (waitingTop >= fold) return;
-		edges.current.waitingTop = ALL;
+		const { fold, end } = Object.assign(edges.current, measured);
+		if (end >= fold) return;
+		edges.current.end = ALL;
 		setMounted((count) => count + 1);
 	}
 
-	useEffect(() => {
-		// A browser always claims a screen reader. There, one scrolls to the heading that it reads.
-		if (Platform.OS === "web") return;
-		void AccessibilityInfo.isScreenReaderEnabled().then(
-			(isOn) => isOn && setMounted(ALL),
-		);
-	}, []);
-
 	return (
 		<ScrollView
-			contentContainerStyle={bodyContentStyle}
+			contentContainerStyle={CONTENT}
 			keyboardShouldPersistTaps="handled"
 			scrollEventThrottle={100}
 			onScroll={isWhole ? undefined : mountAll}
@@ -62,33 +59,46 @@ export function LongBody({ children, sections, ending }: LongBodyProps) {
 				fillView({ fold: nativeEvent.layout.height })
 			}
 		>
-			{children}
-			{titles.slice(0, mounted).map((title) => (
-				<Fragment key={title}>{sections[title]}</Fragment>
-			))}
-			{isWhole ? (
-				ending
-			) : (
-				<View
+			{sections.slice(0, mounted)}
+			{!isWhole && (
+				<Rest
 					key={mounted}
-					testID="waiting-sections"
-					tabIndex={0}
-					onFocus={mountAll}
-					onLayout={({ nativeEvent }) =>
-						fillView({ waitingTop: nativeEvent.layout.y })
-					}
-					style={styles.waiting}
-				>
-					{titles.slice(mounted).map((title) => (
-						<Card key={title} title={title} style={styles.standIn} />
-					))}
-				</View>
+					onPlaced={(end) => fillView({ end })}
+					onWanted={mountAll}
+				/>
 			)}
 		</ScrollView>
 	);
 }
 
+type RestProps = { onPlaced: (top: number) => void; onWanted: () => void };
+
+/** Holds the place of the sections that are not mounted, so that there is something to scroll to. */
+function Rest({ onPlaced, onWanted }: RestProps) {
+	const isCovered = use(IsCovered);
+	useEffect(() => {
+		if (isCovered) return;
+		const timer = setTimeout(onWanted, STAY_MS);
+		// A browser always claims a screen reader.
+		if (Platform.OS !== "web")
+			void AccessibilityInfo.isScreenReaderEnabled().then(
+				(isOn) => isOn && onWanted(),
+			);
+		return () => clearTimeout(timer);
+	}, [isCovered, onWanted]);
+	return (
+		<View
+			testID="unmounted-sections"
+			onLayout={({ nativeEvent }) => onPlaced(nativeEvent.layout.y)}
+			style={styles.rest}
+		/>
+	);
+}
+
 const styles = StyleSheet.create({
-	waiting: { gap: space.large },
-	standIn: { minHeight: 160 },
+	rest: { height: 1200 },
+	// A toast must not cover the last row.
+	end: { paddingBottom: TOUCH_SIZE + space.large },
 });
+
+const CONTENT = [bodyContentStyle, styles.end];

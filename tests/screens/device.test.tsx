@@ -188,7 +188,7 @@ test("without a screen reader, a section mounts once it is in view, and all do o
 		.mocked(AccessibilityInfo.isScreenReaderEnabled)
 		.mockResolvedValueOnce(false);
 	await openLaptop({ serial: "5CG1234XYZ" });
-	const waiting = () => screen.getByTestId("waiting-sections");
+	const waiting = () => screen.getByTestId("unmounted-sections");
 	const layOut = (element, layout) =>
 		fireEvent(element, "layout", { nativeEvent: { layout } });
 	layOut(waiting().parent.parent, { height: 600 });
