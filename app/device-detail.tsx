@@ -1,5 +1,5 @@
 import Pencil from "lucide-react-native/icons/pencil";
-import { useCallback, useLayoutEffect, useRef } from "react";
+import { memo, useCallback, useLayoutEffect, useRef } from "react";
 import { BookValueFact } from "@/components/device/BookValueFact";
 import { DeviceActions } from "@/components/device/DeviceActions";
 import { DeviceFacts } from "@/components/device/DeviceFacts";
@@ -22,6 +22,8 @@ import { colors } from "@/constants/theme";
 import type { FieldKey, Section } from "@/domain/fields";
 import { useSettings } from "@/hooks/useLedger";
 import { useToday } from "@/hooks/useToday";
+
+const Photos = memo(DevicePhotos);
 
 export default function DeviceDetailScreen({
 	navigation,
@@ -88,9 +90,9 @@ export default function DeviceDetailScreen({
 				<DevicePurchase deviceId={deviceId} onEnter={edit} />
 				{cardOf("Notes")}
 				<HistoryCard deviceId={deviceId} />
-				<DevicePhotos deviceId={deviceId} />
+				<Photos deviceId={deviceId} />
 				<LabelCard device={device} />
-				<DeviceActions device={device} />
+				<DeviceActions deviceId={deviceId} />
 			</LongBody>
 		</Screen>
 	);

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import CopyPlus from "lucide-react-native/icons/copy-plus";
 import PackagePlus from "lucide-react-native/icons/package-plus";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { saveEdit } from "@/components/device/saveDevice";
 import { ActionRow } from "@/components/ui/ActionRow";
@@ -12,22 +12,24 @@ import { STATUS_LOOKS } from "@/constants/looks";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import { anotherLike, type Device, isActive } from "@/domain/device";
-import { deleteDevice } from "@/services/ledger/devices";
+import { deleteDevice, requireDevice } from "@/services/ledger/devices";
 import { tryOrReport } from "@/stores/toast";
 import { doWithUndo } from "@/stores/undo";
 
-type DeviceActionsProps = { device: Device };
+type DeviceActionsProps = { deviceId: string };
 
-export function DeviceActions({ device }: DeviceActionsProps) {
+export const DeviceActions = memo(function DeviceActions({
+	deviceId,
+}: DeviceActionsProps) {
 	const navigation = useNavigation<ScreenProps<"DeviceDetail">["navigation"]>();
-	const [isDeleting, setDeleting] = useState(false);
+	const [deleting, setDeleting] = useState<Device>();
 	return (
 		<View>
 			<ActionRow
 				label="Add another like this"
 				icon={CopyPlus}
 				onPress={() =>
-					navigation.navigate("DeviceForm", { likeDeviceId: device.id })
+					navigation.navigate("DeviceForm", { likeDeviceId: deviceId })
 				}
 			/>
 			<ActionRow
@@ -35,7 +37,10 @@ export function DeviceActions({ device }: DeviceActionsProps) {
 				icon={PackagePlus}
 				onPress={() =>
 					navigation.navigate("AddSeveral", {
-						first: anotherLike(device, ledger.store.list("devices")),
+						first: anotherLike(
+							requireDevice(ledger, deviceId),
+							ledger.store.list("devices"),
+						),
 					})
 				}
 			/>
@@ -43,19 +48,22 @@ export function DeviceActions({ device }: DeviceActionsProps) {
 				label="Delete"
 				icon={Trash2}
 				color={colors.error}
-				onPress={() => setDeleting(true)}
+				onPress={() => setDeleting(requireDevice(ledger, deviceId))}
 			/>
-			{isDeleting && (
-				<DeletePanel device={device} onClose={() => setDeleting(false)} />
+			{deleting && (
+				<DeletePanel device={deleting} onClose={() => setDeleting(undefined)} />
 			)}
 		</View>
 	);
-}
+});
 
 function DeletePanel({
 	device,
 	onClose,
-}: DeviceActionsProps & { onClose: () => void }) {
+}: {
+	device: Device;
+	onClose: () => void;
+}) {
 	const remove = () =>
 		doWithUndo(
 			() => deleteDevice(ledger, device.id),

@@ -25,7 +25,7 @@ type LongBodyProps = {
 	children: ReactNode;
 };
 
-const ALL = Number.POSITIVE_INFINITY;
+const UNMEASURED = Number.POSITIVE_INFINITY;
 
 /** Longer than a scan, a tap and Back take, so that those never pay for what is out of sight. */
 const STAY_MS = 1200;
@@ -33,20 +33,22 @@ const STAY_MS = 1200;
 /** Scrolling sections. Those in view mount at once, and the rest when the user scrolls or stays. */
 export function LongBody({ atFirst, children }: LongBodyProps) {
 	const [mounted, setMounted] = useState(atFirst);
-	const edges = useRef({ fold: 0, end: ALL });
-	// In a transition, so that a tap never waits for it.
-	const mountAll = useCallback(
-		() => startTransition(() => setMounted(ALL)),
-		[],
-	);
+	const [wantsAll, setWantsAll] = useState(false);
+	const wantAll = useCallback(() => setWantsAll(true), []);
+	const edges = useRef({ fold: 0, end: UNMEASURED });
 	const sections = Children.toArray(children);
 	const isWhole = mounted >= sections.length;
 
+	// One at a time, and in a transition, so that a tap never waits for them.
+	useEffect(() => {
+		if (wantsAll && !isWhole) startTransition(() => setMounted(mounted + 1));
+	}, [wantsAll, isWhole, mounted]);
+
 	function fillView(measured: Partial<typeof edges.current>) {
 		const { fold, end } = Object.assign(edges.current, measured);
-		if (end >= fold) return;
-		edges.current.end = ALL;
-		setMounted((count) => count + 1);
+		if (end >= fold || wantsAll) return;
+		edges.current.end = UNMEASURED;
+		setMounted(mounted + 1);
 	}
 
 	return (
@@ -54,7 +56,7 @@ export function LongBody({ atFirst, children }: LongBodyProps) {
 			contentContainerStyle={CONTENT}
 			keyboardShouldPersistTaps="handled"
 			scrollEventThrottle={100}
-			onScroll={isWhole ? undefined : mountAll}
+			onScroll={wantsAll ? undefined : wantAll}
 			onLayout={({ nativeEvent }) =>
 				fillView({ fold: nativeEvent.layout.height })
 			}
@@ -64,7 +66,7 @@ export function LongBody({ atFirst, children }: LongBodyProps) {
 				<Rest
 					key={mounted}
 					onPlaced={(end) => fillView({ end })}
-					onWanted={mountAll}
+					onWanted={wantAll}
 				/>
 			)}
 		</ScrollView>
