@@ -1,14 +1,13 @@
 import Pencil from "lucide-react-native/icons/pencil";
-import { memo, useCallback, useLayoutEffect, useRef } from "react";
+import { type ReactNode, useLayoutEffect, useRef } from "react";
 import { BookValueFact } from "@/components/device/BookValueFact";
 import { DeviceActions } from "@/components/device/DeviceActions";
 import { DeviceFacts } from "@/components/device/DeviceFacts";
 import { DeviceHeading } from "@/components/device/DeviceHeading";
-import { DevicePurchase } from "@/components/device/DevicePurchase";
+import { DevicePart } from "@/components/device/DevicePart";
 import { DeviceStatus } from "@/components/device/DeviceStatus";
 import { HistoryCard } from "@/components/device/HistoryCard";
 import { NotFoundAlarm } from "@/components/device/NotFoundAlarm";
-import { useDeviceRecord } from "@/components/device/useDeviceRecord";
 import { LabelCard } from "@/components/labels/LabelCard";
 import { DevicePhotos } from "@/components/photo/DevicePhotos";
 import { DeviceInRound } from "@/components/round/DeviceInRound";
@@ -17,38 +16,44 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { LongBody } from "@/components/ui/LongBody";
 import { Screen } from "@/components/ui/Screen";
+import { DepreciationCard } from "@/components/value/DepreciationCard";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
-import type { FieldKey, Section } from "@/domain/fields";
-import { useSettings } from "@/hooks/useLedger";
+import type { Device } from "@/domain/device";
+import {
+	FIELD_KEYS,
+	type FieldKey,
+	fieldsIn,
+	type Section,
+} from "@/domain/fields";
+import { useLedger, useSettings } from "@/hooks/useLedger";
 import { useToday } from "@/hooks/useToday";
 
-const Photos = memo(DevicePhotos);
+const ALL_BUT_STATUS = FIELD_KEYS.filter((key) => key !== "status");
+const IDENTITY = fieldsIn("Identity");
+const VALUED_FROM: FieldKey[] = [...fieldsIn("Purchase"), "discardedOn"];
+const AT_A_GLANCE: FieldKey[] = ["user", "location", ...VALUED_FROM];
 
 export default function DeviceDetailScreen({
 	navigation,
 	route,
 }: ScreenProps<"DeviceDetail">) {
 	const { deviceId } = route.params;
-	const device = useDeviceRecord(deviceId);
+	const exists = useLedger(
+		({ store }) => store.get("devices", deviceId) !== undefined,
+	);
 	const currency = useSettings();
 	const today = useToday();
-	const edit = useCallback(
-		(focus?: FieldKey) =>
-			navigation.navigate("DeviceForm", { deviceId, focus }),
-		[navigation, deviceId],
-	);
 
 	// Deleted here, or taken back by the Undo of its adding.
-	const wasShown = useRef(false);
-	const isShown = device !== undefined;
+	const existed = useRef(false);
 	useLayoutEffect(() => {
-		if (wasShown.current && !isShown && navigation.isFocused())
+		if (existed.current && !exists && navigation.isFocused())
 			navigation.goBack();
-		wasShown.current = isShown;
-	}, [isShown, navigation]);
+		existed.current = exists;
+	}, [exists, navigation]);
 
-	if (!device) {
+	if (!exists) {
 		return (
 			<Screen title="Device" onBack={navigation.goBack}>
 				<AppText centered color={colors.muted}>
@@ -58,12 +63,20 @@ export default function DeviceDetailScreen({
 		);
 	}
 
-	const factsOf = (section: Section) => (
-		<DeviceFacts section={section} device={device} currency={currency} />
+	const edit = (focus?: FieldKey) =>
+		navigation.navigate("DeviceForm", { deviceId, focus });
+	const valuing = { currency, today, onEnter: edit };
+	const part = (reads: FieldKey[], draw: (device: Device) => ReactNode) => (
+		<DevicePart deviceId={deviceId} reads={reads}>
+			{draw}
+		</DevicePart>
 	);
-	const cardOf = (section: Section) => (
-		<Card title={section}>{factsOf(section)}</Card>
-	);
+	const cardOf = (section: Section) =>
+		part(fieldsIn(section), (device) => (
+			<Card title={section}>
+				<DeviceFacts section={section} device={device} currency={currency} />
+			</Card>
+		));
 
 	return (
 		<Screen
@@ -72,26 +85,35 @@ export default function DeviceDetailScreen({
 			footer={<Button label="Edit" icon={Pencil} onPress={() => edit()} />}
 		>
 			<LongBody key={deviceId} atFirst={6}>
-				<DeviceHeading device={device} />
+				{part(IDENTITY, (device) => (
+					<DeviceHeading device={device} />
+				))}
 				<DeviceStatus deviceId={deviceId} />
 				<NotFoundAlarm deviceId={deviceId} />
-				<Card title="Assignment">
-					{factsOf("Assignment")}
-					<BookValueFact
-						device={device}
-						currency={currency}
-						today={today}
-						onEnter={edit}
-					/>
-				</Card>
-				<DeviceInRound device={device} />
+				{part(AT_A_GLANCE, (device) => (
+					<Card title="Assignment">
+						<DeviceFacts
+							section="Assignment"
+							device={device}
+							currency={currency}
+						/>
+						<BookValueFact device={device} {...valuing} />
+					</Card>
+				))}
+				{part(ALL_BUT_STATUS, (device) => (
+					<DeviceInRound device={device} />
+				))}
 				{cardOf("Network")}
 				{cardOf("Identity")}
-				<DevicePurchase deviceId={deviceId} onEnter={edit} />
+				{part(VALUED_FROM, (device) => (
+					<DepreciationCard device={device} {...valuing} />
+				))}
 				{cardOf("Notes")}
 				<HistoryCard deviceId={deviceId} />
-				<Photos deviceId={deviceId} />
-				<LabelCard device={device} />
+				<DevicePhotos deviceId={deviceId} />
+				{part(IDENTITY, (device) => (
+					<LabelCard device={device} />
+				))}
 				<DeviceActions deviceId={deviceId} />
 			</LongBody>
 		</Screen>

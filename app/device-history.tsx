@@ -19,6 +19,7 @@ export default function DeviceHistoryScreen({
 	return (
 		<Screen title="History" onBack={navigation.goBack}>
 			<RowList
+				focusable
 				data={entries}
 				keyExtractor={({ id }) => id}
 				ListHeaderComponent={

@@ -20,8 +20,10 @@ export type HistoryEntry = {
 	decimals: number;
 };
 
+export const entryPrefixOf = (deviceId: string) => `${deviceId}:`;
+
 export const entryIdOf = ({ id, revision }: Pick<Device, "id" | "revision">) =>
-	`${id}:${revision}`;
+	entryPrefixOf(id) + revision;
 
 export const deviceIdOfEntry = ({ id }: Pick<HistoryEntry, "id">) =>
 	id.slice(0, id.indexOf(":"));

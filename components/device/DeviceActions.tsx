@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import CopyPlus from "lucide-react-native/icons/copy-plus";
 import PackagePlus from "lucide-react-native/icons/package-plus";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import { memo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { saveEdit } from "@/components/device/saveDevice";
 import { ActionRow } from "@/components/ui/ActionRow";
@@ -18,9 +18,7 @@ import { doWithUndo } from "@/stores/undo";
 
 type DeviceActionsProps = { deviceId: string };
 
-export const DeviceActions = memo(function DeviceActions({
-	deviceId,
-}: DeviceActionsProps) {
+export function DeviceActions({ deviceId }: DeviceActionsProps) {
 	const navigation = useNavigation<ScreenProps<"DeviceDetail">["navigation"]>();
 	const [deleting, setDeleting] = useState<Device>();
 	return (
@@ -55,7 +53,7 @@ export const DeviceActions = memo(function DeviceActions({
 			)}
 		</View>
 	);
-});
+}
 
 function DeletePanel({
 	device,

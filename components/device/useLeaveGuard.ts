@@ -3,23 +3,26 @@ import {
 	useNavigation,
 	usePreventRemove,
 } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
 /** Holds the screen while it has unsaved changes, against Back, a swipe and the hardware button alike. */
 export function useLeaveGuard(hasChanges: boolean) {
 	const navigation = useNavigation();
 	const [heldAction, setHeldAction] = useState<NavigationAction>();
-	const [exit, setExit] = useState<() => void>();
+	const isLeaving = useRef(false);
 
-	usePreventRemove(hasChanges && !exit, ({ data }) => {
+	usePreventRemove(hasChanges, ({ data }) => {
+		// An action that has been held once is let through the second time.
+		if (isLeaving.current) return navigation.dispatch(data.action);
 		Keyboard.dismiss();
 		setHeldAction(data.action);
 	});
-	// The guard must be down before the navigation starts, so it waits for the next render.
-	useEffect(() => exit?.(), [exit]);
 
-	const leaveBy = (navigate: () => void) => setExit(() => navigate);
+	function leaveBy(navigate: () => void) {
+		isLeaving.current = true;
+		navigate();
+	}
 	return {
 		isAsking: heldAction !== undefined,
 		stay: () => setHeldAction(undefined),

@@ -31,6 +31,9 @@ type FactButtonProps = {
 	onCopy?: () => void;
 };
 
+/** The chevron hangs in the card's padding, so that values stay in one column. */
+const CHEVRON = 12;
+
 const COPY_ACTION = [{ name: "longpress", label: "Copy" }];
 
 /** A fact that a tap changes. */
@@ -88,7 +91,8 @@ const styles = StyleSheet.create({
 		minHeight: 44,
 		marginVertical: -space.hair,
 		paddingVertical: space.hair,
+		marginRight: -CHEVRON,
+		paddingRight: CHEVRON,
 	},
-	// It hangs in the card's padding, so that values stay in one column.
-	chevron: { position: "absolute", right: -12 },
+	chevron: { position: "absolute", right: 0 },
 });

@@ -1,6 +1,6 @@
 import sortBy from "lodash/sortBy";
 import {
-	deviceIdOfEntry,
+	entryPrefixOf,
 	type HistoryEntry,
 	revisionOfEntry,
 } from "@/domain/history";
@@ -10,8 +10,9 @@ import { partOf } from "@/services/storage/tables";
 /** A device's history, the newest first. */
 export function historyOf({ store }: Ledger, deviceId: string): HistoryEntry[] {
 	if (!store.get("devices", deviceId)?.revision) return [];
+	const prefix = entryPrefixOf(deviceId);
 	const entries = store
 		.listPart("history", partOf("history", deviceId))
-		.filter((entry) => deviceIdOfEntry(entry) === deviceId);
+		.filter((entry) => entry.id.startsWith(prefix));
 	return sortBy(entries, (entry) => -revisionOfEntry(entry));
 }

@@ -1,0 +1,26 @@
+import { type ReactNode, useRef } from "react";
+import { type Device, isActive } from "@/domain/device";
+import type { FieldKey } from "@/domain/fields";
+import { useLedger } from "@/hooks/useLedger";
+
+type DevicePartProps = {
+	deviceId: string;
+	/** The fields that it reads. In the device that it is given, any other may be out of date. */
+	reads: readonly FieldKey[];
+	children: (device: Device) => ReactNode;
+};
+
+/** A part of Detail that is redrawn only when one of its own fields changes, or the device is discarded or brought back. */
+export function DevicePart({ deviceId, reads, children }: DevicePartProps) {
+	const shown = useRef<Device>(undefined);
+	const device = useLedger(({ store }) => {
+		const [before, now] = [shown.current, store.get("devices", deviceId)];
+		const readsTheSame =
+			before?.id === now?.id &&
+			isActive(before) === isActive(now) &&
+			reads.every((key) => before?.[key] === now?.[key]);
+		if (!readsTheSame) shown.current = now;
+		return shown.current;
+	});
+	return device && children(device);
+}
