@@ -4,7 +4,6 @@ import { browserApp } from "@/tests/support/browserApp";
 import { expect, test } from "@/tests/support/browserTest";
 import { PHONE } from "@/tests/support/chromium";
 import { contentsOf } from "@/tests/support/ledgers";
-import { scrollsByItself } from "@/tests/support/scrollsByItself";
 import { seededDevices } from "@/tests/support/seededDevices";
 import { guideFor } from "@/tests/tour/guide";
 import { LEGS } from "@/tests/tour/legs";
@@ -64,7 +63,6 @@ for (const [feature, leg] of LEGS)
 					.newContext({ ...PHONE, baseURL: page.url() })
 			).newPage(),
 		);
-		await scrollsByItself(second.page);
 		const locators = Object.getPrototypeOf(page.locator("body"));
 		const { click } = locators;
 		let taps = 0;

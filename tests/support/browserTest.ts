@@ -1,6 +1,5 @@
 import { test as base, expect, type Page } from "@playwright/test";
 import { type BrowserApp, browserApp } from "@/tests/support/browserApp";
-import { scrollsByItself } from "@/tests/support/scrollsByItself";
 
 /** Collects what no test may do: a request outside the app's origin, or an error in the console. */
 export function watchForFaults(page: Page, origin: string): string[] {
@@ -21,7 +20,6 @@ export function watchForFaults(page: Page, origin: string): string[] {
 export const test = base.extend<{ app: BrowserApp }>({
 	app: async ({ page, baseURL }, use) => {
 		const faults = watchForFaults(page, String(baseURL));
-		await scrollsByItself(page);
 		await use(browserApp(page));
 		expect(faults).toEqual([]);
 	},
