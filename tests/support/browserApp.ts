@@ -86,6 +86,15 @@ export function browserApp(page: Page) {
 	const showPictures = (...urls: string[]) =>
 		page.evaluate((all) => (window as any).showToCamera(all), urls);
 
+	/** Waits for the files that the app fetches after its first paint. */
+	async function laterCodeArrived() {
+		const hasAll = () =>
+			requests.open === 0 &&
+			[...requests.started].some((url) => url.includes("canvaskit"));
+		do await page.waitForTimeout(500);
+		while (!hasAll());
+	}
+
 	return {
 		page,
 		button,
@@ -126,17 +135,15 @@ export function browserApp(page: Page) {
 					[PREFIX, [...storage.instances[0].values]] as const,
 				);
 			}
+			requests.started.clear();
 			await page.goto("/");
 			await page.getByRole("heading").first().waitFor();
 		},
 
-		/** Cuts the network once the files that the app fetches after its first paint have arrived. */
+		laterCodeArrived,
+
 		async goOffline() {
-			const hasAll = () =>
-				requests.open === 0 &&
-				[...requests.started].some((url) => url.includes("canvaskit"));
-			do await page.waitForTimeout(500);
-			while (!hasAll());
+			await laterCodeArrived();
 			await page.context().setOffline(true);
 		},
 

@@ -2,6 +2,8 @@ import type { Page } from "@playwright/test";
 
 export type Drawn = { commits: number; components: number; views: number };
 
+const QUIET_MS = 600;
+
 // React tells its developer tools of each commit. This stands in for them, and compares the tree with the last.
 const COUNTER = `{
 	const COMPONENT_TAGS = [0, 1, 11, 15];
@@ -13,19 +15,22 @@ const COUNTER = `{
 		if (before && fiber.child === before.child) return;
 		for (let child = fiber.child; child; child = child.sibling) visit(child, before && child.alternate);
 	}
+	// A toast's end and the housekeeping would fall into whichever count happened to be running.
+	const { setTimeout: later } = window;
+	window.setTimeout = (work, ms, ...rest) => later(work, ms >= 3000 ? 600000 : ms, ...rest);
 	window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
 		supportsFiber: true,
 		inject: () => 1,
 		onCommitFiberRoot(_id, { current }) {
+			const wasStill = performance.now() - window.lastCommitAt > ${QUIET_MS};
 			window.lastCommitAt = performance.now();
-			if (!window.drawn) return;
+			if (window.drawn?.commits && wasStill) window.hasSettled = true;
+			if (!window.drawn || window.hasSettled) return;
 			drawn.commits++;
 			visit(current, current.alternate);
 		},
 	};
 }`;
-
-const QUIET_MS = 600;
 
 export const installDrawCounter = (page: Page) => page.addInitScript(COUNTER);
 
@@ -44,7 +49,9 @@ export async function countDrawn(
 	act: () => Promise<unknown>,
 ): Promise<Drawn> {
 	await untilQuiet(page);
-	await page.evaluate("window.drawn = { commits: 0, components: 0, views: 0 }");
+	await page.evaluate(
+		"window.hasSettled = false; window.drawn = { commits: 0, components: 0, views: 0 }",
+	);
 	await act();
 	await untilQuiet(page);
 	return page.evaluate("[drawn, (window.drawn = undefined)][0]");
