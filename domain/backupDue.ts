@@ -9,7 +9,7 @@ const PUT_OFF_DAYS = 7;
 export const daysSince = (moment: Moment, now: Date): number =>
 	Math.abs(now.getTime() - Date.parse(moment)) / DAY_MS;
 
-export type BackupFacts = {
+type BackupFacts = {
 	devices: readonly Pick<Device, "createdAt">[];
 	lastBackupAt: Moment | null;
 	hasChanged: boolean;

@@ -45,7 +45,7 @@ export async function encodeDump(
 }
 
 /** Gives a file's text a chunk at a time. */
-export type TextStream = (onText: (text: string) => void) => Promise<void>;
+type TextStream = (onText: (text: string) => void) => Promise<void>;
 
 export function orNotJson<Value>(name: string, read: () => Value): Value {
 	try {

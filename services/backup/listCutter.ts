@@ -1,5 +1,5 @@
 /** Gets a run of a list's items, as the JSON text between the brackets. */
-export type OnItems = (items: string) => void;
+type OnItems = (items: string) => void;
 
 const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, CLOSE_LIST, OPEN_MAP, CLOSE_MAP] =
 	Array.from('"\\,[]{}', (sign) => sign.charCodeAt(0));

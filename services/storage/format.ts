@@ -6,7 +6,7 @@ import { FORMAT_VERSION, upgradeRow } from "@/services/storage/upgrades";
 /** A row to put or, without one, to delete. */
 export type Write = { table: Table; id: string; row: Row | undefined };
 
-export type PackedWrite = [table: string, id: string, row: unknown];
+type PackedWrite = [table: string, id: string, row: unknown];
 
 export function packRows(
 	table: Table,

@@ -2,7 +2,7 @@ import { bstr as crc32 } from "crc-32";
 import { FORMAT_VERSION } from "@/services/storage/upgrades";
 
 /** A stored value: a list, and the format that wrote it. */
-export type Unsealed = { format: number; items: unknown[] };
+type Unsealed = { format: number; items: unknown[] };
 
 // A value is JSON, so that 1.0.0 can tell that a head is newer. The checksum covers the items.
 const START = /^\{"format":(\d+),"crc":(-?\d+),"items":\[/;
