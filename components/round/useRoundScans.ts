@@ -15,6 +15,7 @@ import {
 import { openRound } from "@/services/ledger/roundMembership";
 import { recordAct, type Undo, undoAct } from "@/services/ledger/undo";
 import { type Pulse, pulse } from "@/services/platform/haptics";
+import { dismissToast, useToast } from "@/stores/toast";
 import { describeUndone } from "@/stores/undo";
 import { placeIn, useWhereabouts } from "@/stores/whereabouts";
 import { describeFailure } from "@/utils/failure";
@@ -71,6 +72,8 @@ export function useRoundScans() {
 		try {
 			const { result, undo: inverse } = recordAct(ledger, write);
 			setUndo(result.kind === "undone" ? undefined : inverse);
+			// An earlier act's Undo would lie over the card, and be taken for this one's.
+			if (inverse && !useToast.getState().toast?.isFailure) dismissToast();
 			setUnsaved(others);
 			pulse(PULSES[result.kind]);
 			setShown(result);

@@ -190,3 +190,12 @@ test("an unknown barcode that is registered as a serial has one row, checked", a
 	).toBeOnTheScreen();
 	expect(ledger.store.count("roundNotes")).toBe(0);
 });
+
+test("after the first check, the only Undo is the card's", async () => {
+	await openApp((target) => add(target, "A"));
+	await tap("Inventory", "tab");
+	await tap("Start round");
+	await tap("Scan");
+	await scan("EQ-000001");
+	expect(screen.getAllByRole("button", { name: "Undo" })).toHaveLength(1);
+});
