@@ -1,5 +1,6 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, useSyncExternalStore } from "react";
+import { useNavigation } from "@react-navigation/native";
+import over from "lodash/over";
+import { useCallback, useRef, useSyncExternalStore } from "react";
 import { ledger } from "@/config/ledger";
 import type { Ledger } from "@/services/ledger/ledger";
 
@@ -13,20 +14,26 @@ export const useSettings = () => useLedger(({ settings }) => settings());
 export const useDevice = (id: string) =>
 	useLedger(({ store }) => store.get("devices", id));
 
-const NEVER = () => () => {};
-
-/** For what costs a pass over the ledger: a covered screen keeps its last value, and catches up when it is back. */
+/**
+ * For what costs a pass over the ledger: a covered screen keeps its last value, and catches up when it is back.
+ * Being covered does not itself redraw it, which would delay the screen that is opening.
+ */
 export function useLedgerInFront<Value>(
 	select: (ledger: Ledger) => Value,
 ): Value {
-	const isInFront = useIsFocused();
+	const navigation = useNavigation();
 	const shown = useRef<{ value: Value }>(undefined);
-	const value = useSyncExternalStore(
-		isInFront ? ledger.store.subscribe : NEVER,
-		() => (isInFront || !shown.current ? select(ledger) : shown.current.value),
+	const subscribe = useCallback(
+		(listener: () => void) =>
+			over(
+				ledger.store.subscribe(listener),
+				navigation.addListener("focus", listener),
+			),
+		[navigation],
 	);
-	useEffect(() => {
-		shown.current = { value };
-	}, [value]);
-	return value;
+	return useSyncExternalStore(subscribe, () => {
+		if (navigation.isFocused() || !shown.current)
+			shown.current = { value: select(ledger) };
+		return shown.current.value;
+	});
 }

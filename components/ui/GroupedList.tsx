@@ -6,7 +6,6 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { RowList } from "@/components/ui/RowList";
 import { Touchable } from "@/components/ui/Touchable";
-import { useAfterPaint } from "@/components/ui/useAfterPaint";
 import { colors, space } from "@/constants/theme";
 
 type Group<Item> = {
@@ -31,19 +30,12 @@ type GroupedListProps<Item> = {
 
 type Line<Item> = { group: Group<Item>; item?: Item };
 
-const FIRST_LINES = 8;
-
-function linesOf<Item>(
-	groups: readonly Group<Item>[],
-	limit: number,
-): Line<Item>[] {
+function linesOf<Item>(groups: readonly Group<Item>[]): Line<Item>[] {
 	const lines: Line<Item>[] = [];
 	for (const group of groups) {
-		if (lines.length >= limit) break;
 		lines.push({ group });
 		if (group.isOpen)
-			for (const item of group.items.slice(0, limit - lines.length))
-				lines.push({ group, item });
+			for (const item of group.items) lines.push({ group, item });
 	}
 	return lines;
 }
@@ -58,9 +50,7 @@ export function GroupedList<Item extends object>({
 	header,
 	empty,
 }: GroupedListProps<Item>) {
-	// The first frame has a screenful: FlashList lays out every line that it is given, several times over.
-	const limit = useAfterPaint(true) ? Infinity : FIRST_LINES;
-	const lines = useMemo(() => linesOf(groups, limit), [groups, limit]);
+	const lines = useMemo(() => linesOf(groups), [groups]);
 	return (
 		<RowList
 			data={lines}

@@ -3,7 +3,7 @@ import {
 	type FlashListProps,
 	type FlashListRef,
 } from "@shopify/flash-list";
-import { memo, use, useEffect, useRef } from "react";
+import { memo, use, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardSpacer } from "@/components/ui/KeyboardSpacer";
 import { IsCovered } from "@/components/ui/ScreenFrame";
@@ -19,8 +19,20 @@ const NO_ANCHORING = { disabled: true };
 const FIRST_PASS = { initialDrawBatchSize: 10 };
 const DRAW_DISTANCE = 80;
 
-function List<Item>({ resetKey, ...props }: RowListProps<Item>) {
+// FlashList lays out every row that it is given, at each change. So it gets more only as the user nears their end.
+const FIRST_ROWS = 60;
+const GROWTH = 4;
+const SCREENS_AHEAD = 3;
+
+function List<Item>({ resetKey, data, ...props }: RowListProps<Item>) {
 	const list = useRef<FlashListRef<Item>>(null);
+	const [grown, setGrown] = useState({ resetKey, limit: FIRST_ROWS });
+	const limit = grown.resetKey === resetKey ? grown.limit : FIRST_ROWS;
+	const rows = useMemo(() => data?.slice(0, limit), [data, limit]);
+	function grow() {
+		if (data && data.length > limit)
+			setGrown({ resetKey, limit: limit * GROWTH });
+	}
 	useEffect(() => {
 		if (list.current?.getAbsoluteLastScrollOffset())
 			list.current.scrollToOffset({ offset: 0, animated: false });
@@ -28,6 +40,9 @@ function List<Item>({ resetKey, ...props }: RowListProps<Item>) {
 	return (
 		<FlashList
 			ref={list}
+			data={rows}
+			onEndReached={grow}
+			onEndReachedThreshold={SCREENS_AHEAD}
 			maintainVisibleContentPosition={NO_ANCHORING}
 			overrideProps={FIRST_PASS}
 			drawDistance={DRAW_DISTANCE}
