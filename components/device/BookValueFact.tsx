@@ -1,7 +1,10 @@
+import { useState } from "react";
+import { CopyPanel } from "@/components/device/CopyPanel";
 import { FactButton } from "@/components/ui/Fact";
 import type { Day } from "@/domain/days";
 import { depreciationOn } from "@/domain/depreciation";
 import type { Device } from "@/domain/device";
+import { writeOffOf } from "@/domain/disposal";
 import {
 	type FieldKey,
 	missingPurchaseFields,
@@ -16,23 +19,37 @@ type BookValueFactProps = {
 	onEnter: (field: FieldKey) => void;
 };
 
-/** A tap opens the figures that it comes from. */
+/** The book value or, once the device has left the books, what was written off. A tap opens the figures that it comes from. */
 export function BookValueFact({
 	device,
 	currency,
 	today,
 	onEnter,
 }: BookValueFactProps) {
-	const depreciation = depreciationOn(device, today);
+	const [isCopying, setCopying] = useState(false);
 	const missing = missingPurchaseFields(device);
+	const writeOff = writeOffOf(device);
+	const [label, amount] =
+		writeOff && writeOff.day <= today
+			? ["Written off", writeOff.amount]
+			: ["Book value", depreciationOn(device, today)?.bookValue];
+	const value = amount === undefined ? null : formatAmount(amount, currency);
 	return (
-		<FactButton
-			label="Book value"
-			value={
-				depreciation ? formatAmount(depreciation.bookValue, currency) : null
-			}
-			invitation={`Add ${shortLabels(missing)}`}
-			onPress={() => onEnter(missing[0] ?? "purchasePrice")}
-		/>
+		<>
+			<FactButton
+				label={label}
+				value={value}
+				invitation={`Add ${shortLabels(missing)}`}
+				onPress={() => onEnter(missing[0] ?? "purchasePrice")}
+				onCopy={value === null ? undefined : () => setCopying(true)}
+			/>
+			{isCopying && value && (
+				<CopyPanel
+					title={label}
+					text={value}
+					onClose={() => setCopying(false)}
+				/>
+			)}
+		</>
 	);
 }

@@ -22,6 +22,7 @@ export function HistoryCard({ deviceId }: HistoryCardProps) {
 	const settings = useSettings();
 	const { device, entries } = useHistory(deviceId);
 	if (!device) return null;
+	const lost = device.revision - entries.length;
 	const former = formerUserIn(entries);
 	return (
 		<Card title="History">
@@ -34,9 +35,15 @@ export function HistoryCard({ deviceId }: HistoryCardProps) {
 					lines={2}
 				/>
 			))}
-			{entries.length === 0 ? (
+			{device.revision === 0 && (
 				<AppText color={colors.muted}>No changes recorded</AppText>
-			) : (
+			)}
+			{lost > 0 && (
+				<AppText variant="note" color={colors.caution}>
+					{`${countOf(lost, "change")} could not be read: the stored history is damaged.`}
+				</AppText>
+			)}
+			{entries.length > 0 && (
 				<ActionRow
 					label="Show all history"
 					caption={countOf(entries.length, "change")}

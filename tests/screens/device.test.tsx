@@ -117,7 +117,11 @@ test("undoing a new device leaves its Detail", async () => {
 });
 
 test("Delete offers to discard, and the discard date can be corrected but not put before the purchase", async () => {
-	await openLaptop({ purchaseDate: "2025-03-10" });
+	await openLaptop({
+		purchaseDate: "2025-03-10",
+		purchasePrice: 120_000,
+		usefulLifeYears: 1,
+	});
 	await tap("Delete");
 	shows(/leaves past book values/);
 	await tap(/^Discard instead/);
@@ -130,6 +134,9 @@ test("Delete offers to discard, and the discard date can be corrected but not pu
 	shows("Choose a day on or after the purchase, 10 Mar 2025.");
 	await tap("10 Mar 2025");
 	expect(laptop().discardedOn).toBe("2025-03-10");
+	expect(
+		screen.getByRole("button", { name: "Written off, $1,100" }),
+	).toBeOnTheScreen();
 });
 
 test("a device that a round missed says so until it is checked, and keeps that check once discarded", async () => {
@@ -170,6 +177,14 @@ test("the card shows the latest changes, and opens to all", async () => {
 	expect(screen.queryByText("Port: Blank → 1")).toBeNull();
 	await tap("Show all history, 4 changes");
 	expect(await screen.findByText("Port: Blank → 1")).toBeOnTheScreen();
+});
+
+test("history that was lost is said, and never shown as none", async () => {
+	await openLaptop({}, (device) =>
+		ledger.store.put("devices", { ...device, revision: 2 }),
+	);
+	shows(/^2 changes could not be read/);
+	expect(screen.queryByText("No changes recorded")).toBeNull();
 });
 
 test("a stored ID with a lone surrogate opens, and its device can be edited", async () => {
