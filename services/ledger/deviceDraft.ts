@@ -12,7 +12,7 @@ import { qrIdConflict } from "@/services/ledger/devices";
 import { otherHolder } from "@/services/ledger/knownValues";
 import type { Ledger } from "@/services/ledger/ledger";
 
-export type Reviewed = {
+type Reviewed = {
 	/** The typed fields that read well. */
 	input: Partial<DeviceInput>;
 	/** The device as it would be saved. A field that does not read is blank. */

@@ -132,7 +132,7 @@ test("Delete offers to discard, and the discard date can be corrected but not pu
 	await tap("Discard date, 20 Mar 2025");
 	await tap("9 Mar 2025");
 	shows("Choose a day on or after the purchase, 10 Mar 2025.");
-	await tap("10 Mar 2025");
+	await act(async () => fireEvent.press(screen.getByLabelText("10 Mar 2025")));
 	expect(laptop().discardedOn).toBe("2025-03-10");
 	expect(
 		screen.getByRole("button", { name: "Written off, $1,100" }),
