@@ -27,7 +27,7 @@ import { storedLedger } from "@/config/ledger";
 import type { StackRoutes, TabRoutes } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import { useLedger } from "@/hooks/useLedger";
-import { dismissFailure } from "@/stores/toast";
+import { dismissScreenToast } from "@/stores/toast";
 
 const Stack = createNativeStackNavigator<
 	StackRoutes & { Unreadable: undefined }
@@ -68,7 +68,7 @@ export default function Navigator() {
 	const isReadable = useLedger(() => storedLedger.problem() === undefined);
 	return (
 		<NavigationContainer
-			onStateChange={dismissFailure}
+			onStateChange={dismissScreenToast}
 			theme={THEME}
 			documentTitle={{ enabled: false }}
 		>

@@ -20,6 +20,7 @@ export async function handOverReady(
 ): Promise<void> {
 	await file.share();
 	showToast(name, {
+		staysOnScreen: true,
 		action: {
 			label: "Save to folder",
 			onPress: () => saveToFolder(file).catch(reportFailure),

@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { announce } from "@/services/platform/announce";
-import { dismissFailure, reportFailure, showToast } from "@/stores/toast";
+import { dismissScreenToast, reportFailure, showToast } from "@/stores/toast";
 import { letScreenDraw } from "@/utils/letScreenDraw";
 import { Cancelled, type OnProgress, restIfDue } from "@/utils/progress";
 
@@ -42,7 +42,7 @@ export async function withProgress<Result>(
 
 /** Runs `job`, and tells the user if it fails or was cancelled. */
 export async function runReported(job: () => Promise<unknown>): Promise<void> {
-	dismissFailure();
+	dismissScreenToast();
 	try {
 		await job();
 	} catch (error) {

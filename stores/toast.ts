@@ -7,6 +7,8 @@ type Toast = {
 	message: string;
 	isFailure?: boolean;
 	action?: { label: string; onPress: () => void };
+	/** Like a failure, it belongs to the screen that it came from. */
+	staysOnScreen?: boolean;
 	onGone?: () => void;
 };
 
@@ -33,14 +35,15 @@ export function dismissToast(): void {
 	show(undefined);
 }
 
-/** A failure belongs to the screen and the attempt that it came from. An Undo outlives both. */
-export function dismissFailure(): void {
-	if (useToast.getState().toast?.isFailure) dismissToast();
+/** For when the screen changes, or something new is tried. An Undo outlives both. */
+export function dismissScreenToast(): void {
+	const { toast } = useToast.getState();
+	if (toast?.isFailure || toast?.staysOnScreen) dismissToast();
 }
 
 export function showToast(
 	message: string,
-	more?: Pick<Toast, "action" | "onGone">,
+	more?: Pick<Toast, "action" | "staysOnScreen" | "onGone">,
 ): void {
 	show({ message, ...more });
 }
@@ -58,7 +61,7 @@ export function reportFailure(error: unknown): void {
 /** Runs `work`, and tells the user if it fails. */
 export function tryOrReport<Result>(work: () => Result): Result | undefined {
 	try {
-		dismissFailure();
+		dismissScreenToast();
 		return work();
 	} catch (error) {
 		reportFailure(error);

@@ -11,7 +11,7 @@ import type { ImportPlan, PlanOptions } from "@/services/import/planImport";
 import { announce } from "@/services/platform/announce";
 import { pickDocument } from "@/services/platform/pickDocument";
 import { withProgress } from "@/stores/job";
-import { dismissFailure, reportFailure } from "@/stores/toast";
+import { dismissScreenToast, reportFailure } from "@/stores/toast";
 import { letScreenDraw } from "@/utils/letScreenDraw";
 import type { OnProgress } from "@/utils/progress";
 
@@ -144,7 +144,7 @@ export function useSpreadsheets() {
 
 		stepBack() {
 			if (isBusy) return;
-			dismissFailure();
+			dismissScreenToast();
 			if (step.name === "preview")
 				setStep({ name: "mapping", opened: step.opened });
 			else restart();
