@@ -1,7 +1,11 @@
 import { readFileSync } from "node:fs";
 import attempt from "lodash/attempt";
+import range from "lodash/range";
 import { checkLedger } from "@/services/ledger/checkLedger";
+import { storeLastSeen } from "@/services/ledger/lastSeen";
+import { undoKeptAct } from "@/services/ledger/undo";
 import { tablesOf } from "@/services/ledger/wholeLedger";
+import { TABLE_NAMES } from "@/services/storage/tables";
 import { FORMAT_VERSION } from "@/services/storage/upgrades";
 import { keptBy, mapFiles, restore } from "@/tests/support/backups";
 import {
@@ -51,35 +55,62 @@ function upgraded({ devices, settings, ...rest }) {
 	};
 }
 
-describe.each([[1, upgraded(json(1, "contents.json"))]])(
-	"format %i",
-	(format, contents) => {
-		test("a stored ledger opens whole, journal included, and again once it has been rewritten", async () => {
-			const storage = storageOf(format);
-			const photos = mapFiles();
-			for (const [path, hex] of Object.entries<string>(
-				json(format, "stored.json").files,
-			))
-				await photos.write(path, Buffer.from(hex, "hex"));
-			for (let launches = 0; launches < 3; launches++) {
-				const { ledger, stored, compact } = launch(storage);
-				expect(stored.problem()).toBeUndefined();
-				expect(keptBy(ledger, photos)).toMatchObject(contents);
-				await checkLedger(tablesOf(ledger));
-				if (launches > 0) compact();
-			}
-			expect(JSON.parse(storage.instances[0].getString("head")).format).toBe(
-				FORMAT_VERSION,
-			);
-		});
+const RELEASED: [number, object][] = [
+	[1, upgraded(json(1, "contents.json"))],
+	[2, json(2, "contents.json")],
+];
 
-		test("a backup restores whole", async () => {
-			const [ledger, files] = [memoryLedger(), mapFiles()];
-			await restore(ledger, files, read(format, "backup.zip"));
-			expect(keptBy(ledger, files)).toMatchObject(contents);
-		});
-	},
-);
+/** As it stands after the first quiet moment. */
+function settled(ledger, files) {
+	storeLastSeen(ledger);
+	return keptBy(ledger, files);
+}
+
+test("every format has fixtures, and today's have rows in every table", () => {
+	expect(RELEASED.map(([format]) => format)).toEqual(
+		range(1, FORMAT_VERSION + 1),
+	);
+	const { store } = launch(storageOf(FORMAT_VERSION)).ledger;
+	expect(TABLE_NAMES.filter((table) => store.list(table).length === 0)).toEqual(
+		[],
+	);
+});
+
+test("an import that format 2 kept can still be undone", () => {
+	const { ledger } = launch(storageOf(2));
+	undoKeptAct(ledger, "import");
+	expect(ledger.index.byQrId("EQ-000001").user).toBe("Front desk");
+	expect(ledger.store.list("devices").map(({ name }) => name)).not.toContain(
+		"Tablet-01",
+	);
+});
+
+describe.each(RELEASED)("format %i", (format, contents) => {
+	test("a stored ledger opens whole, journal included, and again once it has been rewritten", async () => {
+		const storage = storageOf(format);
+		const photos = mapFiles();
+		for (const [path, hex] of Object.entries<string>(
+			json(format, "stored.json").files,
+		))
+			await photos.write(path, Buffer.from(hex, "hex"));
+		for (let launches = 0; launches < 3; launches++) {
+			const { ledger, stored, compact } = launch(storage);
+			expect(stored.problem()).toBeUndefined();
+			expect(settled(ledger, photos)).toMatchObject(contents);
+			await checkLedger(tablesOf(ledger));
+			if (launches > 0) compact();
+		}
+		expect(JSON.parse(storage.instances[0].getString("head")).format).toBe(
+			FORMAT_VERSION,
+		);
+	});
+
+	test("a backup restores whole", async () => {
+		const [ledger, files] = [memoryLedger(), mapFiles()];
+		await restore(ledger, files, read(format, "backup.zip"));
+		expect(settled(ledger, files)).toMatchObject(contents);
+	});
+});
 
 describe("the upgrade from format 1", () => {
 	const whole = contentsOf(launch(storageOf(1)).ledger);

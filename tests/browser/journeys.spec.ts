@@ -3,6 +3,7 @@ import sumBy from "lodash/sumBy";
 import { depreciationOn } from "@/domain/depreciation";
 import { isActive } from "@/domain/device";
 import { formatAmount } from "@/domain/money";
+import { storeLastSeen } from "@/services/ledger/lastSeen";
 import { browserApp } from "@/tests/support/browserApp";
 import { expect, test, watchForFaults } from "@/tests/support/browserTest";
 import { PHONE } from "@/tests/support/chromium";
@@ -203,10 +204,11 @@ test("a week's work: import, label, scan, edit, count, value, back up and move",
 		await second.tap("Replace all data");
 		await second.search().fill("recep");
 		await expect(second.row("Reception-PC")).toBeVisible();
-		const [{ settings: _old, ...before }, { settings, ...after }] = [
-			contentsOf(await app.storedLedger()),
-			contentsOf(await second.storedLedger()),
-		];
+		const ledgers = [await app.storedLedger(), await second.storedLedger()];
+		// Only one of the two may have had its quiet moment.
+		ledgers.forEach(storeLastSeen);
+		const [{ settings: _old, ...before }, { settings, ...after }] =
+			ledgers.map(contentsOf);
 		expect(after).toEqual(before);
 		expect(settings).toMatchObject([{ lastQrSeq: 400, sortKey: "location" }]);
 		expect(faults).toEqual([]);
