@@ -2,7 +2,8 @@ import { drawnIn, WALKS } from "@/bench/actions/walks";
 import LIMITS from "@/tests/browser/drawnLimits.json";
 import { expect, test } from "@/tests/support/browserTest";
 
-// Counts carry over to a phone, where times do not. Each limit leaves about a tenth of slack.
+// Counts carry over to a phone, where times do not. Each limit leaves about a tenth of slack,
+// except that opening Detail is held to half of the components that version 1.0.0 drew.
 for (const [name, walk] of WALKS) {
 	test(`${name}: no action draws more than its limit`, async ({ app }) => {
 		const all = await drawnIn(app, walk, 4000);
