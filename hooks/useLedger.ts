@@ -31,9 +31,12 @@ export function useLedgerInFront<Value>(
 			),
 		[navigation],
 	);
-	return useSyncExternalStore(subscribe, () => {
-		if (navigation.isFocused() || !shown.current)
-			shown.current = { value: select(ledger) };
-		return shown.current.value;
-	});
+	const value = useSyncExternalStore(subscribe, () =>
+		navigation.isFocused() || !shown.current
+			? select(ledger)
+			: shown.current.value,
+	);
+	// What was drawn, not what was last selected: one tap can change the ledger and then cover the screen.
+	shown.current = { value };
+	return value;
 }

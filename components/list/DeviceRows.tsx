@@ -91,7 +91,7 @@ type RowProps = DeviceRowsProps & {
 const Row = memo(function Row({ deviceId, onOpen, ...text }: RowProps) {
 	const device = useDevice(deviceId);
 	const isSelected = useSelection(({ ids }) => ids?.has(deviceId));
-	const isChecked = useLedger((ledger) => tickOf(ledger, device));
+	const isChecked = useLedgerInFront((ledger) => tickOf(ledger, device));
 	return device ? (
 		<DeviceRow
 			{...text}
