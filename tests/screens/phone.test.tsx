@@ -8,7 +8,14 @@ import { backupOf } from "@/tests/support/backups";
 import { setAppState } from "@/tests/support/fakeCamera";
 import { offerDocument } from "@/tests/support/fakeDocuments";
 import { add, contentsOf, launch, memoryLedger } from "@/tests/support/ledgers";
-import { openApp, pressBack, scan, tap, type } from "@/tests/support/phoneApp";
+import {
+	openApp,
+	press,
+	pressBack,
+	scan,
+	tap,
+	type,
+} from "@/tests/support/phoneApp";
 
 // What a browser cannot show. This phone's region is Japan.
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -110,7 +117,7 @@ test("a long job is cancelled by its Cancel, and not by Back", async () => {
 	});
 	await pressBack();
 	await act(async () => step());
-	await tap("Cancel");
+	await press("Cancel");
 	expect(step).toThrow("Working");
 	await act(async () => finish());
 	expect(heading("Working")).toBeNull();

@@ -8,7 +8,13 @@ import { typeSearch } from "@/stores/listFilter";
 import { fillEveryTable } from "@/tests/support/backups";
 import { offerDocument } from "@/tests/support/fakeDocuments";
 import { add, contentsOf } from "@/tests/support/ledgers";
-import { openApp, tap, type } from "@/tests/support/phoneApp";
+import {
+	openApp,
+	press,
+	tap,
+	type,
+	untilStill,
+} from "@/tests/support/phoneApp";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -91,11 +97,12 @@ test("a restore that is refused, declined, cancelled or out of space changes not
 		}),
 	);
 	copy = await pickToRestore(archive);
-	await tap("Replace all data");
+	await press("Replace all data");
 	await screen.findByRole("progressbar", { name: "Restoring" });
 	await waitFor(() => expect(write).toHaveBeenCalled());
-	await tap("Cancel");
+	await press("Cancel");
 	finishWrite();
+	await untilStill();
 	await screen.findByText("Restoring was cancelled");
 	await expectNoTrace(copy);
 	expect(write).toHaveBeenCalledTimes(1);

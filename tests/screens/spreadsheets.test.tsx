@@ -3,7 +3,7 @@ import { ledger } from "@/config/ledger";
 import { pickDocument } from "@/services/platform/pickDocument";
 import { shareFile } from "@/services/platform/share";
 import { add } from "@/tests/support/ledgers";
-import { openApp, tap } from "@/tests/support/phoneApp";
+import { openApp, tap, untilStill } from "@/tests/support/phoneApp";
 import { cellsOf, fileOf, fixture } from "@/tests/support/spreadsheets";
 
 jest.mock("@/services/platform/pickDocument");
@@ -28,6 +28,7 @@ test("Confirm tapped twice imports once", async () => {
 		fireEvent.press(confirm);
 		fireEvent.press(confirm);
 	});
+	await untilStill();
 	await heading("Import finished");
 	expect(ledger.store.count("devices")).toBe(2);
 	expect(file.release).toHaveBeenCalled();

@@ -9,6 +9,7 @@ import { DeviceEventEmitter } from "react-native";
 import Root from "@/app/root";
 import { ledger } from "@/config/ledger";
 import type { Ledger } from "@/services/ledger/ledger";
+import { useRunningJob } from "@/stores/job";
 import { clearListFilter } from "@/stores/listFilter";
 import { dismissToast } from "@/stores/toast";
 import { tablesWith } from "@/tests/support/ledgers";
@@ -27,9 +28,22 @@ export async function openApp(fill?: (ledger: Ledger) => void) {
 	await screen.findByRole("heading", { name: "Equipment" });
 }
 
-export async function tap(name: string | RegExp, role = "button") {
+/** Lets what a tap set going end inside `act`: a job, and the 32 ms that follow a change of tab. */
+export const untilStill = () =>
+	act(async () => {
+		do await new Promise((resolve) => setTimeout(resolve, 40));
+		while (useRunningJob.getState().job);
+	});
+
+/** A tap during a job that the test holds up. */
+export async function press(name: string | RegExp, role = "button") {
 	const control = await screen.findByRole(role, { name });
 	await act(async () => fireEvent.press(control));
+}
+
+export async function tap(name: string | RegExp, role = "button") {
+	await press(name, role);
+	await untilStill();
 }
 
 export async function type(label: string, text: string) {
