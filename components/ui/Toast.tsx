@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
 		backgroundColor: colors.selected,
 	},
 	failure: { backgroundColor: colors.danger },
-	message: { flex: 1, paddingVertical: 14 },
+	message: { flex: 1, marginVertical: 14 },
 	action: {
 		minHeight: TOUCH_SIZE,
 		justifyContent: "center",
