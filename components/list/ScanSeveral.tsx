@@ -62,8 +62,8 @@ export function ScannedCard({ several }: SeveralProps) {
 	const { news, deviceIds } = several;
 	return (
 		<View style={styles.card}>
-			<View style={styles.line}>
-				<AppText variant="subtitle" tabular style={styles.fill}>
+			<View style={[styles.line, styles.heading]}>
+				<AppText variant="subtitle" tabular>
 					{titleOf(several)}
 				</AppText>
 				<TextButton
@@ -154,6 +154,7 @@ const styles = StyleSheet.create({
 		backgroundColor: colors.card,
 	},
 	line: { flexDirection: "row", alignItems: "center" },
+	heading: { flexWrap: "wrap", justifyContent: "space-between" },
 	news: { minHeight: TOUCH_SIZE },
 	fill: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import xor from "lodash/xor";
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -10,7 +10,7 @@ import { CountedRow } from "@/components/ui/CountedRow";
 import { Panel } from "@/components/ui/Panel";
 import { SearchField } from "@/components/ui/SearchField";
 import { SHORT_LIST, ShortList } from "@/components/ui/ShortList";
-import { colors, RADIUS } from "@/constants/theme";
+import { colors } from "@/constants/theme";
 import { searchKey } from "@/utils/searchKey";
 import { countOf, groupDigits } from "@/utils/text";
 
@@ -62,9 +62,12 @@ export function ScopePanel<Value extends string | null>({
 			action={<Button label="Done" onPress={finish} />}
 		>
 			{options.length > SHORT_LIST && (
-				<View style={styles.field}>
-					<SearchField value={typed} onChange={setTyped} placeholder="Search" />
-				</View>
+				<SearchField
+					isOnPanel
+					value={typed}
+					onChange={setTyped}
+					placeholder="Search"
+				/>
 			)}
 			<View>
 				{matches.length === 0 && (
@@ -102,11 +105,3 @@ export function ScopePanel<Value extends string | null>({
 		</Panel>
 	);
 }
-
-const styles = StyleSheet.create({
-	field: {
-		borderRadius: RADIUS,
-		borderWidth: 1,
-		borderColor: colors.inputLine,
-	},
-});

@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { Panel } from "@/components/ui/Panel";
 import { SearchField } from "@/components/ui/SearchField";
 import { SpokenText } from "@/components/ui/SpokenText";
-import { colors, RADIUS, space } from "@/constants/theme";
+import { colors, space } from "@/constants/theme";
 import type { Device } from "@/domain/device";
 import { isEquipmentCode, qrKey } from "@/domain/qrId";
 import type { Suggestions } from "@/services/ledger/suggestDevices";
@@ -57,15 +57,14 @@ export function DevicePicker({
 				)
 			}
 		>
-			<View style={styles.field}>
-				<SearchField
-					autoFocus
-					value={typed}
-					onChange={setTyped}
-					onSubmit={submit}
-					placeholder="ID, name or serial"
-				/>
-			</View>
+			<SearchField
+				isOnPanel
+				autoFocus
+				value={typed}
+				onChange={setTyped}
+				onSubmit={submit}
+				placeholder="ID, name or serial"
+			/>
 			<View style={styles.results}>
 				<View>
 					{devices.map((device) => (
@@ -86,11 +85,6 @@ export function DevicePicker({
 }
 
 const styles = StyleSheet.create({
-	field: {
-		borderRadius: RADIUS,
-		borderWidth: 1,
-		borderColor: colors.inputLine,
-	},
 	// As tall as a full list, so that the field stays put while the matches change.
 	results: { minHeight: 850, gap: space.medium },
 });

@@ -1,13 +1,13 @@
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { CountedRow } from "@/components/ui/CountedRow";
 import { Panel } from "@/components/ui/Panel";
 import { SearchField } from "@/components/ui/SearchField";
 import { ShortList } from "@/components/ui/ShortList";
 import { SpokenText } from "@/components/ui/SpokenText";
-import { colors, RADIUS } from "@/constants/theme";
+import { colors } from "@/constants/theme";
 import type { Parsed } from "@/utils/parsed";
 import { searchKey } from "@/utils/searchKey";
 
@@ -57,15 +57,14 @@ export function PickPanel({
 
 	return (
 		<Panel {...panel}>
-			<View style={styles.field}>
-				<SearchField
-					value={typed}
-					onChange={setTyped}
-					onSubmit={() => submitted !== undefined && pick(submitted)}
-					placeholder={parseNew ? "Search, or type a new one" : "Search"}
-					autoCapitalize={parseNew && "words"}
-				/>
-			</View>
+			<SearchField
+				isOnPanel
+				value={typed}
+				onChange={setTyped}
+				onSubmit={() => submitted !== undefined && pick(submitted)}
+				placeholder={parseNew ? "Search, or type a new one" : "Search"}
+				autoCapitalize={parseNew && "words"}
+			/>
 			{problem ? (
 				<SpokenText isNews variant="note" color={colors.onSelected}>
 					{problem}
@@ -97,11 +96,3 @@ export function PickPanel({
 		</Panel>
 	);
 }
-
-const styles = StyleSheet.create({
-	field: {
-		borderRadius: RADIUS,
-		borderWidth: 1,
-		borderColor: colors.inputLine,
-	},
-});

@@ -17,6 +17,8 @@ type SearchFieldProps = {
 	value: string;
 	onChange: (text: string) => void;
 	placeholder: string;
+	/** A panel has the field's own colour, so there it gets a line. */
+	isOnPanel?: boolean;
 	autoFocus?: boolean;
 	autoCapitalize?: "none" | "words";
 	onFocus?: () => void;
@@ -28,6 +30,7 @@ export function SearchField({
 	value,
 	onChange,
 	placeholder,
+	isOnPanel,
 	autoFocus,
 	autoCapitalize = "none",
 	onFocus,
@@ -36,7 +39,13 @@ export function SearchField({
 	const text = useOwnText(value, onChange);
 	const [isFocused, setFocused] = useState(false);
 	return (
-		<View style={[styles.field, isFocused && styles.focused]}>
+		<View
+			style={[
+				styles.field,
+				isOnPanel && styles.lined,
+				isFocused && styles.focused,
+			]}
+		>
 			<Icon of={Search} size="medium" color={colors.muted} />
 			<TextInput
 				role="searchbox"
@@ -77,6 +86,7 @@ const styles = StyleSheet.create({
 		borderRadius: RADIUS,
 		backgroundColor: colors.panel,
 	},
+	lined: { borderWidth: 1, borderColor: colors.inputLine },
 	focused: {
 		outlineStyle: "solid",
 		outlineWidth: 1,

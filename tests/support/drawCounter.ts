@@ -34,7 +34,7 @@ const COUNTER = `{
 
 export const installDrawCounter = (page: Page) => page.addInitScript(COUNTER);
 
-export async function untilQuiet(page: Page): Promise<void> {
+async function untilQuiet(page: Page): Promise<void> {
 	await page.evaluate("window.lastCommitAt = performance.now()");
 	await page.waitForFunction(
 		`performance.now() - lastCommitAt > ${QUIET_MS}`,
