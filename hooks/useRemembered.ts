@@ -1,5 +1,5 @@
 import attempt from "lodash/attempt";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import type { ZodCatch, ZodType } from "zod";
 import { preferences } from "@/services/platform/storage";
 
@@ -11,12 +11,13 @@ export function useRemembered<Value>(
 	const [value, setValue] = useState(() =>
 		schema.parse(attempt(JSON.parse, preferences.getString(key))),
 	);
-	return [
-		value,
-		(next) => {
+	const remember = useCallback(
+		(next: Value) => {
 			setValue(next);
 			// With storage full, the choice still holds for this visit.
 			attempt(() => preferences.set(key, JSON.stringify(next)));
 		},
-	];
+		[key],
+	);
+	return [value, remember];
 }

@@ -8,7 +8,7 @@ import { RowList } from "@/components/ui/RowList";
 import { SpokenText, useSpoken } from "@/components/ui/SpokenText";
 import { colors, space } from "@/constants/theme";
 import { captionOf, hiddenMatchOf, lookalikesAmong } from "@/domain/rowText";
-import { useDevice, useLedger, useLedgerInFront } from "@/hooks/useLedger";
+import { useLedger, useLedgerInFront } from "@/hooks/useLedger";
 import { useFilterWords, useListedDevices } from "@/hooks/useListedDevices";
 import type { ListRow } from "@/services/ledger/deviceList";
 import { tickOf } from "@/services/ledger/roundMembership";
@@ -89,7 +89,9 @@ type RowProps = DeviceRowsProps & {
 
 /** Each row follows its own device and its own place in the selection, so that a change of either redraws one row. */
 const Row = memo(function Row({ deviceId, onOpen, ...text }: RowProps) {
-	const device = useDevice(deviceId);
+	const device = useLedgerInFront(({ store }) =>
+		store.get("devices", deviceId),
+	);
 	const isSelected = useSelection(({ ids }) => ids?.has(deviceId));
 	const isChecked = useLedgerInFront((ledger) => tickOf(ledger, device));
 	return device ? (

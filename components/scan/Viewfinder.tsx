@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
@@ -31,7 +31,11 @@ export const heightForWindow = (height: number) =>
 	height >= HEIGHT_FOR_SLIDER ? height - MARGIN : height;
 
 /** A light mask with a rounded window, and the lens's controls around it. It guides the aim: the whole picture is scanned. */
-export function Viewfinder({ lens, isWide, onWindowMoved }: ViewfinderProps) {
+export const Viewfinder = memo(function Viewfinder({
+	lens,
+	isWide,
+	onWindowMoved,
+}: ViewfinderProps) {
 	const [size, setSize] = useState<{ width: number; height: number }>();
 	const hasSlider = !size || size.height >= HEIGHT_FOR_SLIDER;
 	const across = Math.floor(
@@ -71,7 +75,7 @@ export function Viewfinder({ lens, isWide, onWindowMoved }: ViewfinderProps) {
 			<LensControls lens={lens} hasSlider={hasSlider} />
 		</View>
 	);
-}
+});
 
 function Window({ width, height }: { width: number; height: number }) {
 	const radius = Math.min(RADIUS, height / 5);

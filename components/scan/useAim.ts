@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import type { LayoutChangeEvent } from "react-native";
 import { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
@@ -22,6 +23,9 @@ export function useAim() {
 		/** The area that holds the window. */
 		onAreaLayout: ({ nativeEvent }: LayoutChangeEvent) =>
 			areaTop.set(nativeEvent.layout.y),
-		onWindowMoved: (middle: number) => windowMiddle.set(middle),
+		onWindowMoved: useCallback(
+			(middle: number) => windowMiddle.set(middle),
+			[windowMiddle],
+		),
 	};
 }

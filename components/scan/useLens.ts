@@ -1,5 +1,6 @@
 import clamp from "lodash/clamp";
 import round from "lodash/round";
+import { useMemo } from "react";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 import { z } from "zod";
 import { useRemembered } from "@/hooks/useRemembered";
@@ -28,17 +29,21 @@ export function useLens(): Lens {
 	const [isFront, setFront] = useRemembered("camera.front", SWITCH);
 	const [savedZoom, saveZoom] = useRemembered("camera.zoom", ZOOM);
 	const zoom = useSharedValue(savedZoom);
-	return {
-		isTorchOn: wantsTorch && !isFront,
-		isFront,
-		zoom,
-		savedZoom,
-		onTorch: () => setTorch(!wantsTorch),
-		onFlip: () => setFront(!isFront),
-		onZoom: (wanted) => zoom.set(inRange(wanted)),
-		onZoomEnd(wanted) {
-			zoom.set(inRange(wanted));
-			saveZoom(inRange(wanted));
-		},
-	};
+	// One object, so that a scan does not redraw the viewfinder.
+	return useMemo(
+		() => ({
+			isTorchOn: wantsTorch && !isFront,
+			isFront,
+			zoom,
+			savedZoom,
+			onTorch: () => setTorch(!wantsTorch),
+			onFlip: () => setFront(!isFront),
+			onZoom: (wanted) => zoom.set(inRange(wanted)),
+			onZoomEnd(wanted) {
+				zoom.set(inRange(wanted));
+				saveZoom(inRange(wanted));
+			},
+		}),
+		[wantsTorch, isFront, zoom, savedZoom, setTorch, setFront, saveZoom],
+	);
 }

@@ -1,4 +1,5 @@
 import memoize from "lodash/memoize";
+import { memo } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { colors, typeScale } from "@/constants/theme";
 
@@ -15,7 +16,7 @@ const tint = memoize(
 	(color: string) => StyleSheet.create({ tint: { color } }).tint,
 );
 
-export function AppText({
+export const AppText = memo(function AppText({
 	variant = "body",
 	color,
 	centered,
@@ -36,7 +37,7 @@ export function AppText({
 			]}
 		/>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	...typeScale,

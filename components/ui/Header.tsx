@@ -1,5 +1,5 @@
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
@@ -14,7 +14,12 @@ export type HeaderProps = {
 	action?: ReactNode;
 };
 
-export function Header({ title, onBack, shortcut, action }: HeaderProps) {
+export const Header = memo(function Header({
+	title,
+	onBack,
+	shortcut,
+	action,
+}: HeaderProps) {
 	return (
 		<View style={styles.header}>
 			<View style={styles.side}>
@@ -36,7 +41,7 @@ export function Header({ title, onBack, shortcut, action }: HeaderProps) {
 			<View style={styles.side}>{action}</View>
 		</View>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	header: {
