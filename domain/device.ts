@@ -2,9 +2,11 @@ import type { Day, Moment } from "@/domain/days";
 import type { Kind } from "@/domain/kinds";
 import { nameSeries } from "@/domain/nameSeries";
 import type { Status } from "@/domain/statuses";
+import { groupDigits } from "@/utils/text";
 
 /** With the highest price, this keeps every total an exact integer. */
 export const MAX_DEVICES = 50_000;
+export const LEDGER_IS_FULL = `The ledger holds at most ${groupDigits(MAX_DEVICES)} devices.`;
 
 /** What a user can edit. A blank is always `null`. */
 export type DeviceFields = {

@@ -1,5 +1,5 @@
 import { localDay } from "@/domain/days";
-import { type Device, MAX_DEVICES } from "@/domain/device";
+import { type Device, LEDGER_IS_FULL, MAX_DEVICES } from "@/domain/device";
 import { FIELD_KEYS } from "@/domain/fields";
 import type { Currency } from "@/domain/money";
 import type { Settings } from "@/domain/settings";
@@ -20,7 +20,6 @@ import type { Survey } from "@/services/import/survey";
 import type { Ledger } from "@/services/ledger/ledger";
 import { type SheetRow, textOf } from "@/services/xlsx/workbook";
 import { eachPaced, type OnProgress, restIfDue } from "@/utils/progress";
-import { groupDigits } from "@/utils/text";
 
 /** One device as the sheet gives it. A row with a quantity may give several. */
 export type CheckedRow = RowReading &
@@ -130,7 +129,7 @@ export async function checkRows(
 			checked.faults.push({
 				label: quantity.column.heading,
 				text,
-				problem: `The ledger holds at most ${groupDigits(MAX_DEVICES)} devices.`,
+				problem: LEDGER_IS_FULL,
 			});
 		} else {
 			const name = checked.values.name ?? checked.device?.name;

@@ -3,7 +3,7 @@ import {
 	type Device,
 	type DeviceFields,
 	type DeviceInput,
-	MAX_DEVICES,
+	LEDGER_IS_FULL,
 } from "@/domain/device";
 import { parseField } from "@/domain/draft";
 import { FIELDS, type FieldKey } from "@/domain/fields";
@@ -11,7 +11,6 @@ import type { Currency } from "@/domain/money";
 import type { CheckedRow, CheckedSheet } from "@/services/import/checkRows";
 import type { Fault } from "@/services/import/readRow";
 import { excerpt } from "@/services/import/words";
-import { groupDigits } from "@/utils/text";
 
 /** All that the user decides in the preview. */
 export type PlanOptions = {
@@ -58,7 +57,7 @@ export type ImportPlan = Pick<CheckedSheet, "reserved" | "currency"> & {
 };
 
 const NO_ROOM: Fault = {
-	problem: `The ledger holds at most ${groupDigits(MAX_DEVICES)} devices.`,
+	problem: LEDGER_IS_FULL,
 };
 
 /** Adds lines to the notes, unless an earlier import already did. */

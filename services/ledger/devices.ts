@@ -5,6 +5,7 @@ import {
 	type DeviceInput,
 	discardDayOf,
 	isActive,
+	LEDGER_IS_FULL,
 	MAX_DEVICES,
 } from "@/domain/device";
 import { changesBetween, entryIdOf, type Way } from "@/domain/history";
@@ -14,7 +15,6 @@ import type { Ledger } from "@/services/ledger/ledger";
 import { followDeviceInRound } from "@/services/ledger/roundUpkeep";
 import { updateSettings } from "@/services/ledger/settings";
 import { Refusal } from "@/utils/failure";
-import { groupDigits } from "@/utils/text";
 
 export function requireDevice(ledger: Ledger, id: string): Device {
 	const device = ledger.store.get("devices", id);
@@ -85,9 +85,7 @@ export function addDevice(
 	way: Way = "edit",
 ): Device {
 	if (ledger.store.count("devices") >= MAX_DEVICES) {
-		throw new Refusal(
-			`The ledger holds at most ${groupDigits(MAX_DEVICES)} devices.`,
-		);
+		throw new Refusal(LEDGER_IS_FULL);
 	}
 	return ledger.store.transaction(() => {
 		let { qrId } = input;
