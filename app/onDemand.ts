@@ -1,6 +1,6 @@
+import { fetchPdfCode } from "@/actions/sharePdf";
+import { fetchSpreadsheetCode } from "@/actions/shareWorkbook";
 import { fetchBackupCode } from "@/components/backup/backupCode";
-import { fetchPdfCode } from "@/hooks/sharePdf";
-import { fetchSpreadsheetCode } from "@/hooks/shareSheet";
 import { prepareDecoder } from "@/services/platform/decoder";
 
 /**

@@ -4,6 +4,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { doWithUndo } from "@/actions/undo";
 import { StoredPhoto } from "@/components/photo/StoredPhoto";
 import { usePhotosOf } from "@/components/photo/usePhotos";
 import { AppText } from "@/components/ui/AppText";
@@ -19,7 +20,6 @@ import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
 import { type Photo, parseCaption } from "@/domain/photo";
 import { deletePhoto, setCaption } from "@/services/ledger/photos";
-import { doWithUndo } from "@/stores/undo";
 
 export default function PhotoViewerScreen({
 	navigation,

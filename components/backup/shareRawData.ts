@@ -1,6 +1,6 @@
+import { handOverReady } from "@/actions/handOver";
 import { storedLedger } from "@/config/ledger";
 import { streamOutgoingFile } from "@/services/platform/share";
-import { handOverReady } from "@/stores/handOver";
 import { restIfDue } from "@/utils/progress";
 
 export async function shareRawData(): Promise<void> {

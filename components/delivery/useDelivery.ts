@@ -1,11 +1,11 @@
 import { useMemo, useRef, useState } from "react";
+import { doWithUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
 import { arrivalsOf, type Delivery, startDelivery } from "@/domain/delivery";
 import type { DeviceInput } from "@/domain/device";
 import type { BoxChoice } from "@/domain/scanReadings";
 import { useLedger } from "@/hooks/useLedger";
 import { addArrivals } from "@/services/ledger/delivery";
-import { doWithUndo } from "@/stores/undo";
 import { countOf } from "@/utils/text";
 
 export type DeliveryState = ReturnType<typeof useDelivery>;

@@ -4,7 +4,8 @@ import PackagePlus from "lucide-react-native/icons/package-plus";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 import { View } from "react-native";
-import { saveEdit } from "@/components/device/saveDevice";
+import { saveEdit } from "@/actions/saveDevice";
+import { doWithUndo } from "@/actions/undo";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { ledger } from "@/config/ledger";
@@ -14,7 +15,6 @@ import { colors } from "@/constants/theme";
 import { anotherLike, type Device, isActive } from "@/domain/device";
 import { deleteDevice, requireDevice } from "@/services/ledger/devices";
 import { tryOrReport } from "@/stores/toast";
-import { doWithUndo } from "@/stores/undo";
 
 type DeviceActionsProps = { deviceId: string };
 

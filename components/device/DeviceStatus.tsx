@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
+import { saveEdit } from "@/actions/saveDevice";
 import { DeviceFact } from "@/components/device/DeviceFact";
 import { StatusControl } from "@/components/device/StatusControl";
-import { saveEdit } from "@/components/device/saveDevice";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { colors, space } from "@/constants/theme";

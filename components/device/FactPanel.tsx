@@ -1,7 +1,7 @@
 import { useState } from "react";
+import { saveEdit } from "@/actions/saveDevice";
 import { DeviceFieldInput } from "@/components/device/DeviceFieldInput";
 import { KindPanel } from "@/components/device/KindField";
-import { saveEdit } from "@/components/device/saveDevice";
 import { useDeviceForm } from "@/components/device/useDeviceForm";
 import { ValuePicker } from "@/components/device/ValuePicker";
 import { DayPicker } from "@/components/ui/DayPicker";

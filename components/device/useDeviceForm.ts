@@ -1,7 +1,7 @@
 import { useForm, useStore } from "@tanstack/react-form";
 import pickBy from "lodash/pickBy";
 import { useCallback, useRef, useState } from "react";
-import { saveEdit, saveWithUndo } from "@/components/device/saveDevice";
+import { saveEdit, saveWithUndo } from "@/actions/saveDevice";
 import { ledger } from "@/config/ledger";
 import type { Device, DeviceFields, DeviceInput } from "@/domain/device";
 import { type Draft, draftOf } from "@/domain/draft";

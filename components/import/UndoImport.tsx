@@ -1,5 +1,6 @@
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useState } from "react";
+import { describeUndone } from "@/actions/undo";
 import { Button } from "@/components/ui/Button";
 import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { ledger } from "@/config/ledger";
@@ -8,7 +9,6 @@ import { useJob } from "@/hooks/useJob";
 import { useLedger } from "@/hooks/useLedger";
 import { lastImport, undoImport } from "@/services/import/importUndo";
 import { showToast } from "@/stores/toast";
-import { describeUndone } from "@/stores/undo";
 
 /** Takes back the last import. It asks first, since this cannot be undone in turn. */
 export function UndoImport({ onUndone }: { onUndone?: () => void }) {

@@ -1,7 +1,7 @@
 import { useState } from "react";
+import { loadImporter, shareDevices } from "@/actions/shareWorkbook";
 import { ledger } from "@/config/ledger";
 import type { Device } from "@/domain/device";
-import { loadImporter, shareDevices } from "@/hooks/shareSheet";
 import { useJob } from "@/hooks/useJob";
 import type { CheckedSheet } from "@/services/import/checkRows";
 import type { Choices } from "@/services/import/choices";

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { z } from "zod";
+import { sharePdf } from "@/actions/sharePdf";
 import type { Label } from "@/domain/labelLayout";
 import { STOCK_KEYS, STOCKS, usualSheetOn } from "@/domain/labelStock";
-import { sharePdf } from "@/hooks/sharePdf";
 import { useJob } from "@/hooks/useJob";
 import { useRemembered } from "@/hooks/useRemembered";
 import { loadLetterer } from "@/services/platform/drawLabel";

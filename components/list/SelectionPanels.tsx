@@ -1,6 +1,6 @@
 import { View } from "react-native";
+import { changeSelection } from "@/actions/changeSelection";
 import { ValuePicker } from "@/components/device/ValuePicker";
-import { changeSelection } from "@/components/list/changeSelection";
 import { MORE_ACTIONS, type MoreAction } from "@/components/list/moreActions";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { ChoicePanel } from "@/components/ui/ChoicePanel";

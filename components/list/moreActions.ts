@@ -1,10 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
 import Share from "lucide-react-native/icons/share";
 import type { ComponentType } from "react";
+import { shareDevices } from "@/actions/shareWorkbook";
 import { ROUND_ACTIONS } from "@/components/round/selectionActions";
 import { DISCARD_DATE_ACTION } from "@/components/value/discardDateAction";
 import type { Device } from "@/domain/device";
-import { shareDevices } from "@/hooks/shareSheet";
 
 export type MoreAction = {
 	label: string;

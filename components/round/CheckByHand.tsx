@@ -1,6 +1,7 @@
 import uniq from "lodash/uniq";
 import { useState } from "react";
-import { changeSelection } from "@/components/list/changeSelection";
+import { changeSelection } from "@/actions/changeSelection";
+import { doWithUndo } from "@/actions/undo";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { ChipCloud } from "@/components/ui/ChipCloud";
@@ -12,7 +13,6 @@ import { DEFAULT_REASON, USUAL_REASONS } from "@/domain/roundResults";
 import { devicesWithIds } from "@/services/ledger/batch";
 import { byHand, checkDevice, uncheckDevice } from "@/services/ledger/checks";
 import { tickOf } from "@/services/ledger/roundMembership";
-import { doWithUndo } from "@/stores/undo";
 import { countOf, dotted } from "@/utils/text";
 
 type CheckByHandProps = { deviceIds: string[]; onClose: () => void };

@@ -1,9 +1,9 @@
 import FileSignature from "lucide-react-native/icons/file-pen-line";
+import { sharePdf } from "@/actions/sharePdf";
 import { Button } from "@/components/ui/Button";
 import { ledger } from "@/config/ledger";
 import type { Round } from "@/domain/round";
 import { summariseRound } from "@/domain/roundSummary";
-import { sharePdf } from "@/hooks/sharePdf";
 import { useJob } from "@/hooks/useJob";
 import { resultRows } from "@/services/ledger/rounds";
 import { loadPen } from "@/services/platform/pen";

@@ -1,7 +1,7 @@
+import { doWithUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
 import type { ResultRow } from "@/domain/round";
 import { dismissCode, moveFound } from "@/services/ledger/checks";
-import { doWithUndo } from "@/stores/undo";
 import { countOf } from "@/utils/text";
 
 export function moveWithUndo(rows: readonly ResultRow[]): void {

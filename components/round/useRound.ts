@@ -1,15 +1,15 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
+import { shareSheet } from "@/actions/shareWorkbook";
+import { doWithUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";
 import type { Progress, Round } from "@/domain/round";
-import { shareSheet } from "@/hooks/shareSheet";
 import { useJob } from "@/hooks/useJob";
 import { useLedger } from "@/hooks/useLedger";
 import { openRound } from "@/services/ledger/roundMembership";
 import { openProgress, resultRows } from "@/services/ledger/rounds";
 import { roundSheets } from "@/services/reports/roundSheet";
-import { doWithUndo } from "@/stores/undo";
 
 export const useOpenRound = () => useLedger(openRound);
 

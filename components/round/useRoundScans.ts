@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { describeUndone } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
 import type { Device } from "@/domain/device";
 import type { Sighting } from "@/domain/round";
@@ -16,7 +17,6 @@ import { openRound } from "@/services/ledger/roundMembership";
 import { recordAct, type Undo, undoAct } from "@/services/ledger/undo";
 import { type Pulse, pulse } from "@/services/platform/haptics";
 import { dismissToast, useToast } from "@/stores/toast";
-import { describeUndone } from "@/stores/undo";
 import { placeIn, useWhereabouts } from "@/stores/whereabouts";
 import { describeFailure } from "@/utils/failure";
 

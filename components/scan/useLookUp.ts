@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
+import { doWithUndo } from "@/actions/undo";
 import type { ScreenProps } from "@/constants/routes";
 import type { Device } from "@/domain/device";
 import type { Scan } from "@/domain/scan";
-import { doWithUndo } from "@/stores/undo";
 
 export type CodeField = "qrId" | "serial";
 

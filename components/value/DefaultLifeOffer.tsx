@@ -1,4 +1,4 @@
-import { changeSelection } from "@/components/list/changeSelection";
+import { changeSelection } from "@/actions/changeSelection";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ledger } from "@/config/ledger";

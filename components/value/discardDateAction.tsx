@@ -1,5 +1,5 @@
 import CalendarX from "lucide-react-native/icons/calendar-x";
-import { changeSelection } from "@/components/list/changeSelection";
+import { changeSelection } from "@/actions/changeSelection";
 import { DayPicker } from "@/components/ui/DayPicker";
 import { ledger } from "@/config/ledger";
 import { formatDay, localDay } from "@/domain/days";

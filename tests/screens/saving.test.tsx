@@ -1,12 +1,12 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { handOver } from "@/actions/handOver";
 import { ledger } from "@/config/ledger";
 import { checkBackup } from "@/services/backup/restoreBackup";
 import { editDevice } from "@/services/ledger/devices";
 import { updateSettings } from "@/services/ledger/settings";
 import { useBackupHabit } from "@/stores/backupHabit";
-import { handOver } from "@/stores/handOver";
 import { backupOf, quietly, sourceOf } from "@/tests/support/backups";
 import { offerDocument } from "@/tests/support/fakeDocuments";
 import { add, memoryLedger } from "@/tests/support/ledgers";

@@ -1,3 +1,4 @@
+import { offerUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
 import type { Device, DeviceFields } from "@/domain/device";
 import {
@@ -8,7 +9,6 @@ import {
 } from "@/domain/fields";
 import { editDevice } from "@/services/ledger/devices";
 import { recordAct } from "@/services/ledger/undo";
-import { offerUndo } from "@/stores/undo";
 
 function describeEdit(device: Device, keys: FieldKey[]): string {
 	const [key, another] = keys;

@@ -1,5 +1,5 @@
+import { handOver } from "@/actions/handOver";
 import { fetchSkiaFiles } from "@/services/platform/skia";
-import { handOver } from "@/stores/handOver";
 import { withProgress } from "@/stores/job";
 import type { OnProgress } from "@/utils/progress";
 import { fileNameFrom } from "@/utils/text";

@@ -1,3 +1,4 @@
+import { describeUndone, offerUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
 import {
 	type Batch,
@@ -9,7 +10,6 @@ import { recordAct, type Undo } from "@/services/ledger/undo";
 import { runReported, withProgress } from "@/stores/job";
 import { unselectDeleted } from "@/stores/selection";
 import { showToast, tryOrReport } from "@/stores/toast";
-import { describeUndone, offerUndo } from "@/stores/undo";
 import { letScreenDraw } from "@/utils/letScreenDraw";
 import { countOf, dotted, groupDigits } from "@/utils/text";
 

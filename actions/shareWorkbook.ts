@@ -1,8 +1,8 @@
+import { handOver } from "@/actions/handOver";
 import { ledger } from "@/config/ledger";
 import { localDay } from "@/domain/days";
 import type { Device } from "@/domain/device";
 import type { OutgoingBook } from "@/services/xlsx/outgoingSheet";
-import { handOver } from "@/stores/handOver";
 import { withProgress } from "@/stores/job";
 import { fileNameFrom } from "@/utils/text";
 
