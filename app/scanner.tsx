@@ -1,13 +1,13 @@
-import {
-	ScannedActions,
-	ScannedCard,
-	ScanSeveralSwitch,
-} from "@/components/list/ScanSeveral";
-import { useScanSeveral } from "@/components/list/useScanSeveral";
 import { LookUpCard } from "@/components/scan/LookUpCard";
 import { ScanView } from "@/components/scan/ScanView";
 import { useLookUp } from "@/components/scan/useLookUp";
 import { useScanControls } from "@/components/scan/useScanControls";
+import {
+	ScannedActions,
+	ScannedCard,
+	ScanSeveralSwitch,
+} from "@/components/selection/ScanSeveral";
+import { useScanSeveral } from "@/components/selection/useScanSeveral";
 import type { ScreenProps } from "@/constants/routes";
 
 export default function ScannerScreen({ navigation }: ScreenProps<"Scanner">) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
+import { CameraPane } from "@/components/camera/CameraPane";
+import { ReadingRows } from "@/components/camera/ReadingRows";
 import type { SerialScans } from "@/components/delivery/useSerialScans";
-import { CameraPane } from "@/components/scan/CameraPane";
-import { ReadingRows } from "@/components/scan/ReadingRows";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { SpokenText } from "@/components/ui/SpokenText";

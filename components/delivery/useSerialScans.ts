@@ -1,11 +1,11 @@
 import uniqBy from "lodash/uniqBy";
 import { useRef, useState } from "react";
-import type { DeliveryState } from "@/components/delivery/useDelivery";
-import { useCodeReader } from "@/components/scan/useCodeReader";
+import { useCodeReader } from "@/components/camera/useCodeReader";
 import {
 	readingsFor,
 	useReadingChoice,
-} from "@/components/scan/useReadingChoice";
+} from "@/components/camera/useReadingChoice";
+import type { DeliveryState } from "@/components/delivery/useDelivery";
 import { ledger } from "@/config/ledger";
 import { arrivalsOf, MAX_UNITS, withSerial } from "@/domain/delivery";
 import type { Decoded } from "@/domain/scan";

@@ -1,9 +1,9 @@
 import { memo, type Ref, useEffect, useRef, useState } from "react";
 import { Platform, type TextInput, type TextInputProps } from "react-native";
+import { ScanFieldButton } from "@/components/camera/ScanFieldButton";
 import { KindField } from "@/components/device/KindField";
 import { KindPicker } from "@/components/device/KindPicker";
 import { StatusControl } from "@/components/device/StatusControl";
-import { ScanFieldButton } from "@/components/scan/ScanFieldButton";
 import { Chip, ChipStrip } from "@/components/ui/Chip";
 import { DayField } from "@/components/ui/DayField";
 import { TextField } from "@/components/ui/TextField";

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { z } from "zod";
-import type { DevicePickerProps } from "@/components/scan/DevicePicker";
-import type { ScanChoicesProps } from "@/components/scan/ScanChoices";
 import {
 	type CodeReader,
 	useCodeReader,
-} from "@/components/scan/useCodeReader";
+} from "@/components/camera/useCodeReader";
+import type { DevicePickerProps } from "@/components/scan/DevicePicker";
+import type { ScanChoicesProps } from "@/components/scan/ScanChoices";
 import { ledger } from "@/config/ledger";
 import {
 	choicesAmong,

@@ -1,7 +1,10 @@
 import { View } from "react-native";
 import { changeSelection } from "@/actions/changeSelection";
 import { ValuePicker } from "@/components/device/ValuePicker";
-import { MORE_ACTIONS, type MoreAction } from "@/components/list/moreActions";
+import {
+	MORE_ACTIONS,
+	type MoreAction,
+} from "@/components/selection/moreActions";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { ChoicePanel } from "@/components/ui/ChoicePanel";
 import { Panel } from "@/components/ui/Panel";

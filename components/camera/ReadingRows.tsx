@@ -1,7 +1,7 @@
 import Barcode from "lucide-react-native/icons/barcode";
 import Scissors from "lucide-react-native/icons/scissors";
 import { View } from "react-native";
-import { readingKey } from "@/components/scan/useReadingChoice";
+import { readingKey } from "@/components/camera/useReadingChoice";
 import { ActionRow } from "@/components/ui/ActionRow";
 import {
 	describeReading,

@@ -3,13 +3,13 @@ import Layers from "lucide-react-native/icons/layers";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KindIcon } from "@/components/device/KindIcon";
-import { SelectionActions } from "@/components/list/SelectionActions";
+import { ScanControl } from "@/components/scan/ScanControl";
+import { SelectionActions } from "@/components/selection/SelectionActions";
 import {
 	type News,
 	OUTCOMES,
 	type ScanSeveral,
-} from "@/components/list/useScanSeveral";
-import { ScanControl } from "@/components/scan/ScanControl";
+} from "@/components/selection/useScanSeveral";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";

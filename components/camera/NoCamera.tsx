@@ -1,6 +1,6 @@
 import CameraOff from "lucide-react-native/icons/camera-off";
 import { StyleSheet, View } from "react-native";
-import type { CodeReader } from "@/components/scan/useCodeReader";
+import type { CodeReader } from "@/components/camera/useCodeReader";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";

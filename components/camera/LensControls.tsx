@@ -3,7 +3,7 @@ import FlashlightOff from "lucide-react-native/icons/flashlight-off";
 import SwitchCamera from "lucide-react-native/icons/switch-camera";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import { StyleSheet, View } from "react-native";
-import type { Lens } from "@/components/scan/useLens";
+import type { Lens } from "@/components/camera/useLens";
 import { IconButton } from "@/components/ui/IconButton";
 import { Slider } from "@/components/ui/Slider";
 import { colors, space } from "@/constants/theme";

@@ -2,8 +2,8 @@ import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
-import { LensControls } from "@/components/scan/LensControls";
-import type { Lens } from "@/components/scan/useLens";
+import { LensControls } from "@/components/camera/LensControls";
+import type { Lens } from "@/components/camera/useLens";
 import { colors, RADIUS, space, TOUCH_SIZE } from "@/constants/theme";
 
 type ViewfinderProps = {

@@ -1,8 +1,8 @@
 import { NavigationContext } from "@react-navigation/native";
 import attempt from "lodash/attempt";
 import { use, useEffect, useRef, useState } from "react";
-import type { ScanCameraProps } from "@/components/scan/ScanCamera";
-import { useLens } from "@/components/scan/useLens";
+import type { ScanCameraProps } from "@/components/camera/ScanCamera";
+import { useLens } from "@/components/camera/useLens";
 import type { Decoded } from "@/domain/scan";
 import { type CodesInView, createScanGate } from "@/domain/scanGate";
 import { useCameraPermission } from "@/hooks/useCameraAccess";

@@ -7,14 +7,14 @@ import Tags from "lucide-react-native/icons/tags";
 import User from "lucide-react-native/icons/user";
 import { type ComponentType, memo, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import type { MoreAction } from "@/components/list/moreActions";
+import type { MoreAction } from "@/components/selection/moreActions";
 import {
 	LocationPanel,
 	MorePanel,
 	type SelectionPanelProps,
 	StatusPanel,
 	UserPanel,
-} from "@/components/list/SelectionPanels";
+} from "@/components/selection/SelectionPanels";
 import { CaptionedButton } from "@/components/ui/CaptionedButton";
 import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";

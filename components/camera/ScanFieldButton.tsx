@@ -1,13 +1,13 @@
 import ScanBarcode from "lucide-react-native/icons/scan-barcode";
 import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { CameraPane } from "@/components/scan/CameraPane";
-import { ReadingRows } from "@/components/scan/ReadingRows";
-import { useCodeReader } from "@/components/scan/useCodeReader";
+import { CameraPane } from "@/components/camera/CameraPane";
+import { ReadingRows } from "@/components/camera/ReadingRows";
+import { useCodeReader } from "@/components/camera/useCodeReader";
 import {
 	readingsFor,
 	useReadingChoice,
-} from "@/components/scan/useReadingChoice";
+} from "@/components/camera/useReadingChoice";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Panel } from "@/components/ui/Panel";

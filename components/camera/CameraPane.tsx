@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { NoCamera } from "@/components/scan/NoCamera";
-import { ScanCamera } from "@/components/scan/ScanCamera";
-import type { CodeReader } from "@/components/scan/useCodeReader";
-import { heightForWindow, Viewfinder } from "@/components/scan/Viewfinder";
+import { NoCamera } from "@/components/camera/NoCamera";
+import { ScanCamera } from "@/components/camera/ScanCamera";
+import type { CodeReader } from "@/components/camera/useCodeReader";
+import { heightForWindow, Viewfinder } from "@/components/camera/Viewfinder";
 import { colors, RADIUS } from "@/constants/theme";
 
 const SHARE_OF_SCREEN = 0.29;

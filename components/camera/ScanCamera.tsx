@@ -4,7 +4,7 @@ import { use, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { useAnimatedReaction } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import type { Lens } from "@/components/scan/useLens";
+import type { Lens } from "@/components/camera/useLens";
 import { IsCovered } from "@/components/ui/ScreenFrame";
 import { BARCODE_TYPES, type Decoded } from "@/domain/scan";
 
