@@ -1,12 +1,12 @@
 import { offerUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
-import type { Device, DeviceFields } from "@/domain/device";
+import type { Device, DeviceFields } from "@/domain/device/device";
 import {
 	FIELDS,
 	type FieldKey,
 	labelInSentence,
 	showField,
-} from "@/domain/fields";
+} from "@/domain/device/fields";
 import { editDevice } from "@/services/ledger/devices";
 import { recordAct } from "@/services/ledger/undo";
 

@@ -1,7 +1,7 @@
 import { handOver } from "@/actions/handOver";
 import { ledger } from "@/config/ledger";
 import { localDay } from "@/domain/days";
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 import type { OutgoingBook } from "@/services/xlsx/outgoingSheet";
 import { withProgress } from "@/stores/job";
 import { fileNameFrom } from "@/utils/text";

@@ -19,13 +19,13 @@ import { Screen } from "@/components/ui/Screen";
 import { DepreciationCard } from "@/components/value/DepreciationCard";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 import {
 	FIELD_KEYS,
 	type FieldKey,
 	fieldsIn,
 	type Section,
-} from "@/domain/fields";
+} from "@/domain/device/fields";
 import { useLedger, useSettings } from "@/hooks/useLedger";
 import { useToday } from "@/hooks/useToday";
 

@@ -16,11 +16,19 @@ import { Screen } from "@/components/ui/Screen";
 import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
-import { depreciationOn } from "@/domain/depreciation";
-import { anotherLike, BLANK_INPUT, type DeviceInput } from "@/domain/device";
-import { FIELDS, type FieldKey, missingPurchaseFields } from "@/domain/fields";
-import { formOrder } from "@/domain/formOrder";
-import { moneyAmong } from "@/domain/money";
+import {
+	anotherLike,
+	BLANK_INPUT,
+	type DeviceInput,
+} from "@/domain/device/device";
+import {
+	FIELDS,
+	type FieldKey,
+	missingPurchaseFields,
+} from "@/domain/device/fields";
+import { formOrder } from "@/domain/device/formOrder";
+import { depreciationOn } from "@/domain/value/depreciation";
+import { moneyAmong } from "@/domain/value/money";
 import { useToday } from "@/hooks/useToday";
 import { tryOrReport } from "@/stores/toast";
 

@@ -19,7 +19,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { ledger } from "@/config/ledger";
 import type { TabProps } from "@/constants/routes";
 import { colors, space, TOUCH_SIZE } from "@/constants/theme";
-import type { Round } from "@/domain/round";
+import type { Round } from "@/domain/round/round";
 import { useLedger, useLedgerInFront } from "@/hooks/useLedger";
 import { openRound } from "@/services/ledger/roundMembership";
 import { freezeRound, openProgress } from "@/services/ledger/rounds";

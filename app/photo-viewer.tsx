@@ -18,7 +18,7 @@ import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
-import { type Photo, parseCaption } from "@/domain/photo";
+import { type Photo, parseCaption } from "@/domain/device/photo";
 import { deletePhoto, setCaption } from "@/services/ledger/photos";
 
 export default function PhotoViewerScreen({

@@ -10,7 +10,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import type { ScreenProps } from "@/constants/routes";
-import { MAX_LABELS_PER_PDF } from "@/domain/labelStock";
+import { MAX_LABELS_PER_PDF } from "@/domain/label/labelStock";
 import { groupDigits } from "@/utils/text";
 
 const TITLE = "Print labels";

@@ -9,8 +9,8 @@ import Package from "lucide-react-native/icons/package";
 import Printer from "lucide-react-native/icons/printer";
 import Wrench from "lucide-react-native/icons/wrench";
 import { colors } from "@/constants/theme";
-import type { Kind } from "@/domain/kinds";
-import type { Status } from "@/domain/statuses";
+import type { Kind } from "@/domain/device/kinds";
+import type { Status } from "@/domain/device/statuses";
 
 export const KIND_LOOKS: Record<Kind, { icon: LucideIcon; color: string }> = {
 	PC: { icon: Laptop, color: "#51a2ff" },

@@ -4,10 +4,10 @@ import type {
 	NavigatorScreenParams,
 } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { DeviceInput } from "@/domain/device";
-import type { FieldKey } from "@/domain/fields";
-import type { Sighting } from "@/domain/round";
-import type { ValuedList } from "@/domain/valuedLists";
+import type { DeviceInput } from "@/domain/device/device";
+import type { FieldKey } from "@/domain/device/fields";
+import type { Sighting } from "@/domain/round/round";
+import type { ValuedList } from "@/domain/value/valuedLists";
 
 export type TabRoutes = { List: undefined; Inventory: undefined };
 

@@ -1,5 +1,5 @@
 import { isBackupDue } from "@/domain/backupDue";
-import { counterPastLostIds } from "@/domain/lostIds";
+import { counterPastLostIds } from "@/domain/device/lostIds";
 
 const NOW = new Date("2027-03-01T12:00:00.000Z");
 const ago = (days: number | null) =>

@@ -1,5 +1,5 @@
 import type { Moment } from "@/domain/days";
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 
 const DAY_MS = 86_400_000;
 const BACKUP_LASTS_DAYS = 14;

@@ -1,4 +1,4 @@
-import { describeFilter } from "@/domain/listFilter";
+import { describeFilter } from "@/domain/list/listFilter";
 import { useLedgerInFront } from "@/hooks/useLedger";
 import type { ListRow } from "@/services/ledger/deviceList";
 import { listingOf } from "@/services/ledger/listing";

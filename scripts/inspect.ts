@@ -4,9 +4,8 @@ import { readFileSync, statSync } from "node:fs";
 import { basename, resolve } from "node:path";
 import { parseArgs } from "node:util";
 import pick from "lodash/pick";
-import { FIELD_KEYS } from "@/domain/fields";
+import { FIELD_KEYS } from "@/domain/device/fields";
 import { initialSettings } from "@/domain/settings";
-import { columnAt } from "@/services/import/headedSheet";
 import {
 	applyImport,
 	checkRows,
@@ -14,9 +13,14 @@ import {
 	type OpenImport,
 	openImport,
 } from "@/services/import/importer";
-import { offersOf } from "@/services/import/offers";
-import { countsOf, planImport, reasonOf } from "@/services/import/planImport";
-import { type LoadedFile, readSheet } from "@/services/import/readSheet";
+import { offersOf } from "@/services/import/rows/offers";
+import {
+	countsOf,
+	planImport,
+	reasonOf,
+} from "@/services/import/rows/planImport";
+import { columnAt } from "@/services/import/sheet/headedSheet";
+import { type LoadedFile, readSheet } from "@/services/import/sheet/readSheet";
 import { createLedger } from "@/services/ledger/ledger";
 import { createMemoryStore } from "@/services/storage/memoryStore";
 import { emptyTables } from "@/services/storage/tables";

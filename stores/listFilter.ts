@@ -1,7 +1,7 @@
 import debounce from "lodash/debounce";
 import { create } from "zustand";
 import { ledger } from "@/config/ledger";
-import { type ListFilter, NO_FILTER } from "@/domain/listFilter";
+import { type ListFilter, NO_FILTER } from "@/domain/list/listFilter";
 import { endSelection } from "@/stores/selection";
 
 type ListState = {

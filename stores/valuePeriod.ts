@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { type Day, type Month, monthOf } from "@/domain/days";
-import { lastFinishedYearEnd, yearEndOf } from "@/domain/financialYear";
+import { lastFinishedYearEnd, yearEndOf } from "@/domain/value/financialYear";
 
 /** What Book value shows. Each segment keeps its month while another is open. */
 type ValuePeriod = {

@@ -5,7 +5,7 @@ import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { ledger } from "@/config/ledger";
-import type { Round } from "@/domain/round";
+import type { Round } from "@/domain/round/round";
 import { deleteFinishedRound } from "@/services/ledger/rounds";
 import { showToast, tryOrReport } from "@/stores/toast";
 

@@ -9,7 +9,7 @@ import { Panel } from "@/components/ui/Panel";
 import { ledger, storedLedger } from "@/config/ledger";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
-import { counterPastLostIds, IDS_SKIPPED } from "@/domain/lostIds";
+import { counterPastLostIds, IDS_SKIPPED } from "@/domain/device/lostIds";
 import type { CheckedBackup } from "@/services/backup/restoreBackup";
 import { describeContents } from "@/services/ledger/wholeLedger";
 import { countOf, groupDigits } from "@/utils/text";

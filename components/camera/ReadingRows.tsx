@@ -7,7 +7,7 @@ import {
 	describeReading,
 	likeliestFirst,
 	type Reading,
-} from "@/domain/scanReadings";
+} from "@/domain/scan/scanReadings";
 
 type ReadingRowsProps = {
 	readings: Reading[];

@@ -6,7 +6,7 @@ import { useAnimatedReaction } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import type { Lens } from "@/components/camera/useLens";
 import { IsCovered } from "@/components/ui/ScreenFrame";
-import { BARCODE_TYPES, type Decoded } from "@/domain/scan";
+import { BARCODE_TYPES, type Decoded } from "@/domain/scan/scan";
 
 export type ScanCameraProps = {
 	lens: Lens;

@@ -13,9 +13,9 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Panel } from "@/components/ui/Panel";
 import { SpokenText } from "@/components/ui/SpokenText";
 import { colors, space } from "@/constants/theme";
-import type { FieldKey } from "@/domain/fields";
-import type { Decoded } from "@/domain/scan";
-import type { ScannedField } from "@/domain/scanReadings";
+import type { FieldKey } from "@/domain/device/fields";
+import type { Decoded } from "@/domain/scan/scan";
+import type { ScannedField } from "@/domain/scan/scanReadings";
 import { pulse } from "@/services/platform/haptics";
 import { PICTURE_LIMIT } from "@/services/platform/readImage";
 

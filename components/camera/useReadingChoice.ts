@@ -1,12 +1,12 @@
 import uniqBy from "lodash/uniqBy";
 import { useEffect, useRef, useState } from "react";
 import { ledger } from "@/config/ledger";
-import { type Decoded, interpretScan, isUrl } from "@/domain/scan";
+import { type Decoded, interpretScan, isUrl } from "@/domain/scan/scan";
 import {
 	type Reading,
 	readingsOf,
 	type ScannedField,
-} from "@/domain/scanReadings";
+} from "@/domain/scan/scanReadings";
 
 /** Long enough for a box's other codes: Android reports one in each frame, and Code 39 must be read twice. */
 const SETTLE_MS = 900;

@@ -2,9 +2,9 @@ import { useState } from "react";
 import { SavePanel } from "@/components/ui/SavePanel";
 import { TextField } from "@/components/ui/TextField";
 import { ledger } from "@/config/ledger";
-import type { Arrival } from "@/domain/delivery";
-import { parseField } from "@/domain/draft";
-import { FIELDS } from "@/domain/fields";
+import type { Arrival } from "@/domain/device/delivery";
+import { parseField } from "@/domain/device/draft";
+import { FIELDS } from "@/domain/device/fields";
 import { holderOfSerial } from "@/services/ledger/delivery";
 
 type ArrivalPanelProps = {

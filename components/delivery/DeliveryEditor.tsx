@@ -18,7 +18,7 @@ import {
 	editUnit,
 	parseCount,
 	withCount,
-} from "@/domain/delivery";
+} from "@/domain/device/delivery";
 import { dotted, groupDigits } from "@/utils/text";
 
 type DeliveryEditorProps = {

@@ -1,9 +1,13 @@
 import { useMemo, useRef, useState } from "react";
 import { doWithUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
-import { arrivalsOf, type Delivery, startDelivery } from "@/domain/delivery";
-import type { DeviceInput } from "@/domain/device";
-import type { BoxChoice } from "@/domain/scanReadings";
+import {
+	arrivalsOf,
+	type Delivery,
+	startDelivery,
+} from "@/domain/device/delivery";
+import type { DeviceInput } from "@/domain/device/device";
+import type { BoxChoice } from "@/domain/scan/scanReadings";
 import { useLedger } from "@/hooks/useLedger";
 import { addArrivals } from "@/services/ledger/delivery";
 import { countOf } from "@/utils/text";

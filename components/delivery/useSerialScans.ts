@@ -7,9 +7,13 @@ import {
 } from "@/components/camera/useReadingChoice";
 import type { DeliveryState } from "@/components/delivery/useDelivery";
 import { ledger } from "@/config/ledger";
-import { arrivalsOf, MAX_UNITS, withSerial } from "@/domain/delivery";
-import type { Decoded } from "@/domain/scan";
-import { judgeCode, type Reading, readingsOf } from "@/domain/scanReadings";
+import { arrivalsOf, MAX_UNITS, withSerial } from "@/domain/device/delivery";
+import type { Decoded } from "@/domain/scan/scan";
+import {
+	judgeCode,
+	type Reading,
+	readingsOf,
+} from "@/domain/scan/scanReadings";
 import { holderOfSerial } from "@/services/ledger/delivery";
 import { pulse } from "@/services/platform/haptics";
 import { PICTURE_LIMIT } from "@/services/platform/readImage";

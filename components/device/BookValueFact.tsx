@@ -2,15 +2,15 @@ import { useState } from "react";
 import { CopyPanel } from "@/components/device/CopyPanel";
 import { FactButton } from "@/components/ui/Fact";
 import type { Day } from "@/domain/days";
-import { depreciationOn } from "@/domain/depreciation";
-import type { Device } from "@/domain/device";
-import { writeOffOf } from "@/domain/disposal";
+import type { Device } from "@/domain/device/device";
 import {
 	type FieldKey,
 	missingPurchaseFields,
 	shortLabels,
-} from "@/domain/fields";
-import { type Currency, formatAmount } from "@/domain/money";
+} from "@/domain/device/fields";
+import { depreciationOn } from "@/domain/value/depreciation";
+import { writeOffOf } from "@/domain/value/disposal";
+import { type Currency, formatAmount } from "@/domain/value/money";
 
 type BookValueFactProps = {
 	device: Device;

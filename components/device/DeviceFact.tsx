@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { useFactPanels } from "@/components/device/useFactPanels";
 import { FactButton } from "@/components/ui/Fact";
-import { FIELDS, type FieldKey, labelInSentence } from "@/domain/fields";
+import { FIELDS, type FieldKey, labelInSentence } from "@/domain/device/fields";
 
 type DeviceFactProps = {
 	deviceId: string;

@@ -3,15 +3,15 @@ import partition from "lodash/partition";
 import { DeviceFact } from "@/components/device/DeviceFact";
 import { FactButton } from "@/components/ui/Fact";
 import type { ScreenProps } from "@/constants/routes";
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 import {
 	type FieldKey,
 	fieldsIn,
 	type Section,
 	shortLabels,
 	showField,
-} from "@/domain/fields";
-import type { Currency } from "@/domain/money";
+} from "@/domain/device/fields";
+import type { Currency } from "@/domain/value/money";
 
 type DeviceFactsProps = {
 	section: Section;

@@ -9,9 +9,9 @@ import { DayField } from "@/components/ui/DayField";
 import { TextField } from "@/components/ui/TextField";
 import { ledger } from "@/config/ledger";
 import { localDay } from "@/domain/days";
-import { FIELDS, type Field, type FieldKey } from "@/domain/fields";
-import type { Kind } from "@/domain/kinds";
-import type { Status } from "@/domain/statuses";
+import { FIELDS, type Field, type FieldKey } from "@/domain/device/fields";
+import type { Kind } from "@/domain/device/kinds";
+import type { Status } from "@/domain/device/statuses";
 import { upcomingQrId } from "@/services/ledger/devices";
 import { suggestValues } from "@/services/ledger/knownValues";
 

@@ -4,7 +4,7 @@ import { useFactPanels } from "@/components/device/useFactPanels";
 import { AppText } from "@/components/ui/AppText";
 import { TouchArea } from "@/components/ui/Touchable";
 import { colors, space } from "@/constants/theme";
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 
 type DeviceHeadingProps = { device: Device };
 

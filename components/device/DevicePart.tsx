@@ -1,6 +1,6 @@
 import { type ReactNode, useRef } from "react";
-import { type Device, isActive } from "@/domain/device";
-import type { FieldKey } from "@/domain/fields";
+import { type Device, isActive } from "@/domain/device/device";
+import type { FieldKey } from "@/domain/device/fields";
 import { useLedger } from "@/hooks/useLedger";
 
 type DevicePartProps = {

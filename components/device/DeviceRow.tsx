@@ -5,9 +5,9 @@ import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { STATUS_LOOKS } from "@/constants/looks";
 import { colors } from "@/constants/theme";
-import type { Device } from "@/domain/device";
-import { captionOf } from "@/domain/rowText";
-import { STATUS_LABELS, type Status } from "@/domain/statuses";
+import type { Device } from "@/domain/device/device";
+import { STATUS_LABELS, type Status } from "@/domain/device/statuses";
+import { captionOf } from "@/domain/list/rowText";
 import { dotted } from "@/utils/text";
 
 type DeviceRowProps = {

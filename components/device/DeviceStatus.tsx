@@ -6,8 +6,8 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { colors, space } from "@/constants/theme";
 import { formatDay } from "@/domain/days";
-import { dayOfMoment } from "@/domain/historyText";
-import { STATUS_LABELS } from "@/domain/statuses";
+import { dayOfMoment } from "@/domain/device/historyText";
+import { STATUS_LABELS } from "@/domain/device/statuses";
 import { useDevice } from "@/hooks/useLedger";
 import { tryOrReport } from "@/stores/toast";
 

@@ -9,7 +9,7 @@ import { Fact } from "@/components/ui/Fact";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
-import { formerUserIn } from "@/domain/historyText";
+import { formerUserIn } from "@/domain/device/historyText";
 import { useSettings } from "@/hooks/useLedger";
 import { countOf } from "@/utils/text";
 

@@ -3,9 +3,9 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
-import type { HistoryEntry } from "@/domain/history";
-import { showChanges, WAY_LABELS } from "@/domain/historyText";
-import type { Currency } from "@/domain/money";
+import type { HistoryEntry } from "@/domain/device/history";
+import { showChanges, WAY_LABELS } from "@/domain/device/historyText";
+import type { Currency } from "@/domain/value/money";
 import { dotted } from "@/utils/text";
 
 type HistoryRowProps = {

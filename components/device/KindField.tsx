@@ -5,8 +5,8 @@ import { ChoicePanel } from "@/components/ui/ChoicePanel";
 import { FieldButton } from "@/components/ui/FieldButton";
 import { FieldFrame } from "@/components/ui/FieldFrame";
 import { KIND_LOOKS } from "@/constants/looks";
-import { FIELDS } from "@/domain/fields";
-import { KINDS, type Kind } from "@/domain/kinds";
+import { FIELDS } from "@/domain/device/fields";
+import { KINDS, type Kind } from "@/domain/device/kinds";
 
 type KindFieldProps = { kind: Kind; onChoose: (kind: Kind) => void };
 

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { Icon } from "@/components/ui/Icon";
 import { KIND_LOOKS } from "@/constants/looks";
-import type { Kind } from "@/domain/kinds";
+import type { Kind } from "@/domain/device/kinds";
 
 type KindIconProps = { kind: Kind };
 

@@ -4,7 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Touchable } from "@/components/ui/Touchable";
 import { KIND_LOOKS } from "@/constants/looks";
 import { colors, RADIUS, space } from "@/constants/theme";
-import { KINDS, type Kind } from "@/domain/kinds";
+import { KINDS, type Kind } from "@/domain/device/kinds";
 
 type KindPickerProps = { kind: Kind; onChoose: (kind: Kind) => void };
 

@@ -1,6 +1,6 @@
 import { Segments } from "@/components/ui/Segments";
 import { STATUS_LOOKS } from "@/constants/looks";
-import { STATUS_LABELS, STATUSES, type Status } from "@/domain/statuses";
+import { STATUS_LABELS, STATUSES, type Status } from "@/domain/device/statuses";
 
 type StatusControlProps = {
 	status: Status;

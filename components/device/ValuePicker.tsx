@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { PickPanel } from "@/components/ui/PickPanel";
 import { ledger } from "@/config/ledger";
-import { parseField } from "@/domain/draft";
-import { FIELDS } from "@/domain/fields";
+import { parseField } from "@/domain/device/draft";
+import { FIELDS } from "@/domain/device/fields";
 import { knownValues } from "@/services/ledger/knownValues";
 import { groupDigits } from "@/utils/text";
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { CopyPanel } from "@/components/device/CopyPanel";
 import { FactPanel } from "@/components/device/FactPanel";
-import { FIELDS, type FieldKey } from "@/domain/fields";
+import { FIELDS, type FieldKey } from "@/domain/device/fields";
 
 /** What a tap and a long press on a fact open. `shown` is its value as the user reads it. */
 export function useFactPanels(

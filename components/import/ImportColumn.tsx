@@ -4,11 +4,11 @@ import { AssignmentRow } from "@/components/ui/AssignmentRow";
 import { Panel } from "@/components/ui/Panel";
 import { TickRow } from "@/components/ui/TickRow";
 import { colors } from "@/constants/theme";
-import { FIELD_KEYS, FIELDS } from "@/domain/fields";
+import { FIELD_KEYS, FIELDS } from "@/domain/device/fields";
 import { type Choices, withField } from "@/services/import/choices";
-import type { Column } from "@/services/import/headedSheet";
-import type { Survey } from "@/services/import/survey";
-import { excerpt } from "@/services/import/words";
+import type { Survey } from "@/services/import/columns/survey";
+import type { Column } from "@/services/import/sheet/headedSheet";
+import { excerpt } from "@/services/import/words/words";
 
 type ColumnRowProps = {
 	column: Column;

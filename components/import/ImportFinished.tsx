@@ -7,9 +7,9 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { colors } from "@/constants/theme";
-import type { Device } from "@/domain/device";
-import type { HeadedSheet } from "@/services/import/headedSheet";
-import type { ImportPlan } from "@/services/import/planImport";
+import type { Device } from "@/domain/device/device";
+import type { ImportPlan } from "@/services/import/rows/planImport";
+import type { HeadedSheet } from "@/services/import/sheet/headedSheet";
 import { countOf } from "@/utils/text";
 
 type ImportFinishedProps = Pick<StepProps, "onBack"> & {

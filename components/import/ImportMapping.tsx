@@ -16,9 +16,9 @@ import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
 import { space } from "@/constants/theme";
 import { answerTo, type Choices, withAnswer } from "@/services/import/choices";
-import type { Column } from "@/services/import/headedSheet";
+import type { UnknownWord } from "@/services/import/columns/survey";
 import type { OpenImport } from "@/services/import/importer";
-import type { UnknownWord } from "@/services/import/survey";
+import type { Column } from "@/services/import/sheet/headedSheet";
 import { groupDigits } from "@/utils/text";
 
 type Choosing = { opened: OpenImport; onChoose: (choices: Choices) => void };

@@ -4,14 +4,14 @@ import { PlanChoices } from "@/components/import/PlanChoices";
 import type { StepProps } from "@/components/import/useSpreadsheets";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
-import type { CheckedSheet } from "@/services/import/checkRows";
-import type { HeadedSheet } from "@/services/import/headedSheet";
+import type { CheckedSheet } from "@/services/import/rows/checkRows";
 import {
 	countsOf,
 	type ImportPlan,
 	type PlanOptions,
 	planImport,
-} from "@/services/import/planImport";
+} from "@/services/import/rows/planImport";
+import type { HeadedSheet } from "@/services/import/sheet/headedSheet";
 
 type ImportPreviewProps = StepProps & {
 	table: HeadedSheet;

@@ -14,13 +14,13 @@ import { RowList } from "@/components/ui/RowList";
 import { Segments } from "@/components/ui/Segments";
 import { TickRow } from "@/components/ui/TickRow";
 import { colors, RADIUS, space } from "@/constants/theme";
-import type { HeadedSheet } from "@/services/import/headedSheet";
 import {
 	type Addition,
 	countsOf,
 	type ImportPlan,
 	type Update,
-} from "@/services/import/planImport";
+} from "@/services/import/rows/planImport";
+import type { HeadedSheet } from "@/services/import/sheet/headedSheet";
 import { groupDigits } from "@/utils/text";
 
 type Item = Line | Update | Addition;

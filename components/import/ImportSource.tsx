@@ -5,7 +5,7 @@ import { AssignmentRow } from "@/components/ui/AssignmentRow";
 import { ChoicePanel } from "@/components/ui/ChoicePanel";
 import { colors } from "@/constants/theme";
 import type { OpenImport } from "@/services/import/importer";
-import { excerpt, rowExcerpt } from "@/services/import/words";
+import { excerpt, rowExcerpt } from "@/services/import/words/words";
 import { countOf, dotted } from "@/utils/text";
 
 export type SourceActions = {

@@ -1,11 +1,11 @@
 import { AssignmentRow } from "@/components/ui/AssignmentRow";
 import { ChoicePanel } from "@/components/ui/ChoicePanel";
 import { colors } from "@/constants/theme";
-import { KINDS } from "@/domain/kinds";
-import { STATUS_LABELS, STATUSES } from "@/domain/statuses";
+import { KINDS } from "@/domain/device/kinds";
+import { STATUS_LABELS, STATUSES } from "@/domain/device/statuses";
 import type { Choices } from "@/services/import/choices";
-import type { UnknownWord } from "@/services/import/survey";
-import { excerpt } from "@/services/import/words";
+import type { UnknownWord } from "@/services/import/columns/survey";
+import { excerpt } from "@/services/import/words/words";
 import { countOf, dotted } from "@/utils/text";
 
 type WordRowProps = {

@@ -3,9 +3,12 @@ import { AppText } from "@/components/ui/AppText";
 import { QuestionCard } from "@/components/ui/QuestionCard";
 import { TickRow } from "@/components/ui/TickRow";
 import { colors } from "@/constants/theme";
-import type { CheckedSheet } from "@/services/import/checkRows";
-import { offersOf } from "@/services/import/offers";
-import type { ImportPlan, PlanOptions } from "@/services/import/planImport";
+import type { CheckedSheet } from "@/services/import/rows/checkRows";
+import { offersOf } from "@/services/import/rows/offers";
+import type {
+	ImportPlan,
+	PlanOptions,
+} from "@/services/import/rows/planImport";
 import { countOf } from "@/utils/text";
 
 type PlanChoicesProps = {

@@ -8,7 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Screen, ScrollingBody } from "@/components/ui/Screen";
 import { colors } from "@/constants/theme";
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 import { useLedger } from "@/hooks/useLedger";
 import { useFilterWords, useListedDevices } from "@/hooks/useListedDevices";
 import type { ListRow } from "@/services/ledger/deviceList";

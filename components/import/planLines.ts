@@ -1,15 +1,18 @@
 import chunk from "lodash/chunk";
 import sortBy from "lodash/sortBy";
-import { FIELDS, type FieldKey, showField } from "@/domain/fields";
-import type { Currency } from "@/domain/money";
-import type { HeadedSheet, OtherRow } from "@/services/import/headedSheet";
+import { FIELDS, type FieldKey, showField } from "@/domain/device/fields";
+import type { Currency } from "@/domain/value/money";
 import type {
 	Addition,
 	ImportPlan,
 	RowError,
 	Update,
-} from "@/services/import/planImport";
-import { excerpt, rowExcerpt } from "@/services/import/words";
+} from "@/services/import/rows/planImport";
+import type {
+	HeadedSheet,
+	OtherRow,
+} from "@/services/import/sheet/headedSheet";
+import { excerpt, rowExcerpt } from "@/services/import/words/words";
 import { countOf, dotted } from "@/utils/text";
 
 // A plan in the user's words.

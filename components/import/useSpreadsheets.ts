@@ -1,13 +1,16 @@
 import { useState } from "react";
 import { loadImporter, shareDevices } from "@/actions/shareWorkbook";
 import { ledger } from "@/config/ledger";
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 import { useJob } from "@/hooks/useJob";
-import type { CheckedSheet } from "@/services/import/checkRows";
 import type { Choices } from "@/services/import/choices";
-import type { HeadedSheet } from "@/services/import/headedSheet";
 import type { OpenImport } from "@/services/import/importer";
-import type { ImportPlan, PlanOptions } from "@/services/import/planImport";
+import type { CheckedSheet } from "@/services/import/rows/checkRows";
+import type {
+	ImportPlan,
+	PlanOptions,
+} from "@/services/import/rows/planImport";
+import type { HeadedSheet } from "@/services/import/sheet/headedSheet";
 import { announce } from "@/services/platform/announce";
 import { pickDocument } from "@/services/platform/pickDocument";
 import { withProgress } from "@/stores/job";

@@ -8,7 +8,7 @@ import { useLabelActions } from "@/components/labels/useLabelActions";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Card } from "@/components/ui/Card";
 import type { ScreenProps } from "@/constants/routes";
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 
 /** A device's code on its Detail, with the ways to get it onto a sticker. */
 export function LabelCard({ device }: { device: Device }) {

@@ -14,14 +14,14 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Screen, ScrollingBody } from "@/components/ui/Screen";
 import { colors, space } from "@/constants/theme";
-import { isTooFine, type Label } from "@/domain/labelLayout";
+import { isTooFine, type Label } from "@/domain/label/labelLayout";
 import {
 	isRoll,
 	type Stock,
 	sheetsFor,
 	sizeInWords,
-} from "@/domain/labelStock";
-import type { Size } from "@/domain/paper";
+} from "@/domain/label/labelStock";
+import type { Size } from "@/domain/label/paper";
 import { countOf } from "@/utils/text";
 import { wellFormed } from "@/utils/wellFormed";
 

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { colors, space } from "@/constants/theme";
-import { qrCodeOf } from "@/domain/qrCode";
+import { qrCodeOf } from "@/domain/label/qrCode";
 
 type QrPreviewProps = { qrId: string };
 

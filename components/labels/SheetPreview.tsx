@@ -3,7 +3,7 @@ import { memo, useDeferredValue } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import { TouchArea } from "@/components/ui/Touchable";
 import { colors, space } from "@/constants/theme";
-import { cellAt, labelsPerSheet, type Stock } from "@/domain/labelStock";
+import { cellAt, labelsPerSheet, type Stock } from "@/domain/label/labelStock";
 
 export type SheetPreviewProps = {
 	stock: Stock;

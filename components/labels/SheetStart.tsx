@@ -9,7 +9,7 @@ import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { SpokenText } from "@/components/ui/SpokenText";
 import { colors, space } from "@/constants/theme";
-import { labelsPerSheet } from "@/domain/labelStock";
+import { labelsPerSheet } from "@/domain/label/labelStock";
 
 /** Where on a part-used sheet the labels start. */
 export function SheetStart(props: SheetPreviewProps) {

@@ -14,7 +14,7 @@ import {
 	type StockKey,
 	sizeInWords,
 	usualSheetOn,
-} from "@/domain/labelStock";
+} from "@/domain/label/labelStock";
 import { regionPaper } from "@/services/platform/regionPaper";
 
 type StockPickerProps = {

@@ -1,6 +1,6 @@
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 import { useJob } from "@/hooks/useJob";
-import { drawLabel } from "@/services/platform/drawLabel";
+import { drawLabel } from "@/services/labels/drawLabel";
 import { saveToGallery } from "@/services/platform/gallery";
 import { shareFile } from "@/services/platform/share";
 import { showToast } from "@/stores/toast";

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
-import type { Label } from "@/domain/labelLayout";
-import { labelsPerSheet, type Stock } from "@/domain/labelStock";
-import { previewLabel } from "@/services/platform/drawLabel";
+import type { Label } from "@/domain/label/labelLayout";
+import { labelsPerSheet, type Stock } from "@/domain/label/labelStock";
+import { previewLabel } from "@/services/labels/drawLabel";
 import { reportFailure } from "@/stores/toast";
 import { letScreenDraw } from "@/utils/letScreenDraw";
 

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { z } from "zod";
 import { sharePdf } from "@/actions/sharePdf";
-import type { Label } from "@/domain/labelLayout";
-import { STOCK_KEYS, STOCKS, usualSheetOn } from "@/domain/labelStock";
+import type { Label } from "@/domain/label/labelLayout";
+import { STOCK_KEYS, STOCKS, usualSheetOn } from "@/domain/label/labelStock";
 import { useJob } from "@/hooks/useJob";
 import { useRemembered } from "@/hooks/useRemembered";
-import { loadLetterer } from "@/services/platform/drawLabel";
+import { loadLetterer } from "@/services/labels/drawLabel";
 import { regionPaper } from "@/services/platform/regionPaper";
 
 const STOCK_KEY = z.enum(STOCK_KEYS).catch(() => usualSheetOn(regionPaper()));

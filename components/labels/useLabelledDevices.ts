@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { ledger } from "@/config/ledger";
-import { type Device, isActive } from "@/domain/device";
-import { SORT_ORDERS } from "@/domain/sort";
+import { type Device, isActive } from "@/domain/device/device";
+import { SORT_ORDERS } from "@/domain/list/sort";
 import { useSettings } from "@/hooks/useLedger";
 import { useFilterWords, useListedDevices } from "@/hooks/useListedDevices";
 import { countOf, dotted } from "@/utils/text";

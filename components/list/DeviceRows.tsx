@@ -7,7 +7,11 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { RowList } from "@/components/ui/RowList";
 import { SpokenText, useSpoken } from "@/components/ui/SpokenText";
 import { colors, space } from "@/constants/theme";
-import { captionOf, hiddenMatchOf, lookalikesAmong } from "@/domain/rowText";
+import {
+	captionOf,
+	hiddenMatchOf,
+	lookalikesAmong,
+} from "@/domain/list/rowText";
 import { useLedger, useLedgerInFront } from "@/hooks/useLedger";
 import { useFilterWords, useListedDevices } from "@/hooks/useListedDevices";
 import type { ListRow } from "@/services/ledger/deviceList";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Chip, ChipStrip } from "@/components/ui/Chip";
 import { TextButton } from "@/components/ui/TextButton";
-import { facetsIn } from "@/domain/listFilter";
+import { facetsIn } from "@/domain/list/listFilter";
 import { useListedDevices } from "@/hooks/useListedDevices";
 import { clearListFilter, filterBy, useListFilter } from "@/stores/listFilter";
 

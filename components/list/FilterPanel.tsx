@@ -12,14 +12,14 @@ import { PickPanel } from "@/components/ui/PickPanel";
 import { ledger } from "@/config/ledger";
 import { STATUS_LOOKS } from "@/constants/looks";
 import { colors } from "@/constants/theme";
-import { FIELDS } from "@/domain/fields";
+import { FIELDS } from "@/domain/device/fields";
+import { STATUS_LABELS, STATUSES } from "@/domain/device/statuses";
 import {
 	BLANK_LABELS,
 	type Facets,
 	facetsIn,
 	NOT_FOUND,
-} from "@/domain/listFilter";
-import { STATUS_LABELS, STATUSES } from "@/domain/statuses";
+} from "@/domain/list/listFilter";
 import {
 	notFoundCount,
 	statusCounts,

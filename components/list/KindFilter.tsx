@@ -2,7 +2,7 @@ import sum from "lodash/sum";
 import { memo } from "react";
 import { Chip, ChipStrip } from "@/components/ui/Chip";
 import { KIND_LOOKS } from "@/constants/looks";
-import { KINDS, type Kind } from "@/domain/kinds";
+import { KINDS, type Kind } from "@/domain/device/kinds";
 import { groupDigits } from "@/utils/text";
 
 type KindFilterProps = {

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from "react-native";
 import { StoredPhoto } from "@/components/photo/StoredPhoto";
 import { Touchable } from "@/components/ui/Touchable";
 import { colors, space } from "@/constants/theme";
-import type { Photo } from "@/domain/photo";
+import type { Photo } from "@/domain/device/photo";
 import { dotted } from "@/utils/text";
 
 type PhotoStripProps = { photos: Photo[]; onOpen(photo: Photo): void };

@@ -5,7 +5,7 @@ import { usePhotoUri } from "@/components/photo/usePhotos";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { colors, space } from "@/constants/theme";
-import type { Photo } from "@/domain/photo";
+import type { Photo } from "@/domain/device/photo";
 
 type StoredPhotoProps = { photo: Photo; isThumbnail?: boolean };
 

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from "react";
-import { type Photo, photosOf } from "@/domain/photo";
+import { type Photo, photosOf } from "@/domain/device/photo";
 import { useLedger } from "@/hooks/useLedger";
 import { openPhoto } from "@/services/platform/photoFiles";
 

@@ -8,7 +8,7 @@ import { Card } from "@/components/ui/Card";
 import { Fact } from "@/components/ui/Fact";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 import { useLedger } from "@/hooks/useLedger";
 import { lastCheckedAt } from "@/services/ledger/lastSeen";
 import { isInRound } from "@/services/ledger/roundMembership";

@@ -9,7 +9,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ledger } from "@/config/ledger";
 import { colors } from "@/constants/theme";
-import type { Round } from "@/domain/round";
+import type { Round } from "@/domain/round/round";
 import { missingSince, startFollowUp } from "@/services/ledger/rounds";
 import { groupDigits } from "@/utils/text";
 

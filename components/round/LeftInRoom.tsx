@@ -5,8 +5,8 @@ import { RoundRow } from "@/components/round/RoundRow";
 import { Panel } from "@/components/ui/Panel";
 import { ShortList } from "@/components/ui/ShortList";
 import { ledger } from "@/config/ledger";
-import type { Device } from "@/domain/device";
-import { isSamePlace } from "@/domain/rooms";
+import type { Device } from "@/domain/device/device";
+import { isSamePlace } from "@/domain/round/rooms";
 import { openRooms } from "@/services/ledger/rounds";
 import { useScanHold } from "@/stores/scanHold";
 

@@ -14,14 +14,14 @@ import { Icon } from "@/components/ui/Icon";
 import { SpokenText } from "@/components/ui/SpokenText";
 import { ledger } from "@/config/ledger";
 import { colors } from "@/constants/theme";
-import { KINDS } from "@/domain/kinds";
-import { NO_LOCATION, roomsOf } from "@/domain/rooms";
+import { KINDS } from "@/domain/device/kinds";
+import { NO_LOCATION, roomsOf } from "@/domain/round/rooms";
 import {
 	type AreaScope,
 	areaScope,
 	describeScope,
 	NAMED_ON_SCREEN,
-} from "@/domain/roundScope";
+} from "@/domain/round/roundScope";
 import { useLedgerInFront } from "@/hooks/useLedger";
 import { devicesInScope, startRound } from "@/services/ledger/rounds";
 import { countOf } from "@/utils/text";

@@ -5,8 +5,8 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { colors, space } from "@/constants/theme";
-import type { Progress, Round } from "@/domain/round";
-import { describeScope, NAMED_ON_SCREEN } from "@/domain/roundScope";
+import type { Progress, Round } from "@/domain/round/round";
+import { describeScope, NAMED_ON_SCREEN } from "@/domain/round/roundScope";
 import { dotted } from "@/utils/text";
 
 type OpenRoundLineProps = {

@@ -7,7 +7,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { ShortList } from "@/components/ui/ShortList";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
-import { describeScope, NAMED_ON_SCREEN } from "@/domain/roundScope";
+import { describeScope, NAMED_ON_SCREEN } from "@/domain/round/roundScope";
 import { useLedger } from "@/hooks/useLedger";
 import { finishedRounds } from "@/services/ledger/rounds";
 

@@ -4,9 +4,9 @@ import { RoundProgress } from "@/components/round/RoundProgress";
 import { AppText } from "@/components/ui/AppText";
 import { colors, RADIUS, space } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
-import type { Round } from "@/domain/round";
-import { describeScope, NAMED_ON_SCREEN } from "@/domain/roundScope";
-import type { RoundSummary, Section } from "@/domain/roundSummary";
+import type { Round } from "@/domain/round/round";
+import { describeScope, NAMED_ON_SCREEN } from "@/domain/round/roundScope";
+import type { RoundSummary, Section } from "@/domain/round/roundSummary";
 import { groupDigits } from "@/utils/text";
 
 type ResultsSummaryProps = {

@@ -19,8 +19,8 @@ import { Button } from "@/components/ui/Button";
 import { ledger } from "@/config/ledger";
 import { colors, space } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
-import { isSamePlace } from "@/domain/rooms";
-import { isFoundElsewhere } from "@/domain/roundResults";
+import { isSamePlace } from "@/domain/round/rooms";
+import { isFoundElsewhere } from "@/domain/round/roundResults";
 import { useDevice, useLedger } from "@/hooks/useLedger";
 import {
 	moveToWhereFound,

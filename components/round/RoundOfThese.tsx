@@ -3,7 +3,7 @@ import { RoundNameField } from "@/components/round/RoundNameField";
 import { startWithUndo, useShowRound } from "@/components/round/useRound";
 import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { ledger } from "@/config/ledger";
-import { chosenScope } from "@/domain/roundScope";
+import { chosenScope } from "@/domain/round/roundScope";
 import { countable, startRound } from "@/services/ledger/rounds";
 import { countOf } from "@/utils/text";
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { colors, space } from "@/constants/theme";
-import type { Progress } from "@/domain/round";
+import type { Progress } from "@/domain/round/round";
 import { groupDigits } from "@/utils/text";
 
 type RoundProgressProps = {

@@ -7,9 +7,9 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
-import type { Device } from "@/domain/device";
-import type { Check } from "@/domain/round";
-import { checkedRowOf, isFoundElsewhere } from "@/domain/roundResults";
+import type { Device } from "@/domain/device/device";
+import type { Check } from "@/domain/round/round";
+import { checkedRowOf, isFoundElsewhere } from "@/domain/round/roundResults";
 import { dotted } from "@/utils/text";
 
 type RoundRowProps = {

@@ -12,7 +12,7 @@ import { ledger } from "@/config/ledger";
 import { KIND_LOOKS } from "@/constants/looks";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
-import type { Scan } from "@/domain/scan";
+import type { Scan } from "@/domain/scan/scan";
 import { useLedger } from "@/hooks/useLedger";
 import { asFirstSeen, seeDevice } from "@/services/ledger/checks";
 import { announce } from "@/services/platform/announce";

@@ -6,7 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { useSpoken } from "@/components/ui/SpokenText";
 import { colors, RADIUS, space } from "@/constants/theme";
-import { NAMED_ON_SCREEN, namesInBrief } from "@/domain/roundScope";
+import { NAMED_ON_SCREEN, namesInBrief } from "@/domain/round/roundScope";
 import { dotted } from "@/utils/text";
 
 type UnsavedCardProps = {

@@ -1,6 +1,6 @@
 import { doWithUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
-import type { ResultRow } from "@/domain/round";
+import type { ResultRow } from "@/domain/round/round";
 import { dismissCode, moveFound } from "@/services/ledger/checks";
 import { countOf } from "@/utils/text";
 

@@ -3,7 +3,7 @@ import Hand from "lucide-react-native/icons/hand";
 import { awaitsCheck, CheckByHand } from "@/components/round/CheckByHand";
 import { RoundOfThese } from "@/components/round/RoundOfThese";
 import { ledger } from "@/config/ledger";
-import { type Device, isActive } from "@/domain/device";
+import { type Device, isActive } from "@/domain/device/device";
 import { openRound } from "@/services/ledger/roundMembership";
 
 /** The rounds' entries under a selection's More. */

@@ -4,7 +4,7 @@ import { shareSheet } from "@/actions/shareWorkbook";
 import { doWithUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";
-import type { Progress, Round } from "@/domain/round";
+import type { Progress, Round } from "@/domain/round/round";
 import { useJob } from "@/hooks/useJob";
 import { useLedger } from "@/hooks/useLedger";
 import { openRound } from "@/services/ledger/roundMembership";

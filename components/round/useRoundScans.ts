@@ -1,9 +1,13 @@
 import { useState } from "react";
 import { describeUndone } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
-import type { Device } from "@/domain/device";
-import type { Sighting } from "@/domain/round";
-import { acceptedSuggestion, type Scan, type ScanSource } from "@/domain/scan";
+import type { Device } from "@/domain/device/device";
+import type { Sighting } from "@/domain/round/round";
+import {
+	acceptedSuggestion,
+	type Scan,
+	type ScanSource,
+} from "@/domain/scan/scan";
 import {
 	byScan,
 	dismissCode,

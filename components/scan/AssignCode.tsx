@@ -6,7 +6,7 @@ import { ActionRow } from "@/components/ui/ActionRow";
 import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { Panel } from "@/components/ui/Panel";
 import { ledger } from "@/config/ledger";
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 import { editDevice } from "@/services/ledger/devices";
 import { suggestDevices } from "@/services/ledger/suggestDevices";
 import { useScanHold } from "@/stores/scanHold";

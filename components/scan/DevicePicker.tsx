@@ -6,8 +6,8 @@ import { Panel } from "@/components/ui/Panel";
 import { SearchField } from "@/components/ui/SearchField";
 import { SpokenText } from "@/components/ui/SpokenText";
 import { colors, space } from "@/constants/theme";
-import type { Device } from "@/domain/device";
-import { isEquipmentCode, qrKey } from "@/domain/qrId";
+import type { Device } from "@/domain/device/device";
+import { isEquipmentCode, qrKey } from "@/domain/device/qrId";
 import type { Suggestions } from "@/services/ledger/suggestDevices";
 import { dotted, groupDigits } from "@/utils/text";
 

@@ -10,7 +10,7 @@ import { ScanChoices } from "@/components/scan/ScanChoices";
 import type { Finding, LookUp } from "@/components/scan/useLookUp";
 import { Button } from "@/components/ui/Button";
 import { colors } from "@/constants/theme";
-import type { Scan } from "@/domain/scan";
+import type { Scan } from "@/domain/scan/scan";
 import { useDevice } from "@/hooks/useLedger";
 import { announce } from "@/services/platform/announce";
 import { countOf, dotted } from "@/utils/text";

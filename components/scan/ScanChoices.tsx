@@ -4,7 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { colors } from "@/constants/theme";
-import { type Scan, scanKey } from "@/domain/scan";
+import { type Scan, scanKey } from "@/domain/scan/scan";
 import { dotted, groupDigits } from "@/utils/text";
 
 export type ScanChoicesProps = { scans: Scan[]; onPick: (scan: Scan) => void };

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { doWithUndo } from "@/actions/undo";
 import type { ScreenProps } from "@/constants/routes";
-import type { Device } from "@/domain/device";
-import type { Scan } from "@/domain/scan";
+import type { Device } from "@/domain/device/device";
+import type { Scan } from "@/domain/scan/scan";
 
 export type CodeField = "qrId" | "serial";
 

@@ -14,8 +14,8 @@ import {
 	type Scan,
 	type ScanSource,
 	scanKey,
-} from "@/domain/scan";
-import type { CodesInView } from "@/domain/scanGate";
+} from "@/domain/scan/scan";
+import type { CodesInView } from "@/domain/scan/scanGate";
 import { useRemembered } from "@/hooks/useRemembered";
 import { suggestDevices } from "@/services/ledger/suggestDevices";
 import { PICTURE_LIMIT } from "@/services/platform/readImage";

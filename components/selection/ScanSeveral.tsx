@@ -18,7 +18,7 @@ import { Panel } from "@/components/ui/Panel";
 import { TextButton } from "@/components/ui/TextButton";
 import { ledger } from "@/config/ledger";
 import { colors, RADIUS, space, TOUCH_SIZE } from "@/constants/theme";
-import { captionOf } from "@/domain/rowText";
+import { captionOf } from "@/domain/list/rowText";
 import { devicesWithIds } from "@/services/ledger/batch";
 import { useScanHold } from "@/stores/scanHold";
 import { groupDigits } from "@/utils/text";

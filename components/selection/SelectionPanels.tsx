@@ -10,8 +10,8 @@ import { ChoicePanel } from "@/components/ui/ChoicePanel";
 import { Panel } from "@/components/ui/Panel";
 import { ledger } from "@/config/ledger";
 import { STATUS_LOOKS } from "@/constants/looks";
-import type { Device } from "@/domain/device";
-import { STATUS_LABELS, STATUSES } from "@/domain/statuses";
+import type { Device } from "@/domain/device/device";
+import { STATUS_LABELS, STATUSES } from "@/domain/device/statuses";
 import { devicesWithIds, editing } from "@/services/ledger/batch";
 import { countOf } from "@/utils/text";
 

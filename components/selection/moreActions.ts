@@ -4,7 +4,7 @@ import type { ComponentType } from "react";
 import { shareDevices } from "@/actions/shareWorkbook";
 import { ROUND_ACTIONS } from "@/components/round/selectionActions";
 import { DISCARD_DATE_ACTION } from "@/components/value/discardDateAction";
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 
 export type MoreAction = {
 	label: string;

@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from "react";
-import type { Scan } from "@/domain/scan";
+import type { Scan } from "@/domain/scan/scan";
 import { announce } from "@/services/platform/announce";
 import { type Pulse, pulse } from "@/services/platform/haptics";
 import { dotted } from "@/utils/text";

@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { EditPanel } from "@/components/ui/EditPanel";
 import { ledger } from "@/config/ledger";
 import { colors } from "@/constants/theme";
-import { KINDS } from "@/domain/kinds";
+import { KINDS } from "@/domain/device/kinds";
 import {
 	parseCurrencySymbol,
 	parseDefaultLife,

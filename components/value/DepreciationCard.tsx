@@ -12,16 +12,24 @@ import { DepreciationSchedule } from "@/components/value/DepreciationSchedule";
 import { ValueChart } from "@/components/value/ValueChart";
 import { colors } from "@/constants/theme";
 import { type Day, formatDay, formatMonth } from "@/domain/days";
+import type { Device } from "@/domain/device/device";
+import { type FieldKey, missingPurchaseFields } from "@/domain/device/fields";
 import {
 	type Depreciation,
 	depreciationOn,
 	floorMonthOf,
 	isAtFloor,
-} from "@/domain/depreciation";
-import type { Device } from "@/domain/device";
-import { lacksDiscardDate, type WriteOff, writeOffOf } from "@/domain/disposal";
-import { type FieldKey, missingPurchaseFields } from "@/domain/fields";
-import { type Currency, currencyAmong, formatAmount } from "@/domain/money";
+} from "@/domain/value/depreciation";
+import {
+	lacksDiscardDate,
+	type WriteOff,
+	writeOffOf,
+} from "@/domain/value/disposal";
+import {
+	type Currency,
+	currencyAmong,
+	formatAmount,
+} from "@/domain/value/money";
 import { countOf } from "@/utils/text";
 
 type DepreciationCardProps = {

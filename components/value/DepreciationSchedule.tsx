@@ -2,10 +2,10 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { colors, space } from "@/constants/theme";
 import { type Day, formatDay } from "@/domain/days";
-import type { Terms } from "@/domain/depreciation";
-import { formatYearShort } from "@/domain/financialYear";
-import { moneyAmong } from "@/domain/money";
-import { type ScheduleYear, scheduleOf } from "@/domain/yearEnd";
+import type { Terms } from "@/domain/value/depreciation";
+import { formatYearShort } from "@/domain/value/financialYear";
+import { moneyAmong } from "@/domain/value/money";
+import { type ScheduleYear, scheduleOf } from "@/domain/value/yearEnd";
 import { useSettings } from "@/hooks/useLedger";
 
 type DepreciationScheduleProps = { terms: Terms; disposalDay?: Day };

@@ -5,8 +5,8 @@ import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { KIND_LOOKS } from "@/constants/looks";
 import { colors, space } from "@/constants/theme";
-import { KINDS, type Kind, perKind } from "@/domain/kinds";
-import { type Currency, moneyAmong } from "@/domain/money";
+import { KINDS, type Kind, perKind } from "@/domain/device/kinds";
+import { type Currency, moneyAmong } from "@/domain/value/money";
 import { dotted, groupDigits } from "@/utils/text";
 
 type KindsCardProps<Key extends string> = {

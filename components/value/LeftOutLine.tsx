@@ -1,7 +1,7 @@
 import { useOpenList } from "@/components/value/useOpenList";
 import { ValueLine } from "@/components/value/ValueLine";
 import { colors } from "@/constants/theme";
-import type { ValuedList } from "@/domain/valuedLists";
+import type { ValuedList } from "@/domain/value/valuedLists";
 import { countOf } from "@/utils/text";
 
 type LeftOutLineProps = { line: ValuedList; count: number };

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { MonthStepper } from "@/components/ui/MonthStepper";
 import { Segments } from "@/components/ui/Segments";
 import type { Day } from "@/domain/days";
-import { formatYear } from "@/domain/financialYear";
+import { formatYear } from "@/domain/value/financialYear";
 import { useSettings } from "@/hooks/useLedger";
 import { monthEndIn, useValuePeriod, yearEndIn } from "@/stores/valuePeriod";
 

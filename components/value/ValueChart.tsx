@@ -8,8 +8,8 @@ import {
 	type Depreciation,
 	finalMonthOf,
 	valueAtEndOf,
-} from "@/domain/depreciation";
-import { type Currency, formatAmount } from "@/domain/money";
+} from "@/domain/value/depreciation";
+import { type Currency, formatAmount } from "@/domain/value/money";
 
 type ValueChartProps = { depreciation: Depreciation; currency: Currency };
 

@@ -3,7 +3,7 @@ import { changeSelection } from "@/actions/changeSelection";
 import { DayPicker } from "@/components/ui/DayPicker";
 import { ledger } from "@/config/ledger";
 import { formatDay, localDay } from "@/domain/days";
-import { type Device, isActive } from "@/domain/device";
+import { type Device, isActive } from "@/domain/device/device";
 import { devicesWithIds } from "@/services/ledger/batch";
 import { datingDiscard } from "@/services/ledger/valueBatches";
 import { countOf } from "@/utils/text";

@@ -1,8 +1,12 @@
 import { formatDay, formatMonth } from "@/domain/days";
-import { lastMonthOfLifeOf } from "@/domain/depreciation";
-import type { Device } from "@/domain/device";
-import { describeMissing, lacksOnlyLife, writeOffOf } from "@/domain/disposal";
-import type { ValuedList } from "@/domain/valuedLists";
+import type { Device } from "@/domain/device/device";
+import { lastMonthOfLifeOf } from "@/domain/value/depreciation";
+import {
+	describeMissing,
+	lacksOnlyLife,
+	writeOffOf,
+} from "@/domain/value/disposal";
+import type { ValuedList } from "@/domain/value/valuedLists";
 
 type ListLook = {
 	title: string;

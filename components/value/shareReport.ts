@@ -1,10 +1,10 @@
 import { shareSheet } from "@/actions/shareWorkbook";
 import { ledger } from "@/config/ledger";
 import { type Day, localDay } from "@/domain/days";
-import type { Device } from "@/domain/device";
-import { yearEndingWith } from "@/domain/financialYear";
-import type { Currency } from "@/domain/money";
-import { valuationDate } from "@/domain/valuation";
+import type { Device } from "@/domain/device/device";
+import { yearEndingWith } from "@/domain/value/financialYear";
+import type { Currency } from "@/domain/value/money";
+import { valuationDate } from "@/domain/value/valuation";
 import { bookValueReport } from "@/services/reports/bookValueReport";
 import { budgetReport } from "@/services/reports/budgetReport";
 import type { FinanceReport } from "@/services/reports/financeReport";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ScreenProps } from "@/constants/routes";
-import type { ValuedList } from "@/domain/valuedLists";
+import type { ValuedList } from "@/domain/value/valuedLists";
 
 /** Gives a line its `onPress`, or none where it has no devices. */
 export function useOpenList() {

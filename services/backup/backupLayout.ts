@@ -1,4 +1,4 @@
-import { type Photo, photoPath } from "@/domain/photo";
+import { type Photo, photoPath } from "@/domain/device/photo";
 import { BACKED_UP_TABLES, specOf } from "@/services/storage/tables";
 import type { ZipFault } from "@/services/zip/zipFault";
 import { Refusal } from "@/utils/failure";

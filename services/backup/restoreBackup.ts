@@ -1,6 +1,6 @@
 import chunk from "lodash/chunk";
 import difference from "lodash/difference";
-import { type Photo, photoPath } from "@/domain/photo";
+import { type Photo, photoPath } from "@/domain/device/photo";
 import type { Settings } from "@/domain/settings";
 import {
 	type Archive,

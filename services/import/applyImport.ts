@@ -1,15 +1,15 @@
 import chunk from "lodash/chunk";
 import isMatch from "lodash/isMatch";
 import sortBy from "lodash/sortBy";
-import type { Device, DeviceInput } from "@/domain/device";
-import type { Currency } from "@/domain/money";
-import { counterAfter, nextQrId, qrKey } from "@/domain/qrId";
+import type { Device, DeviceInput } from "@/domain/device/device";
+import { counterAfter, nextQrId, qrKey } from "@/domain/device/qrId";
+import type { Currency } from "@/domain/value/money";
 import { IMPORT_UNDO } from "@/services/import/importUndo";
 import type {
 	Addition,
 	ImportPlan,
 	Update,
-} from "@/services/import/planImport";
+} from "@/services/import/rows/planImport";
 import { addDevice, editDevice } from "@/services/ledger/devices";
 import type { Ledger } from "@/services/ledger/ledger";
 import {

@@ -1,6 +1,6 @@
-import type { FieldKey } from "@/domain/fields";
-import type { Kind } from "@/domain/kinds";
-import type { Status } from "@/domain/statuses";
+import type { FieldKey } from "@/domain/device/fields";
+import type { Kind } from "@/domain/device/kinds";
+import type { Status } from "@/domain/device/statuses";
 
 /** The column that feeds each field. One column may feed several. */
 export type Mapping = Partial<Record<FieldKey, number>>;

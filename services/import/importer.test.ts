@@ -1,6 +1,6 @@
 import pick from "lodash/pick";
-import { depreciationOn } from "@/domain/depreciation";
-import { FIELD_KEYS } from "@/domain/fields";
+import { FIELD_KEYS } from "@/domain/device/fields";
+import { depreciationOn } from "@/domain/value/depreciation";
 import { checkRows, openImport } from "@/services/import/importer";
 import { undoImport } from "@/services/import/importUndo";
 import { memoryLedger } from "@/tests/support/ledgers";

@@ -1,8 +1,11 @@
 import { type Choices, choicesFor } from "@/services/import/choices";
-import { type HeadedSheet, headedSheetOf } from "@/services/import/headedSheet";
-import { matchColumns } from "@/services/import/matchColumns";
-import { type LoadedFile, readSheet } from "@/services/import/readSheet";
-import { type Survey, surveySheet } from "@/services/import/survey";
+import { matchColumns } from "@/services/import/columns/matchColumns";
+import { type Survey, surveySheet } from "@/services/import/columns/survey";
+import {
+	type HeadedSheet,
+	headedSheetOf,
+} from "@/services/import/sheet/headedSheet";
+import { type LoadedFile, readSheet } from "@/services/import/sheet/readSheet";
 import type { Ledger } from "@/services/ledger/ledger";
 import { unreadable } from "@/services/xlsx/limits";
 import { fillMerges } from "@/services/xlsx/mergedCells";
@@ -11,8 +14,8 @@ import { type OnProgress, restIfDue } from "@/utils/progress";
 
 // The app loads this file on demand, and reaches the other steps through it.
 export { applyImport } from "@/services/import/applyImport";
-export { checkRows } from "@/services/import/checkRows";
-export { loadFile } from "@/services/import/readSheet";
+export { checkRows } from "@/services/import/rows/checkRows";
+export { loadFile } from "@/services/import/sheet/readSheet";
 export { surveySheet };
 
 /** A file on its way in: its cells, the user's choices so far, and what those leave open. */

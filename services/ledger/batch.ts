@@ -1,4 +1,4 @@
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 import { editDevice } from "@/services/ledger/devices";
 import type { Ledger } from "@/services/ledger/ledger";
 

@@ -1,9 +1,9 @@
 import fc from "fast-check";
-import { BLANK_INPUT } from "@/domain/device";
-import { parseDraft } from "@/domain/draft";
-import { FIELD_KEYS } from "@/domain/fields";
+import { BLANK_INPUT } from "@/domain/device/device";
+import { parseDraft } from "@/domain/device/draft";
+import { FIELD_KEYS } from "@/domain/device/fields";
+import { STATUSES } from "@/domain/device/statuses";
 import { parseQrPrefix } from "@/domain/settings";
-import { STATUSES } from "@/domain/statuses";
 import { checkLedger } from "@/services/ledger/checkLedger";
 import {
 	byHand,

@@ -1,10 +1,10 @@
 import attempt from "lodash/attempt";
 import { z } from "zod";
-import { isActive, MAX_DEVICES } from "@/domain/device";
-import { deviceIdOfEntry } from "@/domain/history";
-import { spellingKey } from "@/domain/qrId";
-import type { Check } from "@/domain/round";
-import { createLastSeenTally } from "@/domain/tallyLastSeen";
+import { isActive, MAX_DEVICES } from "@/domain/device/device";
+import { deviceIdOfEntry } from "@/domain/device/history";
+import { spellingKey } from "@/domain/device/qrId";
+import type { Check } from "@/domain/round/round";
+import { createLastSeenTally } from "@/domain/round/tallyLastSeen";
 import {
 	BACKED_UP_TABLES,
 	idOf,

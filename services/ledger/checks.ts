@@ -1,15 +1,19 @@
-import { type Device, type DeviceInput, isActive } from "@/domain/device";
-import { qrKey } from "@/domain/qrId";
-import { isSamePlace } from "@/domain/rooms";
-import type { ResultRow, Sighting } from "@/domain/round";
+import {
+	type Device,
+	type DeviceInput,
+	isActive,
+} from "@/domain/device/device";
+import { qrKey } from "@/domain/device/qrId";
+import { isSamePlace } from "@/domain/round/rooms";
+import type { ResultRow, Sighting } from "@/domain/round/round";
 import {
 	DEFAULT_REASON,
 	ID_TYPED,
 	isCheckedRow,
 	isFoundElsewhere,
 	MATCHED_BY,
-} from "@/domain/roundResults";
-import type { Scan, ScanSource } from "@/domain/scan";
+} from "@/domain/round/roundResults";
+import type { Scan, ScanSource } from "@/domain/scan/scan";
 import {
 	addDevice,
 	editDevice,

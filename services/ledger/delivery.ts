@@ -1,6 +1,6 @@
-import { type Arrival, hasSerial } from "@/domain/delivery";
-import type { Device } from "@/domain/device";
-import { parseField } from "@/domain/draft";
+import { type Arrival, hasSerial } from "@/domain/device/delivery";
+import type { Device } from "@/domain/device/device";
+import { parseField } from "@/domain/device/draft";
 import { addDevice } from "@/services/ledger/devices";
 import type { Ledger } from "@/services/ledger/ledger";
 import { Refusal } from "@/utils/failure";

@@ -1,4 +1,4 @@
-import { BLANK_INPUT } from "@/domain/device";
+import { BLANK_INPUT } from "@/domain/device/device";
 import { reviewDraft } from "@/services/ledger/deviceDraft";
 import { add, memoryLedger } from "@/tests/support/ledgers";
 

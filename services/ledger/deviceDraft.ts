@@ -4,10 +4,15 @@ import {
 	type Device,
 	type DeviceInput,
 	isDiscardedBeforePurchase,
-} from "@/domain/device";
-import { type Draft, parseDraft } from "@/domain/draft";
-import { FIELD_KEYS, FIELDS, hasField, labelInSentence } from "@/domain/fields";
-import { counterAfter, nextQrId, qrKey } from "@/domain/qrId";
+} from "@/domain/device/device";
+import { type Draft, parseDraft } from "@/domain/device/draft";
+import {
+	FIELD_KEYS,
+	FIELDS,
+	hasField,
+	labelInSentence,
+} from "@/domain/device/fields";
+import { counterAfter, nextQrId, qrKey } from "@/domain/device/qrId";
 import { qrIdConflict } from "@/services/ledger/devices";
 import { otherHolder } from "@/services/ledger/knownValues";
 import type { Ledger } from "@/services/ledger/ledger";

@@ -1,7 +1,7 @@
-import { type Device, isActive } from "@/domain/device";
-import { normaliseMac } from "@/domain/network";
-import { qrKey, spellingKey } from "@/domain/qrId";
-import type { CodeIndex } from "@/domain/scan";
+import { type Device, isActive } from "@/domain/device/device";
+import { normaliseMac } from "@/domain/device/network";
+import { qrKey, spellingKey } from "@/domain/device/qrId";
+import type { CodeIndex } from "@/domain/scan/scan";
 import type { LedgerStore } from "@/services/storage/store";
 
 export type DeviceIndex = CodeIndex & {

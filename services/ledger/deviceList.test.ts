@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { KINDS } from "@/domain/kinds";
-import { SORT_KEYS } from "@/domain/sort";
+import { KINDS } from "@/domain/device/kinds";
+import { SORT_KEYS } from "@/domain/list/sort";
 import { deleteDevice, editDevice } from "@/services/ledger/devices";
 import { updateSettings } from "@/services/ledger/settings";
 import {

@@ -1,5 +1,5 @@
-import type { Device } from "@/domain/device";
-import { type Kind, perKind } from "@/domain/kinds";
+import type { Device } from "@/domain/device/device";
+import { type Kind, perKind } from "@/domain/device/kinds";
 import {
 	macDigitsOf,
 	matching,
@@ -8,8 +8,8 @@ import {
 	searchTextOf,
 	type Term,
 	wordsOf,
-} from "@/domain/search";
-import type { SortKey } from "@/domain/sort";
+} from "@/domain/list/search";
+import type { SortKey } from "@/domain/list/sort";
 import {
 	isInOrder,
 	type Listed,

@@ -1,7 +1,7 @@
 import orderBy from "lodash/orderBy";
-import type { Device } from "@/domain/device";
-import type { Searchable } from "@/domain/search";
-import { SORT_ORDERS, type SortKey, tieKeyOf } from "@/domain/sort";
+import type { Device } from "@/domain/device/device";
+import type { Searchable } from "@/domain/list/search";
+import { SORT_ORDERS, type SortKey, tieKeyOf } from "@/domain/list/sort";
 
 /** A device's place in the list. It outlives edits, and keeps the keys that were built for it. */
 export type Listed = Searchable & {

@@ -1,4 +1,4 @@
-import { interpretScan } from "@/domain/scan";
+import { interpretScan } from "@/domain/scan/scan";
 import { deleteDevice, editDevice } from "@/services/ledger/devices";
 import { otherHolder, suggestValues } from "@/services/ledger/knownValues";
 import { updateSettings } from "@/services/ledger/settings";

@@ -7,9 +7,9 @@ import {
 	isActive,
 	LEDGER_IS_FULL,
 	MAX_DEVICES,
-} from "@/domain/device";
-import { changesBetween, entryIdOf, type Way } from "@/domain/history";
-import { counterAfter, nextQrId } from "@/domain/qrId";
+} from "@/domain/device/device";
+import { changesBetween, entryIdOf, type Way } from "@/domain/device/history";
+import { counterAfter, nextQrId } from "@/domain/device/qrId";
 import { historyOf } from "@/services/ledger/history";
 import type { Ledger } from "@/services/ledger/ledger";
 import { followDeviceInRound } from "@/services/ledger/roundUpkeep";

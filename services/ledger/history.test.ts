@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import pick from "lodash/pick";
-import { FIELD_KEYS } from "@/domain/fields";
-import { formerUserIn, showChanges } from "@/domain/historyText";
-import { STATUSES } from "@/domain/statuses";
+import { FIELD_KEYS } from "@/domain/device/fields";
+import { formerUserIn, showChanges } from "@/domain/device/historyText";
+import { STATUSES } from "@/domain/device/statuses";
 import { undoImport } from "@/services/import/importUndo";
 import { changeDevices, editing } from "@/services/ledger/batch";
 import { deleteDevice, editDevice } from "@/services/ledger/devices";

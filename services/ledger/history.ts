@@ -3,7 +3,7 @@ import {
 	entryPrefixOf,
 	type HistoryEntry,
 	revisionOfEntry,
-} from "@/domain/history";
+} from "@/domain/device/history";
 import type { Ledger } from "@/services/ledger/ledger";
 import { partOf } from "@/services/storage/tables";
 

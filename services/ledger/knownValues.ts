@@ -1,6 +1,6 @@
 import sortBy from "lodash/sortBy";
-import type { Device } from "@/domain/device";
-import type { FieldKey } from "@/domain/fields";
+import type { Device } from "@/domain/device/device";
+import type { FieldKey } from "@/domain/device/fields";
 import type { Ledger } from "@/services/ledger/ledger";
 import { searchKey } from "@/utils/searchKey";
 

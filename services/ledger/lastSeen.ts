@@ -1,7 +1,7 @@
 import isEqual from "lodash/isEqual";
 import type { Moment } from "@/domain/days";
-import { type LastSeen, lastSeenAfter } from "@/domain/lastSeen";
-import type { ResultRow, Round } from "@/domain/round";
+import { type LastSeen, lastSeenAfter } from "@/domain/round/lastSeen";
+import type { ResultRow, Round } from "@/domain/round/round";
 import type { Ledger } from "@/services/ledger/ledger";
 import { noteOn } from "@/services/ledger/roundMembership";
 import { derivedTables } from "@/services/storage/upgrades";

@@ -1,9 +1,13 @@
 import fc from "fast-check";
-import { KINDS } from "@/domain/kinds";
-import { describeFilter } from "@/domain/listFilter";
-import { captionOf, hiddenMatchOf, lookalikesAmong } from "@/domain/rowText";
-import { SORT_KEYS } from "@/domain/sort";
-import { STATUSES } from "@/domain/statuses";
+import { KINDS } from "@/domain/device/kinds";
+import { STATUSES } from "@/domain/device/statuses";
+import { describeFilter } from "@/domain/list/listFilter";
+import {
+	captionOf,
+	hiddenMatchOf,
+	lookalikesAmong,
+} from "@/domain/list/rowText";
+import { SORT_KEYS } from "@/domain/list/sort";
 import { changeDevices, editing } from "@/services/ledger/batch";
 import { byScan, checkDevice } from "@/services/ledger/checks";
 import { deleteDevice, editDevice } from "@/services/ledger/devices";

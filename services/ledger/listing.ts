@@ -1,10 +1,14 @@
 import memoize from "lodash/memoize";
 import sortBy from "lodash/sortBy";
-import type { Device } from "@/domain/device";
-import { type Kind, perKind } from "@/domain/kinds";
-import { type Facet, facetsIn, type ListFilter } from "@/domain/listFilter";
-import { textSortKey } from "@/domain/sort";
-import type { Status } from "@/domain/statuses";
+import type { Device } from "@/domain/device/device";
+import { type Kind, perKind } from "@/domain/device/kinds";
+import type { Status } from "@/domain/device/statuses";
+import {
+	type Facet,
+	facetsIn,
+	type ListFilter,
+} from "@/domain/list/listFilter";
+import { textSortKey } from "@/domain/list/sort";
 import type { ListRow } from "@/services/ledger/deviceList";
 import { roundThatMissed } from "@/services/ledger/lastSeen";
 import type { Ledger } from "@/services/ledger/ledger";

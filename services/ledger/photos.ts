@@ -1,4 +1,4 @@
-import { type Photo, photoPath } from "@/domain/photo";
+import { type Photo, photoPath } from "@/domain/device/photo";
 import { requireDevice } from "@/services/ledger/devices";
 import type { Ledger } from "@/services/ledger/ledger";
 import {

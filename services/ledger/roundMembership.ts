@@ -1,7 +1,7 @@
-import { type Device, isActive } from "@/domain/device";
-import { type Room, roomsOf } from "@/domain/rooms";
-import type { Outcome, Round } from "@/domain/round";
-import { fitsScope } from "@/domain/roundScope";
+import { type Device, isActive } from "@/domain/device/device";
+import { type Room, roomsOf } from "@/domain/round/rooms";
+import type { Outcome, Round } from "@/domain/round/round";
+import { fitsScope } from "@/domain/round/roundScope";
 import type { Ledger } from "@/services/ledger/ledger";
 import { Refusal } from "@/utils/failure";
 

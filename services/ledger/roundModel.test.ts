@@ -2,11 +2,11 @@ import fc from "fast-check";
 import attempt from "lodash/attempt";
 import cloneDeep from "lodash/cloneDeep";
 import sumBy from "lodash/sumBy";
-import { isActive } from "@/domain/device";
-import { qrKey } from "@/domain/qrId";
-import { chosenScope } from "@/domain/roundScope";
-import { summariseRound } from "@/domain/roundSummary";
-import { interpretScan } from "@/domain/scan";
+import { isActive } from "@/domain/device/device";
+import { qrKey } from "@/domain/device/qrId";
+import { chosenScope } from "@/domain/round/roundScope";
+import { summariseRound } from "@/domain/round/roundSummary";
+import { interpretScan } from "@/domain/scan/scan";
 import { checkLedger } from "@/services/ledger/checkLedger";
 import {
 	byHand,

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
-import { chosenScope, describeScope } from "@/domain/roundScope";
-import { summariseRound } from "@/domain/roundSummary";
-import { lookUpCode } from "@/domain/scan";
+import { chosenScope, describeScope } from "@/domain/round/roundScope";
+import { summariseRound } from "@/domain/round/roundSummary";
+import { lookUpCode } from "@/domain/scan/scan";
 import {
 	byHand,
 	checkDevice,

@@ -1,13 +1,13 @@
-import { type Device, isActive } from "@/domain/device";
-import { qrKey } from "@/domain/qrId";
-import type { Round, RoundNote } from "@/domain/round";
+import { type Device, isActive } from "@/domain/device/device";
+import { qrKey } from "@/domain/device/qrId";
+import type { Round, RoundNote } from "@/domain/round/round";
 import {
 	ID_TYPED,
 	MATCHED_BY,
 	missingRowOf,
 	removedRowOf,
-} from "@/domain/roundResults";
-import { fitsScope } from "@/domain/roundScope";
+} from "@/domain/round/roundResults";
+import { fitsScope } from "@/domain/round/roundScope";
 import type { Ledger } from "@/services/ledger/ledger";
 import {
 	isInRound,

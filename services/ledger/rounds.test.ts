@@ -1,6 +1,6 @@
-import { roomsOf } from "@/domain/rooms";
-import { isFoundElsewhere } from "@/domain/roundResults";
-import { interpretScan } from "@/domain/scan";
+import { roomsOf } from "@/domain/round/rooms";
+import { isFoundElsewhere } from "@/domain/round/roundResults";
+import { interpretScan } from "@/domain/scan/scan";
 import {
 	byHand,
 	byScan,

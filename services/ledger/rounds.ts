@@ -1,15 +1,19 @@
 import partition from "lodash/partition";
 import { formatDay, localDay } from "@/domain/days";
-import { type Device, isActive } from "@/domain/device";
-import { isSamePlace, type Room, roomsOf } from "@/domain/rooms";
-import type { Progress, ResultRow, Round } from "@/domain/round";
-import { checkedRowOf, missingRowOf, noteRowsOf } from "@/domain/roundResults";
+import { type Device, isActive } from "@/domain/device/device";
+import { isSamePlace, type Room, roomsOf } from "@/domain/round/rooms";
+import type { Progress, ResultRow, Round } from "@/domain/round/round";
+import {
+	checkedRowOf,
+	missingRowOf,
+	noteRowsOf,
+} from "@/domain/round/roundResults";
 import {
 	chosenScope,
 	finishedScope,
 	fitsScope,
 	type Scope,
-} from "@/domain/roundScope";
+} from "@/domain/round/roundScope";
 import {
 	lastSeenOf,
 	rebuildLastSeen,

@@ -1,9 +1,9 @@
 import { type Day, localDay } from "@/domain/days";
-import type { Device } from "@/domain/device";
-import { lastFinishedYearEnd } from "@/domain/financialYear";
-import { formatAmount, MAX_PRICE } from "@/domain/money";
+import type { Device } from "@/domain/device/device";
 import type { Settings } from "@/domain/settings";
-import { valuationDate, valuationOf } from "@/domain/valuation";
+import { lastFinishedYearEnd } from "@/domain/value/financialYear";
+import { formatAmount, MAX_PRICE } from "@/domain/value/money";
+import { valuationDate, valuationOf } from "@/domain/value/valuation";
 import type { Ledger } from "@/services/ledger/ledger";
 import { endUndos } from "@/services/ledger/undo";
 import { Refusal } from "@/utils/failure";

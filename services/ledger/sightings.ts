@@ -1,15 +1,15 @@
 import type { Moment } from "@/domain/days";
-import { type Device, isActive } from "@/domain/device";
-import { qrKey } from "@/domain/qrId";
-import { isSamePlace } from "@/domain/rooms";
+import { type Device, isActive } from "@/domain/device/device";
+import { qrKey } from "@/domain/device/qrId";
+import { isSamePlace } from "@/domain/round/rooms";
 import {
 	type Check,
 	type ResultRow,
 	type Round,
 	resultRowOf,
 	type Sighting,
-} from "@/domain/round";
-import { isFoundElsewhere } from "@/domain/roundResults";
+} from "@/domain/round/round";
+import { isFoundElsewhere } from "@/domain/round/roundResults";
 import type { Ledger } from "@/services/ledger/ledger";
 import { isInRound, noteId, noteOn } from "@/services/ledger/roundMembership";
 

@@ -1,6 +1,6 @@
 import uniq from "lodash/uniq";
-import type { Device } from "@/domain/device";
-import { nextQrId, qrKey } from "@/domain/qrId";
+import type { Device } from "@/domain/device/device";
+import { nextQrId, qrKey } from "@/domain/device/qrId";
 import type { Ledger } from "@/services/ledger/ledger";
 
 const SHOWN = 12;

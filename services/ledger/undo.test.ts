@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { STATUSES } from "@/domain/statuses";
+import { STATUSES } from "@/domain/device/statuses";
 import { checkLedger } from "@/services/ledger/checkLedger";
 import {
 	byHand,

@@ -1,4 +1,4 @@
-import { MAX_DEVICES } from "@/domain/device";
+import { MAX_DEVICES } from "@/domain/device/device";
 import {
 	deviceIn,
 	inverseOf,

@@ -1,6 +1,6 @@
 import { type Day, formatDay } from "@/domain/days";
-import { isActive, isDiscardedBeforePurchase } from "@/domain/device";
-import { lacksOnlyLife } from "@/domain/disposal";
+import { isActive, isDiscardedBeforePurchase } from "@/domain/device/device";
+import { lacksOnlyLife } from "@/domain/value/disposal";
 import { type BatchChange, editing } from "@/services/ledger/batch";
 import type { Ledger } from "@/services/ledger/ledger";
 import { Refusal } from "@/utils/failure";

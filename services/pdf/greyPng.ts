@@ -1,4 +1,4 @@
-import type { Box } from "@/domain/paper";
+import type { Box } from "@/domain/label/paper";
 import { joinBytes } from "@/utils/joinBytes";
 
 /** Text as a greyscale PNG, and where it goes. */

@@ -1,4 +1,4 @@
-import { type Box, MM_PER_INCH, type Size } from "@/domain/paper";
+import { type Box, MM_PER_INCH, type Size } from "@/domain/label/paper";
 import { readGreyPng } from "@/services/pdf/greyPng";
 import {
 	PDFContext,

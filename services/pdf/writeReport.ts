@@ -1,5 +1,5 @@
 import sumBy from "lodash/sumBy";
-import type { Size } from "@/domain/paper";
+import type { Size } from "@/domain/label/paper";
 import type { Pen } from "@/services/pdf/drawnTypeface";
 import { createPdf, numbers } from "@/services/pdf/pdfFile";
 import {

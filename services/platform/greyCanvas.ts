@@ -1,5 +1,5 @@
 import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
-import type { Size } from "@/domain/paper";
+import type { Size } from "@/domain/label/paper";
 import { readGrey, type SkiaApi } from "@/services/platform/skia";
 import { Refusal } from "@/utils/failure";
 import { restIfDue } from "@/utils/progress";

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
-import { PHOTO_FOLDER } from "@/domain/photo";
+import { PHOTO_FOLDER } from "@/domain/device/photo";
 import type { PhotoFiles } from "@/services/ledger/photoFiles";
 import { confirmSize } from "@/services/platform/confirmSize";
 

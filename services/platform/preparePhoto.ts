@@ -1,5 +1,5 @@
 import attempt from "lodash/attempt";
-import { storedScaleOf } from "@/domain/photo";
+import { storedScaleOf } from "@/domain/device/photo";
 import {
 	dropCachedImage,
 	readCachedImage,

@@ -1,6 +1,6 @@
 import { scanFromURLAsync } from "expo-camera";
 import { Platform } from "react-native";
-import { BARCODE_TYPES, type Decoded, symbologyOf } from "@/domain/scan";
+import { BARCODE_TYPES, type Decoded, symbologyOf } from "@/domain/scan/scan";
 import { withFullContrast } from "@/services/platform/contrast";
 import { prepareDecoder } from "@/services/platform/decoder";
 import {

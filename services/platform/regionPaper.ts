@@ -1,4 +1,4 @@
 import { getLocales } from "expo-localization";
-import { type Paper, paperIn } from "@/domain/paper";
+import { type Paper, paperIn } from "@/domain/label/paper";
 
 export const regionPaper = (): Paper => paperIn(getLocales()[0].regionCode);

@@ -1,13 +1,13 @@
 import { type Day, formatDay, formatMonth } from "@/domain/days";
-import type { Device } from "@/domain/device";
-import type { Currency } from "@/domain/money";
+import type { Device } from "@/domain/device/device";
+import type { Currency } from "@/domain/value/money";
 import {
 	type Figures,
 	figuresOf,
 	type Totals,
 	type ValuationDate,
 	valuationOf,
-} from "@/domain/valuation";
+} from "@/domain/value/valuation";
 import {
 	type AmountColumn,
 	amountCell,

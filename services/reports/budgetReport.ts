@@ -1,9 +1,9 @@
 import sortBy from "lodash/sortBy";
 import { type Day, formatMonth, lastDayOf } from "@/domain/days";
-import { lastMonthOfLifeOf } from "@/domain/depreciation";
-import type { Device } from "@/domain/device";
-import type { Currency } from "@/domain/money";
-import { type ValuationDate, valuationOf } from "@/domain/valuation";
+import type { Device } from "@/domain/device/device";
+import { lastMonthOfLifeOf } from "@/domain/value/depreciation";
+import type { Currency } from "@/domain/value/money";
+import { type ValuationDate, valuationOf } from "@/domain/value/valuation";
 import {
 	amountCell,
 	basisRows,

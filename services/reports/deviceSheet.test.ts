@@ -1,12 +1,12 @@
 import fc from "fast-check";
 import pick from "lodash/pick";
 import { readSheet } from "read-excel-file/node";
-import { parseField } from "@/domain/draft";
-import { FIELD_KEYS, type FieldKey } from "@/domain/fields";
-import { KINDS } from "@/domain/kinds";
-import { MAX_PRICE } from "@/domain/money";
-import { qrKey } from "@/domain/qrId";
-import { STATUSES } from "@/domain/statuses";
+import { parseField } from "@/domain/device/draft";
+import { FIELD_KEYS, type FieldKey } from "@/domain/device/fields";
+import { KINDS } from "@/domain/device/kinds";
+import { qrKey } from "@/domain/device/qrId";
+import { STATUSES } from "@/domain/device/statuses";
+import { MAX_PRICE } from "@/domain/value/money";
 import { addDevice } from "@/services/ledger/devices";
 import { deviceSheet } from "@/services/reports/deviceSheet";
 import { writeXlsx } from "@/services/xlsx/writeXlsx";

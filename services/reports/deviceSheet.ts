@@ -1,8 +1,8 @@
 import type { Day } from "@/domain/days";
-import { depreciationOn } from "@/domain/depreciation";
-import type { Device } from "@/domain/device";
-import { FIELD_KEYS, FIELDS, type FieldKey } from "@/domain/fields";
-import { STATUS_LABELS } from "@/domain/statuses";
+import type { Device } from "@/domain/device/device";
+import { FIELD_KEYS, FIELDS, type FieldKey } from "@/domain/device/fields";
+import { STATUS_LABELS } from "@/domain/device/statuses";
+import { depreciationOn } from "@/domain/value/depreciation";
 import { LAST_DAY_FROM_A_YEAR } from "@/services/xlsx/dateSerials";
 import type {
 	OutgoingCell,

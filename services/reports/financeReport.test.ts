@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import sumBy from "lodash/sumBy";
 import { monthOf } from "@/domain/days";
-import { yearEndingWith } from "@/domain/financialYear";
-import { valuationDate } from "@/domain/valuation";
+import { yearEndingWith } from "@/domain/value/financialYear";
+import { valuationDate } from "@/domain/value/valuation";
 import { bookValueReport } from "@/services/reports/bookValueReport";
 import { budgetReport } from "@/services/reports/budgetReport";
 import { yearEndReport } from "@/services/reports/yearEndReport";

@@ -1,11 +1,11 @@
 import countBy from "lodash/countBy";
 import { type Day, formatMonth, type Month } from "@/domain/days";
-import { type Terms, termsOf } from "@/domain/depreciation";
-import type { Device } from "@/domain/device";
-import { describeMissing } from "@/domain/disposal";
-import { isStillToClose } from "@/domain/financialYear";
-import { KINDS, type Kind } from "@/domain/kinds";
-import type { Currency } from "@/domain/money";
+import type { Device } from "@/domain/device/device";
+import { KINDS, type Kind } from "@/domain/device/kinds";
+import { type Terms, termsOf } from "@/domain/value/depreciation";
+import { describeMissing } from "@/domain/value/disposal";
+import { isStillToClose } from "@/domain/value/financialYear";
+import type { Currency } from "@/domain/value/money";
 import type {
 	OutgoingCell,
 	OutgoingSheet,

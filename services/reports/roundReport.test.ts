@@ -1,8 +1,8 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
 import "@/tests/support/phoneSkia";
 import { PDFDocument } from "@cantoo/pdf-lib";
-import { A4, LETTER, paperIn } from "@/domain/paper";
-import { summariseRound } from "@/domain/roundSummary";
+import { A4, LETTER, paperIn } from "@/domain/label/paper";
+import { summariseRound } from "@/domain/round/roundSummary";
 import { byScan, checkDevice } from "@/services/ledger/checks";
 import { finishRound, resultRows, startRound } from "@/services/ledger/rounds";
 import { writeReport } from "@/services/pdf/writeReport";

@@ -1,13 +1,13 @@
 import partition from "lodash/partition";
 import sumBy from "lodash/sumBy";
 import { formatMoment, type Moment } from "@/domain/days";
-import type { ResultRow, Round } from "@/domain/round";
-import { isFoundElsewhere } from "@/domain/roundResults";
+import type { ResultRow, Round } from "@/domain/round/round";
+import { isFoundElsewhere } from "@/domain/round/roundResults";
 import type {
 	LocationCount,
 	RoundSummary,
 	Section,
-} from "@/domain/roundSummary";
+} from "@/domain/round/roundSummary";
 import type { Column, Report, Table } from "@/services/pdf/report";
 import { countOf, dotted, groupDigits } from "@/utils/text";
 

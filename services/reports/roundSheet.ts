@@ -1,5 +1,5 @@
-import type { Outcome, ResultRow, Round } from "@/domain/round";
-import { type RoundSummary, summariseRound } from "@/domain/roundSummary";
+import type { Outcome, ResultRow, Round } from "@/domain/round/round";
+import { type RoundSummary, summariseRound } from "@/domain/round/roundSummary";
 import type { OutgoingSheet } from "@/services/xlsx/outgoingSheet";
 
 const METHODS: Partial<Record<Outcome, string>> = {

@@ -1,18 +1,18 @@
 import type { Day } from "@/domain/days";
-import type { Device } from "@/domain/device";
-import { disposalDayOf } from "@/domain/disposal";
+import type { Device } from "@/domain/device/device";
+import { disposalDayOf } from "@/domain/value/disposal";
 import {
 	type FinancialYear,
 	formatYear,
 	isStillToClose,
-} from "@/domain/financialYear";
-import type { Currency } from "@/domain/money";
+} from "@/domain/value/financialYear";
+import type { Currency } from "@/domain/value/money";
 import {
 	type Movements,
 	movementsOf,
 	type YearTotals,
 	yearEndFigures,
-} from "@/domain/yearEnd";
+} from "@/domain/value/yearEnd";
 import {
 	type AmountColumn,
 	amountCells,

@@ -1,5 +1,5 @@
-import type { Device } from "@/domain/device";
-import type { SortKey } from "@/domain/sort";
+import type { Device } from "@/domain/device/device";
+import type { SortKey } from "@/domain/list/sort";
 import { encodeRows, packRows } from "@/services/storage/format";
 import type { RowMap, RowMaps } from "@/services/storage/memoryStore";
 import type { PartedRows } from "@/services/storage/partedRows";

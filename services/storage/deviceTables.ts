@@ -1,14 +1,14 @@
 import mapValues from "lodash/mapValues";
 import { z } from "zod";
 import { isDay } from "@/domain/days";
-import type { Device } from "@/domain/device";
-import { FIELD_KEYS, FIELDS, type Field } from "@/domain/fields";
-import { type HistoryEntry, WAYS } from "@/domain/history";
-import { KINDS } from "@/domain/kinds";
-import { MAX_PRICE } from "@/domain/money";
-import { normaliseIp } from "@/domain/network";
-import type { Photo } from "@/domain/photo";
-import { STATUSES } from "@/domain/statuses";
+import type { Device } from "@/domain/device/device";
+import { FIELD_KEYS, FIELDS, type Field } from "@/domain/device/fields";
+import { type HistoryEntry, WAYS } from "@/domain/device/history";
+import { KINDS } from "@/domain/device/kinds";
+import { normaliseIp } from "@/domain/device/network";
+import type { Photo } from "@/domain/device/photo";
+import { STATUSES } from "@/domain/device/statuses";
+import { MAX_PRICE } from "@/domain/value/money";
 import {
 	asColumns,
 	blank,

@@ -1,4 +1,4 @@
-import type { SortKey } from "@/domain/sort";
+import type { SortKey } from "@/domain/list/sort";
 import { isIntact, seal, unseal } from "@/services/storage/seal";
 import { WHOLE_TABLES } from "@/services/storage/tables";
 import { ADDED_IN, FORMAT_VERSION } from "@/services/storage/upgrades";

@@ -1,7 +1,7 @@
 import attempt from "lodash/attempt";
 import difference from "lodash/difference";
 import pick from "lodash/pick";
-import type { SortKey } from "@/domain/sort";
+import type { SortKey } from "@/domain/list/sort";
 import type { PartTexts } from "@/services/storage/compaction";
 import { DamagedData } from "@/services/storage/copies";
 import {

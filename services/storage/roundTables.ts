@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { KINDS } from "@/domain/kinds";
-import type { LastSeen } from "@/domain/lastSeen";
+import { KINDS } from "@/domain/device/kinds";
+import type { LastSeen } from "@/domain/round/lastSeen";
 import {
 	type Check,
 	OUTCOMES,
@@ -8,7 +8,7 @@ import {
 	type Round,
 	type RoundNote,
 	type RoundResult,
-} from "@/domain/round";
+} from "@/domain/round/round";
 import {
 	asColumns,
 	blank,

@@ -1,6 +1,6 @@
 import { z } from "zod";
+import { SORT_KEYS } from "@/domain/list/sort";
 import { DECIMAL_CHOICES, SETTINGS_ID, type Settings } from "@/domain/settings";
-import { SORT_KEYS } from "@/domain/sort";
 import {
 	blank,
 	count,

@@ -1,6 +1,6 @@
 import sumBy from "lodash/sumBy";
-import type { Device } from "@/domain/device";
-import { FIELD_KEYS, FIELDS } from "@/domain/fields";
+import type { Device } from "@/domain/device/device";
+import { FIELD_KEYS, FIELDS } from "@/domain/device/fields";
 import { packRows } from "@/services/storage/format";
 import { textOf } from "@/services/storage/seal";
 import type { Change } from "@/services/storage/store";

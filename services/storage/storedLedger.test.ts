@@ -1,4 +1,4 @@
-import { SORT_ORDERS } from "@/domain/sort";
+import { SORT_ORDERS } from "@/domain/list/sort";
 import { deleteDevice } from "@/services/ledger/devices";
 import { updateSettings } from "@/services/ledger/settings";
 import { deleteAllData } from "@/services/ledger/wholeLedger";

@@ -1,5 +1,5 @@
 import attempt from "lodash/attempt";
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 import type { Settings } from "@/domain/settings";
 import {
 	type DeviceOrder,
@@ -21,7 +21,7 @@ import {
 	createPartedRows,
 	type PartedRows,
 } from "@/services/storage/partedRows";
-import { createPieceReader } from "@/services/storage/pieceReader";
+import { createPieceReader } from "@/services/storage/partReader";
 import { highestCounterIn, rawDataOf } from "@/services/storage/rawData";
 import {
 	MAX_DEVICE_CHARACTERS,

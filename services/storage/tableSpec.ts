@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { MAX_LIFE_YEARS } from "@/domain/draft";
-import { KINDS } from "@/domain/kinds";
+import { MAX_LIFE_YEARS } from "@/domain/device/draft";
+import { KINDS } from "@/domain/device/kinds";
 
 /** How a row is stored, where that is not the row itself. */
 export type Packing<Row> = {

@@ -1,7 +1,7 @@
 import { localDay } from "@/domain/days";
-import type { ResultRow } from "@/domain/round";
+import type { ResultRow } from "@/domain/round/round";
+import { createLastSeenTally } from "@/domain/round/tallyLastSeen";
 import { DECEMBER } from "@/domain/settings";
-import { createLastSeenTally } from "@/domain/tallyLastSeen";
 import type { Table, Tables } from "@/services/storage/tables";
 
 type OlderRow = Record<string, unknown>;

@@ -1,4 +1,4 @@
-import { MAX_DEVICES } from "@/domain/device";
+import { MAX_DEVICES } from "@/domain/device/device";
 import type { SheetRow } from "@/services/xlsx/workbook";
 import { Refusal } from "@/utils/failure";
 import { groupDigits } from "@/utils/text";

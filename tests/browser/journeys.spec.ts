@@ -1,8 +1,8 @@
 import { execFileSync } from "node:child_process";
 import sumBy from "lodash/sumBy";
-import { depreciationOn } from "@/domain/depreciation";
-import { isActive } from "@/domain/device";
-import { formatAmount } from "@/domain/money";
+import { isActive } from "@/domain/device/device";
+import { depreciationOn } from "@/domain/value/depreciation";
+import { formatAmount } from "@/domain/value/money";
 import { storeLastSeen } from "@/services/ledger/lastSeen";
 import { browserApp } from "@/tests/support/browserApp";
 import { expect, test, watchForFaults } from "@/tests/support/browserTest";

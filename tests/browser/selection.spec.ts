@@ -1,5 +1,5 @@
 import type { Locator } from "@playwright/test";
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 import type { BrowserApp } from "@/tests/support/browserApp";
 import { expect, test } from "@/tests/support/browserTest";
 import { contentsOf } from "@/tests/support/ledgers";

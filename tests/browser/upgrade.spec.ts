@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import mapValues from "lodash/mapValues";
-import { resultRowOf } from "@/domain/round";
+import { resultRowOf } from "@/domain/round/round";
 import { packRows } from "@/services/storage/format";
 import { FORMAT_VERSION } from "@/services/storage/upgrades";
 import { expect, test } from "@/tests/support/browserTest";

@@ -1,16 +1,16 @@
 // The app's logic from end to end. Each line that it prints must be the same on Hermes as on Node.
 import { buf as crc32 } from "crc-32";
 import { monthOf } from "@/domain/days";
-import { parseDraft } from "@/domain/draft";
-import { STOCKS } from "@/domain/labelStock";
-import { interpretScan } from "@/domain/scan";
-import { SORT_KEYS } from "@/domain/sort";
-import { valuationDate, valuationOf } from "@/domain/valuation";
+import { parseDraft } from "@/domain/device/draft";
+import { STOCKS } from "@/domain/label/labelStock";
+import { SORT_KEYS } from "@/domain/list/sort";
+import { interpretScan } from "@/domain/scan/scan";
+import { valuationDate, valuationOf } from "@/domain/value/valuation";
 import { checkBackup, restoreBackup } from "@/services/backup/restoreBackup";
 import { writeBackup } from "@/services/backup/writeBackup";
 import { applyImport, checkRows, openImport } from "@/services/import/importer";
-import { planImport } from "@/services/import/planImport";
-import { writeSheets } from "@/services/labels/sheet";
+import { planImport } from "@/services/import/rows/planImport";
+import { writeSheets } from "@/services/labels/labelPages";
 import { byScan, recordScan } from "@/services/ledger/checks";
 import { editDevice } from "@/services/ledger/devices";
 import { finishRound, resultRows, startRound } from "@/services/ledger/rounds";

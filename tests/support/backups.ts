@@ -1,4 +1,4 @@
-import { resultRowOf } from "@/domain/round";
+import { resultRowOf } from "@/domain/round/round";
 import { checkBackup, restoreBackup } from "@/services/backup/restoreBackup";
 import { writeBackup } from "@/services/backup/writeBackup";
 import { deleteDevice, editDevice } from "@/services/ledger/devices";

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import escapeRegExp from "lodash/escapeRegExp";
 import { toDataURL } from "qrcode";
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 import type { Ledger } from "@/services/ledger/ledger";
 import { updateSettings } from "@/services/ledger/settings";
 import {

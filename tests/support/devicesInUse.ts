@@ -1,4 +1,4 @@
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 import { seededDevices } from "@/tests/support/seededDevices";
 
 /** A ledger with no Discarded device, so that labels and rounds take all of it. */

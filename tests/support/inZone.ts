@@ -1,10 +1,13 @@
 // Run as a process of its own, because jest cannot change the time zone. Reads cases, and prints what the app makes of them.
 import { readFileSync } from "node:fs";
 import { formatDay, localDay } from "@/domain/days";
-import { depreciationOn } from "@/domain/depreciation";
-import { draftOf, parseDraft } from "@/domain/draft";
-import { lastFinishedYearEnd, yearEndingWith } from "@/domain/financialYear";
-import { yearEndFigures } from "@/domain/yearEnd";
+import { draftOf, parseDraft } from "@/domain/device/draft";
+import { depreciationOn } from "@/domain/value/depreciation";
+import {
+	lastFinishedYearEnd,
+	yearEndingWith,
+} from "@/domain/value/financialYear";
+import { yearEndFigures } from "@/domain/value/yearEnd";
 import { editDevice } from "@/services/ledger/devices";
 import { add, DOLLARS, memoryLedger } from "@/tests/support/ledgers";
 

@@ -1,4 +1,8 @@
-import { BLANK_INPUT, type Device, type DeviceInput } from "@/domain/device";
+import {
+	BLANK_INPUT,
+	type Device,
+	type DeviceInput,
+} from "@/domain/device/device";
 import { initialSettings } from "@/domain/settings";
 import { addDevice, editDevice } from "@/services/ledger/devices";
 import { createLedger, type Ledger } from "@/services/ledger/ledger";

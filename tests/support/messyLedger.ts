@@ -1,4 +1,4 @@
-import type { Device } from "@/domain/device";
+import type { Device } from "@/domain/device/device";
 
 const KIND_WORDS = {
 	PC: "Laptop",

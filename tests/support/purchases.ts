@@ -1,7 +1,7 @@
 import fc from "fast-check";
-import { BLANK_INPUT, type Device } from "@/domain/device";
-import { KINDS } from "@/domain/kinds";
-import { MAX_PRICE } from "@/domain/money";
+import { BLANK_INPUT, type Device } from "@/domain/device/device";
+import { KINDS } from "@/domain/device/kinds";
+import { MAX_PRICE } from "@/domain/value/money";
 
 export const days = fc
 	.date({

@@ -1,5 +1,5 @@
-import type { Device } from "@/domain/device";
-import type { Kind } from "@/domain/kinds";
+import type { Device } from "@/domain/device/device";
+import type { Kind } from "@/domain/device/kinds";
 
 /** A small seeded generator of numbers in [0, 1). */
 export function seededRandom(seed: number) {

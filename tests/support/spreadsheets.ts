@@ -15,8 +15,8 @@ import {
 	type PlanOptions,
 	planImport,
 	reasonOf,
-} from "@/services/import/planImport";
-import { readSheet } from "@/services/import/readSheet";
+} from "@/services/import/rows/planImport";
+import { readSheet } from "@/services/import/sheet/readSheet";
 import type { Ledger } from "@/services/ledger/ledger";
 import { columnName } from "@/services/xlsx/cellNames";
 import { plainValue } from "@/services/xlsx/workbook";

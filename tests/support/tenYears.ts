@@ -1,4 +1,4 @@
-import { changesBetween, entryIdOf } from "@/domain/history";
+import { changesBetween, entryIdOf } from "@/domain/device/history";
 import { byScan, checkDevice } from "@/services/ledger/checks";
 import { finishRound, startRound } from "@/services/ledger/rounds";
 import { launch, mapStorage, tablesWith } from "@/tests/support/ledgers";

@@ -1,0 +1,23 @@
+import { anotherLike, BLANK_INPUT } from "@/domain/device/device";
+import { seededDevices } from "@/tests/support/seededDevices";
+
+test("another like this shares the purchase and the notes, and nothing that identifies a unit", () => {
+	const [seeded, other] = seededDevices(2);
+	const shared = {
+		type: "Display",
+		manufacturer: "Dell",
+		model: "P2422H",
+		os: null,
+		location: "Office",
+		purchaseDate: "2026-04-01",
+		purchasePrice: 19_900,
+		usefulLifeYears: 5,
+		notes: "Order 4471",
+	};
+	const device = { ...seeded, ...shared, name: "LT-08", serial: "CN0123" };
+	expect(anotherLike(device, [device, { ...other, name: "LT-09" }])).toEqual({
+		...BLANK_INPUT,
+		...shared,
+		name: "LT-10",
+	});
+});

@@ -1,0 +1,109 @@
+import type { Day, Moment } from "@/domain/days";
+import type { Kind } from "@/domain/device/kinds";
+import { nameSeries } from "@/domain/device/nameSeries";
+import type { Status } from "@/domain/device/statuses";
+import { groupDigits } from "@/utils/text";
+
+/** With the highest price, this keeps every total an exact integer. */
+export const MAX_DEVICES = 50_000;
+export const LEDGER_IS_FULL = `The ledger holds at most ${groupDigits(MAX_DEVICES)} devices.`;
+
+/** What a user can edit. A blank is always `null`. */
+export type DeviceFields = {
+	qrId: string;
+	type: Kind;
+	name: string;
+	manufacturer: string | null;
+	model: string | null;
+	serial: string | null;
+	os: string | null;
+	ip: string | null;
+	mac: string | null;
+	port: string | null;
+	user: string | null;
+	location: string | null;
+	status: Status;
+	purchaseDate: Day | null;
+	/** In minor units of the ledger's currency. */
+	purchasePrice: number | null;
+	usefulLifeYears: number | null;
+	notes: string | null;
+	/** Only a Discarded device has one. It leaves the books on that day. */
+	discardedOn: Day | null;
+};
+
+export type Device = DeviceFields & {
+	id: string;
+	createdAt: Moment;
+	updatedAt: Moment;
+	/** Blank where the status was set before history was kept. */
+	statusSince: Moment | null;
+	/** How many changes its history holds. */
+	revision: number;
+};
+
+/** Checked input. A null `qrId` asks for the next free one. */
+export type DeviceInput = Omit<DeviceFields, "qrId"> & { qrId: string | null };
+
+export const BLANK_INPUT: DeviceInput = {
+	qrId: null,
+	type: "PC",
+	name: "",
+	manufacturer: null,
+	model: null,
+	serial: null,
+	os: null,
+	ip: null,
+	mac: null,
+	port: null,
+	user: null,
+	location: null,
+	status: "InOperation",
+	purchaseDate: null,
+	purchasePrice: null,
+	usefulLifeYears: null,
+	notes: null,
+	discardedOn: null,
+};
+
+export function isActive(device: Device | undefined): boolean {
+	return device !== undefined && device.status !== "Discarded";
+}
+
+/** The date for a device that is discarded without one: today, but never before its purchase. */
+export function discardDayOf(
+	{ purchaseDate }: Pick<Device, "purchaseDate">,
+	today: Day,
+): Day {
+	return purchaseDate !== null && purchaseDate > today ? purchaseDate : today;
+}
+
+/** For dates that are being entered. A ledger may already hold such a pair. */
+export function isDiscardedBeforePurchase({
+	purchaseDate,
+	discardedOn,
+}: Pick<Device, "purchaseDate" | "discardedOn">): boolean {
+	return (
+		purchaseDate !== null && discardedOn !== null && discardedOn < purchaseDate
+	);
+}
+
+/** The start of "Add another like this": what a batch shares, and nothing that identifies one unit. */
+export function anotherLike(
+	device: DeviceInput,
+	devices: readonly Device[],
+): DeviceInput {
+	return {
+		...BLANK_INPUT,
+		name: nameSeries(device, devices)(),
+		type: device.type,
+		manufacturer: device.manufacturer,
+		model: device.model,
+		os: device.os,
+		location: device.location,
+		purchaseDate: device.purchaseDate,
+		purchasePrice: device.purchasePrice,
+		usefulLifeYears: device.usefulLifeYears,
+		notes: device.notes,
+	};
+}

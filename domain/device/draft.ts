@@ -1,0 +1,137 @@
+import { z } from "zod";
+import { FIRST_YEAR, isDay, LAST_YEAR } from "@/domain/days";
+import type { DeviceInput } from "@/domain/device/device";
+import {
+	FIELD_KEYS,
+	FIELDS,
+	type Field,
+	type FieldKey,
+} from "@/domain/device/fields";
+import { KINDS } from "@/domain/device/kinds";
+import { normaliseIp, normaliseMac } from "@/domain/device/network";
+import { isEquipmentCode } from "@/domain/device/qrId";
+import { STATUSES } from "@/domain/device/statuses";
+import { type Currency, parseAmount, plainAmount } from "@/domain/value/money";
+import type { Parsed } from "@/utils/parsed";
+import { groupDigits, narrow, visibleIn } from "@/utils/text";
+
+/** A device as text, the way that a form or a spreadsheet row holds it. */
+export type Draft = Record<FieldKey, string>;
+
+export const MAX_LIFE_YEARS = 50;
+const DEFAULT_MAX_LENGTH = 500;
+
+const REQUIRED: Partial<Record<FieldKey, string>> = {
+	name: "Enter a name.",
+	type: "Choose a type.",
+	status: "Choose a status.",
+};
+
+const wanted = <Value>(
+	value: Value | undefined,
+	problem: string,
+): Parsed<Value> => (value === undefined ? { problem } : { value });
+
+const oneLine = (text: string) => ({
+	value: text.replace(/\s*[\p{Cc}\u2028\u2029][\p{Cc}\s]*/gu, " ").trim(),
+});
+
+const kind = z.enum(KINDS);
+const status = z.enum(STATUSES);
+const life = z
+	.string()
+	.regex(/^\d+$/)
+	.transform(Number)
+	.pipe(z.number().min(1).max(MAX_LIFE_YEARS));
+
+/** Each rule reads trimmed text that is not blank. */
+const RULES: Record<
+	Field["input"],
+	(text: string, currency: Currency) => Parsed<string | number>
+> = {
+	words: oneLine,
+	code: oneLine,
+	paragraph: (text) => ({ value: text.replace(/\r\n?/g, "\n") }),
+	qrId: (text) =>
+		wanted(
+			isEquipmentCode(text) ? text : undefined,
+			"Enter a QR ID as one line of plain text.",
+		),
+	kind: (text) =>
+		wanted(kind.safeParse(text).data, "Choose one of the six types."),
+	status: (text) =>
+		wanted(status.safeParse(text).data, "Choose one of the three statuses."),
+	ip: (text) =>
+		wanted(
+			normaliseIp(text),
+			"Enter an IP address such as 192.168.1.10 or fe80::1.",
+		),
+	mac: (text) =>
+		wanted(
+			normaliseMac(text),
+			"Enter a MAC address of 12 hex digits, such as AA:BB:CC:DD:EE:FF.",
+		),
+	day: (text) =>
+		wanted(
+			isDay(text) ? text : undefined,
+			`Enter a real date from ${FIRST_YEAR} to ${LAST_YEAR}.`,
+		),
+	amount: (text, currency) => parseAmount(text, currency),
+	years: (text) =>
+		wanted(
+			// Narrowing would turn 4² into 42.
+			/\p{No}/u.test(text) ? undefined : life.safeParse(narrow(text)).data,
+			`Enter whole years from 1 to ${MAX_LIFE_YEARS}.`,
+		),
+};
+
+/** The one rule for each field, for the form and for imported rows alike. Blank text gives null. */
+export function parseField<Key extends FieldKey>(
+	key: Key,
+	typed: string,
+	currency: Currency,
+): Parsed<DeviceInput[Key]> {
+	const { input, maxLength = DEFAULT_MAX_LENGTH } = FIELDS[key];
+	const text = typed.trim();
+	// An emoji is one character to the user, and two to `length`.
+	if (text.length > maxLength && [...text].length > maxLength) {
+		return { problem: `Use at most ${groupDigits(maxLength)} characters.` };
+	}
+	const parsed =
+		visibleIn(text).trim() === ""
+			? { value: "" }
+			: RULES[input](text, currency);
+	if (parsed.value !== "") return parsed as Parsed<DeviceInput[Key]>;
+	const problem = REQUIRED[key];
+	return problem ? { problem } : { value: null as DeviceInput[Key] };
+}
+
+/** The fields of a draft that read well, and what is wrong with the others. */
+export function parseDraft(
+	draft: Partial<Draft>,
+	currency: Currency,
+): { input: Partial<DeviceInput>; problems: Partial<Draft> } {
+	const input: Partial<Record<FieldKey, unknown>> = {};
+	const problems: Partial<Draft> = {};
+	for (const key of FIELD_KEYS) {
+		const text = draft[key];
+		if (text === undefined) continue;
+		const { value, problem } = parseField(key, text, currency);
+		if (problem === undefined) input[key] = value;
+		else problems[key] = problem;
+	}
+	return { input: input as Partial<DeviceInput>, problems };
+}
+
+export function draftOf(
+	device: DeviceInput,
+	{ currencyDecimals }: Currency,
+): Draft {
+	const draft = Object.fromEntries(
+		FIELD_KEYS.map((key) => [key, String(device[key] ?? "")]),
+	) as Draft;
+	if (device.purchasePrice !== null) {
+		draft.purchasePrice = plainAmount(device.purchasePrice, currencyDecimals);
+	}
+	return draft;
+}

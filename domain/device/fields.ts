@@ -1,0 +1,183 @@
+import { formatDay } from "@/domain/days";
+import type { DeviceFields, DeviceInput } from "@/domain/device/device";
+import { MAX_QR_ID_LENGTH } from "@/domain/device/qrId";
+import { STATUS_LABELS, type Status } from "@/domain/device/statuses";
+import { type Currency, formatAmount } from "@/domain/value/money";
+import { countOf } from "@/utils/text";
+
+export type FieldKey = keyof DeviceFields;
+
+export type FieldValue = string | number | null;
+
+export type Section =
+	"Identity" | "Network" | "Assignment" | "Purchase" | "Notes";
+
+export type Field = {
+	label: string;
+	/** Its name in a row of names, such as "Add IP, MAC, port". */
+	short?: string;
+	section: Section;
+	/** Decides the keyboard and the rule that reads what was typed. */
+	input:
+		| "words"
+		| "code"
+		| "paragraph"
+		| "qrId"
+		| "kind"
+		| "status"
+		| "ip"
+		| "mac"
+		| "day"
+		| "amount"
+		| "years";
+	maxLength?: number;
+	example?: string;
+	/** Offers values that the ledger already holds. */
+	suggests?: true;
+	/** Two devices rarely share it, so a repeat gets a note. */
+	identifies?: true;
+	/** A device with another status does not have this field. */
+	onlyWhen?: Status;
+};
+
+/** Every editable field, in the order of an export's columns, so a new one goes last. The form, Detail, import and export all read this table. */
+export const FIELDS: Record<FieldKey, Field> = {
+	qrId: {
+		label: "QR ID",
+		section: "Identity",
+		input: "qrId",
+		maxLength: MAX_QR_ID_LENGTH,
+	},
+	type: { label: "Type", section: "Identity", input: "kind" },
+	name: { label: "Name", section: "Identity", input: "words", maxLength: 100 },
+	manufacturer: {
+		label: "Manufacturer",
+		short: "make",
+		section: "Identity",
+		input: "words",
+		suggests: true,
+	},
+	model: {
+		label: "Model",
+		section: "Identity",
+		input: "words",
+		suggests: true,
+	},
+	serial: {
+		label: "Serial number",
+		short: "serial",
+		section: "Identity",
+		input: "code",
+		identifies: true,
+	},
+	os: { label: "OS", section: "Identity", input: "words", suggests: true },
+	ip: {
+		label: "IP address",
+		short: "IP",
+		section: "Network",
+		input: "ip",
+		example: "192.168.1.10",
+		identifies: true,
+	},
+	mac: {
+		label: "MAC address",
+		short: "MAC",
+		section: "Network",
+		input: "mac",
+		example: "AA:BB:CC:DD:EE:FF",
+		identifies: true,
+	},
+	port: { label: "Port", section: "Network", input: "words" },
+	user: {
+		label: "User",
+		section: "Assignment",
+		input: "words",
+		suggests: true,
+	},
+	location: {
+		label: "Location",
+		section: "Assignment",
+		input: "words",
+		suggests: true,
+	},
+	status: { label: "Status", section: "Assignment", input: "status" },
+	purchaseDate: {
+		label: "Purchase date",
+		short: "date",
+		section: "Purchase",
+		input: "day",
+	},
+	purchasePrice: {
+		label: "Purchase price",
+		short: "price",
+		section: "Purchase",
+		input: "amount",
+	},
+	usefulLifeYears: {
+		label: "Useful life",
+		short: "life",
+		section: "Purchase",
+		input: "years",
+	},
+	notes: {
+		label: "Notes",
+		section: "Notes",
+		input: "paragraph",
+		maxLength: 10_000,
+	},
+	discardedOn: {
+		label: "Discard date",
+		section: "Assignment",
+		input: "day",
+		onlyWhen: "Discarded",
+	},
+};
+
+export const FIELD_KEYS = Object.keys(FIELDS) as FieldKey[];
+
+export function fieldsIn(section: Section): FieldKey[] {
+	return FIELD_KEYS.filter((key) => FIELDS[key].section === section);
+}
+
+export function hasField(status: Status, key: FieldKey): boolean {
+	return (FIELDS[key].onlyWhen ?? status) === status;
+}
+
+/** What a device still needs for a book value, in the form's order. */
+export function missingPurchaseFields(device: DeviceInput): FieldKey[] {
+	return fieldsIn("Purchase").filter((key) => device[key] === null);
+}
+
+/** A label inside a sentence: "serial number", but "IP address". */
+export const labelInSentence = (key: FieldKey) =>
+	FIELDS[key].label.replace(/^[A-Z][a-z]/, (start) => start.toLowerCase());
+
+export const shortLabels = (keys: readonly FieldKey[]) =>
+	keys.map((key) => FIELDS[key].short ?? labelInSentence(key)).join(", ");
+
+/** A field's value as the user reads it, or null for a blank. */
+export function showValue(
+	key: FieldKey,
+	value: FieldValue,
+	currency: Currency,
+): string | null {
+	if (value === null) return null;
+	switch (FIELDS[key].input) {
+		case "status":
+			return STATUS_LABELS[value as Status];
+		case "day":
+			return formatDay(String(value));
+		case "amount":
+			return formatAmount(Number(value), currency);
+		case "years":
+			return countOf(Number(value), "year");
+		default:
+			return String(value);
+	}
+}
+
+export const showField = (
+	device: DeviceInput,
+	key: FieldKey,
+	currency: Currency,
+) => showValue(key, device[key], currency);

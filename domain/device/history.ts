@@ -1,0 +1,44 @@
+import type { Moment } from "@/domain/days";
+import type { Device } from "@/domain/device/device";
+import {
+	FIELD_KEYS,
+	type FieldKey,
+	type FieldValue,
+} from "@/domain/device/fields";
+
+export const WAYS = ["edit", "batch", "import", "round"] as const;
+
+/** By which way a device was changed. */
+export type Way = (typeof WAYS)[number];
+
+export type FieldChange = [field: FieldKey, from: FieldValue, to: FieldValue];
+
+/** What one act changed in one device. */
+export type HistoryEntry = {
+	/** The device's ID and the revision that this change gave it, which orders entries whatever the clock said. */
+	id: string;
+	at: Moment;
+	way: Way;
+	changes: FieldChange[];
+	/** The currency's decimals at the time, for reading a price. */
+	decimals: number;
+};
+
+export const entryPrefixOf = (deviceId: string) => `${deviceId}:`;
+
+export const entryIdOf = ({ id, revision }: Pick<Device, "id" | "revision">) =>
+	entryPrefixOf(id) + revision;
+
+export const deviceIdOfEntry = ({ id }: Pick<HistoryEntry, "id">) =>
+	id.slice(0, id.indexOf(":"));
+
+export const revisionOfEntry = ({ id }: HistoryEntry) =>
+	Number(id.slice(id.indexOf(":") + 1));
+
+export function changesBetween(before: Device, after: Device): FieldChange[] {
+	return FIELD_KEYS.filter((key) => before[key] !== after[key]).map((key) => [
+		key,
+		before[key],
+		after[key],
+	]);
+}

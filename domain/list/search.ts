@@ -1,0 +1,121 @@
+import type { Device } from "@/domain/device/device";
+import { searchKey } from "@/utils/searchKey";
+
+/** Beside the MAC, which is searched without its separators. */
+const SEARCHED = [
+	"name",
+	"user",
+	"ip",
+	"location",
+	"qrId",
+	"manufacturer",
+	"model",
+	"serial",
+	"os",
+	"port",
+	"notes",
+] as const;
+
+export type SearchedField = (typeof SEARCHED)[number] | "mac";
+
+/** Nobody can type it, so a match never spans two fields. */
+const BETWEEN_FIELDS = "\u001f";
+
+/** What a search looks through, prepared once per device. */
+export type Searchable = {
+	device: Device;
+	searchText: string;
+	macDigits: string;
+};
+
+const BEYOND_ASCII = /[\u0080-\uffff]+/g;
+
+/** The first search does this for every device, so only the letters that need it take the slow way. */
+export function searchTextOf(device: Device): string {
+	let text = "";
+	for (const key of SEARCHED) text += (device[key] ?? "") + BETWEEN_FIELDS;
+	return text.replace(BEYOND_ASCII, searchKey).toLowerCase();
+}
+
+export function macDigitsOf({ mac }: Device): string {
+	return mac === null ? "" : mac.replaceAll(":", "").toLowerCase();
+}
+
+/** Text to look for. The other two are how it reads as part of a MAC or a padded IP, or blank where it cannot. */
+export type Term = { text: string; macDigits: string; ipPart: string };
+
+// Dots count as separators only beside a full group of `aabb.ccdd.eeff`, so `10.0` stays an IP search.
+const MAC_PART =
+	/^[0-9a-f:\- ]+$|^(?=.*[0-9a-f]{4})[0-9a-f]{0,4}(?:\.[0-9a-f]{0,4}){1,2}$/;
+const PADDED_IP = /^(?=.*\b0\d)\d{1,3}\.\d{1,3}(?:\.\d{0,3}){1,2}$/;
+
+/** Three digits are a whole number, so `.010` does not find `.100`. */
+const withoutPadding = (ip: string) =>
+	ip.replace(/\d{3}$/, "$&.").replace(/\b0+(?=\d)/g, "");
+
+const termOf = (text: string): Term => ({
+	text,
+	macDigits: MAC_PART.test(text) ? text.replace(/[:\-. ]/g, "") : "",
+	ipPart: PADDED_IP.test(text) ? withoutPadding(text) : "",
+});
+
+export function parseQuery(typed: string): Term {
+	return termOf(searchKey(typed).replaceAll(BETWEEN_FIELDS, " ").trim());
+}
+
+export const wordsOf = ({ text }: Term): Term[] =>
+	text.split(/\s+/).map(termOf);
+
+/** Whether whatever matches `term` also matched `earlier`, so that only those need a second look. */
+export function narrows(term: Term, earlier: Term): boolean {
+	return (
+		term.text.includes(earlier.text) &&
+		term.ipPart === "" &&
+		(term.macDigits === "" || earlier.macDigits !== "")
+	);
+}
+
+const hasIpPart = ({ ip }: Device, ipPart: string) =>
+	ipPart !== "" && `${ip}.`.includes(ipPart);
+
+export function matching<Item extends Searchable>(
+	items: readonly Item[],
+	{ text, macDigits, ipPart }: Term,
+): Item[] {
+	return items.filter(
+		(item) =>
+			item.searchText.includes(text) ||
+			(macDigits !== "" && item.macDigits.includes(macDigits)) ||
+			hasIpPart(item.device, ipPart),
+	);
+}
+
+/** The field in which a term was found. Those that a row always shows come first. */
+export function fieldWith(
+	device: Device,
+	{ text, macDigits, ipPart }: Term,
+): SearchedField | undefined {
+	if (hasIpPart(device, ipPart)) return "ip";
+	return (
+		SEARCHED.find((key) => searchKey(device[key] ?? "").includes(text)) ??
+		(macDigits !== "" && macDigitsOf(device).includes(macDigits)
+			? "mac"
+			: undefined)
+	);
+}
+
+const LEAD_IN = 16;
+const EXCERPT_LENGTH = 80;
+
+/** A long value from shortly before the term, on one line. */
+export function excerptOf(value: string, { text }: Term): string {
+	const key = searchKey(value);
+	const at = [...key.slice(0, Math.max(0, key.indexOf(text)))].length;
+	const letters = [...value];
+	const start =
+		at > 2 * LEAD_IN
+			? Math.max(letters.lastIndexOf(" ", at - LEAD_IN) + 1, at - 2 * LEAD_IN)
+			: 0;
+	const shown = letters.slice(start, start + EXCERPT_LENGTH).join("");
+	return (start > 0 ? "…" : "") + shown.replace(/\s+/g, " ");
+}

@@ -1,0 +1,35 @@
+import type { Device } from "@/domain/device/device";
+import { type LastSeen, lastSeenAfter } from "@/domain/round/lastSeen";
+import type { ResultRow, Round } from "@/domain/round/round";
+
+/**
+ * Sums up finished rounds one at a time, and holds only those that come before their turn. `rounds` may still be
+ * growing. They are in the order that they were started, which holds even where the clock was wrong.
+ */
+export function createLastSeenTally(rounds: readonly Round[]) {
+	const seen = new Map<string | null, LastSeen | undefined>();
+	const waiting = new Map<string, readonly ResultRow[]>();
+	let next = 0;
+
+	function catchUp(): void {
+		for (; next < rounds.length; next++) {
+			const { id, state } = rounds[next] as Round;
+			const rows = state === "Finished" ? waiting.get(id) : [];
+			if (!rows) return;
+			waiting.delete(id);
+			for (const row of rows)
+				seen.set(row.deviceId, lastSeenAfter(seen.get(row.deviceId), id, row));
+		}
+	}
+
+	return {
+		add({ id, rows }: { id: string; rows: readonly ResultRow[] }): void {
+			waiting.set(id, rows);
+			catchUp();
+		},
+		of(devices: readonly Device[]): LastSeen[] {
+			catchUp();
+			return devices.flatMap(({ id }) => seen.get(id) ?? []);
+		},
+	};
+}

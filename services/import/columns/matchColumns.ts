@@ -1,0 +1,126 @@
+import { FIELD_KEYS, type FieldKey } from "@/domain/device/fields";
+import type { Mapping, Question } from "@/services/import/choices";
+import {
+	type Column,
+	columnAt,
+	type HeadedSheet,
+	valuesIn,
+} from "@/services/import/sheet/headedSheet";
+import { matchHeading } from "@/services/import/words/headings";
+import {
+	isKindWord,
+	isTelling,
+	knownKind,
+	knownStatus,
+} from "@/services/import/words/knownWords";
+import { isPlaceholder } from "@/services/import/words/placeholders";
+import { excerpt } from "@/services/import/words/words";
+
+const GUID = /^\{?[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\}?$/i;
+const PLAIN_NUMBER = /^(?:0|[1-9]\d*)$/;
+/** Their column may hold the kind as well. */
+const DESCRIBING: FieldKey[] = ["name", "model", "notes"];
+
+/** The columns whose headings mean `field`, the most specific first. */
+function columnsFor({ columns }: HeadedSheet, field: FieldKey) {
+	return columns
+		.flatMap((column) => {
+			const match = matchHeading(column.heading);
+			return match?.field === field ? { ...column, ...match } : [];
+		})
+		.sort((one, other) => one.rank - other.rank);
+}
+
+const meantValues = (table: HeadedSheet, column: Column, field: FieldKey) =>
+	valuesIn(table, column).filter((value) => !isPlaceholder(field, value));
+
+/** Another system's key is on no label. As QR IDs, the next such file would overwrite this one's devices. */
+function isRowKey(table: HeadedSheet, column: Column & { key: string }) {
+	const values = meantValues(table, column, "qrId");
+	const areAll = (pattern: RegExp) =>
+		values.every((value) => pattern.test(value));
+	return column.key === "id"
+		? areAll(PLAIN_NUMBER) || areAll(GUID)
+		: column.key !== "qrid" && values.length > 0 && areAll(GUID);
+}
+
+function byHeading(table: HeadedSheet, field: FieldKey): Column | undefined {
+	const fitting = columnsFor(table, field).filter((column) => {
+		if (field === "qrId") return !isRowKey(table, column);
+		// It is as often part of an address.
+		return column.key !== "state" || valuesIn(table, column).some(knownStatus);
+	});
+	// An empty Name beside a filled Hostname would have every device named by its model.
+	const filled = field === "name" && fitting.find(({ sample }) => sample);
+	return filled || fitting[0];
+}
+
+/** A column of plain kinds or statuses, for a field that no heading gives any. */
+function byValues(
+	table: HeadedSheet,
+	mapping: Mapping,
+	field: "type" | "status",
+): Column | undefined {
+	const headed = columnAt(table, mapping[field]);
+	const meaningOf = field === "type" ? knownKind : knownStatus;
+	if (headed && valuesIn(table, headed).some((value) => meaningOf(value)))
+		return undefined;
+	const isPlain = field === "type" ? isKindWord : knownStatus;
+	const fieldOf = ({ index }: Column) =>
+		FIELD_KEYS.find((key) => mapping[key] === index);
+	const fitting = table.columns.filter((column) => {
+		const taken = fieldOf(column);
+		if (taken && !DESCRIBING.includes(taken)) return false;
+		const values = meantValues(table, column, field);
+		const known = values.filter((value) => isPlain(value));
+		return known.length * 3 >= values.length * 2 && known.some(isTelling);
+	});
+	return (
+		fitting.find((column) => !fieldOf(column)) ??
+		(headed ? undefined : fitting[0])
+	);
+}
+
+export function matchColumns(table: HeadedSheet): Mapping {
+	const mapping: Mapping = {};
+	for (const field of FIELD_KEYS) {
+		const column = byHeading(table, field);
+		if (column) mapping[field] = column.index;
+	}
+	for (const field of ["type", "status"] as const) {
+		const column = !table.own && byValues(table, mapping, field);
+		if (column) mapping[field] = column.index;
+	}
+	return mapping;
+}
+
+/** Further columns for an address that has one, such as a wireless MAC beside the wired. */
+export function spareColumns(
+	table: HeadedSheet,
+	mapping: Mapping,
+	field: "ip" | "mac",
+) {
+	if (mapping[field] === undefined) return [];
+	const taken = Object.values(mapping);
+	return columnsFor(table, field).filter(({ index }) => !taken.includes(index));
+}
+
+/** Offers a row key as the QR ID, in a sheet that has no better. */
+export function askAboutRowKey(
+	table: HeadedSheet,
+	{ qrId }: Mapping,
+): Question | undefined {
+	const column = columnsFor(table, "qrId").find(
+		(column) => column.sample && isRowKey(table, column),
+	);
+	if (!column || (qrId ?? column.index) !== column.index) return undefined;
+	const { index, heading, sample } = column;
+	return {
+		id: `rowKey:${index}`,
+		text: `“${excerpt(heading)}” looks like another system's row key, as in ${excerpt(sample)}. Is it the QR ID on your labels?`,
+		options: [
+			{ value: "no", label: "No, give new IDs", mapping: { qrId: undefined } },
+			{ value: "yes", label: "Yes, use it", mapping: { qrId: index } },
+		],
+	};
+}

@@ -1,0 +1,213 @@
+import compact from "lodash/compact";
+import maxBy from "lodash/maxBy";
+import memoize from "lodash/memoize";
+import { isCurrencySign, meansCurrency } from "@/domain/value/currencySigns";
+import {
+	type Currency,
+	currencyNamedIn,
+	type DecimalMark,
+	evidentDecimalMark,
+} from "@/domain/value/money";
+import {
+	type Answers,
+	answerTo,
+	type Question,
+} from "@/services/import/choices";
+import {
+	type ColumnStudy,
+	eachText,
+	isText,
+	MAX_VALUE_LENGTH,
+	type Subject,
+	unanswered,
+} from "@/services/import/columns/columnStudy";
+import {
+	CALCULATED,
+	readPrice,
+	signOf,
+} from "@/services/import/columns/priceCell";
+import {
+	currencyOf,
+	signInHeading,
+	zerosIn,
+} from "@/services/import/words/priceUnits";
+import { excerpt, wordsIn } from "@/services/import/words/words";
+import { type SheetRow, textOf } from "@/services/xlsx/workbook";
+import { eachPaced } from "@/utils/progress";
+import { groupDigits, narrow } from "@/utils/text";
+
+/** The ledger's currency. An empty ledger is free to take another. */
+type LedgerCurrency = Currency & { isFree: boolean };
+
+export type PriceStudy = ColumnStudy & {
+	/** The ledger's currency once the file is in. */
+	currency(answers: Answers): Currency;
+};
+
+const CURRENCY_HEADING =
+	/^(?:(?:purchase|price|cost) )?(?:currency(?: code)?|curr|ccy)$|^(?:wahrung|devise|moneda|divisa|通貨)$/;
+/** A title such as `(単位:千円)` or `Amounts in thousands`. */
+const NAMES_A_UNIT = /単位|\b(?:in|en)\b/i;
+const isMoreThanZero = (text: string) => /[1-9１-９]/.test(text);
+
+const isSame = (one: string, other: string) =>
+	meansCurrency(one, other) || meansCurrency(other, one);
+
+async function findMark(
+	subject: Subject,
+): Promise<{ evident?: DecimalMark; question?: Question<DecimalMark> }> {
+	const marks = new Set<DecimalMark>();
+	let doubtful: string | undefined;
+	function weigh(text: string) {
+		if (text.length > MAX_VALUE_LENGTH || CALCULATED.test(text)) return;
+		const mark = evidentDecimalMark(text);
+		if (mark) marks.add(mark);
+		else doubtful ??= narrow(text).match(/\d+[.,]\d+/)?.[0];
+	}
+	await eachText(subject, weigh, isText);
+	if (marks.size === 1) return { evident: [...marks][0] };
+	if (!doubtful) return {};
+
+	const [whole, rest] = doubtful.split(/[.,]/);
+	const [own, other]: [DecimalMark, DecimalMark] = doubtful.includes(".")
+		? [".", ","]
+		: [",", "."];
+	const options = [
+		{ value: other, label: `Thousands: ${whole}${rest}` },
+		{ value: own, label: `Decimals: about ${whole}` },
+	];
+	const text = `Which price is ${doubtful}?`;
+	return { question: { id: `mark:${subject.column.index}`, text, options } };
+}
+
+/** The currency of each row, from its price or from a column of currencies. */
+function signReader({ table, column }: Subject) {
+	const signs = table.columns.find(({ heading }) =>
+		CURRENCY_HEADING.test(wordsIn(heading).join(" ")),
+	);
+	return ({ cells }: SheetRow): string | undefined => {
+		const beside =
+			signs && textOf(cells[signs.index]).slice(0, MAX_VALUE_LENGTH);
+		return (
+			signOf(cells[column.index]) ??
+			(beside && isCurrencySign(beside) ? beside : undefined)
+		);
+	};
+}
+
+/** What most prices name. One that names nothing counts for nothing, unless it is in a large majority. */
+async function commonestSign(subject: Subject): Promise<string | undefined> {
+	const { table, column, onProgress } = subject;
+	const signIn = signReader(subject);
+	const rowsBySign = new Map<string, number>();
+	let prices = 0;
+	function tally(row: SheetRow) {
+		if (!isMoreThanZero(textOf(row.cells[column.index]))) return;
+		prices++;
+		const sign = signIn(row);
+		if (sign) rowsBySign.set(sign, (rowsBySign.get(sign) ?? 0) + 1);
+	}
+	await eachPaced(table.rows, tally, onProgress);
+	const [sign, rows = 0] = maxBy([...rowsBySign], ([, rows]) => rows) ?? [];
+	return rows * 3 > prices ? sign : undefined;
+}
+
+function askAboutCurrency(
+	{ column }: Subject,
+	sign: string,
+	{ currencySymbol, isFree }: LedgerCurrency,
+): Question<"adopt" | "same" | "notes"> {
+	const adopt = {
+		value: "adopt",
+		label: `Use ${currencyOf(sign).currencySymbol} for the ledger`,
+	} as const;
+	return {
+		id: `currency:${column.index}`,
+		text: `The prices in “${excerpt(column.heading)}” are in ${sign}, and the ledger is in ${currencySymbol}. Nothing is converted.`,
+		options: [
+			...(isFree ? [adopt] : []),
+			{ value: "same", label: `Take the numbers as ${currencySymbol}` },
+			{ value: "notes", label: "Keep them in the notes" },
+		],
+	};
+}
+
+/** A unit above the headings may be about another column, so it is asked about. */
+function askAboutScale({ table, column }: Subject): Question | undefined {
+	const title = table.otherRows
+		.flatMap(({ role, cells }) => (role === "above" ? cells : []))
+		.map((cell) => excerpt(textOf(cell)))
+		.find((text) => NAMES_A_UNIT.test(text) && zerosIn(text) > 0);
+	if (!title) return undefined;
+	const zeros = zerosIn(title);
+	return {
+		id: `scale:${column.index}`,
+		text: `Above the headings it says “${title}”. What is a price of 120?`,
+		options: [0, zeros].map((count) => ({
+			value: String(count),
+			label: groupDigits(120 * 10 ** count),
+		})),
+	};
+}
+
+export async function studyPrices(
+	subject: Subject,
+	ledger: LedgerCurrency,
+): Promise<PriceStudy> {
+	const { heading } = subject.column;
+	const { currencySymbol, currencyDecimals } = ledger;
+	const mark = await findMark(subject);
+	const sign = signInHeading(heading) ?? (await commonestSign(subject));
+	const foreign =
+		sign !== undefined && !meansCurrency(sign, currencySymbol)
+			? askAboutCurrency(subject, sign, ledger)
+			: undefined;
+	const scale = zerosIn(heading) === 0 ? askAboutScale(subject) : undefined;
+	const columnSign = sign ?? currencySymbol;
+	const signIn = signReader(subject);
+	const fitsColumn = memoize((own: string) =>
+		foreign ? isSame(own, columnSign) : meansCurrency(own, currencySymbol),
+	);
+
+	const currency = (answers: Answers) =>
+		answerTo(foreign, answers) === "adopt"
+			? currencyOf(columnSign)
+			: { currencySymbol, currencyDecimals };
+
+	return {
+		questions: [foreign, scale, mark.question],
+		currency,
+		translator(answers) {
+			const use = answerTo(foreign, answers);
+			const zeros = scale ? answerTo(scale, answers) : zerosIn(heading);
+			const columnMark = mark.evident ?? answerTo(mark.question, answers);
+			// Thousands are read as a currency with three more decimals, so that no float is involved.
+			const decimals = currency(answers).currencyDecimals + Number(zeros);
+			return (text, cell, row) => {
+				const own = signIn(row);
+				if (use === "notes") {
+					const times = Number(zeros)
+						? `× ${groupDigits(10 ** Number(zeros))}`
+						: "";
+					const named = currencyNamedIn(text) ? "" : (own ?? columnSign);
+					return {
+						text: "",
+						forNotes: compact([text, times, named]).join(" "),
+					};
+				}
+				if (foreign && !use)
+					return unanswered("Choose what to do with its currency.");
+				if (zeros === undefined) return unanswered("Choose its unit.");
+				if (own && !fitsColumn(own) && isMoreThanZero(text))
+					return {
+						problem: `This is in ${own}, and its column is in ${columnSign}.`,
+					};
+				const read = {
+					currencySymbol: own ?? columnSign,
+					currencyDecimals: decimals,
+				};
+				return readPrice(text, cell, read, columnMark);
+			};
+		},
+	};
+}

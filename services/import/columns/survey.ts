@@ -1,0 +1,125 @@
+import { FIELD_KEYS, FIELDS, type FieldKey } from "@/domain/device/fields";
+import type { Mapping, Question } from "@/services/import/choices";
+import {
+	type ColumnStudy,
+	eachText,
+	type Subject,
+} from "@/services/import/columns/columnStudy";
+import { studyDays } from "@/services/import/columns/dayColumn";
+import { studyLives } from "@/services/import/columns/lifeColumn";
+import {
+	askAboutRowKey,
+	spareColumns,
+} from "@/services/import/columns/matchColumns";
+import {
+	type PriceStudy,
+	studyPrices,
+} from "@/services/import/columns/priceColumn";
+import {
+	type Quantity,
+	studyQuantity,
+} from "@/services/import/columns/quantity";
+import {
+	columnAt,
+	type HeadedSheet,
+} from "@/services/import/sheet/headedSheet";
+import {
+	knownKind,
+	knownStatus,
+	wordKey,
+} from "@/services/import/words/knownWords";
+import { isPlaceholder } from "@/services/import/words/placeholders";
+import type { Ledger } from "@/services/ledger/ledger";
+import { type OnProgress, restIfDue } from "@/utils/progress";
+
+export type UnknownWord = {
+	field: "type" | "status";
+	key: string;
+	text: string;
+	rows: number;
+};
+
+/** What the headings and values of the mapped columns settle, and what they leave to the user. */
+export type Survey = {
+	/** The mapping that it holds for. */
+	mapping: Mapping;
+	studies: Partial<Record<FieldKey, ColumnStudy>>;
+	prices?: PriceStudy;
+	quantity?: Quantity;
+	/** Columns that fill an address where its own is blank, and otherwise go to the notes. */
+	spares: { field: FieldKey; index: number; heading: string }[];
+	questions: Question[];
+	unknownWords: UnknownWord[];
+	/** Why no row can become a new device, if none can. */
+	obstacle?: string;
+};
+
+const NAMING: FieldKey[] = ["name", "manufacturer", "model", "qrId"];
+
+async function findUnknown(
+	subject: Subject,
+	field: UnknownWord["field"],
+): Promise<UnknownWord[]> {
+	const meaningOf = field === "type" ? knownKind : knownStatus;
+	const unknown = new Map<string, UnknownWord>();
+	await eachText(subject, (text, rows) => {
+		if (meaningOf(text) || isPlaceholder(field, text)) return;
+		const key = wordKey(text);
+		const entry = unknown.get(key) ?? { field, key, text, rows: 0 };
+		entry.rows += rows;
+		unknown.set(key, entry);
+	});
+	return [...unknown.values()].sort((one, other) => other.rows - one.rows);
+}
+
+function findObstacle(table: HeadedSheet, mapping: Mapping) {
+	if (table.rows.length === 0) return "This sheet has no rows of devices.";
+	if (NAMING.some((key) => columnAt(table, mapping[key])?.sample))
+		return undefined;
+	return Object.values(mapping).some((index) => index !== undefined)
+		? "No column holds device names, and a new device needs one. Tap a column to use it as the name."
+		: "No heading is known. Check the sheet and its row of headings, or tap each column to say what it holds.";
+}
+
+export async function surveySheet(
+	ledger: Ledger,
+	table: HeadedSheet,
+	mapping: Mapping,
+	onProgress: OnProgress = restIfDue,
+): Promise<Survey> {
+	const studies: Survey["studies"] = {};
+	const unknown: Partial<Record<FieldKey, UnknownWord[]>> = {};
+	let prices: PriceStudy | undefined;
+	for (const key of FIELD_KEYS) {
+		const column = columnAt(table, mapping[key]);
+		if (!column) continue;
+		const subject = { table, column, onProgress };
+		const { input } = FIELDS[key];
+		if (input === "day") studies[key] = await studyDays(subject);
+		else if (input === "years") studies[key] = await studyLives(subject);
+		else if (input === "amount") {
+			const isFree = ledger.store.count("devices") === 0;
+			prices = await studyPrices(subject, { ...ledger.settings(), isFree });
+			studies[key] = prices;
+		} else if (key === "type" || key === "status")
+			unknown[key] = await findUnknown(subject, key);
+	}
+	const quantity = await studyQuantity(table, mapping, onProgress);
+	const questions = [
+		askAboutRowKey(table, mapping),
+		quantity?.question,
+		...Object.values(studies).flatMap(({ questions }) => questions),
+	];
+	return {
+		mapping,
+		studies,
+		prices,
+		quantity,
+		spares: (["ip", "mac"] as const).flatMap((field) =>
+			spareColumns(table, mapping, field),
+		),
+		questions: questions.filter((question) => question !== undefined),
+		unknownWords: [unknown.status ?? [], unknown.type ?? []].flat(),
+		obstacle: findObstacle(table, mapping),
+	};
+}

@@ -1,0 +1,72 @@
+import { type Day, formatDay } from "@/domain/days";
+import type { Device } from "@/domain/device/device";
+import { parseField } from "@/domain/device/draft";
+import { FIELDS } from "@/domain/device/fields";
+import type { Currency } from "@/domain/value/money";
+import type { RowReading } from "@/services/import/rows/readRow";
+import { isBlank, type SheetRow } from "@/services/xlsx/workbook";
+import { looseKey } from "@/utils/text";
+
+// The rules that tie one field of a row to another.
+
+/** Names a new device by its make and model or, failing those, its tag. Says whether it did. */
+export function nameByDefault(
+	{ values, faults }: RowReading,
+	{ cells }: SheetRow,
+	currency: Currency,
+): boolean {
+	if (values.name) return false;
+	const { manufacturer, model, qrId } = values;
+	const isMakeInModel =
+		manufacturer &&
+		looseKey(`${model} `).startsWith(`${looseKey(manufacturer)} `);
+	const makeAndModel = [!isMakeInModel && manufacturer, model]
+		.filter(Boolean)
+		.join(" ");
+	// Words that stand alone in a row head a section, as in "Second floor".
+	const isCaption =
+		/\s/.test(qrId ?? "") &&
+		cells.filter((cell) => !isBlank(cell)).length === 1;
+	const name = [makeAndModel, qrId ?? ""]
+		.map((text) => parseField("name", text, currency).value)
+		.find(Boolean);
+	if (name && !isCaption) {
+		values.name = name;
+		return true;
+	}
+	const { label } = FIELDS.name;
+	const own = faults.find((fault) => fault.label === label);
+	if (own) own.isBadCell = false;
+	else if (faults.every((fault) => fault.label))
+		faults.unshift({ label, problem: "A new device needs a name." });
+	return false;
+}
+
+/** A discard date belongs to a Discarded device, and not before its purchase. */
+export function settleDiscardDate(
+	{ values, noteLines, faults }: RowReading,
+	stored: Device | undefined,
+	{ today, isTrusted }: { today: Day; isTrusted: boolean },
+): void {
+	const { label } = FIELDS.discardedOn;
+	const given = values.discardedOn;
+	if (given && given <= today) values.status ??= "Discarded";
+	if ((values.status ?? stored?.status) !== "Discarded") {
+		if (given) noteLines.push(`${label}: ${formatDay(given)}`);
+		delete values.discardedOn;
+		return;
+	}
+	const bought = values.purchaseDate ?? stored?.purchaseDate;
+	const discarded = given ?? stored?.discardedOn;
+	const key = given ? "discardedOn" : "purchaseDate";
+	const entered = values[key];
+	if (isTrusted || !entered || !bought || !discarded || discarded >= bought)
+		return;
+	faults.push({
+		label: FIELDS[key].label,
+		text: entered,
+		problem: "The device would be discarded before it was bought.",
+		isBadCell: true,
+	});
+	delete values[key];
+}

@@ -1,0 +1,62 @@
+import type { FieldKey } from "@/domain/device/fields";
+import { listed } from "@/services/import/words/words";
+import { looseKey } from "@/utils/text";
+
+/** Dots and spaces do not count, but a slash does: Na is a name. */
+const keyOf = (text: string) => looseKey(text).replace(/[\s.]/g, "");
+const setOf = (words: string) => new Set(listed(words).map(keyOf));
+
+const NOTHING =
+	setOf(`n/a, tbd, tbc, tba, none, null, (none), (blank), <none>, not applicable, not available, not set,
+	not specified, なし, 無し, 未定, 該当なし, 未設定, keine, keiner, ohne, entfällt, n/v, nicht vorhanden, aucun, aucune, néant, s/o,
+	n/d, n/c, à définir, ninguno, ninguna, no aplica, por definir`);
+/** These do say something about a status. */
+const NOT_KNOWN = setOf(
+	"unknown, not known, 不明, unbekannt, inconnu, inconnue, desconocido, desconocida",
+);
+/** What firmware reports where its maker has set nothing. */
+const UNSET = `to be filled by o.e.m., default string, o.e.m., invalid`;
+const NO_CODE = `na, nil, no, 無, ka, s/n, missing, pending`;
+
+const BY_FIELD: Partial<Record<FieldKey, Set<string>>> = {
+	qrId: setOf(
+		`${NO_CODE}, no tag, no asset tag, no asset information, untagged, not tagged, no label, unassigned, ${UNSET}`,
+	),
+	serial: setOf(
+		`${NO_CODE}, no serial, system serial number, chassis serial number, serial number, ${UNSET}`,
+	),
+	manufacturer: setOf(`system manufacturer, ${UNSET}`),
+	model: setOf(`system product name, ${UNSET}`),
+	user: setOf(
+		"unassigned, not assigned, nobody, 未割当, niemand, non attribué, sin asignar",
+	),
+	ip: setOf(`${NO_CODE}, auto, automatic`),
+	mac: setOf(`${NO_CODE}, 00:00:00:00:00:00, 00-00-00-00-00-00`),
+	purchaseDate: setOf(NO_CODE),
+	discardedOn: setOf(NO_CODE),
+	purchasePrice: setOf(NO_CODE),
+	usefulLifeYears: setOf(NO_CODE),
+};
+
+const MAX_LENGTH = 30;
+const DASHES = /^[-‐–—―−ー_/]*$/;
+
+/** Whether a cell's text only says that there is nothing to say. */
+export function isPlaceholder(
+	field: FieldKey | undefined,
+	text: string,
+): boolean {
+	if (field === "notes" || text.length > MAX_LENGTH) return false;
+	if (/[1-9]/.test(text)) return field === "serial" && text === "0123456789";
+	const key = keyOf(text);
+	if (
+		DASHES.test(key) ||
+		NOTHING.has(key) ||
+		/^(?:n\.\s?a|k\.\s?a)\.?$/i.test(text)
+	)
+		return true;
+	if (field === "status") return false;
+	if (NOT_KNOWN.has(key) || /^\?+$/.test(key)) return true;
+	if (field === "serial" && /^(?:0+|x{3,})$/.test(key)) return true;
+	return Boolean(field && BY_FIELD[field]?.has(key));
+}
