@@ -1,4 +1,3 @@
-import type { SkCanvas } from "@shopify/react-native-skia";
 import {
 	type Label,
 	type LabelLayout,
@@ -12,6 +11,7 @@ import { qrCodeOf } from "@/domain/label/qrCode";
 import { loadTypesetter } from "@/services/labels/labelText";
 import type { Ink } from "@/services/pdf/greyPng";
 import {
+	type Canvas,
 	type Drawing,
 	greyPng,
 	greyPngUri,
@@ -34,7 +34,7 @@ async function labelDrawing(
 	const text = typeset(label, layout);
 	await restIfDue();
 
-	function drawCode(canvas: SkCanvas) {
+	function drawCode(canvas: Canvas) {
 		// Whole pixels to a module keep every edge sharp.
 		const at = placeCode(layout.code, code.size, pixelsPerMm * MM_PER_INCH);
 		const ink = Skia.Paint();

@@ -1,8 +1,11 @@
-import type { SkParagraph } from "@shopify/react-native-skia";
 import type { Label, LabelLayout } from "@/domain/label/labelLayout";
 import type { Box } from "@/domain/label/paper";
 import type { Drawing } from "@/services/platform/greyCanvas";
-import { LINE_HEIGHT, loadLettering } from "@/services/platform/lettering";
+import {
+	LINE_HEIGHT,
+	loadLettering,
+	type Paragraph,
+} from "@/services/platform/lettering";
 
 /** A label's name, ID and serial, and where on the label they lie. Draw it once: that frees it. */
 type LabelText = Drawing & { box: Box };
@@ -20,7 +23,7 @@ const BLEED = 4;
 
 const linesIn = (height: number, fontSize: number) =>
 	Math.floor(height / Math.ceil(fontSize * LINE_HEIGHT));
-const heightOf = (paragraph: SkParagraph) => Math.ceil(paragraph.getHeight());
+const heightOf = (paragraph: Paragraph) => Math.ceil(paragraph.getHeight());
 const oneLine = (text: string) => text.replace(/\s+/g, " ");
 
 /** Skia would leave "S/N" alone on the first line. This breaks near the middle, after a hyphen if one is close. */

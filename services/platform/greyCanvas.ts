@@ -4,11 +4,13 @@ import { readGrey, type SkiaApi } from "@/services/platform/skia";
 import { Refusal } from "@/utils/failure";
 import { restIfDue } from "@/utils/progress";
 
+export type Canvas = SkCanvas;
+
 /** What `draw` puts on white, in pixels. */
 export type Drawing = {
 	width: number;
 	height: number;
-	draw(canvas: SkCanvas): void;
+	draw(canvas: Canvas): void;
 };
 
 // Skia's `ColorType.Gray_8` and `AlphaType.Opaque`. Importing them would start Skia at launch.

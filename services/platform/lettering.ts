@@ -5,6 +5,8 @@ import { loadFontUris, loadSkia } from "@/services/platform/skia";
 import { letScreenDraw } from "@/utils/letScreenDraw";
 import { wellFormed } from "@/utils/wellFormed";
 
+export type Paragraph = SkParagraph;
+
 export const LINE_HEIGHT = 1.24;
 
 /** In pixels. What needs more than `maxLines` is cut with an ellipsis. */
@@ -34,7 +36,7 @@ export const loadLettering = once(async () => {
 	function paragraphOf(
 		text: string,
 		{ fontSize, width, maxLines, isBold }: Setting,
-	): SkParagraph {
+	): Paragraph {
 		const builder = builderOf(maxLines);
 		builder.reset();
 		builder.pushStyle({
