@@ -9,19 +9,18 @@ const shippedAsSource = [
 	"@shopify",
 ];
 
-const project = (platform) => ({
-	preset: `jest-expo/${platform}`,
-	testMatch: ["**/*.test.ts?(x)"],
+/** The tests that touch a platform. They run under each phone's preset, and the others once, in plain Node. */
+const ON_A_PHONE = [
+	"\\.test\\.tsx$",
+	"/(components|services/platform)/.*\\.test\\.ts$",
+	"/(drawLabel|release)\\.test\\.ts$",
+];
+
+const common = (platform) => ({
 	modulePathIgnorePatterns: [
 		"<rootDir>/bench/",
 		"<rootDir>/dist/",
 		"<rootDir>/tests/hermes/",
-	],
-	resolver: "react-native-worklets/jest/resolver.js",
-	setupFiles: [
-		"react-native-gesture-handler/jestSetup.js",
-		"@shopify/react-native-skia/jestSetup.js",
-		"./tests/support/nativeMocks.js",
 	],
 	moduleNameMapper: {
 		"^@/(.*)$": "<rootDir>/$1",
@@ -38,6 +37,26 @@ const project = (platform) => ({
 			},
 		],
 	},
+});
+
+const logic = {
+	...common("ios"),
+	displayName: "Logic",
+	testMatch: ["**/*.test.ts"],
+	testPathIgnorePatterns: ["/node_modules/", ...ON_A_PHONE],
+};
+
+const phone = (platform) => ({
+	...common(platform),
+	preset: `jest-expo/${platform}`,
+	testMatch: [],
+	testRegex: ON_A_PHONE,
+	resolver: "react-native-worklets/jest/resolver.js",
+	setupFiles: [
+		"react-native-gesture-handler/jestSetup.js",
+		"@shopify/react-native-skia/jestSetup.js",
+		"./tests/support/nativeMocks.js",
+	],
 	transformIgnorePatterns: [
 		`/node_modules/(?!(${shippedAsSource.join("|")}))`,
 		"/node_modules/react-native-reanimated/plugin/",
@@ -46,6 +65,6 @@ const project = (platform) => ({
 });
 
 module.exports = {
-	projects: [project("ios"), project("android")],
+	projects: [logic, phone("ios"), phone("android")],
 	testTimeout: 120_000,
 };

@@ -18,6 +18,8 @@ const QUIET_MS = 3000;
 // A compaction that fails loses nothing: the journal stays, and the next quiet moment tries again.
 const compact = () => attempt(storedLedger.compact, ledger.list.order);
 
+const tend = () => storedLedger.tend(restIfDue).catch(noop);
+
 /** Starts the work that waits for the first screen and for quiet moments. Returns how to stop it. */
 export function startHousekeeping(): () => void {
 	let stopPhotoCare = noop;
@@ -28,13 +30,16 @@ export function startHousekeeping(): () => void {
 		stopPhotoCare = startPhotoCare();
 	});
 
-	const repairOnce = once(() => storedLedger.repair(restIfDue).catch(noop));
+	const tendOnce = once(tend);
 	const tidyWhenQuiet = debounce(() => {
 		attempt(storeLastSeen, ledger);
 		if (storedLedger.journalIsLong()) compact();
-		void repairOnce();
+		void tendOnce();
 	}, QUIET_MS);
-	const unsubscribe = ledger.store.subscribe(tidyWhenQuiet);
+	const unsubscribe = ledger.store.subscribe((changes) => {
+		if (changes === "replaced") void tend();
+		tidyWhenQuiet();
+	});
 	const stopWatching = watchForChanges();
 	const appState = AppState.addEventListener("change", (state) => {
 		if (state === "background") compact();

@@ -3,6 +3,7 @@ import Camera from "lucide-react-native/icons/camera";
 import CameraOff from "lucide-react-native/icons/camera-off";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
+import { CameraTurn } from "@/components/camera/CameraTurn";
 import { keepPhoto } from "@/components/photo/photoCare";
 import { takeWhenReady } from "@/components/photo/takeWhenReady";
 import { Button } from "@/components/ui/Button";
@@ -53,15 +54,17 @@ export default function PhotoCameraScreen({
 			}
 		>
 			{isShown && (
-				<CameraView
-					ref={camera}
-					testID="photo-camera"
-					style={styles.camera}
-					onCameraReady={() => {
-						isReady.current = true;
-					}}
-					onMountError={() => setFailed(true)}
-				/>
+				<CameraTurn>
+					<CameraView
+						ref={camera}
+						testID="photo-camera"
+						style={styles.camera}
+						onCameraReady={() => {
+							isReady.current = true;
+						}}
+						onMountError={() => setFailed(true)}
+					/>
+				</CameraTurn>
 			)}
 			{access === "denied" && (
 				<EmptyState

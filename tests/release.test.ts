@@ -43,6 +43,17 @@ test("the app and the package have one version", () => {
 	expect(appJson.expo.version).toBe(packageJson.version);
 });
 
+test("the build number follows the version, so that an older app cannot install over newer data", () => {
+	const [major, minor, patch] = packageJson.version.split(".").map(Number);
+	const build = major * 10_000 + minor * 100 + patch;
+	if (Platform.OS === "android")
+		expect(generated("app/build.gradle")).toContain(`versionCode ${build}\n`);
+	else
+		expect(generated("ITInventory/Info.plist")).toMatch(
+			new RegExp(`CFBundleVersion</key>\\s*<string>${build}<`),
+		);
+});
+
 if (Platform.OS === "android") {
 	test("the button bar is dark whatever the phone's theme", () => {
 		expect(

@@ -10,6 +10,9 @@ export class StorageFull extends Refusal {
 	}
 }
 
+/** A copy that did not fail, and stays, but whose size could not be confirmed. */
+export class UnconfirmedCopy extends Refusal {}
+
 /** How a browser, Android and iOS each say it. */
 const NO_ROOM =
 	/quota|ENOSPC|no space|enough space|out of space|disk (?:is )?full/i;

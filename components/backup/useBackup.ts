@@ -16,6 +16,7 @@ import { type ReadyFile, streamOutgoingFile } from "@/services/platform/share";
 import { updateBackupHabit, useBackupHabit } from "@/stores/backupHabit";
 import { withProgress } from "@/stores/job";
 import { showToast } from "@/stores/toast";
+import { UnconfirmedCopy } from "@/utils/failure";
 import { fileNameFrom } from "@/utils/text";
 
 type Backup = ReadyFile & { result: WrittenBackup };
@@ -51,7 +52,11 @@ async function saveIn(folder: Folder | undefined, made?: Backup) {
 	const backup = made ?? (await createBackup());
 	const name = await withProgress("Saving the backup", () =>
 		backup.saveTo(folder),
-	);
+	).catch((error) => {
+		if (!(error instanceof UnconfirmedCopy) && folder === lastFolder())
+			updateBackupHabit({ folder: null });
+		throw error;
+	});
 	countAsSaved(backup.result, folder, `Backup saved as ${name}`);
 }
 

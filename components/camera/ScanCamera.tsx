@@ -4,9 +4,10 @@ import { use, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { useAnimatedReaction } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { CameraTurn } from "@/components/camera/CameraTurn";
 import type { Lens } from "@/components/camera/useLens";
 import { IsCovered } from "@/components/ui/ScreenFrame";
-import { BARCODE_TYPES, type Decoded } from "@/domain/scan/scan";
+import { BARCODE_TYPES, type Decoded, wasAskedFor } from "@/domain/scan/scan";
 
 export type ScanCameraProps = {
 	lens: Lens;
@@ -32,7 +33,11 @@ export function ScanCamera(props: ScanCameraProps) {
 	if (use(IsCovered)) return null;
 	// iOS sets the torch once for each session, and Android the formats, so a change starts a new one.
 	const key = `${props.lens.isFront} ${props.readsBarcodes}`;
-	return <Session key={key} {...props} />;
+	return (
+		<CameraTurn key={key}>
+			<Session {...props} />
+		</CameraTurn>
+	);
 }
 
 function Session({
@@ -63,7 +68,9 @@ function Session({
 			zoom={zoom && NEAREST + zoom * (FARTHEST - NEAREST)}
 			barcodeScannerSettings={readsBarcodes ? WITH_BARCODES : QR_ONLY}
 			// Always set: Android rebuilds its camera when this comes or goes.
-			onBarcodeScanned={onFrame}
+			onBarcodeScanned={(decoded) => {
+				if (wasAskedFor(decoded, readsBarcodes)) onFrame(decoded);
+			}}
 			onCameraReady={() => {
 				setReady(true);
 				onCameraReady();

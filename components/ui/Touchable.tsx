@@ -31,6 +31,8 @@ function guarded<Props extends GuardedProps>({ repeats, ...props }: Props) {
 		});
 	return {
 		...props,
+		// Android enables a view again only on `false`, and not on `undefined`.
+		disabled: Boolean(props.disabled),
 		onStartShouldSetResponderCapture: noteTouch,
 		onPress: once(props.onPress),
 		onLongPress: once(props.onLongPress),
@@ -43,14 +45,16 @@ export function TouchArea(props: GuardedProps) {
 }
 
 /** Dims while pressed. For rows and other wide targets. */
-export function Touchable({ label, style, disabled, ...rest }: TouchableProps) {
+export function Touchable({ label, style, ...rest }: TouchableProps) {
 	return (
 		<Pressable
 			role="button"
 			aria-label={label}
-			disabled={disabled}
 			{...guarded(rest)}
-			style={({ pressed }) => [style, (pressed || disabled) && styles.dimmed]}
+			style={({ pressed }) => [
+				style,
+				(pressed || rest.disabled) && styles.dimmed,
+			]}
 		/>
 	);
 }
@@ -58,25 +62,19 @@ export function Touchable({ label, style, disabled, ...rest }: TouchableProps) {
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 /** Shrinks while pressed, unless the phone asks for reduced motion. For buttons. */
-export function SpringyTouchable({
-	label,
-	style,
-	disabled,
-	...rest
-}: TouchableProps) {
+export function SpringyTouchable({ label, style, ...rest }: TouchableProps) {
 	const [isPressed, setPressed] = useState(false);
 	const staysStill = useReducedMotion();
 	return (
 		<AnimatedPressable
 			role="button"
 			aria-label={label}
-			disabled={disabled}
 			{...guarded(rest)}
 			onPressIn={() => setPressed(true)}
 			onPressOut={() => setPressed(false)}
 			style={[
 				style,
-				(isPressed || disabled) && styles.dimmed,
+				(isPressed || rest.disabled) && styles.dimmed,
 				{
 					transform: [{ scale: isPressed && !staysStill ? 0.95 : 1 }],
 					transitionProperty: "transform",

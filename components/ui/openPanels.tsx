@@ -4,11 +4,11 @@ import { create } from "zustand";
 
 const useOpenPanels = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-// `aria-modal` contains a screen reader on iOS alone. A browser's dialog hides the rest itself.
+// `aria-modal` does nothing on a phone's plain view. A browser's dialog hides the rest itself.
 const useIsBehind = (id?: string) =>
 	useOpenPanels(
 		({ ids }) =>
-			Platform.OS === "android" && ids.length > 0 && ids[ids.length - 1] !== id,
+			Platform.OS !== "web" && ids.length > 0 && ids[ids.length - 1] !== id,
 	);
 
 /** Counts a panel as open while it is mounted, and says whether another is in front of it. */
@@ -23,7 +23,7 @@ export function usePanelIsBehind(id: string): boolean {
 	return useIsBehind(id);
 }
 
-/** Keeps TalkBack out of the screens while a panel is open. */
+/** Keeps a screen reader out of the screens while a panel is open. */
 export function BehindPanels({ children }: { children: ReactNode }) {
 	return (
 		<View aria-hidden={useIsBehind()} collapsable={false} style={styles.fill}>

@@ -40,6 +40,7 @@ type Symbology = "qr" | (typeof BARCODE_TYPES)[number];
 
 // iOS gives Code 39 its own name, and Android gives a picture's codes ML Kit's numbers.
 const SYMBOLOGIES: Record<string, Symbology> = {
+	qr: "qr",
 	code128: "code128",
 	code39: "code39",
 	datamatrix: "datamatrix",
@@ -47,10 +48,16 @@ const SYMBOLOGIES: Record<string, Symbology> = {
 	1: "code128",
 	2: "code39",
 	16: "datamatrix",
+	256: "qr",
 };
 
 export const symbologyOf = ({ type = "qr" }: Decoded): Symbology =>
 	SYMBOLOGIES[type] ?? "qr";
+
+/** For live codes. Asked for Code 39, iOS also reports a parcel's PDF417 or Codabar. */
+export function wasAskedFor({ type = "qr" }: Decoded, readsBarcodes: boolean) {
+	return readsBarcodes ? type in SYMBOLOGIES : SYMBOLOGIES[type] === "qr";
+}
 
 /** A shorter serial ends other codes by chance. */
 const SHORTEST_SUGGESTED_SERIAL = 7;

@@ -53,10 +53,7 @@ export function storeLastSeen(ledger: Ledger): void {
 
 /** Reads every finished round, so it is for when one has been deleted. */
 export function rebuildLastSeen({ store }: Ledger): void {
-	const { lastSeen } = derivedTables(
-		{ devices: store.list("devices"), rounds: store.list("rounds") },
-		(roundId) => store.get("roundResults", roundId)?.rows,
-	);
+	const { lastSeen } = derivedTables(store);
 	const kept = new Set(lastSeen.map(({ deviceId }) => deviceId));
 	for (const { deviceId } of store.list("lastSeen")) {
 		if (!kept.has(deviceId)) store.delete("lastSeen", deviceId);

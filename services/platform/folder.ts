@@ -1,28 +1,43 @@
 import { Directory, File } from "expo-file-system";
 import attempt from "lodash/attempt";
 import differenceBy from "lodash/differenceBy";
-import { confirmSize } from "@/services/platform/confirmSize";
-import { describeFailure, Refusal, StorageFull } from "@/utils/failure";
+import { Platform } from "react-native";
+import {
+	describeFailure,
+	Refusal,
+	StorageFull,
+	UnconfirmedCopy,
+} from "@/utils/failure";
 
 /** The address of a folder that the user picked. */
 export type Folder = string;
 
 const EXTENSION = /\.\w+$/;
+const SIZE_LOOKS = 12;
+const BETWEEN_LOOKS_MS = 250;
+
+const pickedSinceLaunch = new Set<Folder>();
 
 /** Undefined means that the user cancelled, which both systems report as a failure. */
 export async function pickFolder(
 	startAt?: Folder,
 ): Promise<Folder | undefined> {
 	try {
-		return (await Directory.pickDirectoryAsync(startAt)).uri;
+		// A start folder can crash Android's picker.
+		const { uri } = await Directory.pickDirectoryAsync(
+			Platform.OS === "android" ? undefined : startAt,
+		);
+		pickedSinceLaunch.add(uri);
+		return uri;
 	} catch (error) {
 		if (/cancelled/.test(String(error))) return undefined;
 		throw error;
 	}
 }
 
-/** Android keeps a folder open to the app for good, and iOS until the app ends. */
+/** Android keeps a folder open to the app for good. iOS closes it when the app ends, and still says that it exists. */
 export const isStillOpen = (folder: Folder): boolean =>
+	(Platform.OS === "android" || pickedSinceLaunch.has(folder)) &&
 	attempt(() => new Directory(folder).exists) === true;
 
 /** Copies under the first name that is free, since overwriting would delete the older file first. */
@@ -49,36 +64,32 @@ async function copyBeside(
 	}
 }
 
-/** Gives the name that the copy has. A failure leaves no part of it behind. */
-export async function copyToFolder(
+/** Gives the function that finds what has since become a copy of `file`. Only a listing gives an Android document's address. */
+function copyFinder(
 	file: File,
-	folder: Folder,
-): Promise<string> {
-	const directory = new Directory(folder);
+	directory: Directory,
+	before: (File | Directory)[],
+) {
+	const stem = file.name.replace(EXTENSION, "");
+	return () => {
+		const added = differenceBy(directory.list(), before, "uri");
+		const unnamed = added.filter(({ name }) => !EXTENSION.test(name));
+		return [
+			...added.filter(({ name }) => name.startsWith(stem)),
+			...(unnamed.length === 1 ? unnamed : []),
+		].find((entry) => entry instanceof File);
+	};
+}
+
+async function copyOrRefuse(file: File, directory: Directory) {
+	let findCopy: ReturnType<typeof copyFinder> | undefined;
 	try {
 		const before = directory.list();
-		// Only a listing gives the address of an Android document.
-		const findCopy = () => {
-			const added = differenceBy(directory.list(), before, "uri");
-			const stem = file.name.replace(EXTENSION, "");
-			const unnamed = added.filter(({ name }) => !EXTENSION.test(name));
-			return [
-				...added.filter(({ name }) => name.startsWith(stem)),
-				...(unnamed.length === 1 ? unnamed : []),
-			].find((entry) => entry instanceof File);
-		};
-		try {
-			const taken = before.map(({ name }) => name);
-			const name = await copyBeside(file, directory, taken);
-			const copy = findCopy();
-			if (!copy) throw new Error("The copy is not there.");
-			confirmSize(copy, file.size);
-			return name;
-		} catch (error) {
-			attempt(() => findCopy()?.delete());
-			throw error;
-		}
+		findCopy = copyFinder(file, directory, before);
+		const taken = before.map(({ name }) => name);
+		return { name: await copyBeside(file, directory, taken), findCopy };
 	} catch (cause) {
+		attempt(() => findCopy?.()?.delete());
 		const full = new StorageFull({ cause });
 		throw describeFailure(cause) === full.message
 			? full
@@ -87,4 +98,20 @@ export async function copyToFolder(
 					{ cause },
 				);
 	}
+}
+
+/** Gives the name that the copy has. A copy that fails leaves no part of it behind. */
+export async function copyToFolder(
+	file: File,
+	folder: Folder,
+): Promise<string> {
+	const { name, findCopy } = await copyOrRefuse(file, new Directory(folder));
+	// A cloud folder reports the size late.
+	for (let look = 0; look < SIZE_LOOKS; look++) {
+		if (attempt(() => findCopy()?.size) === file.size) return name;
+		await new Promise((resolve) => setTimeout(resolve, BETWEEN_LOOKS_MS));
+	}
+	throw new UnconfirmedCopy(
+		`${name} was copied, but the folder has not confirmed that it is whole. Look for it there, or choose another folder.`,
+	);
 }

@@ -36,6 +36,22 @@ test("cancelling gives nothing", async () => {
 });
 
 if (Platform.OS === "android") {
+	test("a provider that streams is copied as empty, so it is read instead", async () => {
+		offerDocument("backup.zip", "0123456789");
+		jest
+			.spyOn(File.prototype, "copy")
+			.mockImplementation(async (copy: File) => copy.create());
+		const file = await pickDocument();
+		await file.prepare(() => {});
+		expect(Buffer.from(await file.read(0, 20)).toString()).toBe("0123456789");
+		file.release();
+
+		jest.spyOn(File.prototype, "bytes").mockRejectedValue(new Error("OOM"));
+		await expect((await pickDocument()).prepare(() => {})).rejects.toThrow(
+			"Download it to this phone first",
+		);
+	});
+
 	test("a slow copy reports its progress, and one that is cancelled is dropped when it ends", async () => {
 		const { original, copies } = offerDocument("backup.zip", "0123456789");
 		let finish: () => void;

@@ -2,6 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import attempt from "lodash/attempt";
 import { Platform } from "react-native";
+import { Refusal } from "@/utils/failure";
 import type { OnProgress } from "@/utils/progress";
 
 export type PickedDocument = {
@@ -15,6 +16,7 @@ export type PickedDocument = {
 };
 
 const PROGRESS_MS = 100;
+const MOST_BYTES_IN_MEMORY = 50_000_000;
 
 const inbox = () => new Directory(Paths.cache, "inbox");
 
@@ -57,6 +59,27 @@ async function copyWithProgress(
 	}
 }
 
+/** A provider that streams is copied as an empty file. It can still be read, though only into memory. */
+async function fetchCopy(
+	original: File,
+	copy: File,
+	size: number,
+	onProgress: OnProgress,
+): Promise<void> {
+	await copyWithProgress(original, copy, onProgress);
+	if (copy.size > 0) return;
+	try {
+		if (size <= MOST_BYTES_IN_MEMORY) await copy.write(await original.bytes());
+		if (copy.size < size) throw new Error("The copy is cut short.");
+	} catch (cause) {
+		attempt(remove, copy);
+		throw new Refusal(
+			"This file cannot be read from where it is. Download it to this phone first, then choose it there.",
+			{ cause },
+		);
+	}
+}
+
 /** Undefined means that the user cancelled. */
 export async function pickDocument(): Promise<PickedDocument | undefined> {
 	// Android's picker would make its copy on the main thread.
@@ -75,11 +98,11 @@ export async function pickDocument(): Promise<PickedDocument | undefined> {
 	const size = assets[0].size || picked.size;
 	if (size > 0) {
 		const prepare = (onProgress: OnProgress) =>
-			copyWithProgress(picked, copy, onProgress);
+			fetchCopy(picked, copy, size, onProgress);
 		return { name, size, prepare, ...reading(copy) };
 	}
 	// A cloud provider may not know the size until the file has been fetched.
-	await copyWithProgress(picked, copy, () => {});
+	await fetchCopy(picked, copy, size, () => {});
 	return { name, size: copy.size, ...reading(copy) };
 }
 

@@ -1,5 +1,5 @@
 import type { SortKey } from "@/domain/list/sort";
-import { isIntact, seal, unseal } from "@/services/storage/seal";
+import { isIntact, isSealed, seal, unseal } from "@/services/storage/seal";
 import { WHOLE_TABLES } from "@/services/storage/tables";
 import { ADDED_IN, FORMAT_VERSION } from "@/services/storage/upgrades";
 import { Refusal } from "@/utils/failure";
@@ -10,6 +10,11 @@ export type Instance = {
 	set(key: string, value: string): void;
 	remove(key: string): unknown;
 	getAllKeys(): string[];
+	/** Unlike `remove`, it leaves nothing readable in the file. */
+	clearAll(): void;
+	/** Shrinks the file, which never happens by itself. */
+	trim(): void;
+	fileBytes(): number;
 };
 
 /** Names the keys that make up the ledger as of `sequence`. Journal entries carry on from there. */
@@ -44,21 +49,30 @@ export const encodeHead = (head: Head): string => seal([head]);
 
 export class NewerFormat extends Refusal {}
 
-function decodeHead(value: string): { head: Head; format: number } {
-	const intact = isIntact(value);
-	if (intact === false) throw new Error("The head is damaged.");
-	const { format, items } = unseal(value);
+function headIn(value: string): { head: Head; format: number } {
+	if (isIntact(value)) {
+		const { format, items } = unseal(value);
+		return { format, head: items[0] as Head };
+	}
+	if (isSealed(value)) throw new Error("The head is damaged.");
+	// Format 1 stored a bare head, which names its format.
+	const head = JSON.parse(value);
+	return { format: head.format, head };
+}
+
+export function decodeHead(value: string): { head: Head; format: number } {
+	const { head, format } = headIn(value);
 	if (format > FORMAT_VERSION) {
 		throw new NewerFormat(
 			"A newer version of this app saved it. Update the app to open it.",
 		);
 	}
-	const head = items[0] as Head;
 	const isWholeFormat1 = () =>
 		format === 1 &&
 		Number.isInteger(head.sequence) &&
 		WHOLE_TABLES.every((table) => table in ADDED_IN || table in head.parts);
-	if (!intact && !isWholeFormat1()) throw new Error("The head is damaged.");
+	if (!isSealed(value) && !isWholeFormat1())
+		throw new Error("The head is damaged.");
 	return { head, format };
 }
 

@@ -24,15 +24,13 @@ import { Refusal, StorageFull } from "@/utils/failure";
 type Switch = {
 	/** Replaces the ledger, of which only these parts stay. Without it, every part that is not rewritten does. */
 	keeps?: string[];
-	/** The new parts hold none of the journal's writes, so it stays. */
-	keepsJournal?: boolean;
 	/** What is stored now cannot be read, and is to be left in place. */
 	setsAside?: boolean;
 	/** Parts whose stored value cannot be read, and is to be left in place. */
 	damaged?: readonly string[];
 	/** The keys of parts that have been written already. */
 	adopts?: Head["parts"];
-	sortKey?: SortKey;
+	sortKey?: SortKey | null;
 };
 
 const emptyJournal = (sequence: number): Journal => ({
@@ -90,10 +88,9 @@ export function createKeySpace(
 
 	function headAfter(
 		texts: PartTexts,
-		{ keeps, keepsJournal, setsAside, damaged = [], adopts, sortKey }: Switch,
+		{ keeps, setsAside, damaged = [], adopts, sortKey }: Switch,
 	): Head {
-		const sequence =
-			keepsJournal && head ? head.sequence : journal.sequence + 1;
+		const sequence = journal.sequence + 1;
 		const next: Head = keeps
 			? {
 					sequence,
@@ -103,7 +100,7 @@ export function createKeySpace(
 			: {
 					sequence,
 					parts: { ...head?.parts },
-					sortKey: sortKey ?? head?.sortKey ?? null,
+					sortKey: sortKey ?? null,
 					setAsideUpTo: head?.setAsideUpTo,
 				};
 		if (setsAside) next.setAsideUpTo = journal.sequence;
@@ -141,7 +138,7 @@ export function createKeySpace(
 				instance.set(HEAD_KEY, nextText);
 			});
 			[head, headText] = [next, nextText];
-			if (!how.keepsJournal) journal = emptyJournal(next.sequence);
+			journal = emptyJournal(next.sequence);
 		} finally {
 			// Frees the old keys or, after a failure, the staged ones.
 			mirror.tidy(removeLeftovers);
@@ -160,7 +157,7 @@ export function createKeySpace(
 				const key = stagedKey(part, sequence);
 				staged[part] = key;
 				write((instance) => instance.set(key, text));
-				// With a head that only one copy can follow, a crash could lose both ledgers.
+				// Every instance needs the part before the switch, or a crash then could leave none whole.
 				if (!mirror.isWhole()) throw new StorageFull();
 			},
 			adopt(): void {
@@ -189,6 +186,12 @@ export function createKeySpace(
 			Object.keys(head?.parts ?? {}).map((name) => name.replace(DAMAGED, "")),
 		wasDamaged: (part: string) => head?.parts[DAMAGED + part] !== undefined,
 		hasDataSetAside: () => head?.setAsideUpTo !== undefined,
+		mirror,
+		keysInUse: () => (head ? keysOf(head, journal.sequence) : []),
+		/** Staged or set aside: keys that must stay, though no head names them. */
+		hasOtherKeys: () =>
+			Object.keys(staged).length > 0 || head?.setAsideUpTo !== undefined,
+		refuseIfWrittenElsewhere,
 		switchTo,
 		stage,
 
@@ -209,14 +212,6 @@ export function createKeySpace(
 			);
 			journal.sequence++;
 			journal.characters += entry.length;
-		},
-
-		async repair(pause?: () => unknown): Promise<void> {
-			if (!head || instances.length === 1) return;
-			for (const key of keysOf(head, journal.sequence)) {
-				mirror.mend(key);
-				if (pause) await pause();
-			}
 		},
 	};
 }

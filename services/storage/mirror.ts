@@ -6,6 +6,7 @@ import {
 	keysOf,
 	leftoversIn,
 } from "@/services/storage/instance";
+import { isBareList, sealBareList } from "@/services/storage/seal";
 
 type WriteTo = (instance: Instance) => void;
 
@@ -26,9 +27,12 @@ export function createMirror(
 
 	/** It has no head meanwhile, so half a repair never loads. */
 	function catchUp(stale: Instance, head: Head, sequence: number): void {
-		// Where no copy is whole, its own is no worse than another.
-		const wanted = (key: string) =>
-			copyOf(key).value ?? stale.getString(key) ?? good.getString(key) ?? "";
+		function wanted(key: string): string {
+			const { value, isInDoubt } = copyOf(key);
+			if (value !== undefined && (!isInDoubt || key === HEAD_KEY)) return value;
+			// Where no copy is known to be whole, its own is no worse than another.
+			return stale.getString(key) ?? good.getString(key) ?? "";
+		}
 		const headText = wanted(HEAD_KEY);
 		const differing = keysOf(head, sequence).filter(
 			(key) => stale.getString(key) !== wanted(key),
@@ -81,14 +85,53 @@ export function createMirror(
 		}
 	}
 
-	/** Replaces a damaged copy of a value with a whole one, and never the other way round. */
-	function mend(key: string): void {
+	/** Replaces a damaged copy of a value with a whole one, never the other way round, and gives a bare list its checksum. */
+	function mend(key: string): {
+		characters: number;
+		isSameEverywhere: boolean;
+	} {
 		repairSuspects();
-		const { value, agree } = copyOf(key);
-		if (agree || value === undefined) return;
-		write((instance) => {
-			if (instance.getString(key) !== value) instance.set(key, value);
-		});
+		const { value, agree, isInDoubt } = copyOf(key);
+		if (value === undefined || isInDoubt)
+			return { characters: 0, isSameEverywhere: agree };
+		const wanted = isBareList(value) ? sealBareList(value) : value;
+		if (!agree || wanted !== value) {
+			write((instance) => {
+				if (instance.getString(key) !== wanted) instance.set(key, wanted);
+			});
+		}
+		return { characters: wanted.length, isSameEverywhere: true };
+	}
+
+	/** Takes one instance out of use for work that a crash could empty it in. The next write repairs it if need be. */
+	function setApart(instance: Instance): boolean {
+		repairSuspects();
+		const [other] = instances.filter((each) => each !== instance);
+		if (!other) return false;
+		good = other;
+		suspects.add(instance);
+		return true;
+	}
+
+	/** Empties an instance's file, and fills it again from the other. */
+	async function rewrite(instance: Instance, pause?: () => unknown) {
+		const current = inUse();
+		if (!current || !setApart(instance)) return;
+		instance.clearAll();
+		for (const key of keysOf(current.head, current.sequence)) {
+			instance.set(key, good.getString(key) ?? "");
+			if (key === HEAD_KEY) suspects.delete(instance);
+			else if (pause) await pause();
+			// A write in the pause has had it repaired.
+			if (!suspects.has(instance) || inUse()?.sequence !== current.sequence)
+				return;
+		}
+	}
+
+	function trim(instance: Instance): void {
+		if (!setApart(instance)) return;
+		instance.trim();
+		suspects.delete(instance);
 	}
 
 	return {
@@ -98,5 +141,7 @@ export function createMirror(
 		write,
 		tidy,
 		mend,
+		rewrite,
+		trim,
 	};
 }

@@ -20,8 +20,8 @@ export const textOf = (items: readonly unknown[]) =>
 		.slice(1, -1)
 		.replace(/[&<>\u0080-\uffff]/g, escapeUnit);
 
-const startFor = (crc: number) =>
-	`{"format":${FORMAT_VERSION},"crc":${crc},"items":[`;
+const startFor = (crc: number, format = FORMAT_VERSION) =>
+	`{"format":${format},"crc":${crc},"items":[`;
 
 const wrap = (crc: number, text: string) => startFor(crc) + text + END;
 
@@ -69,21 +69,30 @@ export function extend(
 	return wrap(crc32(added, parts.crc), parts.text + added);
 }
 
-/** Whether a value is as it was written. Undefined for one of format 1, which cannot tell. */
-export function isIntact(value: string): boolean | undefined {
+/** Whether a value proves to be as it was written. One of format 1 cannot. */
+export function isIntact(value: string): boolean {
 	const parts = partsOf(value);
 	return (
-		parts &&
+		parts !== undefined &&
 		value.endsWith(END) &&
 		crc32(parts.text, parts.format) === parts.crc
 	);
 }
 
+export const isSealed = (value: string) => START.test(value);
+
+/** Format 1 stored lists with no checksum. */
+export const isBareList = (value: string) =>
+	value.startsWith("[") && value.endsWith("]");
+
+/** A list of format 1 with a checksum, its items as they are. */
+export function sealBareList(value: string): string {
+	const text = value.slice(1, -1);
+	return startFor(crc32(text, 1), 1) + text + END;
+}
+
 export function unseal(value: string): Unsealed {
-	const parsed = JSON.parse(value);
-	if (START.test(value)) return parsed;
-	// Format 1 stored bare lists, and a bare head that names its format.
-	return Array.isArray(parsed)
-		? { format: 1, items: parsed }
-		: { format: parsed.format, items: [parsed] };
+	if (isSealed(value)) return JSON.parse(value);
+	if (isBareList(value)) return { format: 1, items: JSON.parse(value) };
+	throw new Error("A value is damaged.");
 }

@@ -70,6 +70,13 @@ const STEPS = [
 	({ ledger }) => updateSettings(ledger, { sortKey: "ip" }),
 ];
 
+const WITH_UPKEEP = [
+	...STEPS.slice(0, 4),
+	({ stored }) => stored.tend(),
+	({ ledger }) => deleteAllData(ledger),
+	({ stored }) => stored.tend(),
+];
+
 const DAMAGE = {
 	"refuses the write": () => {},
 	"is erased": (values) => values.clear(),
@@ -82,7 +89,7 @@ const DAMAGE = {
 
 /** Storage whose numbered writes fail. After a death, no write lands until `revive`. */
 function faultyStorage(count, failing: number[], damage, dies: boolean) {
-	const state = { writes: 0, isDead: false, failures: 0 };
+	const state = { writes: 0, isDead: false, failures: 0, upkeep: new Set() };
 	const faulty = () => {
 		const instance = mapInstance();
 		const history = [];
@@ -101,6 +108,9 @@ function faultyStorage(count, failing: number[], damage, dies: boolean) {
 			...instance,
 			set: guarded(instance.set),
 			remove: guarded(instance.remove),
+			clearAll: guarded(() => [state.upkeep.add("wipe"), instance.clearAll()]),
+			trim: guarded(() => [state.upkeep.add("trim"), instance.trim()]),
+			fileBytes: () => 32e6,
 		};
 	};
 	return {
@@ -113,7 +123,7 @@ function faultyStorage(count, failing: number[], damage, dies: boolean) {
 }
 
 /** Runs the steps, checking after each what a launch would find. Returns how many writes they took. */
-function survive(count, failing, damage, dies): number {
+async function survive(count, failing, damage, dies, steps = STEPS) {
 	const { state, storage } = faultyStorage(count, failing, damage, dies);
 	const copy = () =>
 		({
@@ -131,16 +141,16 @@ function survive(count, failing, damage, dies): number {
 		}
 	};
 	let app = relaunch();
-	for (const step of STEPS) {
+	for (const step of steps) {
 		const before = contentsOf(app.ledger);
 		const rehearsal = launch(copy());
-		step(rehearsal);
+		await step(rehearsal);
 		const after = contentsOf(rehearsal.ledger);
 		let threw = false;
 		try {
-			step(app);
+			await step(app);
 		} catch (error) {
-			if (!/fault|dead/.test(error.cause?.message)) throw error;
+			if (!/fault|dead/.test((error.cause ?? error).message)) throw error;
 			threw = true;
 		}
 		const reopened = launch(copy());
@@ -151,6 +161,8 @@ function survive(count, failing, damage, dies): number {
 		if (state.isDead) app = relaunch();
 		else expect(contentsOf(app.ledger)).toEqual(threw ? before : after);
 	}
+	if (steps === WITH_UPKEEP && failing.length === 0)
+		expect([...state.upkeep]).toEqual(["wipe", "trim"]);
 	return state.writes;
 }
 
@@ -159,12 +171,12 @@ describe.each([true, false])(
 	(dies) => {
 		test.each(Object.keys(DAMAGE))(
 			"two instances survive one that %s, also during the repair",
-			(name) => {
-				const writes = survive(2, [], null, dies);
+			async (name) => {
+				const writes = await survive(2, [], null, dies);
 				expect(writes).toBeGreaterThan(40);
 				for (let failing = 0; failing < writes; failing++) {
-					survive(2, [failing], DAMAGE[name], dies);
-					survive(
+					await survive(2, [failing], DAMAGE[name], dies);
+					await survive(
 						2,
 						[failing, failing + 1 + (failing % 9)],
 						DAMAGE[name],
@@ -174,11 +186,18 @@ describe.each([true, false])(
 			},
 		);
 
-		test("one instance survives a refused write", () => {
-			const writes = survive(1, [], null, dies);
+		test("two instances survive one that is erased during the wipe or the trim", async () => {
+			const run = (failing) =>
+				survive(2, failing, DAMAGE["is erased"], dies, WITH_UPKEEP);
+			for (let failing = await run([]); failing > 0; failing--)
+				await run([failing - 1]);
+		});
+
+		test("one instance survives a refused write", async () => {
+			const writes = await survive(1, [], null, dies);
 			expect(writes).toBeGreaterThan(20);
 			for (let failing = 0; failing < writes; failing++)
-				survive(1, [failing], DAMAGE["refuses the write"], dies);
+				await survive(1, [failing], DAMAGE["refuses the write"], dies);
 		});
 	},
 );
@@ -201,7 +220,7 @@ test("a damaged table loads from the other instance, and is repaired", async () 
 	first.set(keyLike(first, "devices@"), "[[1]]");
 	const { ledger, stored } = launch(storage);
 	expect(contentsOf(ledger)).toEqual(contents);
-	await stored.repair();
+	await stored.tend();
 	expect(first.values).toEqual(second.values);
 });
 
@@ -235,7 +254,7 @@ test.each([
 		expect(stored.problem()).toMatch(problem);
 		expect(() => add(ledger, "New")).toThrow(problem);
 		compact();
-		await stored.repair();
+		await stored.tend();
 		expect(rawTextOf(stored)).toBe(raw);
 
 		ledger.store.replaceAll(tablesWith(DEVICES));
@@ -299,7 +318,7 @@ test.each([
 			expect(contentsOf(ledger)).toEqual(contents);
 			add(ledger, "Later");
 			expect(instances[good].getString(key)).toBe(whole);
-			await stored.repair();
+			await stored.tend();
 			expect(instances[bad].values).toEqual(instances[good].values);
 			expect(instances[bad].getString(key)).toBe(whole);
 		}
@@ -321,7 +340,7 @@ test("a kind that no release knows is unreadable, and starting afresh sets it as
 	stored.startAfresh();
 	expect(add(ledger, "First").qrId).toBe("EQ-000006");
 	compact();
-	await stored.repair();
+	await stored.tend();
 
 	const next = launch(storage);
 	expect([

@@ -40,6 +40,7 @@ import {
 	WHOLE_TABLES,
 } from "@/services/storage/tables";
 import { derivedTables, FORMAT_VERSION } from "@/services/storage/upgrades";
+import { createUpkeep } from "@/services/storage/upkeep";
 import { describeFailure, Refusal, StorageFull } from "@/utils/failure";
 
 export type Storage = {
@@ -62,11 +63,14 @@ type StoredLedger = {
 	salvagedCounter(): number;
 	/** Every key and value as it is stored, for rescue by hand. */
 	rawData(): Iterable<string>;
-	/** Compares the two copies of every value, and mends a damaged one. `pause` is awaited after each. */
-	repair(pause?: () => unknown): Promise<void>;
+	/**
+	 * Mends each value's damaged copy, wipes what a replaced ledger left in the files, and trims those that are far
+	 * larger than their content. `pause` is awaited after each value.
+	 */
+	tend(pause?: () => unknown): Promise<void>;
 	journalIsLong(): boolean;
 	/** Rewrites the parts that the journal touched, and drops the journal. */
-	compact(order: () => DeviceOrder): void;
+	compact(order?: () => DeviceOrder): void;
 };
 
 const MARKER_KEY = "created";
@@ -96,6 +100,7 @@ export function openStoredLedger(
 	}
 
 	const keys = createKeySpace(instances, loaded, isFirstLaunch);
+	const upkeep = createUpkeep(instances, marker, keys);
 	let maps = loaded?.maps ?? rowMapsOf(emptyTables(firstSettings));
 	let tableCharacters = loaded?.tableCharacters ?? 0;
 	let hasOlderTables = loaded?.hasOlderTables ?? false;
@@ -103,6 +108,7 @@ export function openStoredLedger(
 
 	function switchWhole(tables: Tables): void {
 		const texts = textsOfTables(tables);
+		if (!isFirstLaunch || keys.keysInUse().length > 0) upkeep.askForWipe();
 		try {
 			keys.switchTo(texts, { keeps: [], setsAside: isSettingAside });
 		} catch (error) {
@@ -134,6 +140,7 @@ export function openStoredLedger(
 		return {
 			...staging,
 			commit() {
+				upkeep.askForWipe();
 				const { tables, characters } = staging.commit();
 				tableCharacters = characters;
 				return runOn(tables);
@@ -180,10 +187,10 @@ export function openStoredLedger(
 		}
 	}
 
-	function compact(order: () => DeviceOrder): void {
+	function compact(order?: () => DeviceOrder): void {
 		const parts = new Set(keys.journal().touchedParts);
 		if (problem || parts.size === 0) return;
-		const { sortKey, devices } = order();
+		const { sortKey = null, devices } = order?.() ?? {};
 		if (sortKey !== keys.sortKey()) parts.add("devices");
 		const texts = textsOf(parts, devices);
 		const damaged = [...pieces.damaged].filter((part) => parts.has(part));
@@ -195,25 +202,20 @@ export function openStoredLedger(
 	}
 
 	/**
-	 * Older rows are upgraded as they are read, so only the derived tables and the head need writing. Without
-	 * room for those, the ledger runs as it is, and the next launch tries again.
+	 * Older rows are upgraded as they are read, so a compaction finishes the job. Without room for it, the ledger
+	 * runs as it is, and the next launch tries again.
 	 */
 	function upgrade(): void {
-		const derived = derivedTables(
-			{ devices: store.list("devices"), rounds: store.list("rounds") },
-			(roundId) => store.get("roundResults", roundId)?.rows,
-		);
-		const parts = new Set<string>();
+		const derived = derivedTables(store);
 		for (const table of Object.keys(derived) as (keyof typeof derived)[]) {
 			for (const row of derived[table]) {
 				maps[table].set(idOf(row), row);
-				parts.add(partOf(table, idOf(row)));
+				keys.journal().touchedParts.add(partOf(table, idOf(row)));
 			}
 		}
-		for (const part of parts) keys.journal().touchedParts.add(part);
-		const texts = textsOf(parts);
-		keys.switchTo(texts, { keepsJournal: true });
-		markStored(texts);
+		compact();
+		// An earlier release left replaced ledgers in the files.
+		upkeep.askForWipe();
 	}
 
 	try {
@@ -252,7 +254,7 @@ export function openStoredLedger(
 			hasOlderTables ||
 			keys.journal().characters >
 				Math.max(SHORT_JOURNAL_CHARACTERS, tableCharacters * JOURNAL_SHARE),
-		repair: keys.repair,
+		tend: upkeep.tend,
 		compact,
 	};
 }

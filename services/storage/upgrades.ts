@@ -1,7 +1,7 @@
 import { localDay } from "@/domain/days";
-import type { ResultRow } from "@/domain/round/round";
 import { createLastSeenTally } from "@/domain/round/tallyLastSeen";
 import { DECEMBER } from "@/domain/settings";
+import type { LedgerStore } from "@/services/storage/store";
 import type { Table, Tables } from "@/services/storage/tables";
 
 type OlderRow = Record<string, unknown>;
@@ -49,12 +49,13 @@ export function upgradeRow(
 
 /** The tables that follow from the others, built anew from a stored ledger. */
 export function derivedTables(
-	{ rounds, devices }: Pick<Tables, "rounds" | "devices">,
-	rowsOfRound: (roundId: string) => readonly ResultRow[] | undefined,
+	store: Pick<LedgerStore, "list" | "get">,
 ): Pick<Tables, "lastSeen"> {
+	const rounds = store.list("rounds");
 	const tally = createLastSeenTally(rounds);
 	for (const { id, state } of rounds) {
-		if (state === "Finished") tally.add({ id, rows: rowsOfRound(id) ?? [] });
+		if (state === "Finished")
+			tally.add({ id, rows: store.get("roundResults", id)?.rows ?? [] });
 	}
-	return { lastSeen: tally.of(devices) };
+	return { lastSeen: tally.of(store.list("devices")) };
 }

@@ -1,4 +1,5 @@
-const { AppState, View } = require("react-native");
+const { createElement, useLayoutEffect } = require("react");
+const { AppState, Platform, View } = require("react-native");
 
 const permissionOf = (status) => ({
 	status,
@@ -26,10 +27,29 @@ function setAppState(state) {
 	});
 }
 
+const views = { mounted: 0, isUnbinding: false };
+
+/** Android unbinds every camera when a view goes, after binding one that came in the same commit. That one stays black. */
+function CameraView(props) {
+	useLayoutEffect(() => {
+		if (Platform.OS === "android" && (views.mounted > 0 || views.isUnbinding))
+			throw new Error("Two camera views in one commit: the picture is black.");
+		views.mounted++;
+		return () => {
+			views.mounted--;
+			views.isUnbinding = true;
+			queueMicrotask(() => {
+				views.isUnbinding = false;
+			});
+		};
+	}, []);
+	return createElement(View, props);
+}
+
 module.exports = {
 	phoneCamera,
 	setAppState,
-	CameraView: View,
+	CameraView,
 	Camera: {
 		getCameraPermissionsAsync: async () => permissionOf(phoneCamera.permission),
 		// Like a phone, it asks only while no answer is on record.

@@ -62,16 +62,29 @@ export const setStatus = (
 	status: Device["status"],
 ) => editDevice(ledger, id, { status });
 
-export function mapInstance(
-	values = new Map<string, string>(),
-): Instance & { values: Map<string, string> } {
-	return {
-		values,
+/** Like MMKV's, its `file` only grows: it keeps what was removed until it is cleared, and a trim leaves some of that. */
+export function mapInstance(values = new Map<string, string>()) {
+	const file = [...values.values()];
+	const instance: Instance = {
 		getString: (key) => values.get(key),
-		set: (key, value) => void values.set(key, value),
+		set(key, value) {
+			values.set(key, value);
+			file.push(value);
+		},
 		remove: (key) => values.delete(key),
 		getAllKeys: () => [...values.keys()],
+		clearAll() {
+			values.clear();
+			file.length = 0;
+		},
+		trim() {
+			const live = new Set(values.values());
+			const left = file.filter((value) => !live.has(value)).join("");
+			file.splice(0, file.length, ...live, left.slice(-2000));
+		},
+		fileBytes: () => file.reduce((sum, { length }) => sum + length, 0),
 	};
+	return { ...instance, values, file };
 }
 
 /** The same instance, which like a browser's refuses to grow by more than `room` characters. */

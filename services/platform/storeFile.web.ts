@@ -1,0 +1,2 @@
+/** A browser's store has no file. */
+export const storeFileBytes = () => 0;
