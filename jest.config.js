@@ -11,9 +11,10 @@ const shippedAsSource = [
 
 /** The tests that touch a platform. They run under each phone's preset, and the others once, in plain Node. */
 const ON_A_PHONE = [
-	"\\.test\\.tsx$",
-	"/(components|services/platform)/.*\\.test\\.ts$",
-	"/(drawLabel|release)\\.test\\.ts$",
+	"**/*.test.tsx",
+	"**/components/**/*.test.ts",
+	"**/services/platform/*.test.ts",
+	"**/{drawLabel,release}.test.ts",
 ];
 
 const common = (platform) => ({
@@ -42,15 +43,13 @@ const common = (platform) => ({
 const logic = {
 	...common("ios"),
 	displayName: "Logic",
-	testMatch: ["**/*.test.ts"],
-	testPathIgnorePatterns: ["/node_modules/", ...ON_A_PHONE],
+	testMatch: ["**/*.test.ts", ...ON_A_PHONE.map((glob) => `!${glob}`)],
 };
 
 const phone = (platform) => ({
 	...common(platform),
 	preset: `jest-expo/${platform}`,
-	testMatch: [],
-	testRegex: ON_A_PHONE,
+	testMatch: ON_A_PHONE,
 	resolver: "react-native-worklets/jest/resolver.js",
 	setupFiles: [
 		"react-native-gesture-handler/jestSetup.js",

@@ -1,3 +1,4 @@
+import { ledger } from "@/config/ledger";
 import { pickFolder } from "@/services/platform/folder";
 import {
 	type OutgoingFile,
@@ -28,8 +29,10 @@ export async function handOverReady(
 	});
 }
 
-export const handOver = (file: OutgoingFile): Promise<void> =>
-	handOverReady(file.name, {
+export async function handOver(file: OutgoingFile): Promise<void> {
+	ledger.store.refuseIfStale();
+	await handOverReady(file.name, {
 		share: () => shareFile(file),
 		saveTo: (folder) => saveFile(file, folder),
 	});
+}

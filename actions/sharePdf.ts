@@ -5,7 +5,7 @@ import type { OnProgress } from "@/utils/progress";
 import { fileNameFrom } from "@/utils/text";
 
 export function fetchPdfCode(): void {
-	__prefetchImport("@/services/pdf/writers");
+	__prefetchImport("@/services/reports/pdfWriters");
 	fetchSkiaFiles();
 }
 

@@ -18,7 +18,7 @@ export function fetchSpreadsheetCode(): void {
 export const loadImporter = () => import("@/services/import/importer");
 
 /** Writes one sheet, or several, as an .xlsx file and hands it over. */
-export async function shareSheet(
+export async function shareWorkbook(
 	fileTitle: string,
 	makeSheet: () => OutgoingBook | Promise<OutgoingBook>,
 ): Promise<void> {
@@ -43,7 +43,7 @@ export async function shareDevices(
 	const { currencyDecimals } = ledger.settings();
 	const isAll = devices.length === ledger.store.count("devices");
 	const part = filter ? `filtered ${filter}` : isAll ? "" : "selection";
-	await shareSheet(`Equipment ${today} ${part}`, () =>
+	await shareWorkbook(`Equipment ${today} ${part}`, () =>
 		deviceSheet(devices, currencyDecimals, today),
 	);
 }

@@ -16,19 +16,16 @@ import { Screen } from "@/components/ui/Screen";
 import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
-import {
-	anotherLike,
-	BLANK_INPUT,
-	type DeviceInput,
-} from "@/domain/device/device";
+import { anotherLike } from "@/domain/device/anotherLike";
+import { BLANK_INPUT, type DeviceInput } from "@/domain/device/device";
 import {
 	FIELDS,
 	type FieldKey,
 	missingPurchaseFields,
 } from "@/domain/device/fields";
 import { formOrder } from "@/domain/device/formOrder";
+import { moneyAmong } from "@/domain/money/money";
 import { depreciationOn } from "@/domain/value/depreciation";
-import { moneyAmong } from "@/domain/value/money";
 import { useToday } from "@/hooks/useToday";
 import { tryOrReport } from "@/stores/toast";
 

@@ -6,7 +6,6 @@ import { AppState } from "react-native";
 import { fetchOnDemandCode } from "@/app/onDemand";
 import { startPhotoCare } from "@/components/photo/photoCare";
 import { ledger, storedLedger } from "@/config/ledger";
-import { storeLastSeen } from "@/services/ledger/lastSeen";
 import { clearInbox } from "@/services/platform/pickDocument";
 import { clearOutbox } from "@/services/platform/share";
 import { watchForChanges } from "@/stores/backupHabit";
@@ -32,7 +31,6 @@ export function startHousekeeping(): () => void {
 
 	const tendOnce = once(tend);
 	const tidyWhenQuiet = debounce(() => {
-		attempt(storeLastSeen, ledger);
 		if (storedLedger.journalIsLong()) compact();
 		void tendOnce();
 	}, QUIET_MS);

@@ -8,21 +8,20 @@ import { OpenRoundLine } from "@/components/round/OpenRoundLine";
 import { PastRounds } from "@/components/round/PastRounds";
 import { RoundRooms } from "@/components/round/RoundRooms";
 import { useRoundExport } from "@/components/round/useRound";
-import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { FormBody } from "@/components/ui/FormBody";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
-import { Touchable } from "@/components/ui/Touchable";
+import { TextButton } from "@/components/ui/TextButton";
 import { ledger } from "@/config/ledger";
 import type { TabProps } from "@/constants/routes";
-import { colors, space, TOUCH_SIZE } from "@/constants/theme";
+import { space } from "@/constants/theme";
 import type { Round } from "@/domain/round/round";
 import { useLedger, useLedgerInFront } from "@/hooks/useLedger";
 import { openRound } from "@/services/ledger/roundMembership";
-import { freezeRound, openProgress } from "@/services/ledger/rounds";
+import { finishRound, openProgress } from "@/services/ledger/rounds";
 import { tryOrReport } from "@/stores/toast";
 import { countOf } from "@/utils/text";
 
@@ -75,15 +74,7 @@ function OpenRound({ round, navigation }: Navigation & { round: Round }) {
 			}
 			footer={
 				<View style={styles.footer}>
-					<Touchable
-						label="Finish round"
-						onPress={() => setFinishing(true)}
-						style={styles.finish}
-					>
-						<AppText variant="label" color={colors.link}>
-							Finish round
-						</AppText>
-					</Touchable>
+					<TextButton label="Finish round" onPress={() => setFinishing(true)} />
 					<View style={styles.scan}>
 						<Button
 							label="Scan"
@@ -119,7 +110,7 @@ function OpenRound({ round, navigation }: Navigation & { round: Round }) {
 					tone={left === 0 ? "primary" : "danger"}
 					confirmLabel="Finish round"
 					onConfirm={() =>
-						tryOrReport(() => freezeRound(ledger)) && showResults(true)
+						tryOrReport(() => finishRound(ledger)) && showResults(true)
 					}
 					onClose={() => setFinishing(false)}
 				/>
@@ -130,6 +121,5 @@ function OpenRound({ round, navigation }: Navigation & { round: Round }) {
 
 const styles = StyleSheet.create({
 	footer: { flexDirection: "row", flexWrap: "wrap", columnGap: space.huge },
-	finish: { justifyContent: "center", minHeight: TOUCH_SIZE },
 	scan: { flexGrow: 1, minWidth: "50%" },
 });

@@ -1,13 +1,12 @@
 import { CameraView } from "expo-camera";
 import Camera from "lucide-react-native/icons/camera";
-import CameraOff from "lucide-react-native/icons/camera-off";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { CameraTurn } from "@/components/camera/CameraTurn";
+import { NoCamera } from "@/components/camera/NoCamera";
 import { keepPhoto } from "@/components/photo/photoCare";
 import { takeWhenReady } from "@/components/photo/takeWhenReady";
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import type { ScreenProps } from "@/constants/routes";
 import { useCameraAccess } from "@/hooks/useCameraAccess";
@@ -66,23 +65,13 @@ export default function PhotoCameraScreen({
 					/>
 				</CameraTurn>
 			)}
-			{access === "denied" && (
-				<EmptyState
-					icon={CameraOff}
-					title="The camera is not allowed"
-					message="Allow it in system settings to take photos, or go back and choose a saved picture."
-				>
-					<Button label="Open settings" onPress={openSettings} />
-				</EmptyState>
-			)}
-			{access === "granted" && hasFailed && (
-				<EmptyState
-					icon={CameraOff}
-					title="The camera did not start"
-					message="Close any other app that uses it, or go back and choose a saved picture."
-				>
-					<Button label="Try again" onPress={() => setFailed(false)} />
-				</EmptyState>
+			{(access === "denied" || hasFailed) && (
+				<NoCamera
+					camera={access === "denied" ? "denied" : "failed"}
+					otherwise="go back and choose a saved picture"
+					onOpenSettings={openSettings}
+					onRetry={() => setFailed(false)}
+				/>
 			)}
 		</Screen>
 	);

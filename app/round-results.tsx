@@ -1,9 +1,10 @@
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { BackupReminder } from "@/components/backup/BackupReminder";
-import { hasLostResults, LostResults } from "@/components/backup/LostResults";
+import { DeleteRound } from "@/components/round/DeleteRound";
 import { FollowUp } from "@/components/round/FollowUp";
+import { hasLostResults, LostResults } from "@/components/round/LostResults";
 import { ResultLine } from "@/components/round/ResultLine";
 import { colorOf, ResultsSummary } from "@/components/round/ResultsSummary";
 import { RoundReportButton } from "@/components/round/RoundReportButton";
@@ -12,7 +13,6 @@ import { useOpenGroups } from "@/components/round/useOpenGroups";
 import { useLeaveWithout, useRoundExport } from "@/components/round/useRound";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
-import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { GroupedList } from "@/components/ui/GroupedList";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
@@ -20,10 +20,9 @@ import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";
 import type { Round } from "@/domain/round/round";
 import { type Section, summariseRound } from "@/domain/round/roundSummary";
-import { useLedger, useLedgerInFront } from "@/hooks/useLedger";
+import { useLedger, useTables } from "@/hooks/useLedger";
 import { deviceToMove } from "@/services/ledger/checks";
-import { deleteFinishedRound, resultRows } from "@/services/ledger/rounds";
-import { showToast, tryOrReport } from "@/stores/toast";
+import { ROUND_TABLES, resultRows } from "@/services/ledger/rounds";
 import { groupDigits } from "@/utils/text";
 
 type Props = ScreenProps<"RoundResults">;
@@ -63,19 +62,15 @@ export default function RoundResultsScreen(props: Props) {
 }
 
 function Results({ navigation, route, round }: Props & { round: Round }) {
-	const devices = useLedgerInFront(({ store }) => store.list("devices"));
-	const checks = useLedgerInFront(({ store }) => store.list("checks"));
-	const notes = useLedgerInFront(({ store }) => store.list("roundNotes"));
-	// The tables stand for what is read through the ledger, and cannot change a finished round.
-	const changes = useMemo(() => ({}), [devices, checks, notes]);
-	const source = round.finishedAt ?? changes;
-	const summary = useMemo(
+	const summary = useTables(
+		round.finishedAt ? [] : ROUND_TABLES,
 		() => summariseRound(round, resultRows(ledger, round)),
-		[round, source],
+		[round],
 	);
 	const { isOpen: isToggled, toggle } = useOpenGroups(false);
 	const [opened] = useState(() => summary.sections.map(startsOpen));
-	const groups = useMemo(
+	const groups = useTables(
+		["devices"],
 		() =>
 			summary.sections
 				.map((section, place) => ({
@@ -87,16 +82,10 @@ function Results({ navigation, route, round }: Props & { round: Round }) {
 					isOpen: opened[place] !== isToggled(section.title),
 				}))
 				.filter(({ items }) => items.length > 0),
-		[summary, round, opened, isToggled, changes],
+		[summary, round, opened, isToggled],
 	);
 	const [isDeleting, setDeleting] = useState(false);
 	const exporting = useRoundExport();
-
-	const remove = () =>
-		tryOrReport(() => {
-			deleteFinishedRound(ledger, round.id);
-			showToast(`Deleted ${round.name}`);
-		});
 
 	return (
 		<Screen
@@ -130,7 +119,7 @@ function Results({ navigation, route, round }: Props & { round: Round }) {
 				onToggle={toggle}
 				header={
 					<ResultsSummary round={round} summary={summary}>
-						{round.finishedAt && <FollowUp round={round} changes={changes} />}
+						{round.finishedAt && <FollowUp round={round} />}
 						{route.params.isJustFinished && <BackupReminder afterRound />}
 					</ResultsSummary>
 				}
@@ -146,13 +135,7 @@ function Results({ navigation, route, round }: Props & { round: Round }) {
 				)}
 			/>
 			{isDeleting && (
-				<ConfirmPanel
-					title={`Delete ${round.name}?`}
-					message="Its results are removed for good. Your devices stay as they are."
-					confirmLabel="Delete"
-					onConfirm={remove}
-					onClose={() => setDeleting(false)}
-				/>
+				<DeleteRound round={round} onClose={() => setDeleting(false)} />
 			)}
 		</Screen>
 	);

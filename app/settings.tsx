@@ -15,6 +15,7 @@ import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import { deleteAllData, describeContents } from "@/services/ledger/wholeLedger";
+import { updateBackupHabit } from "@/stores/backupHabit";
 import { clearListFilter } from "@/stores/listFilter";
 import { showToast, tryOrReport } from "@/stores/toast";
 import { useWhereabouts } from "@/stores/whereabouts";
@@ -34,6 +35,7 @@ export default function SettingsScreen({
 	const deleteAll = () =>
 		tryOrReport(() => {
 			deleteAllData(ledger);
+			updateBackupHabit({ putOffAt: null });
 			restart();
 			showToast("All data deleted");
 		});

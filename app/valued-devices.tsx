@@ -8,14 +8,13 @@ import { RowList } from "@/components/ui/RowList";
 import { Screen } from "@/components/ui/Screen";
 import { DefaultLifeOffer } from "@/components/value/DefaultLifeOffer";
 import { LIST_LOOKS } from "@/components/value/listLooks";
-import { useDevicesInFront } from "@/components/value/useDevicesInFront";
 import type { ScreenProps } from "@/constants/routes";
 import type { Device } from "@/domain/device/device";
 import { tieKeyOf } from "@/domain/list/sort";
+import { moneyAmong } from "@/domain/money/money";
 import { lacksOnlyLife, missingForTotals } from "@/domain/value/disposal";
-import { moneyAmong } from "@/domain/value/money";
 import { devicesBehind } from "@/domain/value/valuedLists";
-import { useSettings } from "@/hooks/useLedger";
+import { useDevicesInFront, useSettings } from "@/hooks/useLedger";
 import { useToday } from "@/hooks/useToday";
 import { dotted } from "@/utils/text";
 

@@ -2,7 +2,7 @@ import type { Moment } from "@/domain/days";
 import { MAX_LIFE_YEARS, parseField } from "@/domain/device/draft";
 import type { Kind } from "@/domain/device/kinds";
 import type { SortKey } from "@/domain/list/sort";
-import type { Currency } from "@/domain/value/money";
+import type { Currency } from "@/domain/money/money";
 import type { Parsed } from "@/utils/parsed";
 
 export const SETTINGS_ID = "settings";

@@ -1,8 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import over from "lodash/over";
-import { useCallback, useRef, useSyncExternalStore } from "react";
+import {
+	type DependencyList,
+	useCallback,
+	useMemo,
+	useRef,
+	useSyncExternalStore,
+} from "react";
 import { ledger } from "@/config/ledger";
 import type { Ledger } from "@/services/ledger/ledger";
+import type { Table } from "@/services/storage/tables";
 
 /** Redraws when the selected value changes. Select what the ledger holds, or a primitive: never a new object. */
 export function useLedger<Value>(select: (ledger: Ledger) => Value): Value {
@@ -40,3 +47,17 @@ export function useLedgerInFront<Value>(
 	shown.current = { value };
 	return value;
 }
+
+/** What `read` makes of the ledger, worked out again when one of `tables` or `inputs` changes and the screen is in front. */
+export function useTables<Value>(
+	tables: readonly Table[],
+	read: () => Value,
+	inputs: DependencyList,
+): Value {
+	const version = useLedgerInFront(({ store }) => store.versionOf(tables));
+	// biome-ignore lint/correctness/useExhaustiveDependencies: the lint checks `inputs` where this is called
+	return useMemo(read, [version, ...inputs]);
+}
+
+export const useDevicesInFront = () =>
+	useLedgerInFront(({ store }) => store.list("devices"));

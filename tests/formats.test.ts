@@ -1,11 +1,13 @@
 import { readFileSync } from "node:fs";
 import attempt from "lodash/attempt";
 import range from "lodash/range";
+import sortBy from "lodash/sortBy";
 import { checkLedger } from "@/services/ledger/checkLedger";
-import { storeLastSeen } from "@/services/ledger/lastSeen";
-import { undoKeptAct } from "@/services/ledger/undo";
+import { updateSettings } from "@/services/ledger/settings";
+import { keepUndo, recordAct, undoKeptAct } from "@/services/ledger/undo";
 import { tablesOf } from "@/services/ledger/wholeLedger";
-import { TABLE_NAMES } from "@/services/storage/tables";
+import { unpackWrite } from "@/services/storage/format";
+import { isInFormat, TABLE_NAMES } from "@/services/storage/tables";
 import { FORMAT_VERSION } from "@/services/storage/upgrades";
 import { keptBy, mapFiles, restore } from "@/tests/support/backups";
 import {
@@ -13,6 +15,7 @@ import {
 	contentsOf,
 	launch,
 	mapInstance,
+	mapStorage,
 	memoryLedger,
 	withRoom,
 } from "@/tests/support/ledgers";
@@ -55,25 +58,67 @@ function upgraded({ devices, settings, ...rest }) {
 	};
 }
 
+/** Format 2 noted a device that stays in the round as "NotFound". */
+const withMembers = ({ roundNotes, ...rest }) => ({
+	...rest,
+	roundNotes: sortBy(
+		JSON.parse(JSON.stringify(roundNotes).replaceAll("NotFound", "Member")),
+		"id",
+	),
+});
+
 const RELEASED: [number, object][] = [
 	[1, upgraded(json(1, "contents.json"))],
-	[2, json(2, "contents.json")],
+	[2, withMembers(json(2, "contents.json"))],
 ];
 
-/** As it stands after the first quiet moment. */
-function settled(ledger, files) {
-	storeLastSeen(ledger);
-	return keptBy(ledger, files);
-}
+test("every released format has fixtures, with rows in each of its tables", () => {
+	const formats = RELEASED.map(([format]) => format);
+	// The format that is being written gets its fixtures when it is released.
+	expect(formats).toEqual(expect.arrayContaining(range(1, FORMAT_VERSION)));
+	const latest = Math.max(...formats);
+	const { store } = launch(storageOf(latest)).ledger;
+	expect(
+		TABLE_NAMES.filter(
+			(table) => isInFormat(table, latest) && store.list(table).length === 0,
+		),
+	).toEqual([]);
+});
 
-test("every format has fixtures, and today's have rows in every table", () => {
-	expect(RELEASED.map(([format]) => format)).toEqual(
-		range(1, FORMAT_VERSION + 1),
+test("a kept import of an older format that adopted a currency can be undone", () => {
+	const { ledger } = launch(mapStorage());
+	const before = ledger.settings();
+	const { undo } = recordAct(ledger, () =>
+		updateSettings(ledger, { currencySymbol: "€" }),
 	);
-	const { store } = launch(storageOf(FORMAT_VERSION)).ledger;
-	expect(TABLE_NAMES.filter((table) => store.list(table).length === 0)).toEqual(
-		[],
-	);
+	keepUndo(ledger, "import", undo.steps, "");
+	const kept = ledger.store.get("keptUndos", "import");
+	ledger.store.put("keptUndos", { ...kept, format: 2 });
+	undoKeptAct(ledger, "import");
+	expect(ledger.settings()).toEqual(before);
+});
+
+test("format 2's words become codes", () => {
+	const note = (id, outcome, reason) => [
+		"roundNotes",
+		id,
+		{ id, check: null, row: { qrId: "A", outcome, reason } },
+	];
+	const [member, checked, unchecked, gone] = [
+		note("NotFound:a", "NotFound", null),
+		note("Removed:b", "Removed", "Deleted after being checked"),
+		note("Removed:c", "Removed", "Deleted without being checked"),
+		["roundNotes", "NotFound:d", null],
+	].map((write) => unpackWrite(write as any, 2) as any);
+	expect(member).toMatchObject({
+		id: "Member:a",
+		row: { id: "Member:a", row: { outcome: "Member" } },
+	});
+	expect([checked, unchecked].map(({ row }) => row.row.hadCheck)).toEqual([
+		true,
+		false,
+	]);
+	expect(gone.id).toBe("Member:d");
 });
 
 test("an import that format 2 kept can still be undone", () => {
@@ -96,7 +141,7 @@ describe.each(RELEASED)("format %i", (format, contents) => {
 		for (let launches = 0; launches < 3; launches++) {
 			const { ledger, stored, compact } = launch(storage);
 			expect(stored.problem()).toBeUndefined();
-			expect(settled(ledger, photos)).toMatchObject(contents);
+			expect(keptBy(ledger, photos)).toMatchObject(contents);
 			await checkLedger(tablesOf(ledger));
 			if (launches > 0) compact();
 		}
@@ -108,7 +153,7 @@ describe.each(RELEASED)("format %i", (format, contents) => {
 	test("a backup restores whole", async () => {
 		const [ledger, files] = [memoryLedger(), mapFiles()];
 		await restore(ledger, files, read(format, "backup.zip"));
-		expect(settled(ledger, files)).toMatchObject(contents);
+		expect(keptBy(ledger, files)).toMatchObject(contents);
 	});
 });
 

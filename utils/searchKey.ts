@@ -11,3 +11,9 @@ function straight(mark: string): string {
 /** Text without its case, accents or width, and with plain quotes and dashes. */
 export const searchKey = (text: string) =>
 	looseKey(text).replace(CURLY, straight);
+
+/** The one rule for whether two spellings are one value, such as one room or one person. */
+export const valueKey = (value: string | null) => value && searchKey(value);
+
+export const isSameValue = (first: string | null, second: string | null) =>
+	first === second || valueKey(first) === valueKey(second);

@@ -4,10 +4,11 @@ import { SavedQuestion } from "@/components/backup/SavedQuestion";
 import { useBackup } from "@/components/backup/useBackup";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
+import { TextButton } from "@/components/ui/TextButton";
 import { Touchable } from "@/components/ui/Touchable";
 import { ledger } from "@/config/ledger";
 import { colors, space } from "@/constants/theme";
-import { daysSince, isAtRisk, isBackupDue } from "@/domain/backupDue";
+import { daysSince, isAtRisk, isBackupDue } from "@/domain/backup/backupDue";
 import { useJob } from "@/hooks/useJob";
 import { useLedger } from "@/hooks/useLedger";
 import { useToday } from "@/hooks/useToday";
@@ -52,16 +53,11 @@ function Reminder({
 			<AppText variant="note" color={colors.muted} style={styles.text}>
 				{line}
 			</AppText>
-			<Touchable
+			<TextButton
 				label="Back up"
 				disabled={job.isBusy}
 				onPress={backup.backUpAsLastTime}
-				style={styles.action}
-			>
-				<AppText variant="label" color={colors.link}>
-					Back up
-				</AppText>
-			</Touchable>
+			/>
 			{!afterRound && (
 				<Touchable
 					label="Remind me in a week"

@@ -1,15 +1,13 @@
-import Square from "lucide-react-native/icons/square";
-import SquareCheck from "lucide-react-native/icons/square-check";
 import { useState } from "react";
 import type { useRestore } from "@/components/backup/useRestore";
-import { ActionRow } from "@/components/ui/ActionRow";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Panel } from "@/components/ui/Panel";
+import { TickRow } from "@/components/ui/TickRow";
 import { ledger, storedLedger } from "@/config/ledger";
 import { colors } from "@/constants/theme";
+import { counterPastLostIds, IDS_SKIPPED } from "@/domain/backup/lostIds";
 import { formatMoment } from "@/domain/days";
-import { counterPastLostIds, IDS_SKIPPED } from "@/domain/device/lostIds";
 import type { CheckedBackup } from "@/services/backup/restoreBackup";
 import { describeContents } from "@/services/ledger/wholeLedger";
 import { countOf, groupDigits } from "@/utils/text";
@@ -39,7 +37,7 @@ function Question({
 	const missing = tables.photos.length - photoEntries.size;
 	const safeCounter = counterPastLostIds(
 		{ createdAt, lastQrSeq: settings.lastQrSeq },
-		storedLedger.problem() ? undefined : ledger.settings().lastQrSeq,
+		ledger.settings().lastQrSeq,
 		ledger.now(),
 	);
 	return (
@@ -62,13 +60,11 @@ function Question({
 			)}
 			<AppText>It replaces {whatIsHere()}. This cannot be undone.</AppText>
 			{safeCounter !== undefined && (
-				<ActionRow
-					role="checkbox"
-					aria-checked={skipsIds}
+				<TickRow
 					label={`Number new devices ${groupDigits(IDS_SKIPPED)} higher`}
 					caption="IDs given out after this backup may be on labels already"
-					icon={skipsIds ? SquareCheck : Square}
-					onPress={() => setSkipsIds(!skipsIds)}
+					isTicked={skipsIds}
+					onChange={setSkipsIds}
 				/>
 			)}
 		</Panel>

@@ -15,7 +15,7 @@ export function CameraPane({ reader }: { reader: CodeReader }) {
 	if (reader.camera === "denied" || reader.camera === "failed")
 		return (
 			<View>
-				<NoCamera reader={reader} isBrief />
+				<NoCamera {...reader} isBrief />
 			</View>
 		);
 	return (

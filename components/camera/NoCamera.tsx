@@ -7,30 +7,43 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { space } from "@/constants/theme";
 
-type NoCameraProps = { reader: CodeReader; isBrief: boolean };
+type NoCameraProps = Pick<
+	CodeReader,
+	"camera" | "onOpenSettings" | "onRetry"
+> & {
+	/** Given, a camera that has failed offers the other one. */
+	lens?: CodeReader["lens"];
+	/** What can be done without it. */
+	otherwise?: string;
+	isBrief?: boolean;
+};
 
 /** Stands in the picture's place where the camera is denied or has failed. */
-export function NoCamera({ reader, isBrief }: NoCameraProps) {
-	const { camera, lens } = reader;
+export function NoCamera({
+	camera,
+	lens,
+	otherwise = "scan a saved picture, or type the ID",
+	isBrief,
+	onOpenSettings,
+	onRetry,
+}: NoCameraProps) {
 	const { action, onPress, ...words } =
 		camera === "denied"
 			? {
 					title: "The camera is not allowed",
-					message:
-						"The camera reads the QR labels on your equipment. Allow it in system settings, or scan a saved picture, or type the ID.",
+					message: `The camera reads your equipment's labels and takes its photos. Allow it in system settings, or ${otherwise}.`,
 					action: "Open settings",
-					onPress: reader.onOpenSettings,
+					onPress: onOpenSettings,
 				}
 			: {
 					title: "The camera did not start",
-					message:
-						"Another app may be using it. You can still scan a saved picture, or type the ID.",
+					message: `Another app may be using it. You can still ${otherwise}.`,
 					action: "Try again",
-					onPress: reader.onRetry,
+					onPress: onRetry,
 				};
 	const buttons = [
 		<Button key="mend" label={action} onPress={onPress} />,
-		camera === "failed" && (
+		camera === "failed" && lens && (
 			<Button
 				key="flip"
 				tone="plain"

@@ -62,6 +62,7 @@ export function useCodeReader(listener: Listener): CodeReader {
 	}, []);
 
 	// Coming back to the app, or flipping, gives a camera that failed another try.
+	// biome-ignore lint/correctness/useExhaustiveDependencies: the two are its triggers
 	useEffect(() => setFailed(false), [isAppActive, lens.isFront]);
 
 	useEffect(() => {

@@ -8,9 +8,9 @@ import {
 	missingPurchaseFields,
 	shortLabels,
 } from "@/domain/device/fields";
+import { type Currency, formatAmount } from "@/domain/money/money";
 import { depreciationOn } from "@/domain/value/depreciation";
 import { writeOffOf } from "@/domain/value/disposal";
-import { type Currency, formatAmount } from "@/domain/value/money";
 
 type BookValueFactProps = {
 	device: Device;

@@ -12,7 +12,8 @@ import { ledger } from "@/config/ledger";
 import { STATUS_LOOKS } from "@/constants/looks";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
-import { anotherLike, type Device, isActive } from "@/domain/device/device";
+import { anotherLike } from "@/domain/device/anotherLike";
+import { type Device, isActive } from "@/domain/device/device";
 import { deleteDevice, requireDevice } from "@/services/ledger/devices";
 import { tryOrReport } from "@/stores/toast";
 

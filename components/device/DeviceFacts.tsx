@@ -11,7 +11,7 @@ import {
 	shortLabels,
 	showField,
 } from "@/domain/device/fields";
-import type { Currency } from "@/domain/value/money";
+import type { Currency } from "@/domain/money/money";
 
 type DeviceFactsProps = {
 	section: Section;

@@ -5,7 +5,7 @@ import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
 import type { HistoryEntry } from "@/domain/device/history";
 import { showChanges, WAY_LABELS } from "@/domain/device/historyText";
-import type { Currency } from "@/domain/value/money";
+import type { Currency } from "@/domain/money/money";
 import { dotted } from "@/utils/text";
 
 type HistoryRowProps = {

@@ -1,8 +1,8 @@
 import xor from "lodash/xor";
 import { View } from "react-native";
-import { AssignmentRow } from "@/components/ui/AssignmentRow";
 import { Panel } from "@/components/ui/Panel";
 import { TickRow } from "@/components/ui/TickRow";
+import { ValueRow } from "@/components/ui/ValueRow";
 import { colors } from "@/constants/theme";
 import { FIELD_KEYS, FIELDS } from "@/domain/device/fields";
 import { type Choices, withField } from "@/services/import/choices";
@@ -32,7 +32,7 @@ export function ColumnRow({
 	else if (spare) uses.push(`${FIELDS[spare.field].label}, or notes`);
 	if (survey.quantity?.column.index === index) uses.push("Quantity");
 	return (
-		<AssignmentRow
+		<ValueRow
 			label={excerpt(heading)}
 			caption={excerpt(sample) || "Empty"}
 			value={uses.join(", ") || "Not imported"}

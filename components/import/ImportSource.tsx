@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { AssignmentRow } from "@/components/ui/AssignmentRow";
 import { ChoicePanel } from "@/components/ui/ChoicePanel";
+import { ValueRow } from "@/components/ui/ValueRow";
 import { colors } from "@/constants/theme";
 import type { OpenImport } from "@/services/import/importer";
 import { excerpt, rowExcerpt } from "@/services/import/words/words";
@@ -32,7 +32,7 @@ export function ImportSource({
 		<View>
 			<AppText variant="strong">{file.name}</AppText>
 			{otherTabs.length > 0 && (
-				<AssignmentRow
+				<ValueRow
 					{...change}
 					label={`Sheet “${sheet.name}”`}
 					caption={`Not read: ${excerpt(otherTabs.join(", "))}`}
@@ -40,7 +40,7 @@ export function ImportSource({
 				/>
 			)}
 			{sheet.rows.length > 0 && (
-				<AssignmentRow
+				<ValueRow
 					{...change}
 					label={
 						headerRow ? `Headings in row ${headerRow}` : "No row of headings"

@@ -1,5 +1,5 @@
-import { AssignmentRow } from "@/components/ui/AssignmentRow";
 import { ChoicePanel } from "@/components/ui/ChoicePanel";
+import { ValueRow } from "@/components/ui/ValueRow";
 import { colors } from "@/constants/theme";
 import { KINDS } from "@/domain/device/kinds";
 import { STATUS_LABELS, STATUSES } from "@/domain/device/statuses";
@@ -21,7 +21,7 @@ export function WordRow({ word, choices, onPress }: WordRowProps) {
 		? choices.kinds.get(word.key)
 		: status && STATUS_LABELS[status];
 	return (
-		<AssignmentRow
+		<ValueRow
 			label={excerpt(word.text)}
 			caption={dotted(isKind ? "Type" : "Status", countOf(word.rows, "row"))}
 			value={meaning ?? (isKind ? "Other, kept in notes" : "Choose a status")}

@@ -1,7 +1,14 @@
 import chunk from "lodash/chunk";
+import difference from "lodash/difference";
+import groupBy from "lodash/groupBy";
 import sortBy from "lodash/sortBy";
-import { FIELDS, type FieldKey, showField } from "@/domain/device/fields";
-import type { Currency } from "@/domain/value/money";
+import {
+	FIELD_KEYS,
+	FIELDS,
+	type FieldKey,
+	showField,
+} from "@/domain/device/fields";
+import type { Currency } from "@/domain/money/money";
 import type {
 	Addition,
 	ImportPlan,
@@ -87,12 +94,18 @@ export function updateLine(
 	return { title: dotted(`Row ${row}`, device.name), detail: lines.join("\n") };
 }
 
-const FACTS: FieldKey[][] = [
-	["manufacturer", "model", "serial", "os"],
-	["ip", "mac", "port"],
-	["user", "location"],
-	["purchaseDate", "purchasePrice", "usefulLifeYears"],
+/** The fields that a new device's first and last lines show. The others have a line for each section. */
+const SHOWN_APART: FieldKey[] = [
+	"name",
+	"qrId",
+	"type",
+	"status",
+	"discardedOn",
+	"notes",
 ];
+const FACTS = Object.values(
+	groupBy(difference(FIELD_KEYS, SHOWN_APART), (key) => FIELDS[key].section),
+);
 
 /** Every value of a new device, as it will be stored. */
 export function additionLine(

@@ -2,14 +2,14 @@ import maxBy from "lodash/maxBy";
 import Share2 from "lucide-react-native/icons/share-2";
 import { useMemo } from "react";
 import { ActivityIndicator, Image, StyleSheet, View } from "react-native";
-import { SheetStart } from "@/components/labels/SheetStart";
+import { PageStart } from "@/components/labels/PageStart";
 import { StockPicker } from "@/components/labels/StockPicker";
 import {
 	type LabelledDevices,
 	leftOut,
 } from "@/components/labels/useLabelledDevices";
+import { useLabelPdf } from "@/components/labels/useLabelPdf";
 import { useLabelPictures } from "@/components/labels/useLabelPictures";
-import { useLabelSheet } from "@/components/labels/useLabelSheet";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Screen, ScrollingBody } from "@/components/ui/Screen";
@@ -17,8 +17,8 @@ import { colors, space } from "@/constants/theme";
 import { isTooFine, type Label } from "@/domain/label/labelLayout";
 import {
 	isRoll,
+	pagesFor,
 	type Stock,
-	sheetsFor,
 	sizeInWords,
 } from "@/domain/label/labelStock";
 import type { Size } from "@/domain/label/paper";
@@ -47,15 +47,15 @@ export function LabelRun({
 	title,
 	onBack,
 }: LabelRunProps) {
-	const sheet = useLabelSheet(labels);
-	const { stock, skipped, isBusy } = sheet;
+	const pdf = useLabelPdf(labels);
+	const { stock, skipped, isBusy } = pdf;
 	const pictures = useLabelPictures(labels, stock, isBusy);
 	const caution = useMemo(() => cautionFor(labels, stock), [labels, stock]);
 	const notes = [caption, discarded > 0 && leftOut(discarded)];
 	const [medium, paper] = isRoll(stock)
 		? [`a ${stock.paper.name.toLowerCase()}`, sizeInWords(stock.paper)]
 		: [
-				countOf(sheetsFor(stock, labels.length, skipped), "sheet"),
+				countOf(pagesFor(stock, labels.length, skipped), "sheet"),
 				stock.paper.name,
 			];
 
@@ -68,7 +68,7 @@ export function LabelRun({
 				label="Share PDF"
 				icon={Share2}
 				isBusy={isBusy}
-				onPress={sheet.share}
+				onPress={pdf.share}
 			/>
 		</>
 	);
@@ -106,17 +106,17 @@ export function LabelRun({
 					)}
 				</View>
 				<StockPicker
-					value={sheet.stockKey}
+					value={pdf.stockKey}
 					disabled={isBusy}
-					onChoose={sheet.chooseStock}
+					onChoose={pdf.chooseStock}
 				/>
 				{!isRoll(stock) && (
-					<SheetStart
+					<PageStart
 						stock={stock}
 						skipped={skipped}
 						pictures={pictures}
 						disabled={isBusy}
-						onSkip={sheet.skip}
+						onSkip={pdf.skip}
 					/>
 				)}
 			</ScrollingBody>

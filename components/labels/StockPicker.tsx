@@ -6,14 +6,14 @@ import { Touchable } from "@/components/ui/Touchable";
 import { colors, space } from "@/constants/theme";
 import {
 	isRoll,
-	labelsPerSheet,
+	labelsPerPage,
 	ROLL_KEYS,
 	SHEET_KEYS,
 	STOCKS,
 	type Stock,
 	type StockKey,
 	sizeInWords,
-	usualSheetOn,
+	usualStockOn,
 } from "@/domain/label/labelStock";
 import { regionPaper } from "@/services/platform/regionPaper";
 
@@ -32,7 +32,7 @@ const factsOf = (stock: Stock) => [
 	sizeInWords(stock.label),
 	stock.label.head
 		? `${stock.paper.name} at ${stock.label.head.dpi} dpi`
-		: `${labelsPerSheet(stock)} on ${stock.paper.name}`,
+		: `${labelsPerPage(stock)} on ${stock.paper.name}`,
 ];
 
 /** A user has an office printer or a label printer, so only the stocks for one of them show. */
@@ -48,7 +48,7 @@ export function StockPicker({ value, disabled, onChoose }: StockPickerProps) {
 				onChoose={(next) => {
 					if (next === form || disabled) return;
 					onChoose(
-						next === "rolls" ? ROLL_KEYS[0] : usualSheetOn(regionPaper()),
+						next === "rolls" ? ROLL_KEYS[0] : usualStockOn(regionPaper()),
 					);
 				}}
 			/>

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import type { Label } from "@/domain/label/labelLayout";
-import { labelsPerSheet, type Stock } from "@/domain/label/labelStock";
+import { labelsPerPage, type Stock } from "@/domain/label/labelStock";
 import { previewLabel } from "@/services/labels/drawLabel";
 import { reportFailure } from "@/stores/toast";
 import { letScreenDraw } from "@/utils/letScreenDraw";
@@ -10,7 +10,7 @@ const FIRST_WIDTH = 900;
 const OTHER_WIDTH = 320;
 const NONE: string[] = [];
 
-/** Pictures of the labels that can be on the first sheet, arriving a row at a time. Drawing waits while `isPaused`. */
+/** Pictures of the labels that can be on the first page, arriving a row at a time. Drawing waits while `isPaused`. */
 export function useLabelPictures(
 	labels: readonly Label[],
 	stock: Stock,
@@ -21,7 +21,7 @@ export function useLabelPictures(
 		drawn.labels === labels && drawn.stock === stock ? drawn.uris : NONE;
 
 	useEffect(() => {
-		const end = Math.min(uris.length + stock.across, labelsPerSheet(stock));
+		const end = Math.min(uris.length + stock.across, labelsPerPage(stock));
 		const row = labels.slice(uris.length, end);
 		if (isPaused || row.length === 0) return;
 		let isWanted = true;

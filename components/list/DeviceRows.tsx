@@ -12,7 +12,11 @@ import {
 	hiddenMatchOf,
 	lookalikesAmong,
 } from "@/domain/list/rowText";
-import { useLedger, useLedgerInFront } from "@/hooks/useLedger";
+import {
+	useDevicesInFront,
+	useLedger,
+	useLedgerInFront,
+} from "@/hooks/useLedger";
 import { useFilterWords, useListedDevices } from "@/hooks/useListedDevices";
 import type { ListRow } from "@/services/ledger/deviceList";
 import { tickOf } from "@/services/ledger/roundMembership";
@@ -35,7 +39,7 @@ export const DeviceRows = memo(function DeviceRows({
 	const query = useListFilter(({ filter }) => filter.query);
 	const sortKey = useLedger(({ settings }) => settings().sortKey);
 	const terms = useLedgerInFront(({ list }) => list.termsOf(query));
-	const devices = useLedgerInFront(({ store }) => store.list("devices"));
+	const devices = useDevicesInFront();
 	const hasLookalike = useMemo(() => lookalikesAmong(devices), [devices]);
 	const renderRow = useCallback(
 		({ item: { device } }: { item: ListRow }) => {

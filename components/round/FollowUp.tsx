@@ -1,5 +1,4 @@
 import ScanSearch from "lucide-react-native/icons/scan-search";
-import { useMemo } from "react";
 import {
 	startWithUndo,
 	useOpenRound,
@@ -10,22 +9,22 @@ import { Button } from "@/components/ui/Button";
 import { ledger } from "@/config/ledger";
 import { colors } from "@/constants/theme";
 import type { Round } from "@/domain/round/round";
-import { missingSince, startFollowUp } from "@/services/ledger/rounds";
+import { useTables } from "@/hooks/useLedger";
+import {
+	missingSince,
+	ROUND_TABLES,
+	startFollowUp,
+} from "@/services/ledger/rounds";
 import { groupDigits } from "@/utils/text";
 
-type FollowUpProps = {
-	round: Round;
-	/** A new object whenever the ledger may have learnt of a missing device. */
-	changes: object;
-};
-
 /** How many of a finished round's missing have turned up, and the way to chase the rest. */
-export function FollowUp({ round, changes }: FollowUpProps) {
+export function FollowUp({ round }: { round: Round }) {
 	const showRound = useShowRound();
 	const isBusy = useOpenRound() !== undefined;
-	const { turnedUp, stillMissing } = useMemo(
+	const { turnedUp, stillMissing } = useTables(
+		ROUND_TABLES,
 		() => missingSince(ledger, round),
-		[round, changes],
+		[round],
 	);
 	const start = () => startFollowUp(ledger, round);
 	return (

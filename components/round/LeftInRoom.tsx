@@ -6,9 +6,9 @@ import { Panel } from "@/components/ui/Panel";
 import { ShortList } from "@/components/ui/ShortList";
 import { ledger } from "@/config/ledger";
 import type { Device } from "@/domain/device/device";
-import { isSamePlace } from "@/domain/round/rooms";
 import { openRooms } from "@/services/ledger/rounds";
 import { useScanHold } from "@/stores/scanHold";
+import { isSameValue } from "@/utils/searchKey";
 
 type LeftInRoomProps = {
 	place: string;
@@ -22,7 +22,7 @@ export function LeftInRoom({ place, onOpen, onClose }: LeftInRoomProps) {
 	useScanHold();
 	const [left] = useState(
 		() =>
-			openRooms(ledger).find(({ location }) => isSamePlace(location, place))
+			openRooms(ledger).find(({ location }) => isSameValue(location, place))
 				?.unchecked ?? [],
 	);
 	const [checking, setChecking] = useState<Device>();

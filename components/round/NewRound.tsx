@@ -2,7 +2,7 @@ import countBy from "lodash/countBy";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Shapes from "lucide-react-native/icons/shapes";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { RoundNameField } from "@/components/round/RoundNameField";
 import { ScopePanel } from "@/components/round/ScopePanel";
@@ -22,7 +22,7 @@ import {
 	describeScope,
 	NAMED_ON_SCREEN,
 } from "@/domain/round/roundScope";
-import { useLedgerInFront } from "@/hooks/useLedger";
+import { useTables } from "@/hooks/useLedger";
 import { devicesInScope, startRound } from "@/services/ledger/rounds";
 import { countOf } from "@/utils/text";
 
@@ -62,12 +62,11 @@ export function NewRound() {
 	const [name, setName] = useState<string>();
 	const [area, setArea] = useState(EVERYTHING);
 	const [choosing, setChoosing] = useState<keyof AreaScope>();
-	const devices = useLedgerInFront(({ store }) => store.list("devices"));
 	const scope = areaScope(area);
-	// `devices` stands for what is read through the ledger.
-	const count = useMemo(
+	const count = useTables(
+		["devices"],
 		() => devicesInScope(ledger, scope).length,
-		[scope, devices],
+		[scope],
 	);
 
 	const side = (key: keyof AreaScope, label: string, icon: typeof MapPin) => (

@@ -3,9 +3,10 @@ import { useState } from "react";
 import { type Pickable, PickPanel } from "@/components/ui/PickPanel";
 import { ledger } from "@/config/ledger";
 import { parseField } from "@/domain/device/draft";
-import { placeKey, roomsOf } from "@/domain/round/rooms";
+import { roomsOf } from "@/domain/round/rooms";
 import { openRooms } from "@/services/ledger/rounds";
 import { useScanHold } from "@/stores/scanHold";
+import { valueKey } from "@/utils/searchKey";
 import { groupDigits } from "@/utils/text";
 
 type PlacePickerProps = {
@@ -25,7 +26,7 @@ function placesToOffer(place: string | null): Pickable[] {
 		count: "Not in this round",
 	}));
 	const rooms = uniqBy([...inRound, ...others], ({ location }) =>
-		placeKey(location),
+		valueKey(location),
 	).flatMap(({ location, count }) =>
 		location === null ? [] : { value: location, label: location, count },
 	);

@@ -1,4 +1,3 @@
-import truncate from "lodash/truncate";
 import Archive from "lucide-react-native/icons/archive";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import CircleCheck from "lucide-react-native/icons/circle-check";
@@ -14,12 +13,15 @@ import {
 	type ShownScan,
 	seenDeviceOn,
 } from "@/components/round/useRoundScans";
-import { ScanCard, type ScanCardProps } from "@/components/scan/ScanCard";
+import {
+	brief,
+	ScanCard,
+	type ScanCardProps,
+} from "@/components/scan/ScanCard";
 import { Button } from "@/components/ui/Button";
 import { ledger } from "@/config/ledger";
 import { colors, space } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
-import { isSamePlace } from "@/domain/round/rooms";
 import { isFoundElsewhere } from "@/domain/round/roundResults";
 import { useDevice, useLedger } from "@/hooks/useLedger";
 import {
@@ -29,6 +31,7 @@ import {
 } from "@/services/ledger/checks";
 import { leftIn, openProgress } from "@/services/ledger/rounds";
 import { announce } from "@/services/platform/announce";
+import { isSameValue } from "@/utils/searchKey";
 import { dotted, groupDigits } from "@/utils/text";
 
 type DeviceScan = Extract<ShownScan, { deviceId: string }>;
@@ -76,10 +79,6 @@ const LOOKS: Record<
 	},
 };
 
-/** Keeps the card from growing over the camera. */
-export const brief = (text: string | null | undefined) =>
-	truncate(text ?? "", { length: 40, omission: "…" });
-
 /** What the last scan of a device did to the round, and what can be done about it. */
 export function RoundCard({ shown, scans, place, onListLeft }: RoundCardProps) {
 	const { deviceId } = shown;
@@ -90,7 +89,7 @@ export function RoundCard({ shown, scans, place, onListLeft }: RoundCardProps) {
 	const location = device?.location ?? null;
 	const isElsewhere = isFoundElsewhere({ location, foundAt });
 	const room = place ?? foundAt;
-	const canMove = seenDeviceOn(shown) && room && !isSamePlace(room, location);
+	const canMove = seenDeviceOn(shown) && room && !isSameValue(room, location);
 	const look =
 		LOOKS[shown.kind === "checked" && isElsewhere ? "elsewhere" : shown.kind];
 
@@ -129,7 +128,7 @@ export function RoundCard({ shown, scans, place, onListLeft }: RoundCardProps) {
 			<Button
 				key="move"
 				style={styles.wide}
-				tone={isSamePlace(room, foundAt) ? "primary" : "plain"}
+				tone={isSameValue(room, foundAt) ? "primary" : "plain"}
 				label={`Move to ${brief(room)}`}
 				onPress={() => scans.seeIn(room, (id) => moveToWhereFound(ledger, id))}
 			/>

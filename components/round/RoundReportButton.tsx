@@ -15,7 +15,7 @@ const shareReport = (round: Round) =>
 		const summary = summariseRound(round, resultRows(ledger, round));
 		const report = roundReport(round, summary, ledger.now().toISOString());
 		await onProgress(0, 1);
-		const { writeReport } = await import("@/services/pdf/writers");
+		const { writeReport } = await import("@/services/reports/pdfWriters");
 		return writeReport({ report, paper: regionPaper(), onProgress }, loadPen);
 	});
 

@@ -17,8 +17,8 @@ import { ledger } from "@/config/ledger";
 import { colors, space } from "@/constants/theme";
 import type { Device } from "@/domain/device/device";
 import { NO_LOCATION } from "@/domain/round/rooms";
-import { useLedgerInFront } from "@/hooks/useLedger";
-import { openRooms } from "@/services/ledger/rounds";
+import { useTables } from "@/hooks/useLedger";
+import { openRooms, ROUND_TABLES } from "@/services/ledger/rounds";
 import { groupDigits } from "@/utils/text";
 
 type Side = "unchecked" | "checked";
@@ -37,13 +37,9 @@ export function RoundRooms({ children, onOpen }: RoundRoomsProps) {
 	const [checking, setChecking] = useState<Device>();
 	const { areOpen, isOpen, toggle, toggleAll } = useOpenGroups(true);
 
-	const devices = useLedgerInFront(({ store }) => store.list("devices"));
-	const checks = useLedgerInFront(({ store }) => store.list("checks"));
-	// The two tables stand for what is read through the ledger.
-	const rooms = useMemo(
-		() => openRooms(ledger, query),
-		[query, devices, checks],
-	);
+	const rooms = useTables(ROUND_TABLES, () => openRooms(ledger, query), [
+		query,
+	]);
 	const groups = useMemo(
 		() =>
 			rooms

@@ -1,17 +1,12 @@
 import xor from "lodash/xor";
-import Square from "lucide-react-native/icons/square";
-import SquareCheck from "lucide-react-native/icons/square-check";
 import { useState } from "react";
-import { View } from "react-native";
 import { ActionRow } from "@/components/ui/ActionRow";
-import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { CountedRow } from "@/components/ui/CountedRow";
 import { Panel } from "@/components/ui/Panel";
-import { SearchField } from "@/components/ui/SearchField";
-import { SHORT_LIST, ShortList } from "@/components/ui/ShortList";
+import { SearchedList, useOptionSearch } from "@/components/ui/SearchedList";
+import { SHORT_LIST } from "@/components/ui/ShortList";
+import { TickRow } from "@/components/ui/TickRow";
 import { colors } from "@/constants/theme";
-import { searchKey } from "@/utils/searchKey";
 import { countOf, groupDigits } from "@/utils/text";
 
 type ScopeOption<Value> = { value: Value; label: string; count: number };
@@ -34,11 +29,8 @@ export function ScopePanel<Value extends string | null>({
 	onClose,
 }: ScopePanelProps<Value>) {
 	const [ticked, setTicked] = useState(chosen);
-	const [typed, setTyped] = useState("");
-	const wanted = searchKey(typed.trim());
-	const matches = options.filter(({ label }) =>
-		searchKey(label).includes(wanted),
-	);
+	const search = useOptionSearch(options);
+	const { matches } = search;
 	const picked = options.filter(({ value }) => ticked.includes(value));
 	const count = (picked.length > 0 ? picked : options).reduce(
 		(sum, option) => sum + option.count,
@@ -61,47 +53,33 @@ export function ScopePanel<Value extends string | null>({
 			onClose={onClose}
 			action={<Button label="Done" onPress={finish} />}
 		>
-			{options.length > SHORT_LIST && (
-				<SearchField
-					isOnPanel
-					value={typed}
-					onChange={setTyped}
-					placeholder="Search"
-				/>
-			)}
-			<View>
-				{matches.length === 0 && (
-					<AppText color={colors.onSelected}>Nothing matches.</AppText>
-				)}
-				{wanted !== "" && unticked.length > 1 && (
-					<ActionRow
-						label={`Choose these ${groupDigits(matches.length)}`}
-						color={colors.link}
-						onPress={() =>
-							setTicked([...ticked, ...unticked.map(({ value }) => value)])
-						}
+			<SearchedList
+				search={search}
+				field={
+					options.length > SHORT_LIST ? { placeholder: "Search" } : undefined
+				}
+				firstRow={
+					search.isSearching &&
+					unticked.length > 1 && (
+						<ActionRow
+							label={`Choose these ${groupDigits(matches.length)}`}
+							color={colors.link}
+							onPress={() =>
+								setTicked([...ticked, ...unticked.map(({ value }) => value)])
+							}
+						/>
+					)
+				}
+				renderOption={(option) => (
+					<TickRow
+						key={option.value ?? ""}
+						label={option.label}
+						count={groupDigits(option.count)}
+						isTicked={picked.includes(option)}
+						onChange={() => setTicked(xor(ticked, [option.value]))}
 					/>
 				)}
-				<ShortList
-					items={matches}
-					renderItem={(option) => {
-						const isTicked = picked.includes(option);
-						return (
-							<CountedRow
-								key={option.value ?? ""}
-								role="checkbox"
-								aria-checked={isTicked}
-								label={option.label}
-								count={groupDigits(option.count)}
-								isChosen={false}
-								icon={isTicked ? SquareCheck : Square}
-								color={isTicked ? colors.link : undefined}
-								onPress={() => setTicked(xor(ticked, [option.value]))}
-							/>
-						);
-					}}
-				/>
-			</View>
+			/>
 		</Panel>
 	);
 }

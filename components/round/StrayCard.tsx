@@ -1,59 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
-import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
-import CircleX from "lucide-react-native/icons/circle-x";
-import { useEffect, useState } from "react";
-import { brief } from "@/components/round/RoundCard";
+import { useEffect } from "react";
 import { dismissStray } from "@/components/round/resultActs";
 import type { RoundScans } from "@/components/round/useRoundScans";
-import { AssignCode } from "@/components/scan/AssignCode";
-import { ScanCard } from "@/components/scan/ScanCard";
-import { Button } from "@/components/ui/Button";
+import { StrayCodeCard } from "@/components/scan/StrayCodeCard";
 import { ledger } from "@/config/ledger";
-import { KIND_LOOKS } from "@/constants/looks";
 import type { ScreenProps } from "@/constants/routes";
-import { colors } from "@/constants/theme";
 import type { Scan } from "@/domain/scan/scan";
 import { useLedger } from "@/hooks/useLedger";
 import { asFirstSeen, seeDevice } from "@/services/ledger/checks";
-import { announce } from "@/services/platform/announce";
-import { dotted } from "@/utils/text";
 
-type StrayCardProps<Kind = "unknown" | "unusable"> = {
-	shown: Extract<Scan, { kind: Kind }>;
+type StrayCardProps = {
+	shown: Exclude<Scan, { kind: "device" }>;
 	scans: RoundScans;
 };
 
-const UNUSABLE = "Not an equipment code";
-const UNKNOWN = "Unknown code";
-const NOTED = "Noted in the results";
-
 /** A code that stands for no device, as a round shows it. */
 export function StrayCard({ shown, scans }: StrayCardProps) {
-	useEffect(
-		() =>
-			announce(
-				shown.kind === "unknown"
-					? dotted(UNKNOWN, shown.code, NOTED)
-					: UNUSABLE,
-			),
-		[shown],
-	);
-	return shown.kind === "unknown" ? (
-		<UnknownCode shown={shown} scans={scans} />
-	) : (
-		<ScanCard verdict={UNUSABLE} icon={CircleX} color={colors.error} />
-	);
-}
-
-function UnknownCode({ shown, scans }: StrayCardProps<"unknown">) {
 	const navigation = useNavigation<ScreenProps<"RoundScanner">["navigation"]>();
-	const { code, isBarcode, suggestion } = shown;
-	const [isAssigning, setAssigning] = useState(false);
-	const register = (field: "qrId" | "serial") => () =>
-		navigation.navigate("DeviceForm", {
-			[field]: code,
-			seenInRound: scans.sighting,
-		});
+	const code = shown.kind === "unknown" ? shown.code : "";
 	const show = (deviceId: string) =>
 		asFirstSeen(seeDevice(ledger, deviceId, scans.sighting));
 
@@ -67,54 +31,22 @@ function UnknownCode({ shown, scans }: StrayCardProps<"unknown">) {
 	}, [ownerId]);
 
 	return (
-		<>
-			<ScanCard
-				verdict={UNKNOWN}
-				icon={CircleQuestionMark}
-				color={KIND_LOOKS.Network.color}
-				subject={code}
-				detail={
-					suggestion ? `Ends with the serial of ${suggestion.name}` : NOTED
-				}
-				onDismiss={() => {
-					scans.clearCard();
-					dismissStray(code);
-				}}
-			>
-				{suggestion && (
-					<Button
-						label={`Check ${brief(suggestion.name)}`}
-						onPress={() => scans.accept(code, suggestion)}
-					/>
-				)}
-				{isBarcode && !suggestion && (
-					<Button
-						label="Register with this serial"
-						onPress={register("serial")}
-					/>
-				)}
-				<Button
-					tone={isBarcode || suggestion ? "plain" : "primary"}
-					label="Register new device with this ID"
-					onPress={register("qrId")}
-				/>
-				<Button
-					tone="plain"
-					label="Use for an existing device"
-					onPress={() => setAssigning(true)}
-				/>
-			</ScanCard>
-			{isAssigning && (
-				<AssignCode
-					code={code}
-					isBarcode={isBarcode}
-					onAssign={(assign) => {
-						setAssigning(false);
-						scans.attempt(code, () => show(assign().id));
-					}}
-					onClose={() => setAssigning(false)}
-				/>
-			)}
-		</>
+		<StrayCodeCard
+			scan={shown}
+			note="Noted in the results"
+			suggestionVerb="Check"
+			onSuggestion={(device) => scans.accept(code, device)}
+			onRegister={(field) =>
+				navigation.navigate("DeviceForm", {
+					[field]: code,
+					seenInRound: scans.sighting,
+				})
+			}
+			onAssign={(assign) => scans.attempt(code, () => show(assign().id))}
+			onDismiss={() => {
+				scans.clearCard();
+				if (code) dismissStray(code);
+			}}
+		/>
 	);
 }

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { shareSheet } from "@/actions/shareWorkbook";
+import { shareWorkbook } from "@/actions/shareWorkbook";
 import { doWithUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";
@@ -51,7 +51,7 @@ export function useRoundExport() {
 		isBusy,
 		share: (round: Round) =>
 			run(() =>
-				shareSheet(`Round ${round.name}`, () =>
+				shareWorkbook(`Round ${round.name}`, () =>
 					roundSheets(round, resultRows(ledger, round)),
 				),
 			),

@@ -1,3 +1,4 @@
+import truncate from "lodash/truncate";
 import type { LucideIcon } from "lucide-react-native";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
@@ -23,6 +24,10 @@ export type ScanCardProps = {
 	/** Buttons. */
 	children?: ReactNode;
 };
+
+/** Keeps a card from growing over the camera. */
+export const brief = (text: string | null | undefined) =>
+	truncate(text ?? "", { length: 40, omission: "…" });
 
 /** The result of a scan, large enough to read at arm's length. It never blocks the camera. */
 export function ScanCard({

@@ -11,8 +11,8 @@ import { useAim } from "@/components/camera/useAim";
 import { Viewfinder } from "@/components/camera/Viewfinder";
 import { DevicePicker } from "@/components/scan/DevicePicker";
 import { ScanChoices } from "@/components/scan/ScanChoices";
-import { ScanControl } from "@/components/scan/ScanControl";
 import type { ScanControls } from "@/components/scan/useScanControls";
+import { CaptionedButton } from "@/components/ui/CaptionedButton";
 import { Header } from "@/components/ui/Header";
 import { Panel } from "@/components/ui/Panel";
 import { SpokenText } from "@/components/ui/SpokenText";
@@ -66,7 +66,7 @@ export function ScanView({
 							onWindowMoved={aim.onWindowMoved}
 						/>
 					) : (
-						<NoCamera reader={controls} isBrief={hasCard} />
+						<NoCamera {...controls} isBrief={hasCard} />
 					)}
 					<Band style={styles.belowWindow}>
 						{children}
@@ -89,19 +89,22 @@ export function ScanView({
 			>
 				{footer}
 				<View style={styles.controls}>
-					<ScanControl
+					<CaptionedButton
+						inRow
 						label="From photo"
 						icon={ImageIcon}
 						isBusy={controls.isReadingPhoto}
 						onPress={controls.onFromPhoto}
 					/>
-					<ScanControl
+					<CaptionedButton
+						inRow
 						label="Type the ID"
 						icon={Keyboard}
 						disabled={controls.isReadingPhoto}
 						onPress={controls.onTypeId}
 					/>
-					<ScanControl
+					<CaptionedButton
+						inRow
 						label="Barcodes"
 						icon={Barcode}
 						isOn={readsBarcodes}

@@ -3,7 +3,6 @@ import Layers from "lucide-react-native/icons/layers";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KindIcon } from "@/components/device/KindIcon";
-import { ScanControl } from "@/components/scan/ScanControl";
 import { SelectionActions } from "@/components/selection/SelectionActions";
 import {
 	type News,
@@ -12,6 +11,7 @@ import {
 } from "@/components/selection/useScanSeveral";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { CaptionedButton } from "@/components/ui/CaptionedButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { Panel } from "@/components/ui/Panel";
@@ -38,7 +38,8 @@ const titleOf = ({ deviceIds }: ScanSeveral) =>
 
 export function ScanSeveralSwitch({ several }: SeveralProps) {
 	return (
-		<ScanControl
+		<CaptionedButton
+			inRow
 			label="Scan several"
 			icon={Layers}
 			isOn={several.isOn}

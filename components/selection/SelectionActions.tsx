@@ -61,7 +61,7 @@ export const SelectionActions = memo(function SelectionActions({
 				Keyboard.dismiss();
 				onPress();
 			}}
-			style={styles.action}
+			inRow
 		/>
 	);
 
@@ -100,10 +100,5 @@ const styles = StyleSheet.create({
 		paddingHorizontal: space.hair,
 		borderRadius: RADIUS,
 		backgroundColor: colors.panel,
-	},
-	action: {
-		flexGrow: 1,
-		paddingHorizontal: space.hair,
-		paddingVertical: space.small,
 	},
 });

@@ -5,8 +5,8 @@ import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { Fact } from "@/components/ui/Fact";
 import { ledger } from "@/config/ledger";
 import { formatDay } from "@/domain/days";
+import { exampleAmount, formatAmount } from "@/domain/money/money";
 import { DECIMAL_CHOICES } from "@/domain/settings";
-import { exampleAmount, formatAmount } from "@/domain/value/money";
 import { useSettings } from "@/hooks/useLedger";
 import {
 	changeDecimals,

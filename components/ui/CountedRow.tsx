@@ -1,40 +1,23 @@
 import Check from "lucide-react-native/icons/check";
 import type { ComponentProps } from "react";
-import { StyleSheet } from "react-native";
-import { ActionRow } from "@/components/ui/ActionRow";
-import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
+import { ValueRow } from "@/components/ui/ValueRow";
 import { colors } from "@/constants/theme";
 
-type CountedRowProps = ComponentProps<typeof ActionRow> & {
+type CountedRowProps = Omit<ComponentProps<typeof ValueRow>, "value"> & {
 	count?: string;
-	isChosen: boolean;
+	isChosen?: boolean;
 };
 
 /** A choice in a panel, with how many it stands for. */
 export function CountedRow({ count, isChosen, ...row }: CountedRowProps) {
 	return (
-		<ActionRow
+		<ValueRow
 			{...row}
-			aria-label={count ? `${row.label}, ${count}` : row.label}
+			value={count}
+			isQuiet
 			accessibilityState={{ selected: isChosen }}
-			trailing={
-				<>
-					{isChosen && <Icon of={Check} color={colors.link} />}
-					<AppText
-						variant="note"
-						color={colors.onSelected}
-						tabular
-						style={styles.count}
-					>
-						{count}
-					</AppText>
-				</>
-			}
+			trailing={isChosen && <Icon of={Check} color={colors.link} />}
 		/>
 	);
 }
-
-const styles = StyleSheet.create({
-	count: { flexShrink: 0, maxWidth: "40%" },
-});

@@ -33,6 +33,7 @@ function List<Item>({ resetKey, data, ...props }: RowListProps<Item>) {
 		if (data && data.length > limit)
 			setGrown({ resetKey, limit: limit * GROWTH });
 	}
+	// biome-ignore lint/correctness/useExhaustiveDependencies: `resetKey` is its trigger
 	useEffect(() => {
 		if (list.current?.getAbsoluteLastScrollOffset())
 			list.current.scrollToOffset({ offset: 0, animated: false });

@@ -1,11 +1,12 @@
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
-import { ActionRow } from "@/components/ui/ActionRow";
+import { CountedRow } from "@/components/ui/CountedRow";
 import { colors } from "@/constants/theme";
 
 type TickRowProps = {
 	label: string;
 	caption?: string;
+	count?: string;
 	isTicked: boolean;
 	onChange: (isTicked: boolean) => void;
 };
@@ -13,7 +14,7 @@ type TickRowProps = {
 /** A row that is on or off. */
 export function TickRow({ isTicked, onChange, ...row }: TickRowProps) {
 	return (
-		<ActionRow
+		<CountedRow
 			{...row}
 			role="checkbox"
 			aria-checked={isTicked}

@@ -9,7 +9,7 @@ import { useOpenList } from "@/components/value/useOpenList";
 import { ValueLine } from "@/components/value/ValueLine";
 import { colors } from "@/constants/theme";
 import { formatMonth, type Month } from "@/domain/days";
-import { type Currency, moneyAmong } from "@/domain/value/money";
+import { type Currency, moneyAmong } from "@/domain/money/money";
 import type { Budget, ValuationDate } from "@/domain/value/valuation";
 import { useJob } from "@/hooks/useJob";
 import { countOf } from "@/utils/text";

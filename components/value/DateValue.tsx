@@ -6,14 +6,13 @@ import { Headline } from "@/components/ui/Headline";
 import { BudgetCard } from "@/components/value/BudgetCard";
 import { KindsCard } from "@/components/value/KindsCard";
 import { LeftOutLine } from "@/components/value/LeftOutLine";
-import { useDevicesInFront } from "@/components/value/useDevicesInFront";
 import { useOpenList } from "@/components/value/useOpenList";
 import { ValueLine } from "@/components/value/ValueLine";
 import { type Day, formatDay, formatMonth } from "@/domain/days";
+import { moneyAmong } from "@/domain/money/money";
 import { isStillToClose } from "@/domain/value/financialYear";
-import { moneyAmong } from "@/domain/value/money";
 import { valuationDate, valuationOf } from "@/domain/value/valuation";
-import { useSettings } from "@/hooks/useLedger";
+import { useDevicesInFront, useSettings } from "@/hooks/useLedger";
 import { monthEndIn, useValuePeriod } from "@/stores/valuePeriod";
 import { countOf, dotted } from "@/utils/text";
 

@@ -15,6 +15,11 @@ import { type Day, formatDay, formatMonth } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
 import { type FieldKey, missingPurchaseFields } from "@/domain/device/fields";
 import {
+	type Currency,
+	currencyAmong,
+	formatAmount,
+} from "@/domain/money/money";
+import {
 	type Depreciation,
 	depreciationOn,
 	floorMonthOf,
@@ -25,11 +30,6 @@ import {
 	type WriteOff,
 	writeOffOf,
 } from "@/domain/value/disposal";
-import {
-	type Currency,
-	currencyAmong,
-	formatAmount,
-} from "@/domain/value/money";
 import { countOf } from "@/utils/text";
 
 type DepreciationCardProps = {

@@ -2,9 +2,9 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { colors, space } from "@/constants/theme";
 import { type Day, formatDay } from "@/domain/days";
+import { moneyAmong } from "@/domain/money/money";
 import type { Terms } from "@/domain/value/depreciation";
 import { formatYearShort } from "@/domain/value/financialYear";
-import { moneyAmong } from "@/domain/value/money";
 import { type ScheduleYear, scheduleOf } from "@/domain/value/yearEnd";
 import { useSettings } from "@/hooks/useLedger";
 

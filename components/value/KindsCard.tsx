@@ -6,7 +6,7 @@ import { Icon } from "@/components/ui/Icon";
 import { KIND_LOOKS } from "@/constants/looks";
 import { colors, space } from "@/constants/theme";
 import { KINDS, type Kind, perKind } from "@/domain/device/kinds";
-import { type Currency, moneyAmong } from "@/domain/value/money";
+import { type Currency, moneyAmong } from "@/domain/money/money";
 import { dotted, groupDigits } from "@/utils/text";
 
 type KindsCardProps<Key extends string> = {

@@ -4,12 +4,12 @@ import Svg, { Circle, Line, Polygon, Polyline } from "react-native-svg";
 import { AppText } from "@/components/ui/AppText";
 import { colors, space } from "@/constants/theme";
 import { formatMonth } from "@/domain/days";
+import { type Currency, formatAmount } from "@/domain/money/money";
 import {
 	type Depreciation,
 	finalMonthOf,
 	valueAtEndOf,
 } from "@/domain/value/depreciation";
-import { type Currency, formatAmount } from "@/domain/value/money";
 
 type ValueChartProps = { depreciation: Depreciation; currency: Currency };
 

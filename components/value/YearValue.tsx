@@ -5,14 +5,13 @@ import { Card } from "@/components/ui/Card";
 import { Headline } from "@/components/ui/Headline";
 import { KindsCard } from "@/components/value/KindsCard";
 import { LeftOutLine } from "@/components/value/LeftOutLine";
-import { useDevicesInFront } from "@/components/value/useDevicesInFront";
 import { useOpenList } from "@/components/value/useOpenList";
 import { ValueLine } from "@/components/value/ValueLine";
 import { type Day, formatDay } from "@/domain/days";
+import { moneyAmong } from "@/domain/money/money";
 import { isStillToClose, yearEndingWith } from "@/domain/value/financialYear";
-import { moneyAmong } from "@/domain/value/money";
 import { yearEndFigures } from "@/domain/value/yearEnd";
-import { useSettings } from "@/hooks/useLedger";
+import { useDevicesInFront, useSettings } from "@/hooks/useLedger";
 import { useValuePeriod, yearEndIn } from "@/stores/valuePeriod";
 import { countOf } from "@/utils/text";
 

@@ -1,9 +1,9 @@
-import { shareSheet } from "@/actions/shareWorkbook";
+import { shareWorkbook } from "@/actions/shareWorkbook";
 import { ledger } from "@/config/ledger";
 import { type Day, localDay } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
+import type { Currency } from "@/domain/money/money";
 import { yearEndingWith } from "@/domain/value/financialYear";
-import type { Currency } from "@/domain/value/money";
 import { valuationDate } from "@/domain/value/valuation";
 import { bookValueReport } from "@/services/reports/bookValueReport";
 import { budgetReport } from "@/services/reports/budgetReport";
@@ -29,7 +29,7 @@ async function share<When>(
 		ledger.settings(),
 		today,
 	);
-	return shareSheet(fileTitle, () => sheets);
+	return shareWorkbook(fileTitle, () => sheets);
 }
 
 const shownDate = (today: Day) =>

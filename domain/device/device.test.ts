@@ -1,4 +1,5 @@
-import { anotherLike, BLANK_INPUT } from "@/domain/device/device";
+import { anotherLike } from "@/domain/device/anotherLike";
+import { BLANK_INPUT } from "@/domain/device/device";
 import { seededDevices } from "@/tests/support/seededDevices";
 
 test("another like this shares the purchase and the notes, and nothing that identifies a unit", () => {

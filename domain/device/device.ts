@@ -1,6 +1,5 @@
 import type { Day, Moment } from "@/domain/days";
 import type { Kind } from "@/domain/device/kinds";
-import { nameSeries } from "@/domain/device/nameSeries";
 import type { Status } from "@/domain/device/statuses";
 import { groupDigits } from "@/utils/text";
 
@@ -86,24 +85,4 @@ export function isDiscardedBeforePurchase({
 	return (
 		purchaseDate !== null && discardedOn !== null && discardedOn < purchaseDate
 	);
-}
-
-/** The start of "Add another like this": what a batch shares, and nothing that identifies one unit. */
-export function anotherLike(
-	device: DeviceInput,
-	devices: readonly Device[],
-): DeviceInput {
-	return {
-		...BLANK_INPUT,
-		name: nameSeries(device, devices)(),
-		type: device.type,
-		manufacturer: device.manufacturer,
-		model: device.model,
-		os: device.os,
-		location: device.location,
-		purchaseDate: device.purchaseDate,
-		purchasePrice: device.purchasePrice,
-		usefulLifeYears: device.usefulLifeYears,
-		notes: device.notes,
-	};
 }

@@ -11,7 +11,7 @@ import { KINDS } from "@/domain/device/kinds";
 import { normaliseIp, normaliseMac } from "@/domain/device/network";
 import { isEquipmentCode } from "@/domain/device/qrId";
 import { STATUSES } from "@/domain/device/statuses";
-import { type Currency, parseAmount, plainAmount } from "@/domain/value/money";
+import { type Currency, parseAmount, plainAmount } from "@/domain/money/money";
 import type { Parsed } from "@/utils/parsed";
 import { groupDigits, narrow, visibleIn } from "@/utils/text";
 

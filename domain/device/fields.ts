@@ -2,7 +2,7 @@ import { formatDay } from "@/domain/days";
 import type { DeviceFields, DeviceInput } from "@/domain/device/device";
 import { MAX_QR_ID_LENGTH } from "@/domain/device/qrId";
 import { STATUS_LABELS, type Status } from "@/domain/device/statuses";
-import { type Currency, formatAmount } from "@/domain/value/money";
+import { type Currency, formatAmount } from "@/domain/money/money";
 import { countOf } from "@/utils/text";
 
 export type FieldKey = keyof DeviceFields;
@@ -36,6 +36,8 @@ export type Field = {
 	suggests?: true;
 	/** Two devices rarely share it, so a repeat gets a note. */
 	identifies?: true;
+	/** A batch shares it, so "Add another like this" copies it. */
+	isCopied?: true;
 	/** A device with another status does not have this field. */
 	onlyWhen?: Status;
 };
@@ -48,7 +50,7 @@ export const FIELDS: Record<FieldKey, Field> = {
 		input: "qrId",
 		maxLength: MAX_QR_ID_LENGTH,
 	},
-	type: { label: "Type", section: "Identity", input: "kind" },
+	type: { label: "Type", section: "Identity", input: "kind", isCopied: true },
 	name: { label: "Name", section: "Identity", input: "words", maxLength: 100 },
 	manufacturer: {
 		label: "Manufacturer",
@@ -56,12 +58,14 @@ export const FIELDS: Record<FieldKey, Field> = {
 		section: "Identity",
 		input: "words",
 		suggests: true,
+		isCopied: true,
 	},
 	model: {
 		label: "Model",
 		section: "Identity",
 		input: "words",
 		suggests: true,
+		isCopied: true,
 	},
 	serial: {
 		label: "Serial number",
@@ -70,7 +74,13 @@ export const FIELDS: Record<FieldKey, Field> = {
 		input: "code",
 		identifies: true,
 	},
-	os: { label: "OS", section: "Identity", input: "words", suggests: true },
+	os: {
+		label: "OS",
+		section: "Identity",
+		input: "words",
+		suggests: true,
+		isCopied: true,
+	},
 	ip: {
 		label: "IP address",
 		short: "IP",
@@ -99,6 +109,7 @@ export const FIELDS: Record<FieldKey, Field> = {
 		section: "Assignment",
 		input: "words",
 		suggests: true,
+		isCopied: true,
 	},
 	status: { label: "Status", section: "Assignment", input: "status" },
 	purchaseDate: {
@@ -106,24 +117,28 @@ export const FIELDS: Record<FieldKey, Field> = {
 		short: "date",
 		section: "Purchase",
 		input: "day",
+		isCopied: true,
 	},
 	purchasePrice: {
 		label: "Purchase price",
 		short: "price",
 		section: "Purchase",
 		input: "amount",
+		isCopied: true,
 	},
 	usefulLifeYears: {
 		label: "Useful life",
 		short: "life",
 		section: "Purchase",
 		input: "years",
+		isCopied: true,
 	},
 	notes: {
 		label: "Notes",
 		section: "Notes",
 		input: "paragraph",
 		maxLength: 10_000,
+		isCopied: true,
 	},
 	discardedOn: {
 		label: "Discard date",
@@ -143,9 +158,16 @@ export function hasField(status: Status, key: FieldKey): boolean {
 	return (FIELDS[key].onlyWhen ?? status) === status;
 }
 
+/** The three fields that a book value needs. */
+export const VALUED_FROM: FieldKey[] = [
+	"purchaseDate",
+	"purchasePrice",
+	"usefulLifeYears",
+];
+
 /** What a device still needs for a book value, in the form's order. */
 export function missingPurchaseFields(device: DeviceInput): FieldKey[] {
-	return fieldsIn("Purchase").filter((key) => device[key] === null);
+	return VALUED_FROM.filter((key) => device[key] === null);
 }
 
 /** A label inside a sentence: "serial number", but "IP address". */

@@ -1,7 +1,7 @@
 import { formatDay, localDay, type Moment } from "@/domain/days";
 import { FIELDS, showValue } from "@/domain/device/fields";
 import type { FieldChange, HistoryEntry, Way } from "@/domain/device/history";
-import type { Currency } from "@/domain/value/money";
+import type { Currency } from "@/domain/money/money";
 
 export const WAY_LABELS: Record<Way, string> = {
 	edit: "Edit",

@@ -31,7 +31,7 @@ const LARGEST_NAME = 3.7;
 const SMALLEST_MODULE = 0.5;
 const SHORT_ID = 10;
 
-/** The one layout of a label, whether alone, on a sheet or on a roll: the code on the left, its text on the right. */
+/** The one layout of a label, whether alone, on a page or on a roll: the code on the left, its text on the right. */
 export function labelLayout({ width, height, head }: LabelSize): LabelLayout {
 	const blank = head && {
 		x: (width - head.reach.width) / 2,

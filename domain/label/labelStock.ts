@@ -102,7 +102,7 @@ export const STOCKS: Record<StockKey, Stock> = {
 		{ width: 89, height: 28 },
 		{ dpi: 300, reach: { width: 81.5, height: 25.3 } },
 	),
-	// A tape is cut to any length. This one holds about as much text as a sheet's label.
+	// A tape is cut to any length. This one holds about as much text as a page's label.
 	"TZe-24": oneToAPage(
 		"Brother TZe 24",
 		"Tape",
@@ -113,7 +113,7 @@ export const STOCKS: Record<StockKey, Stock> = {
 
 export const isRoll = ({ label }: Stock) => label.head !== undefined;
 
-export const usualSheetOn = (paper: Paper): StockKey =>
+export const usualStockOn = (paper: Paper): StockKey =>
 	paper === LETTER ? "5160" : "L7160";
 
 export const sizeInWords = ({ width, height }: Size) =>
@@ -122,7 +122,7 @@ export const sizeInWords = ({ width, height }: Size) =>
 /** A phone holds the whole PDF in memory while it is made. */
 export const MAX_LABELS_PER_PDF = 5000;
 
-export const labelsPerSheet = ({ across, down }: Stock) => across * down;
+export const labelsPerPage = ({ across, down }: Stock) => across * down;
 
 /** Places count from 0, along each row and then down. */
 export function cellAt(stock: Stock, place: number): Box {
@@ -135,6 +135,6 @@ export function cellAt(stock: Stock, place: number): Box {
 	};
 }
 
-/** `skipped` places of the first sheet are already used. */
-export const sheetsFor = (stock: Stock, labels: number, skipped: number) =>
-	Math.ceil((skipped + labels) / labelsPerSheet(stock));
+/** `skipped` places of the first page are already used. */
+export const pagesFor = (stock: Stock, labels: number, skipped: number) =>
+	Math.ceil((skipped + labels) / labelsPerPage(stock));

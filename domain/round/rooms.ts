@@ -1,15 +1,8 @@
 import sortBy from "lodash/sortBy";
 import { textSortKey } from "@/domain/list/sort";
-import { looseKey } from "@/utils/text";
+import { valueKey } from "@/utils/searchKey";
 
 export const NO_LOCATION = "No location";
-
-/** Spellings that differ only in case or accents are one room. */
-export const placeKey = (location: string | null) =>
-	location === null ? null : looseKey(location);
-
-export const isSamePlace = (first: string | null, second: string | null) =>
-	first === second || placeKey(first) === placeKey(second);
 
 export type Room<Item> = { location: string | null; items: Item[] };
 
@@ -23,7 +16,7 @@ export function roomsOf<Item extends { location: string | null }>(
 		const { location } = item;
 		let room = bySpelling.get(location);
 		if (!room) {
-			const place = placeKey(location);
+			const place = valueKey(location);
 			room = byPlace.get(place) ?? { location, items: [] };
 			byPlace.set(place, room);
 			bySpelling.set(location, room);

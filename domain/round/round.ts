@@ -1,3 +1,4 @@
+import sortBy from "lodash/sortBy";
 import type { Moment } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
 import type { Kind } from "@/domain/device/kinds";
@@ -15,9 +16,13 @@ export type Round = {
 	progress: Progress | null;
 	/** Blank for a round of everything. */
 	scope: Scope | null;
-	/** It is finished, but has yet to be added to each device's `LastSeen`. */
-	awaitsLastSeen?: true;
+	/** Counts the rounds as they are started. It is 0 for those from before format 3. */
+	number: number;
 };
+
+/** The oldest first. The number holds even where the clock was wrong. */
+export const inStartingOrder = (rounds: readonly Round[]): Round[] =>
+	sortBy(rounds, "number", "startedAt", "id");
 
 /** Only the open round has checks, so the device alone identifies one. */
 export type Check = {
@@ -63,15 +68,17 @@ export type ResultRow = {
 	outcome: Outcome;
 	reason: string | null;
 	at: Moment | null;
+	/** Of a removed device: it had been checked. */
+	hadCheck: boolean;
 };
 
-/**
- * What the open round knows besides its scope and checks: a removal, or a label that it does not count. A note
- * whose outcome is "NotFound" is no result: it keeps a device in the round that no longer fits the scope.
- */
+/** "Member" is no result: it keeps a device in the round that no longer fits the scope. */
+export type NoteKind = Outcome | "Member";
+
+/** What the open round knows besides its scope and checks: a member, a removal, or a label that it does not count. */
 export type RoundNote = {
 	id: string;
-	row: ResultRow;
+	row: Omit<ResultRow, "outcome"> & { outcome: NoteKind };
 	/** A removed device's check, kept in case the device comes back. */
 	check: Check | null;
 };
@@ -96,5 +103,6 @@ export function resultRowOf(
 		reason,
 		at,
 		serial,
+		hadCheck: false,
 	};
 }

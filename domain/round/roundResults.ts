@@ -1,6 +1,5 @@
 import type { Device } from "@/domain/device/device";
 import { qrKey } from "@/domain/device/qrId";
-import { isSamePlace } from "@/domain/round/rooms";
 import {
 	type Check,
 	type Outcome,
@@ -8,6 +7,7 @@ import {
 	type RoundNote,
 	resultRowOf,
 } from "@/domain/round/round";
+import { isSameValue } from "@/utils/searchKey";
 import { dotted } from "@/utils/text";
 
 export const DEFAULT_REASON = "manual";
@@ -18,14 +18,13 @@ export const MATCHED_BY = {
 	mac: "Matched by MAC",
 };
 const MISSING_AGAIN = "Also missing last time";
-const AFTER_A_CHECK = "after being checked";
 
 export function isFoundElsewhere({
 	location,
 	foundAt,
 }: Pick<ResultRow, "location" | "foundAt">): boolean {
 	return (
-		location !== null && foundAt !== null && !isSamePlace(location, foundAt)
+		location !== null && foundAt !== null && !isSameValue(location, foundAt)
 	);
 }
 
@@ -39,7 +38,7 @@ export function checkedRowOf(device: Device, check: Check): ResultRow {
 	);
 	if (!moved || foundAt === null) return row;
 	row.location = moved.from;
-	if (isFoundElsewhere(row) && !isSamePlace(moved.from, device.location))
+	if (isFoundElsewhere(row) && !isSameValue(moved.from, device.location))
 		row.reason = dotted(check.reason, `Moved from ${moved.from}`);
 	return row;
 }
@@ -59,11 +58,12 @@ export function removedRowOf(
 	check: Check | null,
 	now: Date,
 ): ResultRow {
-	return resultRowOf(device, "Removed", {
+	const row = resultRowOf(device, "Removed", {
 		foundAt: check?.foundAt ?? null,
-		reason: `${how} ${check ? AFTER_A_CHECK : "without being checked"}`,
+		reason: `${how} ${check ? "after" : "without"} being checked`,
 		at: check?.checkedAt ?? now.toISOString(),
 	});
+	return { ...row, hadCheck: check !== null };
 }
 
 /** Where several notes tell of one label, the first of these gives its row. */
@@ -82,7 +82,7 @@ export function noteRowsOf(notes: readonly RoundNote[]): ResultRow[] {
 	for (const outcome of NOTED) {
 		for (const note of notes) {
 			if (note.row.outcome !== outcome) continue;
-			const row = { ...note.row };
+			const row = { ...note.row, outcome };
 			const label = qrKey(row.qrId);
 			const first = row.deviceId
 				? byDevice.get(row.deviceId)
@@ -103,9 +103,5 @@ export function isCheckedRow({ outcome }: ResultRow): boolean {
 
 /** Also true of a device that was seen outside the scope, or left the round after its check. */
 export function wasChecked(row: ResultRow): boolean {
-	return (
-		isCheckedRow(row) ||
-		row.outcome === "AlsoSeen" ||
-		(row.outcome === "Removed" && Boolean(row.reason?.endsWith(AFTER_A_CHECK)))
-	);
+	return isCheckedRow(row) || row.outcome === "AlsoSeen" || row.hadCheck;
 }

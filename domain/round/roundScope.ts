@@ -1,6 +1,7 @@
 import type { Device } from "@/domain/device/device";
 import type { Kind } from "@/domain/device/kinds";
-import { NO_LOCATION, placeKey } from "@/domain/round/rooms";
+import { NO_LOCATION } from "@/domain/round/rooms";
+import { valueKey } from "@/utils/searchKey";
 import { countOf, dotted, groupDigits } from "@/utils/text";
 
 /** An empty list leaves that side open. A null location stands for the devices that have none. */
@@ -40,10 +41,10 @@ function testFor(scope: Scope): Test {
 		return ({ id }) => ids.has(id);
 	}
 	const { kinds } = scope;
-	const places = new Set(scope.locations.map(placeKey));
+	const places = new Set(scope.locations.map(valueKey));
 	return ({ type, location }) =>
 		(kinds.length === 0 || kinds.includes(type)) &&
-		(places.size === 0 || places.has(placeKey(location)));
+		(places.size === 0 || places.has(valueKey(location)));
 }
 
 const tests = new WeakMap<Scope, Test>();

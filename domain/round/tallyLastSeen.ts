@@ -1,10 +1,14 @@
 import type { Device } from "@/domain/device/device";
 import { type LastSeen, lastSeenAfter } from "@/domain/round/lastSeen";
-import type { ResultRow, Round } from "@/domain/round/round";
+import {
+	inStartingOrder,
+	type ResultRow,
+	type Round,
+} from "@/domain/round/round";
 
 /**
- * Sums up finished rounds one at a time, and holds only those that come before their turn. `rounds` may still be
- * growing. They are in the order that they were started, which holds even where the clock was wrong.
+ * Sums up finished rounds one at a time, and holds only those that come before their turn. `rounds` may be filled
+ * after the first results have come.
  */
 export function createLastSeenTally(rounds: readonly Round[]) {
 	const seen = new Map<string | null, LastSeen | undefined>();
@@ -12,8 +16,9 @@ export function createLastSeenTally(rounds: readonly Round[]) {
 	let next = 0;
 
 	function catchUp(): void {
-		for (; next < rounds.length; next++) {
-			const { id, state } = rounds[next] as Round;
+		const ordered = inStartingOrder(rounds);
+		for (; next < ordered.length; next++) {
+			const { id, state } = ordered[next] as Round;
 			const rows = state === "Finished" ? waiting.get(id) : [];
 			if (!rows) return;
 			waiting.delete(id);

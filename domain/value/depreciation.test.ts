@@ -1,6 +1,7 @@
 import { execFileSync } from "node:child_process";
 import fc from "fast-check";
 import { firstDayOf, monthOf, yearOf } from "@/domain/days";
+import { MAX_PRICE } from "@/domain/money/money";
 import {
 	bookValueOn,
 	depreciationOn,
@@ -9,7 +10,6 @@ import {
 	termsOf,
 	valueAtEndOf,
 } from "@/domain/value/depreciation";
-import { MAX_PRICE } from "@/domain/value/money";
 import { scheduleOf } from "@/domain/value/yearEnd";
 import cases from "@/tests/cases/depreciation-cases.json";
 import yearEndCases from "@/tests/cases/year-end-cases.json";

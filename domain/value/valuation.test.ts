@@ -2,8 +2,8 @@ import fc from "fast-check";
 import sumBy from "lodash/sumBy";
 import { firstDayOf, lastDayOf, monthOf } from "@/domain/days";
 import { MAX_DEVICES } from "@/domain/device/device";
+import { MAX_PRICE } from "@/domain/money/money";
 import { depreciationOn } from "@/domain/value/depreciation";
-import { MAX_PRICE } from "@/domain/value/money";
 import { valuationDate, valuationOf } from "@/domain/value/valuation";
 import { boughtOn, days, ownedDevices } from "@/tests/support/purchases";
 

@@ -3,10 +3,10 @@ import sumBy from "lodash/sumBy";
 import {
 	DUMP_NAME,
 	damaged,
-	pieceNameOf,
+	fileNameOfPart,
 	refusalFor,
 	refuseIfTooLarge,
-	TABLES_IN_PIECES,
+	TABLES_IN_PARTS,
 } from "@/services/backup/backupLayout";
 import { type OnRows, orNotJson, readDump } from "@/services/backup/dump";
 import { BrokenLedger } from "@/services/ledger/checkLedger";
@@ -94,10 +94,10 @@ export function passOver(archive: Archive, onProgress: OnProgress) {
 		dump: (onRows: OnRows) =>
 			readDump((onText) => streamText(archive.dump, onText), onRows),
 
-		/** The table that a piece belongs to, and its rows, unchecked. */
-		async piece(part: string) {
-			const [table, name] = [tableOfPart(part), pieceNameOf(part)];
-			const entry = TABLES_IN_PIECES.includes(table) && archive.find(name);
+		/** The table that a part belongs to, and its rows, unchecked. */
+		async part(part: string) {
+			const [table, name] = [tableOfPart(part), fileNameOfPart(part)];
+			const entry = TABLES_IN_PARTS.includes(table) && archive.find(name);
 			if (!entry) throw damaged(`It lacks ${name}.`);
 			const texts: string[] = [];
 			await streamText(entry, (text) => texts.push(text));

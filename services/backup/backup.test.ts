@@ -171,7 +171,7 @@ test.each<[string, (archive: Buffer) => any, RegExp]>([
 	[
 		"a broken reference",
 		(it) => withDump(it, ({ tables }) => tables.devices.shift()),
-		/damaged\. A photo belongs to no device/,
+		/damaged\. A row of "photos" belongs to no device/,
 	],
 	[
 		"an altered photo",
@@ -197,7 +197,7 @@ test.each<[string, (archive: Buffer) => any, RegExp]>([
 	[
 		"no list of pieces",
 		setInDump("pieces", undefined),
-		/does not list its pieces/,
+		/does not list its parts/,
 	],
 	["a round that no piece holds", setInDump("pieces", []), /has no results/],
 	[
@@ -212,7 +212,7 @@ test.each<[string, (archive: Buffer) => any, RegExp]>([
 			);
 			return rezipped(listed, (zip) => zip.file("history/x.json", rows));
 		},
-		/another piece's rows/,
+		/another part's rows/,
 	],
 	[
 		"one file too large for memory",
@@ -269,8 +269,9 @@ test.each([
 
 test("a ledger that a restore would refuse is not written", async () => {
 	const { ledger, files } = await filledPhone();
-	ledger.store.delete("devices", ledger.store.list("photos")[0].deviceId);
+	const [first, second] = ledger.store.list("devices");
+	ledger.store.put("devices", { ...second, qrId: first.qrId });
 	await expect(backupOf(ledger, files)).rejects.toThrow(
-		/cannot be backed up.*A photo belongs to no device/,
+		/cannot be backed up.*Two devices have the QR ID/,
 	);
 });

@@ -11,11 +11,11 @@ export const DUMPED_TABLES = BACKED_UP_TABLES.filter(
 );
 
 /** The others have a file for each part that the store keeps them in. */
-export const TABLES_IN_PIECES = BACKED_UP_TABLES.filter(
+export const TABLES_IN_PARTS = BACKED_UP_TABLES.filter(
 	(table) => specOf(table).partOf,
 );
 
-export const pieceNameOf = (part: string): string => `${part}.json`;
+export const fileNameOfPart = (part: string): string => `${part}.json`;
 
 /** A photo is found by its ID. The path in its row means nothing on another phone. */
 export const entryNameOf = (photo: Photo): string => photoPath(photo.id);

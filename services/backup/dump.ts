@@ -10,18 +10,18 @@ import {
 import { createListCutter } from "@/services/backup/listCutter";
 import { rowsListedIn } from "@/services/ledger/checkLedger";
 import { moment } from "@/services/storage/tableSpec";
-import type { Table, Tables } from "@/services/storage/tables";
+import { isInFormat, type Table, type Tables } from "@/services/storage/tables";
 import { FORMAT_VERSION } from "@/services/storage/upgrades";
 import { Refusal } from "@/utils/failure";
 
-/** `pieces` names the parts that have a file of their own, so that a lost one is noticed. */
-export type DumpHeading = { createdAt: Moment; pieces: string[] };
+/** `parts` names the parts that have a file of their own, so that a lost one is noticed. */
+export type DumpHeading = { createdAt: Moment; parts: string[] };
 
 export const ROWS_PER_STEP = 200;
 
 /** JSON with a line for each row, built in steps so that the screen can draw. */
 export async function encodeDump(
-	{ createdAt, pieces }: DumpHeading,
+	{ createdAt, parts }: DumpHeading,
 	tables: Tables,
 	pause: () => unknown,
 ): Promise<Uint8Array[]> {
@@ -40,7 +40,7 @@ export async function encodeDump(
 		}
 		add("]");
 	}
-	add(`},\n"pieces":${JSON.stringify(pieces)}}\n`);
+	add(`},\n"pieces":${JSON.stringify(parts)}}\n`);
 	return chunks;
 }
 
@@ -58,7 +58,8 @@ export function orNotJson<Value>(name: string, read: () => Value): Value {
 const versioned = z.object({ schemaVersion: z.int().min(1) });
 const withTables = z.object({ tables: z.record(z.string(), z.unknown()) });
 const dated = z.object({ createdAt: moment });
-const withPieces = z.object({ pieces: z.array(z.string()) });
+// The archive's word for the parts.
+const withParts = z.object({ pieces: z.array(z.string()) });
 
 function formatOf(json: unknown): number | undefined {
 	const format = versioned.safeParse(json).data?.schemaVersion;
@@ -70,9 +71,11 @@ function formatOf(json: unknown): number | undefined {
 	return format;
 }
 
-/** Format 1 has no pieces: its finished rounds are in the dump. */
+/** Format 1 has no parts: its finished rounds are in the dump. */
 const tablesInDump = (format: number): Table[] =>
-	format === 1 ? [...DUMPED_TABLES, "roundResults"] : DUMPED_TABLES;
+	DUMPED_TABLES.filter((table) => isInFormat(table, format)).concat(
+		format === 1 ? "roundResults" : [],
+	);
 
 /** Before its lists' items, a dump that the app wrote has a few hundred characters. */
 const LONGEST_OUTLINE = 100_000;
@@ -115,7 +118,7 @@ export async function readDump(
 		const uncut = rowsListedIn(tables, table);
 		onRows(table, () => uncut, format);
 	}
-	const pieces = format === 1 ? [] : withPieces.safeParse(json).data?.pieces;
-	if (!pieces) throw damaged("It does not list its pieces.");
-	return { format, createdAt, pieces };
+	const parts = format === 1 ? [] : withParts.safeParse(json).data?.pieces;
+	if (!parts) throw damaged("It does not list its parts.");
+	return { format, createdAt, parts };
 }

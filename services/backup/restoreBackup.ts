@@ -11,7 +11,7 @@ import {
 import {
 	damaged,
 	entryNameOf,
-	pieceNameOf,
+	fileNameOfPart,
 } from "@/services/backup/backupLayout";
 import { type DumpHeading, ROWS_PER_STEP } from "@/services/backup/dump";
 import { createLedgerCheck, rereadRows } from "@/services/ledger/checkLedger";
@@ -20,6 +20,7 @@ import {
 	type PhotoFiles,
 	removeUnusedFiles,
 } from "@/services/ledger/photoFiles";
+import { MAX_QR_COUNTER } from "@/services/storage/settingsTable";
 import type { Staging } from "@/services/storage/store";
 import {
 	byPart,
@@ -66,11 +67,11 @@ async function checkArchive(
 	const heading = await pass.dump((table, rows, format) =>
 		check.take(table, rows(), format),
 	);
-	for (const part of heading.pieces) {
-		const { table, rows } = await pass.piece(part);
+	for (const part of heading.parts) {
+		const { table, rows } = await pass.part(part);
 		const checked = check.take(table, rows, heading.format);
 		if (!checked.every((row) => partOf(table, idOf(row)) === part))
-			throw damaged(`${pieceNameOf(part)} in it holds another piece's rows.`);
+			throw damaged(`${fileNameOfPart(part)} in it holds another part's rows.`);
 	}
 	const tables = await check.finish(pass.pause);
 	await pass.skimTheRest();
@@ -91,7 +92,7 @@ const READ_AGAIN: Table[] = ["devices", "roundResults"];
 
 async function stageFromArchive(
 	staging: Staging,
-	{ format, pieces }: CheckedBackup,
+	{ format, parts }: CheckedBackup,
 	pass: Pass,
 ): Promise<void> {
 	await pass.dump((table, rows) => {
@@ -99,8 +100,8 @@ async function stageFromArchive(
 			staging.add(table, rereadRows(table, rows(), format));
 	});
 	staging.complete("devices");
-	for (const part of pieces) {
-		const { table, rows } = await pass.piece(part);
+	for (const part of parts) {
+		const { table, rows } = await pass.part(part);
 		const checked = rereadRows(table, rows, format);
 		await pass.pause();
 		staging.add(table, checked);
@@ -139,9 +140,12 @@ export async function restoreBackup(
 	const settings = {
 		...backup.settings,
 		lastQrSeq: Math.max(
-			backup.settings.lastQrSeq,
 			ledger.settings().lastQrSeq,
-			leastCounter,
+			// Only an edited archive comes near it. The counter needs room to go on, or it would block the next backup.
+			Math.min(
+				Math.max(backup.settings.lastQrSeq, leastCounter),
+				MAX_QR_COUNTER / 2,
+			),
 		),
 		lastBackupAt: backup.createdAt,
 	};

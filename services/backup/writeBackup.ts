@@ -5,12 +5,16 @@ import {
 	DUMP_NAME,
 	DUMPED_TABLES,
 	entryNameOf,
-	pieceNameOf,
+	fileNameOfPart,
 	refuseIfTooLarge,
-	TABLES_IN_PIECES,
+	TABLES_IN_PARTS,
 } from "@/services/backup/backupLayout";
 import { encodeDump, ROWS_PER_STEP } from "@/services/backup/dump";
-import { BrokenLedger, createLedgerCheck } from "@/services/ledger/checkLedger";
+import {
+	BrokenLedger,
+	createLedgerCheck,
+	withoutOrphans,
+} from "@/services/ledger/checkLedger";
 import type { Ledger } from "@/services/ledger/ledger";
 import type { PhotoFiles } from "@/services/ledger/photoFiles";
 import type { LedgerStore } from "@/services/storage/store";
@@ -34,9 +38,9 @@ export type WrittenBackup = {
 };
 
 /** `standIn` is what the archive gets where the stored rows are lost. A round keeps its name and its count. */
-type Piece = { table: Table; part: string; standIn: Row[] };
+type PartToWrite = { table: Table; part: string; standIn: Row[] };
 
-function piecesOf(store: LedgerStore, table: Table): Piece[] {
+function partsToWrite(store: LedgerStore, table: Table): PartToWrite[] {
 	if (table !== "roundResults")
 		return store.partsOf(table).map((part) => ({ table, part, standIn: [] }));
 	return store
@@ -49,12 +53,12 @@ function piecesOf(store: LedgerStore, table: Table): Piece[] {
 		}));
 }
 
-function readPiece(
+function readPart(
 	store: LedgerStore,
 	check: ReturnType<typeof createLedgerCheck>,
-	{ table, part, standIn }: Piece,
+	{ table, part, standIn }: PartToWrite,
 ): { rows: Row[]; isWhole: boolean } {
-	const stored = store.listPart(table, part);
+	const stored = withoutOrphans(store, table, store.listPart(table, part));
 	try {
 		if (stored.length >= standIn.length) {
 			const rows = check.take(table, stored, FORMAT_VERSION);
@@ -67,7 +71,7 @@ function readPiece(
 	return { rows: check.take(table, standIn, FORMAT_VERSION), isWhole: false };
 }
 
-function describeLosses(lost: readonly Piece[], photos: number) {
+function describeLosses(lost: readonly PartToWrite[], photos: number) {
 	const rounds = lost.filter(({ table }) => table === "roundResults").length;
 	const losses = [
 		rounds > 0 && `the results of ${countOf(rounds, "damaged round")}`,
@@ -102,9 +106,10 @@ async function writeArchive(
 	write: (bytes: Uint8Array) => Promise<void>,
 	onProgress: OnProgress,
 ): Promise<WrittenBackup> {
+	store.refuseIfStale();
 	const createdAt = now().toISOString();
-	const pieces = TABLES_IN_PIECES.flatMap((table) => piecesOf(store, table));
-	const total = pieces.length + 1 + store.count("photos");
+	const parts = TABLES_IN_PARTS.flatMap((table) => partsToWrite(store, table));
+	const total = parts.length + 1 + store.count("photos");
 	let done = 0;
 	const pause = () => onProgress(done, total);
 	const zip = createZipWriter(write, pause);
@@ -116,7 +121,9 @@ async function writeArchive(
 
 	const check = createLedgerCheck();
 	const tables = perTable((table) =>
-		DUMPED_TABLES.includes(table) ? store.list(table) : [],
+		DUMPED_TABLES.includes(table)
+			? withoutOrphans(store, table, store.list(table))
+			: [],
 	) as Tables;
 	for (const table of DUMPED_TABLES) {
 		for (const some of chunk<Row>(tables[table], ROWS_PER_STEP)) {
@@ -124,16 +131,16 @@ async function writeArchive(
 			await pause();
 		}
 	}
-	const lost: Piece[] = [];
-	for (const piece of pieces) {
-		const { rows, isWhole } = readPiece(store, check, piece);
-		if (!isWhole) lost.push(piece);
+	const lost: PartToWrite[] = [];
+	for (const each of parts) {
+		const { rows, isWhole } = readPart(store, check, each);
+		if (!isWhole) lost.push(each);
 		await pause();
 		const json = new TextEncoder().encode(JSON.stringify(rows));
-		await add(pieceNameOf(piece.part), [json]);
+		await add(fileNameOfPart(each.part), [json]);
 	}
 	await check.finish(pause);
-	const heading = { createdAt, pieces: pieces.map(({ part }) => part) };
+	const heading = { createdAt, parts: parts.map(({ part }) => part) };
 	await add(DUMP_NAME, await encodeDump(heading, tables, pause));
 
 	let missingPhotos = 0;
@@ -142,6 +149,7 @@ async function writeArchive(
 		else await add(entryNameOf(photo), [await files.read(photo.filePath)]);
 		await pause();
 	}
+	store.refuseIfStale();
 	await zip.finish();
 	return { createdAt, lacks: describeLosses(lost, missingPhotos) };
 }

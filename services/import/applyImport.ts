@@ -3,7 +3,7 @@ import isMatch from "lodash/isMatch";
 import sortBy from "lodash/sortBy";
 import type { Device, DeviceInput } from "@/domain/device/device";
 import { counterAfter, nextQrId, qrKey } from "@/domain/device/qrId";
-import type { Currency } from "@/domain/value/money";
+import type { Currency } from "@/domain/money/money";
 import { IMPORT_UNDO } from "@/services/import/importUndo";
 import type {
 	Addition,

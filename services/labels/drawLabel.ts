@@ -77,7 +77,7 @@ export async function previewLabel(
 	return greyPngUri(await loadSkia(), await labelDrawing(label, size, width));
 }
 
-/** Gives the function that draws a label's text alone, for a sheet. */
+/** Gives the function that draws a label's text alone, for a page. */
 export async function loadLetterer() {
 	const [Skia, typeset] = await Promise.all([loadSkia(), loadTypesetter()]);
 	return (label: Label, layout: LabelLayout): Ink => {

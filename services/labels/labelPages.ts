@@ -4,7 +4,7 @@ import {
 	labelLayout,
 	placeCode,
 } from "@/domain/label/labelLayout";
-import { cellAt, labelsPerSheet, type Stock } from "@/domain/label/labelStock";
+import { cellAt, labelsPerPage, type Stock } from "@/domain/label/labelStock";
 import { qrCodeOf } from "@/domain/label/qrCode";
 import type { Ink } from "@/services/pdf/greyPng";
 import {
@@ -16,10 +16,10 @@ import {
 import type { PDFRef } from "@/services/pdf/pdfLib";
 import type { OnProgress } from "@/utils/progress";
 
-type SheetJob = {
+type PagesJob = {
 	labels: readonly Label[];
 	stock: Stock;
-	/** Places of the first sheet that are already used. */
+	/** Places of the first page that are already used. */
 	skipped: number;
 	onProgress: OnProgress;
 };
@@ -43,8 +43,8 @@ function codeOperators(qrId: string, layout: LabelLayout): string {
  * The labels as a PDF at true size. Codes are vectors.
  * Text is a picture from `letter`, since no one font that could be embedded has every script.
  */
-export async function writeSheets(
-	{ labels, stock, skipped, onProgress }: SheetJob,
+export async function writeLabelPages(
+	{ labels, stock, skipped, onProgress }: PagesJob,
 	letter: (label: Label, layout: LabelLayout) => Ink,
 ): Promise<Uint8Array> {
 	const pdf = createPdf({
@@ -53,13 +53,13 @@ export async function writeSheets(
 		isTrueSize: true,
 	});
 	const layout = labelLayout(stock.label);
-	const perSheet = labelsPerSheet(stock);
+	const perPage = labelsPerPage(stock);
 
 	for (let done = 0; done < labels.length; ) {
 		const operators: string[] = [];
 		const pictures: Record<string, PDFRef> = {};
 		let place = done === 0 ? skipped : 0;
-		for (const label of labels.slice(done, done + perSheet - place)) {
+		for (const label of labels.slice(done, done + perPage - place)) {
 			await onProgress(done, labels.length);
 			const cell = cellAt(stock, place++);
 			const { png, box } = letter(label, layout);

@@ -1,12 +1,13 @@
 import attempt from "lodash/attempt";
 import { z } from "zod";
 import { isActive, MAX_DEVICES } from "@/domain/device/device";
-import { deviceIdOfEntry } from "@/domain/device/history";
 import { spellingKey } from "@/domain/device/qrId";
 import type { Check } from "@/domain/round/round";
 import { createLastSeenTally } from "@/domain/round/tallyLastSeen";
+import type { LedgerStore } from "@/services/storage/store";
 import {
 	BACKED_UP_TABLES,
+	deviceIdIn,
 	idOf,
 	perTable,
 	type Row,
@@ -56,9 +57,23 @@ export const rereadRows = (
 	format: number,
 ) => checkRows(table, listed, format, new Set());
 
+const needsDevice = (table: Table) =>
+	table === "history" || specOf(table).goesWithDevice;
+
+/** Without the rows whose device has gone, which an edited backup can lead to. They say nothing, and must not block the next backup. */
+export function withoutOrphans(
+	store: LedgerStore,
+	table: Table,
+	rows: readonly Row[],
+): readonly Row[] {
+	const deviceOf = (row: Row) => store.get("devices", deviceIdIn(row) ?? "");
+	if (table === "checks") return rows.filter((row) => isActive(deviceOf(row)));
+	return needsDevice(table) ? rows.filter(deviceOf) : rows;
+}
+
 function checkDevices(
-	{ devices, photos }: Tables,
-	historyOwners: ReadonlySet<string>,
+	{ devices }: Tables,
+	owners: ReadonlyMap<string | null, Table>,
 ): void {
 	demand(
 		devices.length <= MAX_DEVICES,
@@ -70,15 +85,9 @@ function checkDevices(
 		demand(!keys.has(key), `Two devices have the QR ID ${qrId}.`);
 		keys.add(key);
 	}
-	const ids = new Set(devices.map(idOf));
-	demand(
-		photos.every(({ deviceId }) => ids.has(deviceId)),
-		"A photo belongs to no device.",
-	);
-	demand(
-		Array.from(historyOwners).every((id) => ids.has(id)),
-		"A history entry belongs to no device.",
-	);
+	const ids = new Set<string | null>(devices.map(idOf));
+	for (const [id, table] of owners)
+		demand(ids.has(id), `A row of "${table}" belongs to no device.`);
 }
 
 function checkOpenRound({ devices, rounds, checks, roundNotes }: Tables): void {
@@ -127,7 +136,7 @@ export function createLedgerCheck() {
 	const kept = perTable<Row[]>(() => []);
 	const tables = kept as Tables;
 	const ids = perTable(() => new Set<string>());
-	const historyOwners = new Set<string>();
+	const owners = new Map<string | null, Table>();
 	const lastSeen = createLastSeenTally(tables.rounds);
 
 	return {
@@ -135,9 +144,8 @@ export function createLedgerCheck() {
 		take(table: Table, listed: readonly unknown[], format: number): Row[] {
 			const rows = checkRows(table, listed, format, ids[table]);
 			for (const row of rows) {
-				if (table === "history")
-					historyOwners.add(deviceIdOfEntry(row as Rows["history"]));
-				else ids[table].add(idOf(row));
+				if (needsDevice(table)) owners.set(deviceIdIn(row), table);
+				if (table !== "history") ids[table].add(idOf(row));
 				if (table === "roundResults") lastSeen.add(row as Rows["roundResults"]);
 				if (table === "devices")
 					kept.devices.push({ ...row, notes: null } as Row);
@@ -150,7 +158,7 @@ export function createLedgerCheck() {
 		async finish(pause: () => unknown): Promise<Tables> {
 			demand(tables.settings.length === 1, "The settings are missing.");
 			await pause();
-			checkDevices(tables, historyOwners);
+			checkDevices(tables, owners);
 			await pause();
 			checkOpenRound(tables);
 			checkFinishedRounds(tables, ids.roundResults);

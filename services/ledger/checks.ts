@@ -4,7 +4,6 @@ import {
 	isActive,
 } from "@/domain/device/device";
 import { qrKey } from "@/domain/device/qrId";
-import { isSamePlace } from "@/domain/round/rooms";
 import type { ResultRow, Sighting } from "@/domain/round/round";
 import {
 	DEFAULT_REASON,
@@ -32,6 +31,7 @@ import {
 	type Verdict,
 } from "@/services/ledger/sightings";
 import { Refusal } from "@/utils/failure";
+import { isSameValue } from "@/utils/searchKey";
 
 export const byHand = (
 	reason: string,
@@ -162,7 +162,7 @@ export function isPlaceInDoubt(ledger: Ledger, deviceId: string): boolean {
 	return (
 		isSeen &&
 		device !== undefined &&
-		(foundAt === null || !isSamePlace(foundAt, device.location))
+		(foundAt === null || !isSameValue(foundAt, device.location))
 	);
 }
 
@@ -181,7 +181,7 @@ export function deviceToMove(
 	const device = store.get("devices", row.deviceId);
 	return device &&
 		isActive(device) &&
-		isSamePlace(device.location, row.location)
+		isSameValue(device.location, row.location)
 		? device
 		: undefined;
 }

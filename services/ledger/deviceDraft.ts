@@ -1,17 +1,8 @@
 import mapValues from "lodash/mapValues";
-import { formatDay } from "@/domain/days";
-import {
-	type Device,
-	type DeviceInput,
-	isDiscardedBeforePurchase,
-} from "@/domain/device/device";
+import type { Device, DeviceInput } from "@/domain/device/device";
+import { datesOutOfOrder } from "@/domain/device/discardDate";
 import { type Draft, parseDraft } from "@/domain/device/draft";
-import {
-	FIELD_KEYS,
-	FIELDS,
-	hasField,
-	labelInSentence,
-} from "@/domain/device/fields";
+import { FIELD_KEYS, FIELDS, labelInSentence } from "@/domain/device/fields";
 import { counterAfter, nextQrId, qrKey } from "@/domain/device/qrId";
 import { qrIdConflict } from "@/services/ledger/devices";
 import { otherHolder } from "@/services/ledger/knownValues";
@@ -27,25 +18,6 @@ type Reviewed = {
 	/** These do not. */
 	notes: Partial<Draft>;
 };
-
-/** The refusal goes to the date that was typed: stored dates that are out of order block nothing else. */
-function datesOutOfOrder(
-	typed: Partial<DeviceInput>,
-	device: DeviceInput,
-): Partial<Draft> {
-	const { status, purchaseDate, discardedOn } = device;
-	if (!hasField(status, "discardedOn") || !isDiscardedBeforePurchase(device))
-		return {};
-	if (typed.discardedOn)
-		return {
-			discardedOn: `Choose a day on or after the purchase, ${formatDay(String(purchaseDate))}.`,
-		};
-	return typed.purchaseDate
-		? {
-				purchaseDate: `Choose a day on or before the discard, ${formatDay(String(discardedOn))}.`,
-			}
-		: {};
-}
 
 function noteOnQrId(ledger: Ledger, qrId: string, editing?: Device) {
 	const settings = ledger.settings();
@@ -98,10 +70,12 @@ export function reviewDraft(
 	const conflict = input.qrId && qrIdConflict(ledger, input.qrId, editing?.id);
 	if (conflict) problems.qrId = conflict;
 	if (editing && input.qrId === null) problems.qrId = "Enter a QR ID.";
+	const late = datesOutOfOrder(input, preview);
+	if (late) problems[late.key] = late.problem;
 	return {
 		input,
 		preview,
-		problems: { ...problems, ...datesOutOfOrder(input, preview) },
+		problems,
 		notes: notesOn(ledger, input, editing),
 	};
 }

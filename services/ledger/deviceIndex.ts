@@ -1,64 +1,40 @@
-import { type Device, isActive } from "@/domain/device/device";
+import memoize from "lodash/memoize";
+import { isActive } from "@/domain/device/device";
 import { normaliseMac } from "@/domain/device/network";
 import { qrKey, spellingKey } from "@/domain/device/qrId";
 import type { CodeIndex } from "@/domain/scan/scan";
+import { keyedRows } from "@/services/ledger/keyedRows";
 import type { LedgerStore } from "@/services/storage/store";
+import {
+	deviceIdIn,
+	partOf,
+	type Rows,
+	specOf,
+	type Table,
+} from "@/services/storage/tables";
 
 export type DeviceIndex = CodeIndex & {
 	/** Devices that are not Discarded. */
 	activeCount(): number;
+	/** A device's rows in a table that goes with it, or its notes in the open round. */
+	rowsOf<Name extends Table>(
+		table: Name,
+		deviceId: string,
+	): readonly Rows[Name][];
 };
-
-/** Devices by a key that several may share. It is built when first asked. */
-function keyedDevices(
-	store: LedgerStore,
-	keyOf: (device: Device) => string | null,
-) {
-	let byKey: Map<string, Device[]> | undefined;
-
-	function insert(device: Device): void {
-		const key = keyOf(device);
-		if (key === null) return;
-		const holders = byKey?.get(key);
-		if (holders) holders.push(device);
-		else byKey?.set(key, [device]);
-	}
-
-	function remove(device: Device): void {
-		const key = keyOf(device);
-		if (key === null) return;
-		const others = byKey?.get(key)?.filter(({ id }) => id !== device.id);
-		if (others?.length) byKey?.set(key, others);
-		else byKey?.delete(key);
-	}
-
-	store.watch((changes) => {
-		if (changes === "replaced") byKey = undefined;
-		if (changes === "replaced" || !byKey) return;
-		for (const { table, before, after } of changes) {
-			if (table !== "devices") continue;
-			if (before) remove(before);
-			if (after) insert(after);
-		}
-	});
-
-	return (key: string): readonly Device[] => {
-		if (!byKey) {
-			byKey = new Map();
-			for (const device of store.list("devices")) insert(device);
-		}
-		return byKey.get(key) ?? [];
-	};
-}
 
 /** Answers that must not cost more as the ledger grows. */
 export function createDeviceIndex(store: LedgerStore): DeviceIndex {
-	const withQrKey = keyedDevices(store, ({ qrId }) => qrKey(qrId));
-	const withSerial = keyedDevices(
+	const withQrKey = keyedRows(store, "devices", ({ qrId }) => qrKey(qrId));
+	const withSerial = keyedRows(
 		store,
+		"devices",
 		({ serial }) => serial && qrKey(serial),
 	);
-	const withMac = keyedDevices(store, ({ mac }) => mac);
+	const withMac = keyedRows(store, "devices", ({ mac }) => mac);
+	const byDevice = memoize((table: Table) =>
+		keyedRows(store, table, deviceIdIn),
+	);
 	let active: number | undefined;
 
 	store.watch((changes) => {
@@ -84,6 +60,14 @@ export function createDeviceIndex(store: LedgerStore): DeviceIndex {
 		byMac(text) {
 			const mac = normaliseMac(text.trim());
 			return mac ? withMac(mac) : [];
+		},
+		rowsOf<Name extends Table>(table: Name, deviceId: string) {
+			const rows = specOf(table).partOf
+				? store
+						.listPart(table, partOf(table, deviceId))
+						.filter((row) => deviceIdIn(row) === deviceId)
+				: byDevice(table)(deviceId);
+			return rows as readonly Rows[Name][];
 		},
 		activeCount() {
 			active ??= store.list("devices").filter(isActive).length;

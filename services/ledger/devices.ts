@@ -14,6 +14,7 @@ import { historyOf } from "@/services/ledger/history";
 import type { Ledger } from "@/services/ledger/ledger";
 import { followDeviceInRound } from "@/services/ledger/roundUpkeep";
 import { updateSettings } from "@/services/ledger/settings";
+import { DEVICE_OWNED_TABLES, idOf } from "@/services/storage/tables";
 import { Refusal } from "@/utils/failure";
 
 export function requireDevice(ledger: Ledger, id: string): Device {
@@ -142,12 +143,12 @@ export function deleteDevice(ledger: Ledger, id: string): void {
 	const { store } = ledger;
 	const device = requireDevice(ledger, id);
 	store.transaction(() => {
-		for (const photo of store.list("photos")) {
-			if (photo.deviceId === id) store.delete("photos", photo.id);
+		for (const table of DEVICE_OWNED_TABLES) {
+			for (const row of ledger.index.rowsOf(table, id))
+				store.delete(table, idOf(row));
 		}
 		for (const entry of historyOf(ledger, id))
 			store.delete("history", entry.id);
-		store.delete("lastSeen", id);
 		store.delete("devices", id);
 		followDeviceInRound(ledger, device, undefined);
 	});

@@ -1,15 +1,22 @@
-import groupBy from "lodash/groupBy";
 import isEqual from "lodash/isEqual";
 import pick from "lodash/pick";
 import pickBy from "lodash/pickBy";
+import sortBy from "lodash/sortBy";
 import uniqBy from "lodash/uniqBy";
 import type { Device } from "@/domain/device/device";
-import { deviceIdOfEntry } from "@/domain/device/history";
 import type { Ledger } from "@/services/ledger/ledger";
 import { openRound } from "@/services/ledger/roundMembership";
 import type { Write } from "@/services/storage/format";
 import type { Change } from "@/services/storage/store";
-import type { Row, Rows } from "@/services/storage/tables";
+import {
+	DEVICE_OWNED_TABLES,
+	deviceIdIn,
+	idOf,
+	type Row,
+	type Rows,
+	specOf,
+	type Table,
+} from "@/services/storage/tables";
 
 /** What takes back one device's share of an act or, without a device, all the rest of it. */
 export type UndoStep = {
@@ -22,34 +29,29 @@ export type UndoStep = {
 	writes: Write[];
 };
 
-function ownerOf(change: Change): string | null {
-	if (change.table === "devices") return change.id;
-	if (change.table === "history") return deviceIdOfEntry(change);
-	const row = (change.after ?? change.before) as Row;
-	const owned = "row" in row ? row.row : row;
-	return "deviceId" in owned ? owned.deviceId : null;
-}
+const ownerOf = ({ table, id, before, after }: Change): string | null =>
+	table === "devices" ? id : deviceIdIn((after ?? before) as Row);
 
-// Keyed by the store's array of rows, which is replaced whenever one changes.
-const grouped = new WeakMap<object, Record<string, unknown[]>>();
-
-function rowsOwnedBy<Owned>(
-	rows: readonly Owned[],
-	owner: (row: Owned) => string | null,
-	deviceId: string,
-) {
-	const groups = grouped.get(rows) ?? groupBy(rows, owner);
-	grouped.set(rows, groups);
-	return groups[deviceId];
-}
+/** Photos have a place of their own in the stamps that are already stored. */
+const ALSO_STAMPED = DEVICE_OWNED_TABLES.filter(
+	(table) => table !== "photos" && !specOf(table).isDerived,
+);
 
 /** A device's revision stands for its fields and its history. */
-function deviceStamp({ store }: Ledger, deviceId: string): unknown[] {
+function deviceStamp({ store, index }: Ledger, deviceId: string): unknown[] {
+	const rowsIn = (table: Table) => {
+		const rows = index.rowsOf(table, deviceId);
+		return rows.length > 0 ? rows : undefined;
+	};
 	return [
 		store.get("devices", deviceId)?.revision,
 		store.get("checks", deviceId),
-		rowsOwnedBy(store.list("photos"), (photo) => photo.deviceId, deviceId),
-		rowsOwnedBy(store.list("roundNotes"), ({ row }) => row.deviceId, deviceId),
+		rowsIn("photos"),
+		rowsIn("roundNotes"),
+		...sortBy(
+			ALSO_STAMPED.flatMap((table) => rowsIn(table) ?? []),
+			idOf,
+		),
 	];
 }
 

@@ -1,54 +1,21 @@
 import isEqual from "lodash/isEqual";
 import type { Moment } from "@/domain/days";
-import { type LastSeen, lastSeenAfter } from "@/domain/round/lastSeen";
-import type { ResultRow, Round } from "@/domain/round/round";
+import { lastSeenAfter } from "@/domain/round/lastSeen";
+import type { Round, RoundResult } from "@/domain/round/round";
 import type { Ledger } from "@/services/ledger/ledger";
 import { noteOn } from "@/services/ledger/roundMembership";
 import { derivedTables } from "@/services/storage/upgrades";
 
-type AwaitedRound = { round: Round; rows: Map<string | null, ResultRow> };
-
-// Keyed by the store's array of rounds, which is replaced whenever one changes.
-const awaited = new WeakMap<readonly Round[], AwaitedRound | undefined>();
-
-/** The finished round that the stored summaries do not hold yet, if there is one, with its rows by device. */
-function awaitedRound({ store }: Ledger): AwaitedRound | undefined {
-	const rounds = store.list("rounds");
-	if (!awaited.has(rounds)) {
-		const round = rounds.find(({ awaitsLastSeen }) => awaitsLastSeen);
-		const rows = new Map<string | null, ResultRow>();
-		for (const row of (round && store.get("roundResults", round.id)?.rows) ??
-			[])
-			rows.set(row.deviceId, row);
-		awaited.set(rounds, round && { round, rows });
+/** Adds a round that has just finished to each of its devices' summaries. */
+export function addToLastSeen(
+	{ store }: Ledger,
+	{ id, rows }: RoundResult,
+): void {
+	for (const row of rows) {
+		if (!row.deviceId || !store.get("devices", row.deviceId)) continue;
+		const seen = lastSeenAfter(store.get("lastSeen", row.deviceId), id, row);
+		if (seen) store.put("lastSeen", seen);
 	}
-	return awaited.get(rounds);
-}
-
-/** What all the finished rounds say of a device. */
-export function lastSeenOf(
-	ledger: Ledger,
-	deviceId: string,
-): LastSeen | undefined {
-	const stored = ledger.store.get("lastSeen", deviceId);
-	const latest = awaitedRound(ledger);
-	const row = latest?.rows.get(deviceId);
-	return latest && row ? lastSeenAfter(stored, latest.round.id, row) : stored;
-}
-
-/** Stores what `lastSeenOf` already gives, so that it need read no round. It changes no answer, so it can wait. */
-export function storeLastSeen(ledger: Ledger): void {
-	const { store } = ledger;
-	const latest = awaitedRound(ledger);
-	if (!latest) return;
-	store.transaction(() => {
-		for (const { id } of store.list("devices")) {
-			const seen = latest.rows.has(id) && lastSeenOf(ledger, id);
-			if (seen) store.put("lastSeen", seen);
-		}
-		const { awaitsLastSeen: _, ...round } = latest.round;
-		store.put("rounds", round);
-	});
 }
 
 /** Reads every finished round, so it is for when one has been deleted. */
@@ -75,7 +42,7 @@ function seenInOpenRoundAt(ledger: Ledger, deviceId: string) {
 export function lastCheckedAt(ledger: Ledger, deviceId: string): Moment | null {
 	return (
 		seenInOpenRoundAt(ledger, deviceId) ??
-		lastSeenOf(ledger, deviceId)?.checkedAt ??
+		ledger.store.get("lastSeen", deviceId)?.checkedAt ??
 		null
 	);
 }
@@ -88,7 +55,7 @@ export function turnedUpAt(
 ): Moment | undefined {
 	const seenNow = seenInOpenRoundAt(ledger, deviceId);
 	if (seenNow) return seenNow;
-	const seen = lastSeenOf(ledger, deviceId);
+	const seen = ledger.store.get("lastSeen", deviceId);
 	if (!seen?.checkedAt || !finishedAt) return undefined;
 	// The times decide only where it has gone missing again: the clock may have been wrong.
 	return !seen.missingIn || seen.checkedAt > finishedAt
@@ -101,7 +68,7 @@ export function roundThatMissed(
 	ledger: Ledger,
 	deviceId: string,
 ): Round | undefined {
-	const missingIn = lastSeenOf(ledger, deviceId)?.missingIn;
+	const missingIn = ledger.store.get("lastSeen", deviceId)?.missingIn;
 	return missingIn && !seenInOpenRoundAt(ledger, deviceId)
 		? ledger.store.get("rounds", missingIn)
 		: undefined;

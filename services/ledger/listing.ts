@@ -12,20 +12,17 @@ import { textSortKey } from "@/domain/list/sort";
 import type { ListRow } from "@/services/ledger/deviceList";
 import { roundThatMissed } from "@/services/ledger/lastSeen";
 import type { Ledger } from "@/services/ledger/ledger";
-import { searchKey } from "@/utils/searchKey";
+import { valueKey } from "@/utils/searchKey";
 
 /** `kindCounts` leaves the filter's kind aside. */
 type Listing = { rows: readonly ListRow[]; kindCounts: Record<Kind, number> };
-
-/** Spellings that differ only in case, accents or the shape of a quote are one value. */
-const keyOf = (value: string | null) => value && searchKey(value);
 
 function fitting(
 	ledger: Ledger,
 	rows: readonly ListRow[],
 	{ status, isNotFound, location, user }: ListFilter,
 ): ListRow[] {
-	const key = memoize(keyOf);
+	const key = memoize(valueKey);
 	const has = (value: string | null, wanted: string | null | undefined) =>
 		wanted === undefined || key(value) === key(wanted);
 	return rows.filter(
@@ -37,8 +34,11 @@ function fitting(
 	);
 }
 
-// Keyed by the search's rows. An edit can change what fits and leave those as they were, hence the sources.
-const remembered = new WeakMap<object, Listing & { sources: unknown[] }>();
+// The last listing of each search, with what it was made from: an edit can change what fits a filter, and not the search.
+const remembered = new WeakMap<
+	object,
+	Listing & { filter: ListFilter; version: number }
+>();
 
 /** The list as searched, filtered and sorted. Both parts stay the same objects until the filter or the ledger changes. */
 export function listingOf(ledger: Ledger, filter: ListFilter): Listing {
@@ -51,20 +51,21 @@ export function listingOf(ledger: Ledger, filter: ListFilter): Listing {
 		};
 
 	const found = list.search(query);
-	const sources = [
-		filter,
-		store.list("devices"),
-		store.list("rounds"),
-		store.list("checks"),
-	];
+	const version = store.versionOf([
+		"devices",
+		"rounds",
+		"checks",
+		"roundNotes",
+		"lastSeen",
+	]);
 	const last = remembered.get(found);
-	if (last?.sources.every((source, at) => source === sources[at])) return last;
+	if (last?.filter === filter && last.version === version) return last;
 
 	const fits = fitting(ledger, found, filter);
 	const kindCounts = perKind(() => 0);
 	for (const { device } of fits) kindCounts[device.type]++;
 	const rows = kind ? fits.filter(({ device }) => device.type === kind) : fits;
-	const listing = { rows, kindCounts, sources };
+	const listing = { rows, kindCounts, filter, version };
 	remembered.set(found, listing);
 	return listing;
 }
@@ -102,7 +103,7 @@ export function valueCounts(
 	filter: ListFilter,
 	field: "location" | "user",
 ): Counted[] {
-	const key = memoize(keyOf);
+	const key = memoize(valueKey);
 	const byKey = new Map<string | null, Counted>([
 		[null, { value: null, count: 0 }],
 	]);

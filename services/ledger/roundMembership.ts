@@ -1,6 +1,6 @@
 import { type Device, isActive } from "@/domain/device/device";
 import { type Room, roomsOf } from "@/domain/round/rooms";
-import type { Outcome, Round } from "@/domain/round/round";
+import type { NoteKind, Round } from "@/domain/round/round";
 import { fitsScope } from "@/domain/round/roundScope";
 import type { Ledger } from "@/services/ledger/ledger";
 import { Refusal } from "@/utils/failure";
@@ -16,11 +16,11 @@ export function requireOpenRound(ledger: Ledger): Round {
 }
 
 /** `subject` is a device's ID, or the comparison key of an unknown code. */
-export const noteId = (outcome: Outcome, subject: string): string =>
-	`${outcome}:${subject}`;
+export const noteId = (kind: NoteKind, subject: string): string =>
+	`${kind}:${subject}`;
 
-export const noteOn = ({ store }: Ledger, outcome: Outcome, subject: string) =>
-	store.get("roundNotes", noteId(outcome, subject));
+export const noteOn = ({ store }: Ledger, kind: NoteKind, subject: string) =>
+	store.get("roundNotes", noteId(kind, subject));
 
 /** Whether the open round counts the device. A loop passes `round`, so as to look it up once. */
 export function isInRound(
@@ -31,7 +31,7 @@ export function isInRound(
 	if (!round || !device || !isActive(device)) return false;
 	return (
 		fitsScope(round.scope, device) ||
-		noteOn(ledger, "NotFound", device.id) !== undefined
+		noteOn(ledger, "Member", device.id) !== undefined
 	);
 }
 

@@ -25,11 +25,11 @@ function keepFinding({ store }: Ledger, device: Device, from: string | null) {
 }
 
 function keepInRound(ledger: Ledger, round: Round, device: Device): void {
-	if (fitsScope(round.scope, device) || noteOn(ledger, "NotFound", device.id))
+	if (fitsScope(round.scope, device) || noteOn(ledger, "Member", device.id))
 		return;
 	ledger.store.put("roundNotes", {
-		id: noteId("NotFound", device.id),
-		row: missingRowOf(device, false),
+		id: noteId("Member", device.id),
+		row: { ...missingRowOf(device, false), outcome: "Member" },
 		check: null,
 	});
 }
@@ -40,7 +40,7 @@ function leave(ledger: Ledger, device: Device, how: "Discarded" | "Deleted") {
 	const check = store.get("checks", device.id) ?? null;
 	const row = removedRowOf(device, how, check, ledger.now());
 	store.put("roundNotes", { id: noteId("Removed", device.id), row, check });
-	store.delete("roundNotes", noteId("NotFound", device.id));
+	store.delete("roundNotes", noteId("Member", device.id));
 	store.delete("checks", device.id);
 }
 
@@ -112,16 +112,21 @@ export function followDeviceInRound(
 		if (after && isActive(after)) keepInRound(ledger, round, after);
 		else leave(ledger, after ?? before, after ? "Discarded" : "Deleted");
 	} else if (after && isActive(after)) admit(ledger, round, after);
+	// An edited backup can hold a check that the round does not count.
+	else if (before) ledger.store.delete("checks", before.id);
 	if (after && ledger.store.count("roundNotes") > 0)
 		claimCodesOf(ledger, round, after);
 }
 
 /** Gives each unknown code that is now an ID to its device: for devices that came by an Undo or an upgrade. */
-export function claimStrayCodes(ledger: Ledger): void {
+export function claimStrayCodes(
+	ledger: Ledger,
+	notes: readonly (RoundNote | undefined)[],
+): void {
 	const round = openRound(ledger);
 	if (!round) return;
-	for (const note of ledger.store.list("roundNotes")) {
-		if (note.row.outcome !== "UnknownSeen") continue;
+	for (const note of notes) {
+		if (note?.row.outcome !== "UnknownSeen") continue;
 		const device = ledger.index.byQrId(note.row.qrId);
 		if (device) claim(ledger, round, device, note);
 	}

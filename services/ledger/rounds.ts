@@ -1,8 +1,14 @@
+import maxBy from "lodash/maxBy";
 import partition from "lodash/partition";
 import { formatDay, localDay } from "@/domain/days";
 import { type Device, isActive } from "@/domain/device/device";
-import { isSamePlace, type Room, roomsOf } from "@/domain/round/rooms";
-import type { Progress, ResultRow, Round } from "@/domain/round/round";
+import { type Room, roomsOf } from "@/domain/round/rooms";
+import {
+	inStartingOrder,
+	type Progress,
+	type ResultRow,
+	type Round,
+} from "@/domain/round/round";
 import {
 	checkedRowOf,
 	missingRowOf,
@@ -15,9 +21,8 @@ import {
 	type Scope,
 } from "@/domain/round/roundScope";
 import {
-	lastSeenOf,
+	addToLastSeen,
 	rebuildLastSeen,
-	storeLastSeen,
 	turnedUpAt,
 } from "@/services/ledger/lastSeen";
 import type { Ledger } from "@/services/ledger/ledger";
@@ -31,6 +36,15 @@ import {
 import { claimStrayCodes } from "@/services/ledger/roundUpkeep";
 import { endUndos } from "@/services/ledger/undo";
 import { Refusal } from "@/utils/failure";
+import { isSameValue } from "@/utils/searchKey";
+
+/** What an open round's lists, and what has become of a finished one's devices, are read from. */
+export const ROUND_TABLES = [
+	"devices",
+	"rounds",
+	"checks",
+	"roundNotes",
+] as const;
 
 const todayInWords = (ledger: Ledger) => formatDay(localDay(ledger.now()));
 
@@ -49,6 +63,7 @@ export function startRound(
 		state: "Open",
 		progress: null,
 		scope,
+		number: (maxBy(ledger.store.list("rounds"), "number")?.number ?? 0) + 1,
 	};
 	ledger.store.put("rounds", round);
 	return round;
@@ -120,7 +135,7 @@ export function openRooms(ledger: Ledger, query = "") {
 export function leftIn(ledger: Ledger, place: string): number | undefined {
 	const round = openRound(ledger);
 	const rooms = round ? memberRooms(ledger, round) : [];
-	const room = rooms.find(({ location }) => isSamePlace(location, place));
+	const room = rooms.find(({ location }) => isSameValue(location, place));
 	return room && splitByCheck(ledger, room).unchecked.length;
 }
 
@@ -133,31 +148,29 @@ export function resultRows(ledger: Ledger, round: Round): readonly ResultRow[] {
 		.map((device) => {
 			const check = store.get("checks", device.id);
 			if (check) return checkedRowOf(device, check);
-			const missedBefore = lastSeenOf(ledger, device.id)?.missingIn;
+			const missedBefore = store.get("lastSeen", device.id)?.missingIn;
 			return missingRowOf(device, Boolean(missedBefore));
 		})
 		.concat(noteRowsOf(store.list("roundNotes")));
 }
 
-/** Finishes the open round, and leaves `storeLastSeen`, a third of the writing, for a quiet moment. */
-export function freezeRound(ledger: Ledger): Round {
+export function finishRound(ledger: Ledger): Round {
 	const { store } = ledger;
 	const open = requireOpenRound(ledger);
 	// The clock may have been set back.
 	const end = Math.max(ledger.now().getTime(), Date.parse(open.startedAt));
 	return store.transaction(() => {
-		storeLastSeen(ledger);
-		claimStrayCodes(ledger);
+		claimStrayCodes(ledger, store.list("roundNotes"));
 		const finished: Round = {
 			...open,
 			state: "Finished",
 			finishedAt: new Date(end).toISOString(),
 			progress: openProgress(ledger),
 			scope: finishedScope(open.scope),
-			awaitsLastSeen: true,
 		};
-		const rows = [...resultRows(ledger, open)];
-		store.add("roundResults", { id: open.id, rows });
+		const result = { id: open.id, rows: [...resultRows(ledger, open)] };
+		store.add("roundResults", result);
+		addToLastSeen(ledger, result);
 		endUndos(ledger);
 		store.put("rounds", finished);
 		for (const { deviceId } of store.list("checks"))
@@ -168,18 +181,11 @@ export function freezeRound(ledger: Ledger): Round {
 	});
 }
 
-/** Finishes the open round and leaves nothing for later. */
-export function finishRound(ledger: Ledger): Round {
-	return ledger.store.transaction(() => {
-		const { id } = freezeRound(ledger);
-		storeLastSeen(ledger);
-		return ledger.store.get("rounds", id) as Round;
-	});
-}
-
-/** The newest first, by the order in which they were started: the clock may have been wrong. */
+/** The newest first. */
 export function finishedRounds(rounds: readonly Round[]): Round[] {
-	return rounds.filter(({ state }) => state === "Finished").reverse();
+	return inStartingOrder(rounds)
+		.filter(({ state }) => state === "Finished")
+		.reverse();
 }
 
 export function deleteFinishedRound(ledger: Ledger, roundId: string): void {

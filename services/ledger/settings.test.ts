@@ -1,9 +1,9 @@
+import { formatAmount, MAX_PRICE } from "@/domain/money/money";
 import {
 	parseCurrencySymbol,
 	parseDefaultLife,
 	parseQrPrefix,
 } from "@/domain/settings";
-import { formatAmount, MAX_PRICE } from "@/domain/value/money";
 import {
 	changeDecimals,
 	totalsWithDecimals,

@@ -1,8 +1,8 @@
 import { type Day, localDay } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
+import { formatAmount, MAX_PRICE } from "@/domain/money/money";
 import type { Settings } from "@/domain/settings";
 import { lastFinishedYearEnd } from "@/domain/value/financialYear";
-import { formatAmount, MAX_PRICE } from "@/domain/value/money";
 import { valuationDate, valuationOf } from "@/domain/value/valuation";
 import type { Ledger } from "@/services/ledger/ledger";
 import { endUndos } from "@/services/ledger/undo";

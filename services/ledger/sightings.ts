@@ -1,7 +1,6 @@
 import type { Moment } from "@/domain/days";
 import { type Device, isActive } from "@/domain/device/device";
 import { qrKey } from "@/domain/device/qrId";
-import { isSamePlace } from "@/domain/round/rooms";
 import {
 	type Check,
 	type ResultRow,
@@ -12,6 +11,7 @@ import {
 import { isFoundElsewhere } from "@/domain/round/roundResults";
 import type { Ledger } from "@/services/ledger/ledger";
 import { isInRound, noteId, noteOn } from "@/services/ledger/roundMembership";
+import { isSameValue } from "@/utils/searchKey";
 
 export type Verdict = "checked" | "repeat" | "outside" | "discarded";
 
@@ -21,7 +21,7 @@ function checkSeenAgain(earlier: Check, sighting: Sighting): Check {
 	if (earlier.method === "Manual" && sighting.method === "Scan")
 		check = { ...check, method: "Scan", reason: sighting.reason };
 	const { foundAt } = sighting;
-	if (foundAt === null || isSamePlace(foundAt, earlier.foundAt)) return check;
+	if (foundAt === null || isSameValue(foundAt, earlier.foundAt)) return check;
 	const location = earlier.moved?.from ?? null;
 	const isFindingStill =
 		isFoundElsewhere({ location, foundAt: earlier.foundAt }) &&
@@ -34,7 +34,7 @@ function note(ledger: Ledger, subject: string, row: ResultRow): void {
 	const earlier = noteOn(ledger, row.outcome, subject)?.row;
 	const isNews =
 		!earlier ||
-		(row.foundAt !== null && !isSamePlace(row.foundAt, earlier.foundAt));
+		(row.foundAt !== null && !isSameValue(row.foundAt, earlier.foundAt));
 	if (isNews)
 		ledger.store.put("roundNotes", {
 			id: noteId(row.outcome, subject),
@@ -91,5 +91,6 @@ export function storeStrayCode(
 		outcome: "UnknownSeen",
 		reason,
 		at,
+		hadCheck: false,
 	});
 }

@@ -1,4 +1,6 @@
+import pick from "lodash/pick";
 import { MAX_DEVICES } from "@/domain/device/device";
+import { qrKey } from "@/domain/device/qrId";
 import {
 	deviceIn,
 	inverseOf,
@@ -6,8 +8,15 @@ import {
 	type UndoStep,
 } from "@/services/ledger/inverse";
 import type { Ledger } from "@/services/ledger/ledger";
+import { noteOn } from "@/services/ledger/roundMembership";
 import { claimStrayCodes } from "@/services/ledger/roundUpkeep";
-import { packWrite, unpackWrite, type Write } from "@/services/storage/format";
+import {
+	type PackedWrite,
+	packWrite,
+	unpackWrite,
+	type Write,
+} from "@/services/storage/format";
+import type { Row } from "@/services/storage/tables";
 import { FORMAT_VERSION } from "@/services/storage/upgrades";
 import { Refusal } from "@/utils/failure";
 
@@ -96,7 +105,13 @@ export function undoAct(ledger: Ledger, undo: Undo): Undone {
 		const skipped = devices.length - undone;
 		const isRestUndone = skipped === 0 && rest.filter(take).length > 0;
 		// An ID that comes back may have been scanned meanwhile, as an unknown code.
-		claimStrayCodes(ledger);
+		claimStrayCodes(
+			ledger,
+			devices.map((step) => {
+				const device = deviceIn(step);
+				return device && noteOn(ledger, "UnknownSeen", qrKey(device.qrId));
+			}),
+		);
 		return devices.length > 0
 			? { undone, skipped }
 			: { undone: Number(isRestUndone), skipped: Number(!isRestUndone) };
@@ -129,12 +144,21 @@ export function keepUndo(
 	});
 }
 
+/** A kept write to the settings holds only those that changed, so today's stand in for the rest while it is read. */
+function unpackKept(ledger: Ledger, write: PackedWrite, format: number): Write {
+	const [table, id, changed] = write;
+	if (table !== "settings") return unpackWrite(write, format);
+	const whole = { ...ledger.settings(), ...(changed as object) };
+	const { row } = unpackWrite([table, id, whole], format);
+	return { table, id, row: pick(row, Object.keys(changed as object)) as Row };
+}
+
 export function undoKeptAct(ledger: Ledger, name: string): Undone {
 	const kept = ledger.store.get("keptUndos", name);
 	if (!kept) throw new Refusal("This can no longer be undone.");
 	const steps = kept.steps.map((step) => ({
 		...step,
-		writes: step.writes.map((write) => unpackWrite(write, kept.format)),
+		writes: step.writes.map((write) => unpackKept(ledger, write, kept.format)),
 	}));
 	return ledger.store.transaction(() => {
 		ledger.store.delete("keptUndos", name);

@@ -1,5 +1,6 @@
-import { type Day, formatDay } from "@/domain/days";
-import { isActive, isDiscardedBeforePurchase } from "@/domain/device/device";
+import type { Day } from "@/domain/days";
+import { isActive } from "@/domain/device/device";
+import { datesOutOfOrder } from "@/domain/device/discardDate";
 import { lacksOnlyLife } from "@/domain/value/disposal";
 import { type BatchChange, editing } from "@/services/ledger/batch";
 import type { Ledger } from "@/services/ledger/ledger";
@@ -19,14 +20,10 @@ export const datingDiscard =
 	(ledger: Ledger, discardedOn: Day | null): BatchChange =>
 	(device) => {
 		if (isActive(device)) return false;
-		const { name, purchaseDate } = device;
-		if (
-			purchaseDate &&
-			isDiscardedBeforePurchase({ purchaseDate, discardedOn })
-		) {
+		const late = datesOutOfOrder({ discardedOn }, device);
+		if (late)
 			throw new Refusal(
-				`Nothing was changed: ${name} was bought on ${formatDay(purchaseDate)}, and cannot be discarded before that.`,
+				`Nothing was changed, because of ${device.name}. ${late.problem}`,
 			);
-		}
 		return editing(ledger, { discardedOn })(device);
 	};

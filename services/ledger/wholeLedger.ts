@@ -16,5 +16,7 @@ export function describeContents(
 
 /** The settings stay, and the QR counter with them: printed labels outlive records. */
 export function deleteAllData(ledger: Ledger): void {
-	ledger.store.replaceAll(emptyTables(ledger.settings()));
+	ledger.store.replaceAll(
+		emptyTables({ ...ledger.settings(), lastBackupAt: null }),
+	);
 }

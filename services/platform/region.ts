@@ -1,5 +1,5 @@
 import { getLocales } from "expo-localization";
-import type { Currency } from "@/domain/value/money";
+import type { Currency } from "@/domain/money/money";
 import { PLAIN_REGION, type Region } from "@/utils/region";
 
 /** The currency of the phone's region. A browser names none, and starts with dollars. */

@@ -1,6 +1,6 @@
 import { type Day, formatDay, formatMonth } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
-import type { Currency } from "@/domain/value/money";
+import type { Currency } from "@/domain/money/money";
 import {
 	type Figures,
 	figuresOf,

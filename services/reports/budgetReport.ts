@@ -1,8 +1,8 @@
 import sortBy from "lodash/sortBy";
 import { type Day, formatMonth, lastDayOf } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
+import type { Currency } from "@/domain/money/money";
 import { lastMonthOfLifeOf } from "@/domain/value/depreciation";
-import type { Currency } from "@/domain/value/money";
 import { type ValuationDate, valuationOf } from "@/domain/value/valuation";
 import {
 	amountCell,

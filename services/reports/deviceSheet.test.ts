@@ -6,7 +6,7 @@ import { FIELD_KEYS, type FieldKey } from "@/domain/device/fields";
 import { KINDS } from "@/domain/device/kinds";
 import { qrKey } from "@/domain/device/qrId";
 import { STATUSES } from "@/domain/device/statuses";
-import { MAX_PRICE } from "@/domain/value/money";
+import { MAX_PRICE } from "@/domain/money/money";
 import { addDevice } from "@/services/ledger/devices";
 import { deviceSheet } from "@/services/reports/deviceSheet";
 import { writeXlsx } from "@/services/xlsx/writeXlsx";

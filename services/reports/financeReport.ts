@@ -2,10 +2,10 @@ import countBy from "lodash/countBy";
 import { type Day, formatMonth, type Month } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
 import { KINDS, type Kind } from "@/domain/device/kinds";
+import type { Currency } from "@/domain/money/money";
 import { type Terms, termsOf } from "@/domain/value/depreciation";
 import { describeMissing } from "@/domain/value/disposal";
 import { isStillToClose } from "@/domain/value/financialYear";
-import type { Currency } from "@/domain/value/money";
 import type {
 	OutgoingCell,
 	OutgoingSheet,

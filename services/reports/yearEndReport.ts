@@ -1,12 +1,12 @@
 import type { Day } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
+import type { Currency } from "@/domain/money/money";
 import { disposalDayOf } from "@/domain/value/disposal";
 import {
 	type FinancialYear,
 	formatYear,
 	isStillToClose,
 } from "@/domain/value/financialYear";
-import type { Currency } from "@/domain/value/money";
 import {
 	type Movements,
 	movementsOf,

@@ -8,7 +8,7 @@ import { KINDS } from "@/domain/device/kinds";
 import { normaliseIp } from "@/domain/device/network";
 import type { Photo } from "@/domain/device/photo";
 import { STATUSES } from "@/domain/device/statuses";
-import { MAX_PRICE } from "@/domain/value/money";
+import { MAX_PRICE } from "@/domain/money/money";
 import {
 	asColumns,
 	blank,
@@ -84,6 +84,7 @@ export const photos: TableSpec<Photo> = {
 		caption: text,
 		takenAt: moment,
 	}),
+	goesWithDevice: true,
 };
 
 const fieldValue = z.union([z.string(), z.number(), z.null()]);
@@ -105,4 +106,5 @@ export const history: TableSpec<HistoryEntry> = {
 	})),
 	partOf: shardOfDevice,
 	isAppendOnly: true,
+	addedIn: 2,
 };

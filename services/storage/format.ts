@@ -1,12 +1,16 @@
-import { extend, seal, unseal } from "@/services/storage/seal";
+import { seal, unseal } from "@/services/storage/seal";
 import type { Change } from "@/services/storage/store";
 import { type Row, specOf, type Table } from "@/services/storage/tables";
-import { FORMAT_VERSION, upgradeRow } from "@/services/storage/upgrades";
+import {
+	FORMAT_VERSION,
+	upgradeId,
+	upgradeRow,
+} from "@/services/storage/upgrades";
 
 /** A row to put or, without one, to delete. */
 export type Write = { table: Table; id: string; row: Row | undefined };
 
-type PackedWrite = [table: string, id: string, row: unknown];
+export type PackedWrite = [table: string, id: string, row: unknown];
 
 export function packRows(
 	table: Table,
@@ -47,20 +51,20 @@ export function unpackWrite(
 ): Write {
 	const table = name as Table;
 	const read = rowReader(table, format);
-	return { table, id, row: stored === null ? undefined : read(stored) };
+	return {
+		table,
+		id: upgradeId(table, id, format),
+		row: stored === null ? undefined : read(stored),
+	};
 }
 
-/** With `earlier`, an entry that this gave, it holds the writes of both. */
-export function encodeJournalEntry(
-	changes: readonly Change[],
-	earlier?: string,
-): string {
+/** The items of a journal entry. */
+export function packChanges(changes: readonly Change[]): PackedWrite[] {
 	// A row written twice, like the counter during an import, is stored once.
 	const writes = new Map<string, Write>();
 	for (const { table, id, after } of changes)
 		writes.set(table + id, { table, id, row: after });
-	const items = Array.from(writes.values(), packWrite);
-	return earlier ? (extend(earlier, items) as string) : seal(items);
+	return Array.from(writes.values(), packWrite);
 }
 
 export function decodeJournalEntry(value: string) {

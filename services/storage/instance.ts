@@ -1,7 +1,7 @@
 import type { SortKey } from "@/domain/list/sort";
 import { isIntact, isSealed, seal, unseal } from "@/services/storage/seal";
-import { WHOLE_TABLES } from "@/services/storage/tables";
-import { ADDED_IN, FORMAT_VERSION } from "@/services/storage/upgrades";
+import { isInFormat, WHOLE_TABLES } from "@/services/storage/tables";
+import { FORMAT_VERSION } from "@/services/storage/upgrades";
 import { Refusal } from "@/utils/failure";
 
 /** The part of an MMKV instance that the ledger uses. */
@@ -70,7 +70,7 @@ export function decodeHead(value: string): { head: Head; format: number } {
 	const isWholeFormat1 = () =>
 		format === 1 &&
 		Number.isInteger(head.sequence) &&
-		WHOLE_TABLES.every((table) => table in ADDED_IN || table in head.parts);
+		WHOLE_TABLES.every((table) => !isInFormat(table, 1) || table in head.parts);
 	if (!isSealed(value) && !isWholeFormat1())
 		throw new Error("The head is damaged.");
 	return { head, format };

@@ -1,4 +1,5 @@
 import noop from "lodash/noop";
+import sumBy from "lodash/sumBy";
 import {
 	createPartedRows,
 	type PartedRows,
@@ -17,6 +18,7 @@ import {
 	type Row,
 	type Rows,
 	specOf,
+	TABLE_NAMES,
 	type Table,
 	type Tables,
 } from "@/services/storage/tables";
@@ -55,11 +57,13 @@ export function rowMapsOf(tables: Tables): RowMaps {
 	});
 }
 
+/** One transaction on its way to storage. `add` does the slow part, and is called while the store shows those changes. */
+export type Entry = { add(changes: readonly Change[]): void; commit(): void };
+
 /** Where the rows are kept between launches. If any call throws, memory stays as it was. */
 type Keeper = {
-	/** Does the slow part of `commit` ahead of it, adding to what it gave `earlier`. */
-	encode?(changes: readonly Change[], earlier?: string): string;
-	commit(changes: readonly Change[], encoded?: string): void;
+	begin(): Entry;
+	refuseIfStale(): void;
 	replaceAll(tables: Tables): RowMaps;
 	stage(): Staging<RowMaps>;
 };
@@ -67,7 +71,8 @@ type Keeper = {
 /** A store that keeps nothing: the stand-in for tests and tools. */
 export function createMemoryStore(tables: Tables): LedgerStore {
 	return createStore(rowMapsOf(tables), {
-		commit: () => {},
+		begin: () => ({ add: noop, commit: noop }),
+		refuseIfStale: noop,
 		replaceAll: rowMapsOf,
 		stage() {
 			const added = perTable<(readonly Row[])[]>(() => []);
@@ -87,6 +92,7 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 	let lists: Partial<Record<Table, readonly Row[]>> = {};
 	let pending: Change[] | undefined;
 	let commits = 0;
+	const versions = perTable(() => 0);
 	const subscribers = new Set<Listener>();
 	const watchers: Listener[] = [];
 
@@ -100,12 +106,13 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 		if (after) maps[table].set(id, after);
 		else maps[table].delete(id);
 		lists[table] = undefined;
+		versions[table]++;
 		for (const watcher of watchers) watcher([change]);
 		return change;
 	}
 
 	function takeBack(changes: Change[]): void {
-		for (const { table, id, before, after } of changes.reverse())
+		for (const { table, id, before, after } of [...changes].reverse())
 			apply(table, id, after, before);
 	}
 
@@ -115,7 +122,7 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 
 	function transaction<Result>(
 		work: () => Result,
-		encoded?: string,
+		prepared?: Entry,
 		onStored = tell,
 	): Result {
 		const outer = pending;
@@ -125,7 +132,11 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 		pending = changes;
 		try {
 			result = work();
-			if (!outer && changes.length > 0) keeper.commit(changes, encoded);
+			if (!outer && changes.length > 0) {
+				const entry = prepared ?? keeper.begin();
+				if (!prepared) entry.add(changes);
+				entry.commit();
+			}
 		} catch (error) {
 			takeBack(changes.splice(start));
 			throw error;
@@ -155,15 +166,15 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 	function beginLong(): LongTransaction {
 		const commitsBefore = commits;
 		const planned: Change[] = [];
-		let encoded: string | undefined;
+		const entry = keeper.begin();
 		return {
 			add(work) {
 				const changes: Change[] = [];
 				pending = changes;
 				try {
 					const result = work();
-					if (changes.length > 0) encoded = keeper.encode?.(changes, encoded);
-					planned.push(...changes);
+					if (changes.length > 0) entry.add(changes);
+					for (const change of changes) planned.push(change);
 					return result;
 				} finally {
 					pending = undefined;
@@ -180,7 +191,7 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 						for (const { table, id, before, after } of planned)
 							write(table, id, before, after);
 					},
-					encoded,
+					entry,
 					noop,
 				);
 				await pause();
@@ -193,6 +204,7 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 		commits++;
 		maps = next;
 		lists = {};
+		for (const table of TABLE_NAMES) versions[table]++;
 		for (const listener of [...watchers, ...subscribers]) listener("replaced");
 	}
 
@@ -204,6 +216,8 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 		get: <Name extends Table>(table: Name, id: string) =>
 			maps[table].get(id) as Rows[Name] | undefined,
 		count: (table) => maps[table].size,
+		versionOf: (tables) => sumBy(tables, (table) => versions[table]),
+		refuseIfStale: keeper.refuseIfStale,
 		partsOf: (table) => (maps[table] as PartedRows).parts(),
 		listPart: <Name extends Table>(table: Name, part: string) =>
 			(maps[table] as PartedRows).rowsIn(part) as readonly Rows[Name][],

@@ -2,11 +2,20 @@ import { DamagedData } from "@/services/storage/copies";
 import { decodeRows } from "@/services/storage/format";
 import type { createKeySpace } from "@/services/storage/keySpace";
 import type { PartSource } from "@/services/storage/partedRows";
-import { type Table, tableOfPart } from "@/services/storage/tables";
+import {
+	idOf,
+	partOf,
+	type Row,
+	specOf,
+	type Table,
+	type Tables,
+	tableOfPart,
+} from "@/services/storage/tables";
 
 /** Reads the parts that a launch does not. One that is damaged in every copy is noted, and costs only its own rows. */
-export function createPieceReader(
+export function createPartReader(
 	keys: () => ReturnType<typeof createKeySpace>,
+	derivedTables: () => Partial<Tables>,
 ) {
 	const damaged = new Set<string>();
 
@@ -20,6 +29,14 @@ export function createPieceReader(
 		}
 	}
 
+	/** No rows, unless the table follows from others. */
+	const builtAnew = (table: Table, part: string): Row[] =>
+		specOf(table).isDerived
+			? (derivedTables()[table] ?? []).filter(
+					(row) => partOf(table, idOf(row)) === part,
+				)
+			: [];
+
 	const sourceOf = (table: Table): PartSource => ({
 		names: () =>
 			keys()
@@ -32,7 +49,10 @@ export function createPieceReader(
 			} catch {
 				damaged.add(part);
 			}
-			return { rows: [], characters: 0 };
+			return {
+				rows: damaged.has(part) ? builtAnew(table, part) : [],
+				characters: 0,
+			};
 		},
 		hasLostRows: (part) => damaged.has(part) || keys().wasDamaged(part),
 	});

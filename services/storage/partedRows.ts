@@ -12,7 +12,7 @@ export type PartSource = {
 type Opened = { rows: Map<string, Row>; characters: number; list?: Row[] };
 
 /** Ten years of rounds are a hundred megabytes, so reading them all must not keep them all. */
-const CHARACTERS_KEPT_OPEN = 4_000_000;
+const CHARACTERS_KEPT_OPEN = 8_000_000;
 
 /** A table whose parts are read when first needed. A write reads nothing. */
 export function createPartedRows(table: Table, source: PartSource) {

@@ -35,7 +35,7 @@ export const rounds: TableSpec<Round> = {
 		state: z.enum(["Open", "Finished"]),
 		progress: blank(z.object({ checked: count, total: count })),
 		scope: blank(scope),
-		awaitsLastSeen: z.literal(true).optional(),
+		number: count,
 	}),
 };
 
@@ -63,6 +63,7 @@ const resultRow = z.object({
 	reason: text,
 	at: blank(moment),
 	serial: text,
+	hadCheck: z.boolean(),
 });
 
 const resultColumns = asColumns<ResultRow>(
@@ -78,6 +79,7 @@ const resultColumns = asColumns<ResultRow>(
 		reason: cells[8],
 		at: cells[9],
 		serial: cells[10],
+		hadCheck: cells[11],
 	}),
 	({ type, outcome }) =>
 		(type === null || KINDS.includes(type)) && OUTCOMES.includes(outcome),
@@ -86,7 +88,7 @@ const resultColumns = asColumns<ResultRow>(
 export const roundNotes: TableSpec<RoundNote> = {
 	schema: z.object({
 		id: z.string(),
-		row: resultRow,
+		row: resultRow.extend({ outcome: z.enum([...OUTCOMES, "Member"]) }),
 		check: blank(checks.schema),
 	}),
 };
@@ -115,6 +117,8 @@ export const lastSeen: TableSpec<LastSeen> = {
 		missingIn: cells[2],
 	})),
 	partOf: shardOfDevice,
-	// A restore builds it from the finished rounds.
+	addedIn: 2,
+	goesWithDevice: true,
+	isDerived: true,
 	staysOnPhone: true,
 };

@@ -34,7 +34,9 @@ export function seal(items: readonly unknown[]): string {
 export function createSealer() {
 	const texts: string[] = [];
 	let crc = FORMAT_VERSION;
+	let characters = 0;
 	return {
+		characters: () => characters,
 		add(items: readonly unknown[]): void {
 			if (items.length === 0) return;
 			const run = `${texts.length > 0 ? "," : ""}${textOf(items)}`;
@@ -42,6 +44,7 @@ export function createSealer() {
 			const text = run.includes("\\u") ? JSON.parse(JSON.stringify(run)) : run;
 			crc = crc32(text, crc);
 			texts.push(text);
+			characters += text.length;
 		},
 		/** Lets go of the runs. Undefined where there were no items. */
 		finish: (): string | undefined =>

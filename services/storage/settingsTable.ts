@@ -10,14 +10,16 @@ import {
 	type TableSpec,
 } from "@/services/storage/tableSpec";
 
+/** Far enough below 2^53 that counting on always ends. */
+export const MAX_QR_COUNTER = 1e15;
+
 export const settings: TableSpec<Settings> = {
 	schema: z.object({
 		id: z.literal(SETTINGS_ID),
 		currencySymbol: z.string(),
 		currencyDecimals: z.literal(DECIMAL_CHOICES),
 		qrPrefix: z.string().regex(/^\P{Cc}*$/u),
-		// Far enough below 2^53 that counting on always ends.
-		lastQrSeq: count.max(1e15),
+		lastQrSeq: count.max(MAX_QR_COUNTER),
 		defaultLife: z.record(kind, life),
 		sortKey: z.enum(SORT_KEYS),
 		lastBackupAt: blank(moment),

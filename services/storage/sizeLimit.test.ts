@@ -36,3 +36,15 @@ test("past the limit only more text is refused, and nothing of it is kept", () =
 	deleteDevice(ledger, long.id);
 	expect(add(ledger, "Room again").name).toBe("Room again");
 });
+
+test("a long job is refused in the turn that passes the limit", () => {
+	const { ledger } = launch(mapStorage(1));
+	const notes = "x".repeat(MAX_DEVICE_CHARACTERS / 2.5);
+	const transaction = ledger.store.beginLong();
+	const turn = (qrId) => () =>
+		transaction.add(() => add(ledger, "Long", { qrId, notes }));
+	turn("A")();
+	turn("B")();
+	expect(turn("C")).toThrow(/at most 40 MB/);
+	expect(ledger.store.count("devices")).toBe(0);
+});

@@ -18,28 +18,51 @@ const textIn = (device: Device | undefined) =>
 
 const sizes = new WeakMap<Device, number>();
 
-function storedSizeOf(device: Device): number {
+function storedSizeOf(device: Device | undefined): number {
+	if (!device) return 0;
 	const size =
 		sizes.get(device) ?? textOf(packRows("devices", [device])).length + 1;
 	sizes.set(device, size);
 	return size;
 }
 
-/** Refuses only what adds text: never a status, a check, a delete, or shortening a ledger that is past the limit. */
-export function refuseIfTooMuchText(
+const growthIn = (
 	changes: readonly Change[],
-	devices: Iterable<Device>,
-): void {
-	const isCheck = changes.some(
-		({ table, after }) => table === "checks" && after,
+	sizeOf: (device: Device | undefined) => number,
+) =>
+	sumBy(changes, ({ table, before, after }) =>
+		table === "devices" ? sizeOf(after) - sizeOf(before) : 0,
 	);
-	const growth = sumBy(changes, ({ table, before, after }) =>
-		table === "devices" ? textIn(after) - textIn(before) : 0,
-	);
-	if (isCheck || growth <= 0) return;
-	if (sumBy(Array.from(devices), storedSizeOf) > MAX_DEVICE_CHARACTERS) {
-		throw new Refusal(
-			`The devices' records hold at most ${MAX_DEVICE_CHARACTERS / 1e6} MB, so this was not saved. Shorten long notes, or delete devices that you no longer need.`,
-		);
-	}
+
+/**
+ * Gives the function that is told each run of a transaction's changes, while `devices` shows that run alone. It
+ * refuses only what adds text: never a status, a check, a delete, or shortening a ledger that is past the limit.
+ */
+export function createSizeGuard(devices: () => Iterable<Device>) {
+	let unmeasured: (readonly Change[])[] = [];
+	let sizeBefore: number | undefined;
+	let addedSize = 0;
+	let addedText = 0;
+	let isCheck = false;
+
+	return (changes: readonly Change[], sizeAtMost: number): void => {
+		unmeasured.push(changes);
+		// So an ordinary ledger is never measured.
+		if (sizeAtMost <= MAX_DEVICE_CHARACTERS) return;
+		for (const run of unmeasured) {
+			isCheck ||= run.some(({ table, after }) => table === "checks" && after);
+			addedText += growthIn(run, textIn);
+			addedSize += growthIn(run, storedSizeOf);
+		}
+		unmeasured = [];
+		if (isCheck || addedText <= 0) return;
+		sizeBefore ??=
+			sumBy(Array.from(devices()), storedSizeOf) -
+			growthIn(changes, storedSizeOf);
+		if (sizeBefore + addedSize > MAX_DEVICE_CHARACTERS) {
+			throw new Refusal(
+				`The devices' records hold at most ${MAX_DEVICE_CHARACTERS / 1e6} MB, so this was not saved. Shorten long notes, or delete devices that you no longer need.`,
+			);
+		}
+	};
 }

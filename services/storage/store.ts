@@ -47,6 +47,10 @@ export interface LedgerStore {
 	hasLostRows(table: Table, part: string): boolean;
 	get<Name extends Table>(table: Name, id: string): Rows[Name] | undefined;
 	count(table: Table): number;
+	/** A number that grows whenever one of these tables changes. */
+	versionOf(tables: readonly Table[]): number;
+	/** Throws if another browser window has changed the ledger, so that nothing is made from old rows. */
+	refuseIfStale(): void;
 	put<Name extends Table>(table: Name, row: Rows[Name]): void;
 	/** `put` for a row that is known to be new. It reads nothing. */
 	add<Name extends Table>(table: Name, row: Rows[Name]): void;

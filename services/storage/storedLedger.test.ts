@@ -35,6 +35,7 @@ const ROW = {
 	outcome: "UnknownSeen",
 	reason: null,
 	at: null,
+	hadCheck: false,
 } as const;
 const withId = (id, name) => ({ ...DEVICES[0], id, qrId: id, name });
 

@@ -7,12 +7,13 @@ import {
 	textOfPart,
 	textsOfTables,
 } from "@/services/storage/compaction";
-import { encodeJournalEntry } from "@/services/storage/format";
+import { packChanges } from "@/services/storage/format";
 import { type Instance, partKey } from "@/services/storage/instance";
 import { createKeySpace } from "@/services/storage/keySpace";
 import { type Loaded, loadNewest } from "@/services/storage/load";
 import {
 	createStore,
+	type Entry,
 	type RowMaps,
 	rowMapOf,
 	rowMapsOf,
@@ -21,12 +22,10 @@ import {
 	createPartedRows,
 	type PartedRows,
 } from "@/services/storage/partedRows";
-import { createPieceReader } from "@/services/storage/partReader";
+import { createPartReader } from "@/services/storage/partReader";
 import { highestCounterIn, rawDataOf } from "@/services/storage/rawData";
-import {
-	MAX_DEVICE_CHARACTERS,
-	refuseIfTooMuchText,
-} from "@/services/storage/sizeLimit";
+import { createSealer } from "@/services/storage/seal";
+import { createSizeGuard } from "@/services/storage/sizeLimit";
 import { createStaging } from "@/services/storage/staging";
 import type { LedgerStore, Staging } from "@/services/storage/store";
 import {
@@ -82,8 +81,11 @@ export function openStoredLedger(
 	{ instances, marker }: Storage,
 	firstSettings: Settings,
 ): StoredLedger {
-	const pieces = createPieceReader(() => keys);
-	const { sourceOf } = pieces;
+	const reader = createPartReader(
+		() => keys,
+		() => derivedTables(store),
+	);
+	const { sourceOf } = reader;
 
 	// Empty tables with no head are what a first launch leaves if it is cut short.
 	const isFirstLaunch =
@@ -125,7 +127,7 @@ export function openStoredLedger(
 	/** Call it once the head names `tables`. Of those in parts, it needs no rows. */
 	function runOn(tables: Tables): RowMaps {
 		problem = undefined;
-		pieces.damaged.clear();
+		reader.damaged.clear();
 		hasOlderTables = false;
 		maps = perTable((table) =>
 			specOf(table).partOf
@@ -148,23 +150,37 @@ export function openStoredLedger(
 		};
 	}
 
-	const store = createStore(maps, {
+	function begin(): Entry {
+		const sealer = createSealer();
+		const guard = createSizeGuard(
+			() => maps.devices.values() as Iterable<Device>,
+		);
+		const touched = new Set<string>();
+		return {
+			add(changes) {
+				if (problem) throw new Refusal(problem);
+				sealer.add(packChanges(changes));
+				guard(
+					changes,
+					tableCharacters + keys.journal().characters + sealer.characters(),
+				);
+				for (const { table, id } of changes) touched.add(partOf(table, id));
+			},
+			commit() {
+				keys.append(sealer.finish() as string);
+				for (const part of touched) keys.journal().touchedParts.add(part);
+			},
+		};
+	}
+
+	const store: LedgerStore = createStore(maps, {
 		stage,
 		replaceAll(tables) {
 			switchWhole(tables);
 			return runOn(tables);
 		},
-		encode: encodeJournalEntry,
-		commit(changes, entry = encodeJournalEntry(changes)) {
-			if (problem) throw new Refusal(problem);
-			// The devices take no more than this, so an ordinary ledger is never measured.
-			const atMost = tableCharacters + keys.journal().characters + entry.length;
-			if (atMost > MAX_DEVICE_CHARACTERS)
-				refuseIfTooMuchText(changes, maps.devices.values() as Iterable<Device>);
-			keys.append(entry);
-			for (const { table, id } of changes)
-				keys.journal().touchedParts.add(partOf(table, id));
-		},
+		begin,
+		refuseIfStale: keys.refuseIfWrittenElsewhere,
 	});
 
 	function textsOf(
@@ -174,7 +190,7 @@ export function openStoredLedger(
 		return new Map(
 			Array.from(parts, (part) => [
 				part,
-				textOfPart(part, maps, () => pieces.textOf(part), hint),
+				textOfPart(part, maps, () => reader.textOf(part), hint),
 			]),
 		);
 	}
@@ -193,9 +209,9 @@ export function openStoredLedger(
 		const { sortKey = null, devices } = order?.() ?? {};
 		if (sortKey !== keys.sortKey()) parts.add("devices");
 		const texts = textsOf(parts, devices);
-		const damaged = [...pieces.damaged].filter((part) => parts.has(part));
+		const damaged = [...reader.damaged].filter((part) => parts.has(part));
 		keys.switchTo(texts, { sortKey, damaged });
-		for (const part of damaged) pieces.damaged.delete(part);
+		for (const part of damaged) reader.damaged.delete(part);
 		markStored(texts);
 		tableCharacters = texts.get("devices")?.length ?? tableCharacters;
 		hasOlderTables = false;

@@ -20,6 +20,12 @@ export type TableSpec<Row> = {
 	partOf?(id: string): string;
 	/** Its rows are never rewritten, so a part can grow without being parsed. */
 	isAppendOnly?: true;
+	/** The format that added it, if the first had none. An older ledger or backup then has no rows in it. */
+	addedIn?: number;
+	/** Each row belongs to the device in its `deviceId`, and is deleted with it. In parts, it takes `shardOfDevice`. */
+	goesWithDevice?: true;
+	/** `derivedTables` builds it from the others, after a restore, an upgrade or damage. */
+	isDerived?: true;
 	/** A backup leaves it out. */
 	staysOnPhone?: true;
 };

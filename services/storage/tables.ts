@@ -1,4 +1,5 @@
 import groupBy from "lodash/groupBy";
+import { deviceIdOfEntry } from "@/domain/device/history";
 import type { Settings } from "@/domain/settings";
 import { devices, history, photos } from "@/services/storage/deviceTables";
 import {
@@ -51,6 +52,13 @@ export const BACKED_UP_TABLES = TABLE_NAMES.filter(
 	(table) => !specOf(table).staysOnPhone,
 );
 
+export const DEVICE_OWNED_TABLES = TABLE_NAMES.filter(
+	(table) => specOf(table).goesWithDevice,
+);
+
+export const isInFormat = (table: Table, format: number) =>
+	(specOf(table).addedIn ?? 1) <= format;
+
 export function perTable<Value>(
 	valueFor: (table: Table) => Value,
 ): Record<Table, Value> {
@@ -67,10 +75,17 @@ export function idOf(row: Row): string {
 	return "id" in row ? row.id : row.deviceId;
 }
 
-/** The name under which a row is stored: its table's, or `table/piece` where that is split. */
+/** The device that a row of another table is about, if any. */
+export function deviceIdIn(row: Row): string | null {
+	if ("changes" in row) return deviceIdOfEntry(row);
+	const about = "row" in row ? row.row : row;
+	return "deviceId" in about ? about.deviceId : null;
+}
+
+/** The name under which a row is stored: its table's, or `table/name` where that is split. */
 export function partOf(table: Table, id: string): string {
-	const piece = specOf(table).partOf?.(id);
-	return piece === undefined ? table : `${table}/${piece}`;
+	const name = specOf(table).partOf?.(id);
+	return name === undefined ? table : `${table}/${name}`;
 }
 
 export const byPart = (table: Table, rows: readonly Row[]) =>

@@ -28,5 +28,6 @@ const keptUndo = z.object({
 export const keptUndos: TableSpec<z.infer<typeof keptUndo>> = {
 	schema: keptUndo,
 	partOf: (name) => name,
+	addedIn: 2,
 	staysOnPhone: true,
 };

@@ -6,34 +6,61 @@ import type { Table, Tables } from "@/services/storage/tables";
 
 type OlderRow = Record<string, unknown>;
 
-/** What one format changed in each table's rows. A new column that starts blank needs no entry. */
-type Upgrade = Partial<Record<Table, (row: OlderRow) => OlderRow>>;
+/** What one format changed in a table's rows, and in their IDs. A new column that starts blank needs no entry. */
+type Upgrade = Partial<
+	Record<Table, { row(row: OlderRow): OlderRow; id?(id: string): string }>
+>;
 
-/** From format 1 onwards, in order. They serve a stored ledger and a backup alike. */
+/** Format 2 said only in words that a removed device had been checked. */
+const withHadCheck = (row: OlderRow): OlderRow => ({
+	...row,
+	hadCheck:
+		row.outcome === "Removed" && /after being checked$/.test(`${row.reason}`),
+});
+
+/** Format 2 noted a device that stays in the round under the outcome "NotFound". */
+const asMember = (name: string) => name.replace(/^NotFound/, "Member");
+
+/** From format 1 onwards, in order. They serve a stored ledger, a backup and a kept Undo alike. */
 const UPGRADES: Upgrade[] = [
 	{
-		settings: (row) => ({ ...row, yearEndMonth: DECEMBER }),
-		// A stored row has `discardedAt` in the column that is now `discardedOn`.
-		devices: ({ discardedOn, discardedAt = discardedOn, ...row }) => ({
-			...row,
-			// A device that came in as Discarded was stamped with that moment, which is not when it was thrown away.
-			discardedOn:
-				typeof discardedAt === "string" && discardedAt !== row.createdAt
-					? localDay(new Date(discardedAt))
-					: null,
-			revision: 0,
-		}),
+		settings: { row: (row) => ({ ...row, yearEndMonth: DECEMBER }) },
+		devices: {
+			// A stored row has `discardedAt` in the column that is now `discardedOn`.
+			row: ({ discardedOn, discardedAt = discardedOn, ...row }) => ({
+				...row,
+				// A device that came in as Discarded was stamped with that moment, which is not when it was thrown away.
+				discardedOn:
+					typeof discardedAt === "string" && discardedAt !== row.createdAt
+						? localDay(new Date(discardedAt))
+						: null,
+				revision: 0,
+			}),
+		},
+	},
+	{
+		rounds: { row: (row) => ({ ...row, number: 0 }) },
+		roundResults: {
+			row: (row) => ({
+				...row,
+				rows: (row.rows as OlderRow[]).map(withHadCheck),
+			}),
+		},
+		roundNotes: {
+			id: asMember,
+			row(note) {
+				const row = withHadCheck(note.row as OlderRow);
+				return {
+					...note,
+					id: asMember(note.id as string),
+					row: { ...row, outcome: asMember(row.outcome as string) },
+				};
+			},
+		},
 	},
 ];
 
 export const FORMAT_VERSION = UPGRADES.length + 1;
-
-/** The format that added each table which the first one lacks. */
-export const ADDED_IN: Partial<Record<Table, number>> = {
-	history: 2,
-	lastSeen: 2,
-	keptUndos: 2,
-};
 
 /** A row of `format` as today's format has it. It has yet to be checked. */
 export function upgradeRow(
@@ -43,9 +70,15 @@ export function upgradeRow(
 ): unknown {
 	let upgraded = row as OlderRow;
 	for (let from = format; from < FORMAT_VERSION; from++)
-		upgraded = UPGRADES[from - 1]?.[table]?.(upgraded) ?? upgraded;
+		upgraded = UPGRADES[from - 1]?.[table]?.row(upgraded) ?? upgraded;
 	return upgraded;
 }
+
+export const upgradeId = (table: Table, id: string, format: number): string =>
+	UPGRADES.slice(format - 1).reduce(
+		(older, upgrade) => upgrade[table]?.id?.(older) ?? older,
+		id,
+	);
 
 /** The tables that follow from the others, built anew from a stored ledger. */
 export function derivedTables(

@@ -54,7 +54,7 @@ test("with Barcodes on, no outside picture without a code shows a card", async (
 	await barcodes(page).click();
 	for (const [name] of blanks) {
 		await app.showPictures(pictureOf(`qr/${name}`));
-		await page.waitForTimeout(1500);
+		await app.readFrames(4);
 		await expect(app.button("Dismiss"), name).toBeHidden();
 	}
 	await showBox(app, "STILL-READING");
@@ -68,7 +68,7 @@ test("a barcode waits for the switch, but From photo reads it without", async ({
 	await app.open([], (ledger) => add(ledger, "Dock", { serial: "FGGQ6D1" }));
 	await app.tap("Scan");
 	await showBox(app, "FGGQ6D1");
-	await page.waitForTimeout(1500);
+	await app.readFrames(4);
 	await expect(app.heading("Scan a label")).toBeVisible();
 	await barcodes(page).click();
 	await expect(app.heading("Dock")).toBeVisible();

@@ -49,7 +49,6 @@ test("check 3: an invalid MAC blocks saving", async ({ app, page }) => {
 
 test("check 4: the shared label opens its device, and zbarimg reads it", async ({
 	app,
-	page,
 }) => {
 	await app.open([], withSales);
 	await app.row("Sales-01").click();
@@ -70,7 +69,7 @@ test("check 4: the shared label opens its device, and zbarimg reads it", async (
 	await expect(app.heading("Sales-01")).toBeVisible();
 
 	await app.tap("Back");
-	await page.waitForTimeout(3000);
+	await app.readFrames(10);
 	await expect(
 		app.heading("Scan a label"),
 		"the label in view does not reopen",

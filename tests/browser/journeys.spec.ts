@@ -1,9 +1,8 @@
 import { execFileSync } from "node:child_process";
 import sumBy from "lodash/sumBy";
 import { isActive } from "@/domain/device/device";
+import { formatAmount } from "@/domain/money/money";
 import { depreciationOn } from "@/domain/value/depreciation";
-import { formatAmount } from "@/domain/value/money";
-import { storeLastSeen } from "@/services/ledger/lastSeen";
 import { browserApp } from "@/tests/support/browserApp";
 import { expect, test, watchForFaults } from "@/tests/support/browserTest";
 import { PHONE } from "@/tests/support/chromium";
@@ -205,8 +204,6 @@ test("a week's work: import, label, scan, edit, count, value, back up and move",
 		await second.search().fill("recep");
 		await expect(second.row("Reception-PC")).toBeVisible();
 		const ledgers = [await app.storedLedger(), await second.storedLedger()];
-		// Only one of the two may have had its quiet moment.
-		ledgers.forEach(storeLastSeen);
 		const [{ settings: _old, ...before }, { settings, ...after }] =
 			ledgers.map(contentsOf);
 		expect(after).toEqual(before);

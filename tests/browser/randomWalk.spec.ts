@@ -100,9 +100,16 @@ test("500 random actions end with no crash, and a ledger that passes its own sch
 				await page.evaluateHandle(`controls[${chosen}]`)
 			).asElement();
 			const done = controls[chosen].takesText
-				? control.fill(pick(TEXTS), { timeout: 700 })
-				: control.click({ timeout: 700 });
-			await done.catch(() => "a toast, or the next screen, was in the way");
+				? control.fill(pick(TEXTS), { timeout: 8000 })
+				: control.click({ timeout: 8000 });
+			await done.catch(async (error) => {
+				// Only a control that has gone meanwhile, with its message or its screen, may be missed.
+				await page.evaluate(FIND_CONTROLS);
+				const isOffered = await control.evaluate((it) =>
+					(window as any).controls.includes(it),
+				);
+				if (isOffered) throw error;
+			});
 			await page.waitForTimeout(80);
 		}
 	}

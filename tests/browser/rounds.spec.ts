@@ -121,7 +121,7 @@ test("two labels in view count once each, and the card holds still", async ({
 	const card = page.getByRole("status").filter({ hasText: "Checked" });
 	const shown = await card.innerText();
 	for (let look = 0; look < 12; look++) {
-		await page.waitForTimeout(250);
+		await app.readFrames(1);
 		expect(await card.innerText()).toBe(shown);
 	}
 });

@@ -145,7 +145,7 @@ test("a typed serial opens its device, and a label in view does not interrupt th
 	await app.tap("Type the ID");
 	await expect(app.search()).toBeFocused();
 	await app.showCodes("EQ-000002");
-	await page.waitForTimeout(1000);
+	await app.readFrames(4);
 	await page.keyboard.type("pf3k");
 	await expect(app.row("Sales-02")).toBeHidden();
 	await app.row("Sales-01").click();

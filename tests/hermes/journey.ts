@@ -10,7 +10,7 @@ import { checkBackup, restoreBackup } from "@/services/backup/restoreBackup";
 import { writeBackup } from "@/services/backup/writeBackup";
 import { applyImport, checkRows, openImport } from "@/services/import/importer";
 import { planImport } from "@/services/import/rows/planImport";
-import { writeSheets } from "@/services/labels/labelPages";
+import { writeLabelPages } from "@/services/labels/labelPages";
 import { byScan, recordScan } from "@/services/ledger/checks";
 import { editDevice } from "@/services/ledger/devices";
 import { finishRound, resultRows, startRound } from "@/services/ledger/rounds";
@@ -122,7 +122,7 @@ async function journey() {
 		skipped: 2,
 		onProgress: quietly,
 	};
-	const pdf = await writeSheets(job, (_label, { text }) => ({
+	const pdf = await writeLabelPages(job, (_label, { text }) => ({
 		png,
 		box: text,
 	}));

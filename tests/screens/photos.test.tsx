@@ -51,6 +51,7 @@ test("an early Take photo waits for the camera", async () => {
 	fireEvent(camera, "mountError");
 	await tap("Try again");
 	await tap("Take photo");
+	await screen.findByRole("button", { name: "Take photo", busy: true });
 	await act(() => new Promise((resolve) => setTimeout(resolve, 250)));
 	expect(takePictureAsync).not.toHaveBeenCalled();
 	fireEvent(screen.getByTestId("photo-camera"), "cameraReady");

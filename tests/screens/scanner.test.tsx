@@ -229,8 +229,8 @@ test("From photo stops the camera, is silent on cancel, prefers a device's label
 			{ data: "EQ-000002" },
 		]);
 	async function fromPhoto(image) {
+		await screen.findByTestId("camera", { includeHiddenElements: true });
 		await tap("From photo");
-		await act(() => new Promise((resolve) => setTimeout(resolve, 10)));
 		expect(camera()).toBeNull();
 		await act(async () => choose(image));
 	}

@@ -94,6 +94,7 @@ export async function fillEveryTable(
 	const seen = { foundAt: "Room 101", reason: null, at };
 	store.put("rounds", {
 		id: past,
+		number: 1,
 		name: "Autumn",
 		startedAt: at,
 		finishedAt: at,
@@ -111,6 +112,7 @@ export async function fillEveryTable(
 	rebuildLastSeen(ledger);
 	store.put("rounds", {
 		id: open,
+		number: 2,
 		name: "Winter",
 		startedAt: at,
 		finishedAt: null,

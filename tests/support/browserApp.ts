@@ -165,6 +165,21 @@ export function browserApp(page: Page) {
 		showCodes: async (...texts: string[]) =>
 			showPictures(...(await Promise.all(texts.map(qrPicture)))),
 
+		/** Waits until the decoder has been through this many more frames, before a test says that nothing came of them. */
+		async readFrames(count: number) {
+			await page.waitForFunction("window.BarcodeDetector");
+			await page.evaluate(`new Promise((resolve) => {
+				const { prototype } = BarcodeDetector;
+				const { detect } = prototype;
+				let left = ${count};
+				prototype.detect = async function (...frame) {
+					const codes = await detect.apply(this, frame);
+					if (--left === 0) setTimeout(resolve, 50, (prototype.detect = detect, true));
+					return codes;
+				};
+			})`);
+		},
+
 		/** Touches the place of the last tap again, or `shift` pixels beside it, `ms` after it. */
 		async tapAgain(ms: number, shift = 0) {
 			const { x, y } = await page.evaluate(

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { BLANK_INPUT, type Device } from "@/domain/device/device";
 import { KINDS } from "@/domain/device/kinds";
-import { MAX_PRICE } from "@/domain/value/money";
+import { MAX_PRICE } from "@/domain/money/money";
 
 export const days = fc
 	.date({

@@ -1,12 +1,12 @@
 import round from "lodash/round";
-import { isCurrencySign } from "@/domain/value/currencySigns";
+import { isCurrencySign } from "@/domain/money/currencySigns";
 import {
 	type Currency,
 	currencyNamedIn,
 	type DecimalMark,
 	evidentDecimalMark,
 	parseAmount,
-} from "@/domain/value/money";
+} from "@/domain/money/money";
 import {
 	MAX_VALUE_LENGTH,
 	type Translated,

@@ -1,13 +1,13 @@
 import compact from "lodash/compact";
 import maxBy from "lodash/maxBy";
 import memoize from "lodash/memoize";
-import { isCurrencySign, meansCurrency } from "@/domain/value/currencySigns";
+import { isCurrencySign, meansCurrency } from "@/domain/money/currencySigns";
 import {
 	type Currency,
 	currencyNamedIn,
 	type DecimalMark,
 	evidentDecimalMark,
-} from "@/domain/value/money";
+} from "@/domain/money/money";
 import {
 	type Answers,
 	answerTo,

@@ -5,8 +5,8 @@ import {
 	MAX_DEVICES,
 } from "@/domain/device/device";
 import { FIELD_KEYS } from "@/domain/device/fields";
+import type { Currency } from "@/domain/money/money";
 import type { Settings } from "@/domain/settings";
-import type { Currency } from "@/domain/value/money";
 import { answerTo, type Choices } from "@/services/import/choices";
 import { copiesOf, countIn } from "@/services/import/columns/quantity";
 import type { Survey } from "@/services/import/columns/survey";

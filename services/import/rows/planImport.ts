@@ -7,7 +7,7 @@ import {
 } from "@/domain/device/device";
 import { parseField } from "@/domain/device/draft";
 import { FIELDS, type FieldKey } from "@/domain/device/fields";
-import type { Currency } from "@/domain/value/money";
+import type { Currency } from "@/domain/money/money";
 import type {
 	CheckedRow,
 	CheckedSheet,

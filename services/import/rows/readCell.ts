@@ -1,7 +1,7 @@
 import memoize from "lodash/memoize";
 import { parseField } from "@/domain/device/draft";
 import { FIELDS, type Field, type FieldKey } from "@/domain/device/fields";
-import type { Currency } from "@/domain/value/money";
+import type { Currency } from "@/domain/money/money";
 import type { Choices } from "@/services/import/choices";
 import { readIps, readMacs } from "@/services/import/columns/addresses";
 import {

@@ -1,7 +1,7 @@
 import type { Device, DeviceFields } from "@/domain/device/device";
 import { FIELD_KEYS, FIELDS, type FieldKey } from "@/domain/device/fields";
 import { isSecret } from "@/domain/device/qrId";
-import type { Currency } from "@/domain/value/money";
+import type { Currency } from "@/domain/money/money";
 import type { Choices } from "@/services/import/choices";
 import type { Survey } from "@/services/import/columns/survey";
 import { cellReaders } from "@/services/import/rows/readCell";

@@ -1,8 +1,9 @@
 import { type Day, formatDay } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
+import { datesOutOfOrder } from "@/domain/device/discardDate";
 import { parseField } from "@/domain/device/draft";
 import { FIELDS } from "@/domain/device/fields";
-import type { Currency } from "@/domain/value/money";
+import type { Currency } from "@/domain/money/money";
 import type { RowReading } from "@/services/import/rows/readRow";
 import { isBlank, type SheetRow } from "@/services/xlsx/workbook";
 import { looseKey } from "@/utils/text";
@@ -56,16 +57,13 @@ export function settleDiscardDate(
 		delete values.discardedOn;
 		return;
 	}
-	const bought = values.purchaseDate ?? stored?.purchaseDate;
-	const discarded = given ?? stored?.discardedOn;
-	const key = given ? "discardedOn" : "purchaseDate";
-	const entered = values[key];
-	if (isTrusted || !entered || !bought || !discarded || discarded >= bought)
-		return;
+	const late = !isTrusted && datesOutOfOrder(values, stored);
+	if (!late) return;
+	const { key, problem } = late;
 	faults.push({
 		label: FIELDS[key].label,
-		text: entered,
-		problem: "The device would be discarded before it was bought.",
+		text: values[key] ?? undefined,
+		problem,
 		isBadCell: true,
 	});
 	delete values[key];

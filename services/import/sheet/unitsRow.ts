@@ -1,4 +1,4 @@
-import { isCurrencySign } from "@/domain/value/currencySigns";
+import { isCurrencySign } from "@/domain/money/currencySigns";
 import { zerosIn } from "@/services/import/words/priceUnits";
 import { type SheetRow, textOf } from "@/services/xlsx/workbook";
 import { looseKey } from "@/utils/text";

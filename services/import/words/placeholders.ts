@@ -1,4 +1,4 @@
-import type { FieldKey } from "@/domain/device/fields";
+import { FIELDS, type Field, type FieldKey } from "@/domain/device/fields";
 import { listed } from "@/services/import/words/words";
 import { looseKey } from "@/utils/text";
 
@@ -32,11 +32,11 @@ const BY_FIELD: Partial<Record<FieldKey, Set<string>>> = {
 	),
 	ip: setOf(`${NO_CODE}, auto, automatic`),
 	mac: setOf(`${NO_CODE}, 00:00:00:00:00:00, 00-00-00-00-00-00`),
-	purchaseDate: setOf(NO_CODE),
-	discardedOn: setOf(NO_CODE),
-	purchasePrice: setOf(NO_CODE),
-	usefulLifeYears: setOf(NO_CODE),
 };
+
+/** A field that is no free text has no use for these words. */
+const NO_VALUE = setOf(NO_CODE);
+const NOT_TEXT: Field["input"][] = ["day", "amount", "years"];
 
 const MAX_LENGTH = 30;
 const DASHES = /^[-‐–—―−ー_/]*$/;
@@ -58,5 +58,9 @@ export function isPlaceholder(
 	if (field === "status") return false;
 	if (NOT_KNOWN.has(key) || /^\?+$/.test(key)) return true;
 	if (field === "serial" && /^(?:0+|x{3,})$/.test(key)) return true;
-	return Boolean(field && BY_FIELD[field]?.has(key));
+	if (!field) return false;
+	const words = NOT_TEXT.includes(FIELDS[field].input)
+		? NO_VALUE
+		: BY_FIELD[field];
+	return Boolean(words?.has(key));
 }

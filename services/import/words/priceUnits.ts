@@ -1,5 +1,5 @@
-import { isCurrencySign } from "@/domain/value/currencySigns";
-import type { Currency } from "@/domain/value/money";
+import { isCurrencySign } from "@/domain/money/currencySigns";
+import type { Currency } from "@/domain/money/money";
 import { narrow } from "@/utils/text";
 
 const SIGN_OR_WORD =

@@ -2,17 +2,17 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { StyleSheet, View } from "react-native";
 import {
-	SheetPreview,
-	type SheetPreviewProps,
-} from "@/components/labels/SheetPreview";
+	PagePreview,
+	type PagePreviewProps,
+} from "@/components/labels/PagePreview";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { SpokenText } from "@/components/ui/SpokenText";
 import { colors, space } from "@/constants/theme";
-import { labelsPerSheet } from "@/domain/label/labelStock";
+import { labelsPerPage } from "@/domain/label/labelStock";
 
-/** Where on a part-used sheet the labels start. */
-export function SheetStart(props: SheetPreviewProps) {
+/** Where on a part-used page the labels start. */
+export function PageStart(props: PagePreviewProps) {
 	const { stock, skipped, disabled, onSkip } = props;
 	return (
 		<View style={styles.section}>
@@ -36,11 +36,11 @@ export function SheetStart(props: SheetPreviewProps) {
 					icon={Plus}
 					repeats
 					fill={colors.panel}
-					disabled={disabled || skipped === labelsPerSheet(stock) - 1}
+					disabled={disabled || skipped === labelsPerPage(stock) - 1}
 					onPress={() => onSkip(skipped + 1)}
 				/>
 			</View>
-			<SheetPreview {...props} />
+			<PagePreview {...props} />
 		</View>
 	);
 }

@@ -1,5 +1,5 @@
-import { isBackupDue } from "@/domain/backupDue";
-import { counterPastLostIds } from "@/domain/device/lostIds";
+import { isBackupDue } from "@/domain/backup/backupDue";
+import { counterPastLostIds } from "@/domain/backup/lostIds";
 
 const NOW = new Date("2027-03-01T12:00:00.000Z");
 const ago = (days: number | null) =>
@@ -27,11 +27,17 @@ test.each([
 
 test.each([
 	["a new phone", 0, 2, 1040],
-	["an unreadable ledger", undefined, 2, 1040],
 	["a backup of today", 0, 0.9, undefined],
-	["the same phone", 40, 2, undefined],
-	["a phone that has gone on", 45, 2, undefined],
+	["a phone whose counter is the backup's", 40, 2, 1040],
+	["a phone with another ledger", 45, 2, 1040],
+	["a phone that is past the jump", 1040, 2, undefined],
 ])("the numbering after a restore, for %s", (_case, own, age, counter) => {
 	const backup = { createdAt: ago(age), lastQrSeq: 40 };
 	expect(counterPastLostIds(backup, own, NOW)).toBe(counter);
+});
+
+test("an old backup from before the first label still skips", () => {
+	expect(counterPastLostIds({ createdAt: ago(2), lastQrSeq: 0 }, 0, NOW)).toBe(
+		1000,
+	);
 });

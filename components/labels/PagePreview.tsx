@@ -3,9 +3,9 @@ import { memo, useDeferredValue } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import { TouchArea } from "@/components/ui/Touchable";
 import { colors, space } from "@/constants/theme";
-import { cellAt, labelsPerSheet, type Stock } from "@/domain/label/labelStock";
+import { cellAt, labelsPerPage, type Stock } from "@/domain/label/labelStock";
 
-export type SheetPreviewProps = {
+export type PagePreviewProps = {
 	stock: Stock;
 	skipped: number;
 	/** Of the labels in order, as far as they have been drawn. */
@@ -14,17 +14,17 @@ export type SheetPreviewProps = {
 	onSkip: (places: number) => void;
 };
 
-/** The first sheet to scale. A tap on a place starts there; screen readers and keys use the stepper instead. */
-export const SheetPreview = memo(function SheetPreview({
+/** The first page to scale. A tap on a place starts there; screen readers and keys use the stepper instead. */
+export const PagePreview = memo(function PagePreview({
 	stock,
 	skipped,
 	pictures,
 	disabled,
 	onSkip,
-}: SheetPreviewProps) {
+}: PagePreviewProps) {
 	const { width, height } = stock.paper;
 	// The places follow once the screen is up, so that it opens at once.
-	const places = useDeferredValue(labelsPerSheet(stock), 0);
+	const places = useDeferredValue(labelsPerPage(stock), 0);
 	return (
 		<View style={styles.column}>
 			<View
@@ -37,7 +37,7 @@ export const SheetPreview = memo(function SheetPreview({
 					disabled && styles.inert,
 				]}
 			>
-				{range(Math.min(places, labelsPerSheet(stock))).map((place) => (
+				{range(Math.min(places, labelsPerPage(stock))).map((place) => (
 					<Place
 						key={place}
 						stock={stock}

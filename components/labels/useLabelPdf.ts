@@ -2,16 +2,16 @@ import { useState } from "react";
 import { z } from "zod";
 import { sharePdf } from "@/actions/sharePdf";
 import type { Label } from "@/domain/label/labelLayout";
-import { STOCK_KEYS, STOCKS, usualSheetOn } from "@/domain/label/labelStock";
+import { STOCK_KEYS, STOCKS, usualStockOn } from "@/domain/label/labelStock";
 import { useJob } from "@/hooks/useJob";
 import { useRemembered } from "@/hooks/useRemembered";
 import { loadLetterer } from "@/services/labels/drawLabel";
 import { regionPaper } from "@/services/platform/regionPaper";
 
-const STOCK_KEY = z.enum(STOCK_KEYS).catch(() => usualSheetOn(regionPaper()));
+const STOCK_KEY = z.enum(STOCK_KEYS).catch(() => usualStockOn(regionPaper()));
 
 /** The choices for a run of labels, and the job that shares it as a PDF. */
-export function useLabelSheet(labels: readonly Label[]) {
+export function useLabelPdf(labels: readonly Label[]) {
 	const [stockKey, setStockKey] = useRemembered("labels.stock", STOCK_KEY);
 	const [skipped, setSkipped] = useState(0);
 	const { isBusy, run } = useJob();
@@ -20,8 +20,8 @@ export function useLabelSheet(labels: readonly Label[]) {
 	const makeAndShare = () =>
 		sharePdf(`labels ${stock.name}`, async (onProgress) => {
 			const letter = await loadLetterer();
-			const { writeSheets } = await import("@/services/pdf/writers");
-			return writeSheets({ labels, stock, skipped, onProgress }, letter);
+			const { writeLabelPages } = await import("@/services/reports/pdfWriters");
+			return writeLabelPages({ labels, stock, skipped, onProgress }, letter);
 		});
 
 	return {

@@ -1,13 +1,11 @@
 import DatabaseZap from "lucide-react-native/icons/database-zap";
 import { useState } from "react";
+import { DeleteRound } from "@/components/round/DeleteRound";
 import { Button } from "@/components/ui/Button";
-import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { ledger } from "@/config/ledger";
 import type { Round } from "@/domain/round/round";
-import { deleteFinishedRound } from "@/services/ledger/rounds";
-import { showToast, tryOrReport } from "@/stores/toast";
 
 /** Results that were damaged in both copies read as none, here and in a backup made since. */
 export const hasLostResults = ({ id, progress }: Round): boolean =>
@@ -19,11 +17,6 @@ type LostResultsProps = { round: Round; onBack(): void };
 /** In place of results that would otherwise read as "nothing missing". */
 export function LostResults({ round, onBack }: LostResultsProps) {
 	const [isDeleting, setDeleting] = useState(false);
-	const remove = () =>
-		tryOrReport(() => {
-			deleteFinishedRound(ledger, round.id);
-			showToast(`Deleted ${round.name}`);
-		});
 	return (
 		<Screen title="Round results" onBack={onBack}>
 			<EmptyState
@@ -38,13 +31,7 @@ export function LostResults({ round, onBack }: LostResultsProps) {
 				/>
 			</EmptyState>
 			{isDeleting && (
-				<ConfirmPanel
-					title={`Delete ${round.name}?`}
-					message="Your devices stay as they are."
-					confirmLabel="Delete"
-					onConfirm={remove}
-					onClose={() => setDeleting(false)}
-				/>
+				<DeleteRound round={round} onClose={() => setDeleting(false)} />
 			)}
 		</Screen>
 	);

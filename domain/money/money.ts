@@ -1,4 +1,4 @@
-import { isCurrencySign, meansCurrency } from "@/domain/value/currencySigns";
+import { isCurrencySign, meansCurrency } from "@/domain/money/currencySigns";
 import type { Parsed } from "@/utils/parsed";
 import { type Region, region } from "@/utils/region";
 import { groupDigits, narrow, visibleIn } from "@/utils/text";

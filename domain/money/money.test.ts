@@ -1,14 +1,14 @@
 import fc from "fast-check";
 import { BLANK_INPUT } from "@/domain/device/device";
 import { draftOf, parseField } from "@/domain/device/draft";
-import { parseCurrencySymbol } from "@/domain/settings";
 import {
 	currencyNamedIn,
 	formatAmount,
 	MAX_PRICE,
 	moneyAmong,
 	parseAmount,
-} from "@/domain/value/money";
+} from "@/domain/money/money";
+import { parseCurrencySymbol } from "@/domain/settings";
 import { DOLLARS } from "@/tests/support/ledgers";
 import { PLAIN_REGION, setRegion } from "@/utils/region";
 

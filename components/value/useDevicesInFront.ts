@@ -1,4 +1,0 @@
-import { useLedgerInFront } from "@/hooks/useLedger";
-
-export const useDevicesInFront = () =>
-	useLedgerInFront(({ store }) => store.list("devices"));
