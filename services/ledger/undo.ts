@@ -1,3 +1,4 @@
+import chunk from "lodash/chunk";
 import pick from "lodash/pick";
 import { MAX_DEVICES } from "@/domain/device/device";
 import { qrKey } from "@/domain/device/qrId";
@@ -16,7 +17,7 @@ import {
 	unpackWrite,
 	type Write,
 } from "@/services/storage/format";
-import type { Row } from "@/services/storage/tables";
+import type { Row, Rows } from "@/services/storage/tables";
 import { FORMAT_VERSION } from "@/services/storage/upgrades";
 import { Refusal } from "@/utils/failure";
 
@@ -125,6 +126,21 @@ export function filesHeldBy({ steps }: Undo): string[] {
 	);
 }
 
+/** A long Undo takes several rows, so that it is never one text of many megabytes. */
+const STEPS_PER_ROW = 500;
+
+const keptId = (name: string, place: number) =>
+	place === 0 ? name : `${name}-${place}`;
+
+function keptRows({ store }: Ledger, name: string) {
+	const rows: Rows["keptUndos"][] = [];
+	for (;;) {
+		const row = store.get("keptUndos", keptId(name, rows.length));
+		if (!row) return rows;
+		rows.push(row);
+	}
+}
+
 /** Stores an act's Undo under `name`, in place of the last. It goes in the act's transaction, which must delete no photo. */
 export function keepUndo(
 	ledger: Ledger,
@@ -132,16 +148,21 @@ export function keepUndo(
 	steps: Undo["steps"],
 	summary: string,
 ): void {
-	ledger.store.put("keptUndos", {
-		id: name,
-		summary,
-		at: ledger.now().toISOString(),
-		format: FORMAT_VERSION,
-		steps: steps.map((step) => ({
-			...step,
-			writes: step.writes.map(packWrite),
-		})),
-	});
+	const { store } = ledger;
+	const at = ledger.now().toISOString();
+	for (const { id } of keptRows(ledger, name)) store.delete("keptUndos", id);
+	for (const [place, some] of chunk(steps, STEPS_PER_ROW).entries()) {
+		store.add("keptUndos", {
+			id: keptId(name, place),
+			summary,
+			at,
+			format: FORMAT_VERSION,
+			steps: some.map((step) => ({
+				...step,
+				writes: step.writes.map(packWrite),
+			})),
+		});
+	}
 }
 
 /** A kept write to the settings holds only those that changed, so today's stand in for the rest while it is read. */
@@ -154,14 +175,16 @@ function unpackKept(ledger: Ledger, write: PackedWrite, format: number): Write {
 }
 
 export function undoKeptAct(ledger: Ledger, name: string): Undone {
-	const kept = ledger.store.get("keptUndos", name);
-	if (!kept) throw new Refusal("This can no longer be undone.");
-	const steps = kept.steps.map((step) => ({
-		...step,
-		writes: step.writes.map((write) => unpackKept(ledger, write, kept.format)),
-	}));
+	const kept = keptRows(ledger, name);
+	if (kept.length === 0) throw new Refusal("This can no longer be undone.");
+	const steps = kept.flatMap(({ steps, format }) =>
+		steps.map((step) => ({
+			...step,
+			writes: step.writes.map((write) => unpackKept(ledger, write, format)),
+		})),
+	);
 	return ledger.store.transaction(() => {
-		ledger.store.delete("keptUndos", name);
+		for (const { id } of kept) ledger.store.delete("keptUndos", id);
 		return undoAct(ledger, { era: ledger.undoEra, steps });
 	});
 }

@@ -1,4 +1,5 @@
 import attempt from "lodash/attempt";
+import chunk from "lodash/chunk";
 import type { Device } from "@/domain/device/device";
 import type { Settings } from "@/domain/settings";
 import {
@@ -72,6 +73,8 @@ type StoredLedger = {
 	compact(order?: () => DeviceOrder): void;
 };
 
+/** Turning rows into text takes several times their size for a moment. */
+const WRITES_PER_RUN = 20;
 const MARKER_KEY = "created";
 // The journal may grow in step with the tables, which keeps a compaction's cost per write the same at any size.
 const JOURNAL_SHARE = 1 / 8;
@@ -159,7 +162,8 @@ export function openStoredLedger(
 		return {
 			add(changes) {
 				if (problem) throw new Refusal(problem);
-				sealer.add(packChanges(changes));
+				for (const run of chunk(packChanges(changes), WRITES_PER_RUN))
+					sealer.add(run);
 				guard(
 					changes,
 					tableCharacters + keys.journal().characters + sealer.characters(),

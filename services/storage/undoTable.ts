@@ -7,7 +7,7 @@ import {
 } from "@/services/storage/tableSpec";
 
 const keptUndo = z.object({
-	/** Names the kind of act. The next act of that kind takes its place. */
+	/** Names the kind of act, with a number on each row after the first. The next act of that kind takes its place. */
 	id,
 	/** What the user is told that it would take back. */
 	summary: z.string(),

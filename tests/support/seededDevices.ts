@@ -1,4 +1,4 @@
-import type { Device } from "@/domain/device/device";
+import { BLANK_INPUT, type Device } from "@/domain/device/device";
 import type { Kind } from "@/domain/device/kinds";
 
 /** A small seeded generator of numbers in [0, 1). */
@@ -69,6 +69,7 @@ export function seededDevices(count: number, seed = 1): Device[] {
 		const purchaseDate = day();
 		const updatedAt = `2026-${two(1 + below(12))}-${two(1 + below(28))}T${two(below(24))}:${two(below(60))}:00.000Z`;
 		return {
+			...BLANK_INPUT,
 			id: `${hex(8)}-${hex(4)}-4${hex(3)}-a${hex(3)}-${hex(12)}`,
 			qrId: `EQ-${String(index + 1).padStart(6, "0")}`,
 			type,
