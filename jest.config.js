@@ -14,7 +14,7 @@ const ON_A_PHONE = [
 	"**/*.test.tsx",
 	"**/components/**/*.test.ts",
 	"**/services/platform/*.test.ts",
-	"**/{drawLabel,release}.test.ts",
+	"**/{drainPaced,drawLabel,release,roundReport,store}.test.ts",
 ];
 
 const common = (platform) => ({

@@ -15,7 +15,7 @@ import { restIfDue } from "@/utils/progress";
 const QUIET_MS = 3000;
 
 // A compaction that fails loses nothing: the journal stays, and the next quiet moment tries again.
-const compact = () => attempt(storedLedger.compact, ledger.list.order);
+const compact = () => attempt(storedLedger.compact);
 
 const tend = () => storedLedger.tend(restIfDue).catch(noop);
 

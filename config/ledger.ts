@@ -16,7 +16,6 @@ export const storedLedger = openStoredLedger(
 /** The one ledger that the app runs on. */
 export const ledger = createLedger({
 	store: storedLedger.store,
-	storedOrder: storedLedger.storedOrder,
 	now: () => new Date(),
 	newId: randomUUID,
 });

@@ -60,7 +60,7 @@ export function useRestore({ run }: JobRunner, onRestored?: () => void) {
 				updateBackupHabit({ hasChanged: false });
 				// The switch, the sort, closing the panel and leaving the screen each take a while, so each gets its own frame.
 				await letScreenDraw();
-				ledger.list.order();
+				ledger.list.sorted();
 				await letScreenDraw();
 			}).finally(dropPicked);
 			await letScreenDraw();

@@ -134,7 +134,7 @@ export function useSpreadsheets() {
 					);
 					// Sorted now, in a turn of its own, the list is ready for the way back.
 					await letScreenDraw();
-					ledger.list.order();
+					ledger.list.sorted();
 					await letScreenDraw();
 					return devices;
 				});

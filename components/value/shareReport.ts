@@ -24,7 +24,7 @@ async function share<When>(
 ) {
 	const today = localDay(ledger.now());
 	const { fileTitle, sheets } = await report(
-		ledger.list.order().devices,
+		ledger.list.sorted(),
 		whenOn(today),
 		ledger.settings(),
 		today,

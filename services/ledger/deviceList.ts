@@ -11,7 +11,6 @@ import {
 } from "@/domain/list/search";
 import type { SortKey } from "@/domain/list/sort";
 import {
-	isInOrder,
 	type Listed,
 	listed,
 	placeOf,
@@ -19,9 +18,7 @@ import {
 	sorted,
 	sortsTheSame,
 } from "@/services/ledger/deviceOrder";
-import type { DeviceOrder } from "@/services/storage/compaction";
 import type { LedgerStore } from "@/services/storage/store";
-import type { StoredOrder } from "@/services/storage/storedLedger";
 
 /** `device` is always the current one: an edit that moves nothing leaves the array of rows as it was. */
 export type ListRow = { readonly device: Device };
@@ -33,7 +30,8 @@ export type DeviceList = {
 	termsOf(text: string): readonly Term[];
 	/** How many of each kind match. */
 	kindCounts(text: string): Record<Kind, number>;
-	order(): DeviceOrder;
+	/** Every device, in the list's order. */
+	sorted(): Device[];
 	/** Builds the keys that the first search or change of sort would, while the user is still reaching for it. */
 	prepare(): void;
 };
@@ -50,7 +48,6 @@ type Found = {
 
 /** Past this share of the list, sorting again beats placing each changed row. */
 const RESORT_SHARE = 1 / 20;
-const LAUNCH_SAMPLES = 32;
 const REMEMBERED_SEARCHES = 8;
 
 function makeSearchable(item: Listed): Listed {
@@ -63,7 +60,6 @@ function makeSearchable(item: Listed): Listed {
 export function createDeviceList(
 	store: LedgerStore,
 	chosenSort: () => SortKey,
-	stored?: StoredOrder,
 ): DeviceList {
 	let items: Listed[] | undefined;
 	/** The list before a change too large to follow row by row. Its keys and its order make the next sort cheap. */
@@ -74,21 +70,6 @@ export function createDeviceList(
 
 	const isFew = (count: number, among: readonly unknown[]) =>
 		count <= 1 + among.length * RESORT_SHARE;
-
-	if (
-		stored?.sortKey === sortKey &&
-		isFew(stored.unplaced.size, stored.devices)
-	) {
-		const { devices, unplaced } = stored;
-		items = (
-			unplaced.size > 0
-				? devices.filter(({ id }) => !unplaced.has(id))
-				: devices
-		).map(listed);
-		for (const id of unplaced) move(items, undefined, store.get("devices", id));
-		// The stored order is a hint, which another release's rules may have made.
-		if (!isInOrder(items, sortKey, LAUNCH_SAMPLES)) items = undefined;
-	}
 
 	/** False where `before` is not in its place, so that the order cannot be trusted. */
 	function move(
@@ -211,16 +192,9 @@ export function createDeviceList(
 			found.counts ??= perKind((kind) => splitByKind(found)[kind].length);
 			return found.counts;
 		},
+		sorted: () => inOrder().map((item) => item.device),
 		prepare() {
-			if (!isInOrder(inOrder(), sortKey)) {
-				items = sorted(inOrder(), sortKey);
-				searches.clear();
-			}
 			ensureSearchable(inOrder());
-		},
-		order() {
-			const devices = inOrder().map((item) => item.device);
-			return { sortKey, devices };
 		},
 	};
 }

@@ -64,20 +64,6 @@ function precedes(first: Listed, second: Listed, sortKey: SortKey): boolean {
 				(SORT_ORDERS[sortKey].direction === "asc");
 }
 
-/** Compares neighbours: all of them, or that many pairs spread over the list. */
-export function isInOrder(
-	items: readonly Listed[],
-	sortKey: SortKey,
-	samples = items.length,
-): boolean {
-	const stride = Math.ceil(items.length / samples);
-	for (let at = 1; at < items.length; at += stride) {
-		if (precedes(items[at] as Listed, items[at - 1] as Listed, sortKey))
-			return false;
-	}
-	return true;
-}
-
 /** Where `item` is, or belongs, in sorted `items`. Builds keys only for the few that it passes. */
 export function placeOf(
 	item: Listed,

@@ -8,7 +8,6 @@ import {
 	type DeviceList,
 } from "@/services/ledger/deviceList";
 import type { LedgerStore } from "@/services/storage/store";
-import type { StoredOrder } from "@/services/storage/storedLedger";
 
 /** What every operation works on: the store, its indexes, a clock and a source of IDs. */
 export type Ledger = {
@@ -22,22 +21,17 @@ export type Ledger = {
 	undoEra: number;
 };
 
-type LedgerParts = Pick<Ledger, "store" | "now" | "newId"> & {
-	storedOrder?: StoredOrder;
-};
-
 export function createLedger({
 	store,
 	now,
 	newId,
-	storedOrder,
-}: LedgerParts): Ledger {
+}: Pick<Ledger, "store" | "now" | "newId">): Ledger {
 	// Every way of filling a store includes the settings row.
 	const settings = () => store.get("settings", SETTINGS_ID) as Settings;
 	const ledger: Ledger = {
 		store,
 		index: createDeviceIndex(store),
-		list: createDeviceList(store, () => settings().sortKey, storedOrder),
+		list: createDeviceList(store, () => settings().sortKey),
 		settings,
 		now,
 		newId,

@@ -158,7 +158,7 @@ test("rooms are in natural order, whatever their case, with no location last", (
 	const ledger = memoryLedger();
 	for (const location of [null, "Room 10", "room 2", "Room 2"])
 		add(ledger, "A", { location });
-	const rooms = roomsOf(ledger.list.order().devices);
+	const rooms = roomsOf(ledger.list.sorted());
 	expect(rooms.map(({ location, items }) => [location, items.length])).toEqual([
 		["room 2", 2],
 		["Room 10", 1],

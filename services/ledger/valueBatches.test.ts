@@ -38,7 +38,7 @@ test("a discard date goes to the Discarded ones, or to none if one was bought af
 	add(ledger, "Newer", { purchaseDate: "2023-06-30", status: "Discarded" });
 	const before = contentsOf(ledger);
 	expect(() => changeAll(ledger, datingDiscard(ledger, "2023-06-29"))).toThrow(
-		"Newer was bought on 30 Jun 2023",
+		"because of Newer. Choose a day on or after the purchase, 30 Jun 2023",
 	);
 	expect(contentsOf(ledger)).toEqual(before);
 	expect(changeAll(ledger, datingDiscard(ledger, "2023-06-30"))).toMatchObject({

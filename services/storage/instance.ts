@@ -1,4 +1,3 @@
-import type { SortKey } from "@/domain/list/sort";
 import { isIntact, isSealed, seal, unseal } from "@/services/storage/seal";
 import { isInFormat, WHOLE_TABLES } from "@/services/storage/tables";
 import { FORMAT_VERSION } from "@/services/storage/upgrades";
@@ -22,8 +21,6 @@ export type Head = {
 	sequence: number;
 	/** The key of each part. One that is not named has no rows. */
 	parts: Record<string, string>;
-	/** The sort in which the devices were written, if any. */
-	sortKey: SortKey | null;
 	/** Keys up to this sequence belong to a ledger that could not be read, and are left alone. */
 	setAsideUpTo?: number;
 };

@@ -1,7 +1,6 @@
 import attempt from "lodash/attempt";
 import difference from "lodash/difference";
 import pick from "lodash/pick";
-import type { SortKey } from "@/domain/list/sort";
 import type { PartTexts } from "@/services/storage/compaction";
 import { DamagedData } from "@/services/storage/copies";
 import {
@@ -30,7 +29,6 @@ type Switch = {
 	damaged?: readonly string[];
 	/** The keys of parts that have been written already. */
 	adopts?: Head["parts"];
-	sortKey?: SortKey | null;
 };
 
 const emptyJournal = (sequence: number): Journal => ({
@@ -88,19 +86,17 @@ export function createKeySpace(
 
 	function headAfter(
 		texts: PartTexts,
-		{ keeps, setsAside, damaged = [], adopts, sortKey }: Switch,
+		{ keeps, setsAside, damaged = [], adopts }: Switch,
 	): Head {
 		const sequence = journal.sequence + 1;
 		const next: Head = keeps
 			? {
 					sequence,
 					parts: { ...(pick(head?.parts, keeps) as Head["parts"]), ...adopts },
-					sortKey: null,
 				}
 			: {
 					sequence,
 					parts: { ...head?.parts },
-					sortKey: sortKey ?? null,
 					setAsideUpTo: head?.setAsideUpTo,
 				};
 		if (setsAside) next.setAsideUpTo = journal.sequence;
@@ -181,7 +177,6 @@ export function createKeySpace(
 
 	return {
 		journal: () => journal,
-		sortKey: () => head?.sortKey,
 		partNames: () =>
 			Object.keys(head?.parts ?? {}).map((name) => name.replace(DAMAGED, "")),
 		wasDamaged: (part: string) => head?.parts[DAMAGED + part] !== undefined,

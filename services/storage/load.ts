@@ -58,8 +58,6 @@ function load(
 	});
 	const hasOlderTables = journal.touchedParts.size > 0;
 
-	/** Devices that the journal wrote, whose place in the stored order is not known. */
-	const unplaced = new Set<string>();
 	for (const key of journalKeysOf(head, sequence)) {
 		const { writes, characters } = decodeJournalEntry(read(key));
 		journal.characters += characters;
@@ -67,7 +65,6 @@ function load(
 			if (row) maps[table].set(id, row);
 			else maps[table].delete(id);
 			journal.touchedParts.add(partOf(table, id));
-			if (table === "devices") unplaced.add(id);
 		}
 	}
 	specOf("settings").schema.parse(maps.settings.get(SETTINGS_ID));
@@ -77,7 +74,6 @@ function load(
 		maps,
 		tableCharacters,
 		hasOlderTables,
-		unplaced,
 		copiesAgree,
 	};
 }

@@ -3,7 +3,6 @@ import chunk from "lodash/chunk";
 import type { Device } from "@/domain/device/device";
 import type { Settings } from "@/domain/settings";
 import {
-	type DeviceOrder,
 	type PartTexts,
 	textOfPart,
 	textsOfTables,
@@ -49,11 +48,8 @@ export type Storage = {
 	marker: Instance;
 };
 
-export type StoredOrder = DeviceOrder & { unplaced: ReadonlySet<string> };
-
 type StoredLedger = {
 	store: LedgerStore;
-	storedOrder: StoredOrder | undefined;
 	/** Why the stored data cannot be read. Until it is replaced, the store is then empty and takes no write. */
 	problem(): string | undefined;
 	/** Begins an empty ledger, and keeps the data that cannot be read until the next `replaceAll`. */
@@ -70,7 +66,7 @@ type StoredLedger = {
 	tend(pause?: () => unknown): Promise<void>;
 	journalIsLong(): boolean;
 	/** Rewrites the parts that the journal touched, and drops the journal. */
-	compact(order?: () => DeviceOrder): void;
+	compact(): void;
 };
 
 /** Turning rows into text takes several times their size for a moment. */
@@ -187,14 +183,11 @@ export function openStoredLedger(
 		refuseIfStale: keys.refuseIfWrittenElsewhere,
 	});
 
-	function textsOf(
-		parts: Iterable<string>,
-		hint?: readonly Device[],
-	): PartTexts {
+	function textsOf(parts: Iterable<string>): PartTexts {
 		return new Map(
 			Array.from(parts, (part) => [
 				part,
-				textOfPart(part, maps, () => reader.textOf(part), hint),
+				textOfPart(part, maps, () => reader.textOf(part)),
 			]),
 		);
 	}
@@ -207,14 +200,12 @@ export function openStoredLedger(
 		}
 	}
 
-	function compact(order?: () => DeviceOrder): void {
+	function compact(): void {
 		const parts = new Set(keys.journal().touchedParts);
 		if (problem || parts.size === 0) return;
-		const { sortKey = null, devices } = order?.() ?? {};
-		if (sortKey !== keys.sortKey()) parts.add("devices");
-		const texts = textsOf(parts, devices);
+		const texts = textsOf(parts);
 		const damaged = [...reader.damaged].filter((part) => parts.has(part));
-		keys.switchTo(texts, { sortKey, damaged });
+		keys.switchTo(texts, { damaged });
 		for (const part of damaged) reader.damaged.delete(part);
 		markStored(texts);
 		tableCharacters = texts.get("devices")?.length ?? tableCharacters;
@@ -249,13 +240,6 @@ export function openStoredLedger(
 
 	return {
 		store,
-		storedOrder: loaded?.head.sortKey
-			? {
-					sortKey: loaded.head.sortKey,
-					devices: store.list("devices"),
-					unplaced: loaded.unplaced,
-				}
-			: undefined,
 		problem: () => problem,
 		startAfresh() {
 			// Printed labels outlive the ledger, so the numbering goes on from whatever can still be read.

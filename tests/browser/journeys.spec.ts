@@ -115,7 +115,7 @@ test("a week's work: import, label, scan, edit, count, value, back up and move",
 			await app.radio(/^Avery L7160/).click();
 			const { path } = await app.download("Share PDF");
 			await app.tap("Back");
-			const inOrder = (await app.storedLedger()).list.order().devices;
+			const inOrder = (await app.storedLedger()).list.sorted();
 			// The first sheet, cut into its 21 stickers at 10 pixels to the millimetre.
 			return inOrder.slice(0, 21).flatMap((device, place) => {
 				const [x, y] = [

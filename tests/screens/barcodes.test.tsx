@@ -25,7 +25,8 @@ async function later(ms: number, ...events) {
 	await scan(...events);
 }
 
-async function openScanner() {
+async function openScanner(readsBarcodes = true) {
+	if (readsBarcodes) preferences.set("camera.barcodes", "true");
 	await openApp((target) => {
 		add(target, "Sales-01", { serial: "PF3K9Z2A", mac: "00:1E:C9:47:D4:9B" });
 		add(target, "Sales-02", { serial: "TWIN" });
@@ -44,7 +45,7 @@ beforeEach(() => {
 afterEach(() => jest.mocked(Date.now).mockRestore());
 
 test("Barcodes starts off, restarts the camera with three more formats, and is remembered", async () => {
-	await openScanner();
+	await openScanner(false);
 	const qrOnly = camera();
 	expect(formats()).toEqual(["qr"]);
 	await tap("Barcodes", "switch");

@@ -144,7 +144,7 @@ test("the camera still reads after Barcodes and after a flip, and drops a type t
 	await scan({ type: "pdf417", data: "PARCEL-1" });
 	await scan({ type: "org.iso.Codabar", data: "A123B" });
 	expect(screen.queryByText("Unknown code")).toBeNull();
-	await scan({ type: "org.iso.Code39", data: "SERIAL-1" });
+	await scan({ type: "code128", data: "SERIAL-1" });
 	await screen.findByText("SERIAL-1");
 	await tap("Front camera", "switch");
 	await tap("Barcodes", "switch");

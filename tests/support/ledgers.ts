@@ -13,7 +13,6 @@ import type { LedgerStore } from "@/services/storage/store";
 import {
 	openStoredLedger,
 	type Storage,
-	type StoredOrder,
 } from "@/services/storage/storedLedger";
 import { emptyTables, type Tables } from "@/services/storage/tables";
 
@@ -30,11 +29,10 @@ export function tablesWith(devices: Device[] = []): Tables {
 let lastId = 0;
 
 /** Its clock starts on 6 January 2027, and moves a second each time that it is read. */
-function ledgerOn(store: LedgerStore, storedOrder?: StoredOrder): Ledger {
+function ledgerOn(store: LedgerStore): Ledger {
 	let seconds = 0;
 	return createLedger({
 		store,
-		storedOrder,
 		now: () => new Date(Date.UTC(2027, 0, 6, 9, 0, seconds++)),
 		newId: () =>
 			`00000000-0000-4000-8000-${String(++lastId).padStart(12, "0")}`,
@@ -115,8 +113,8 @@ export const mapStorage = (instances = 2) =>
 /** Opens the storage as a launch of the app does. */
 export function launch(storage: Storage) {
 	const stored = openStoredLedger(storage, SETTINGS);
-	const ledger = ledgerOn(stored.store, stored.storedOrder);
-	return { ledger, stored, compact: () => stored.compact(ledger.list.order) };
+	const ledger = ledgerOn(stored.store);
+	return { ledger, stored, compact: stored.compact };
 }
 
 /** Every table, in an order that does not depend on how it was stored. */

@@ -166,7 +166,7 @@ describe("the discard date", () => {
 	test("is a bad cell before the purchase", async () => {
 		const text = sheet("A,Disposed,2024-01-01,2023-06-30");
 		expect((await importFile(text)).errors[0].reason).toMatch(
-			/^Discard date .*before it was bought/,
+			/^Discard date .*on or after the purchase, 1 Jan 2024/,
 		);
 		expect(
 			(await importFile(text, { withBadCells: true })).added,
