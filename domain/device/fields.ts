@@ -159,7 +159,7 @@ export function hasField(status: Status, key: FieldKey): boolean {
 }
 
 /** The three fields that a book value needs. */
-export const VALUED_FROM: FieldKey[] = [
+const VALUED_FROM: FieldKey[] = [
 	"purchaseDate",
 	"purchasePrice",
 	"usefulLifeYears",

@@ -144,7 +144,8 @@ export function createLedgerCheck() {
 		take(table: Table, listed: readonly unknown[], format: number): Row[] {
 			const rows = checkRows(table, listed, format, ids[table]);
 			for (const row of rows) {
-				if (needsDevice(table)) owners.set(deviceIdIn(row), table);
+				if (needsDevice(table) && !owners.has(deviceIdIn(row)))
+					owners.set(deviceIdIn(row), table);
 				if (table !== "history") ids[table].add(idOf(row));
 				if (table === "roundResults") lastSeen.add(row as Rows["roundResults"]);
 				if (table === "devices")
