@@ -200,6 +200,15 @@ export function createKeySpace(
 			throw new DamagedData();
 		},
 
+		/** Writes the same head in today's format, so that an older app no longer takes the ledger for its own. */
+		markAsCurrent(): void {
+			if (!head) return;
+			refuseIfWrittenElsewhere();
+			const text = encodeHead(head);
+			write((instance) => instance.set(HEAD_KEY, text));
+			headText = text;
+		},
+
 		append(entry: string): void {
 			refuseIfWrittenElsewhere();
 			write((instance) =>

@@ -38,7 +38,7 @@ import {
 	tableOfPart,
 	WHOLE_TABLES,
 } from "@/services/storage/tables";
-import { derivedTables, FORMAT_VERSION } from "@/services/storage/upgrades";
+import { derivedTables } from "@/services/storage/upgrades";
 import { createUpkeep } from "@/services/storage/upkeep";
 import { describeFailure, Refusal, StorageFull } from "@/utils/failure";
 
@@ -224,9 +224,10 @@ export function openStoredLedger(
 				keys.journal().touchedParts.add(partOf(table, idOf(row)));
 			}
 		}
-		compact();
 		// An earlier release left replaced ledgers in the files.
 		upkeep.askForWipe();
+		keys.markAsCurrent();
+		compact();
 	}
 
 	try {
@@ -234,7 +235,7 @@ export function openStoredLedger(
 	} catch (error) {
 		problem = describeFailure(error);
 	}
-	if (loaded && loaded.format < FORMAT_VERSION) attempt(upgrade);
+	if (hasOlderTables) attempt(upgrade);
 	if (!problem && marker.getString(MARKER_KEY) === undefined)
 		attempt(() => marker.set(MARKER_KEY, "yes"));
 
