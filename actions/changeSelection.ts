@@ -1,12 +1,12 @@
-import { describeUndone, offerUndo } from "@/actions/undo";
+import { type ActOptions, offerUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
 import {
 	type Batch,
 	type BatchChange,
 	changeDevices,
 } from "@/services/ledger/batch";
-import { changeInTurns, undoInTurns } from "@/services/ledger/longBatch";
-import { recordAct, type Undo } from "@/services/ledger/undo";
+import { changeInTurns } from "@/services/ledger/longBatch";
+import { type Recorded, recordAct } from "@/services/ledger/undo";
 import { runReported, withProgress } from "@/stores/job";
 import { unselectDeleted } from "@/stores/selection";
 import { showToast, tryOrReport } from "@/stores/toast";
@@ -16,46 +16,39 @@ import { countOf, dotted, groupDigits } from "@/utils/text";
 /** More would hold the screen for longer than a tap should. */
 const MOST_AT_ONCE = 300;
 
-const undoWithProgress = (undos: readonly Undo[]) =>
-	runReported(async () => {
-		const undone = await withProgress("Undoing", (onProgress) =>
-			undoInTurns(ledger, undos, onProgress),
-		);
-		showToast(describeUndone(undone));
-	});
-
 /** One act on many devices, with one Undo. `describe` is given those that changed, as "12 devices". */
 export function changeSelection(
 	deviceIds: readonly string[],
 	change: BatchChange,
 	describe: (devices: string) => string,
+	options?: ActOptions,
 ): void {
 	function report(
 		{ changed, unchanged, deleted }: Batch,
-		undo: Undo | undefined,
-		takeBack?: () => void,
+		turns: readonly Recorded[],
 	) {
+		const hasUndo = turns.some(({ undo }) => undo);
 		const message = dotted(
-			undo ? describe(countOf(changed, "device")) : "Nothing to change",
-			undo && unchanged > 0 && `${groupDigits(unchanged)} unchanged`,
+			hasUndo ? describe(countOf(changed, "device")) : "Nothing to change",
+			hasUndo && unchanged > 0 && `${groupDigits(unchanged)} unchanged`,
 			deleted > 0 && `${groupDigits(deleted)} deleted meanwhile`,
 		);
-		if (undo) offerUndo(message, undo, takeBack);
+		if (hasUndo) offerUndo(message, turns, options);
 		else showToast(message);
 		if (deleted > 0) unselectDeleted();
 	}
 
 	if (deviceIds.length <= MOST_AT_ONCE) {
 		tryOrReport(() => {
-			const { result, undo } = recordAct(ledger, () =>
+			const recorded = recordAct(ledger, () =>
 				changeDevices(ledger, deviceIds, change),
 			);
-			report(result, undo);
+			report(recorded.result, [recorded]);
 		});
 		return;
 	}
 	void runReported(async () => {
-		const { batch, undos } = await withProgress(
+		const { batch, turns } = await withProgress(
 			`Changing ${countOf(deviceIds.length, "device")}`,
 			async (onProgress) => {
 				ledger.list.prepare();
@@ -63,6 +56,6 @@ export function changeSelection(
 				return changeInTurns(ledger, deviceIds, change, onProgress);
 			},
 		);
-		report(batch, undos[0], () => undoWithProgress(undos));
+		report(batch, turns);
 	});
 }

@@ -24,9 +24,9 @@ export function saveWithUndo(
 	write: () => Device,
 	describe: (device: Device) => string,
 ): Device {
-	const { result, undo } = recordAct(ledger, write);
-	if (undo) offerUndo(describe(result), undo);
-	return result;
+	const recorded = recordAct(ledger, write);
+	offerUndo(describe(recorded.result), [recorded]);
+	return recorded.result;
 }
 
 export const saveEdit = (deviceId: string, fields: Partial<DeviceFields>) =>

@@ -1,14 +1,16 @@
 import { ledger } from "@/config/ledger";
+import { undoInTurns } from "@/services/ledger/longBatch";
 import { removeUnusedFiles } from "@/services/ledger/photoFiles";
 import {
 	canUndo,
 	filesHeldBy,
+	type Recorded,
 	recordAct,
-	type Undo,
 	type Undone,
 	undoAct,
 } from "@/services/ledger/undo";
 import { photoFiles } from "@/services/platform/photoFiles";
+import { runReported, withProgress } from "@/stores/job";
 import { dismissToast, showToast, tryOrReport } from "@/stores/toast";
 import { countOf } from "@/utils/text";
 
@@ -18,21 +20,40 @@ export function describeUndone({ undone, skipped }: Undone): string {
 	return `Undone, but for ${countOf(skipped, "device that has", "devices that have")} changed since`;
 }
 
-/** Says what was done, with Undo beside it on whichever screen is in front. */
+export type ActOptions = {
+	/** Called once any of the act has been taken back, from wherever. */
+	onUndone?: () => void;
+};
+
+/** Every act that has an Undo is announced here, if it changed anything. It is one turn, unless it was long. */
 export function offerUndo(
-	message: string,
-	undo: Undo,
-	takeBack = () =>
-		tryOrReport(() => showToast(describeUndone(undoAct(ledger, undo)))),
+	description: string,
+	turns: readonly Recorded[],
+	{ onUndone }: ActOptions = {},
 ): void {
+	const undos = turns.flatMap(({ undo }) => undo ?? []);
+	const [first, second] = undos;
+	if (!first) return;
+	function report(undone: Undone) {
+		showToast(describeUndone(undone));
+		if (undone.undone > 0) onUndone?.();
+	}
+	const takeBack = () =>
+		second
+			? runReported(() =>
+					withProgress("Undoing", (onProgress) =>
+						undoInTurns(ledger, undos, onProgress),
+					).then(report),
+				)
+			: tryOrReport(() => report(undoAct(ledger, first)));
 	const stopWatching = ledger.store.subscribe(() => {
-		if (!canUndo(ledger, undo)) dismissToast();
+		if (!canUndo(ledger, first)) dismissToast();
 	});
-	showToast(message, {
+	showToast(description, {
 		action: { label: "Undo", onPress: takeBack },
 		onGone() {
 			stopWatching();
-			void removeUnusedFiles(ledger, photoFiles, filesHeldBy(undo));
+			void removeUnusedFiles(ledger, photoFiles, undos.flatMap(filesHeldBy));
 		},
 	});
 }
@@ -41,10 +62,12 @@ export function offerUndo(
 export function doWithUndo<Result>(
 	act: () => Result,
 	describe: (result: Result) => string,
+	options?: ActOptions,
 ): { result: Result } | undefined {
 	return tryOrReport(() => {
-		const { result, undo } = recordAct(ledger, act);
-		if (undo) offerUndo(describe(result), undo);
-		return { result };
+		const recorded = recordAct(ledger, act);
+		if (recorded.undo)
+			offerUndo(describe(recorded.result), [recorded], options);
+		return recorded;
 	});
 }

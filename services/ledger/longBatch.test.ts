@@ -18,6 +18,7 @@ const DEVICES = seededDevices(250);
 const IDS = DEVICES.map(({ id }) => id);
 const ACTIVE = DEVICES.filter(({ status }) => status !== "Discarded");
 const unwatched = () => {};
+const undosOf = (turns) => turns.flatMap(({ undo }) => undo ?? []);
 
 /** A stored ledger in the middle of a round. */
 function opened() {
@@ -44,7 +45,7 @@ test("a batch in turns is one write, equal to one made at once, and is undone wh
 	const heard = jest.fn();
 	ledger.store.subscribe(heard);
 
-	const { batch, undos } = await changeInTurns(ledger, IDS, discard, () => {
+	const { batch, turns } = await changeInTurns(ledger, IDS, discard, () => {
 		// Whatever runs between turns, a compaction above all, meets no half of it.
 		compact();
 		expect(contentsOf(ledger)).toEqual(before);
@@ -62,7 +63,7 @@ test("a batch in turns is one write, equal to one made at once, and is undone wh
 	expect(heard).toHaveBeenCalledTimes(1);
 
 	compact();
-	expect(await undoInTurns(ledger, undos, unwatched)).toEqual({
+	expect(await undoInTurns(ledger, undosOf(turns), unwatched)).toEqual({
 		undone: batch.changed,
 		skipped: 0,
 	});
@@ -72,7 +73,7 @@ test("a batch in turns is one write, equal to one made at once, and is undone wh
 
 test("its Undo skips a device that has changed since, and a cancelled one changes nothing", async () => {
 	const { ledger, stored, compact } = opened();
-	const { undos } = await changeInTurns(
+	const { turns } = await changeInTurns(
 		ledger,
 		IDS,
 		editing(ledger, { user: "Kim" }),
@@ -82,11 +83,13 @@ test("its Undo skips a device that has changed since, and a cancelled one change
 	editDevice(ledger, IDS[120], { user: "Lee" });
 	const before = stored();
 	const cancel = () => Promise.reject(new Cancelled());
-	await expect(undoInTurns(ledger, undos, cancel)).rejects.toThrow(Cancelled);
+	await expect(undoInTurns(ledger, undosOf(turns), cancel)).rejects.toThrow(
+		Cancelled,
+	);
 	compact();
 	expect(stored()).toEqual(before);
 
-	expect(await undoInTurns(ledger, undos, unwatched)).toEqual({
+	expect(await undoInTurns(ledger, undosOf(turns), unwatched)).toEqual({
 		undone: 249,
 		skipped: 1,
 	});

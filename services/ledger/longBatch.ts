@@ -7,6 +7,7 @@ import {
 } from "@/services/ledger/batch";
 import type { Ledger } from "@/services/ledger/ledger";
 import {
+	type Recorded,
 	recordAct,
 	type Undo,
 	type Undone,
@@ -37,13 +38,13 @@ async function inTurns<Item, Result>(
 	return results;
 }
 
-/** `changeDevices` for more than the screen can wait for. It gives an Undo for each turn that changed anything. */
+/** `changeDevices` for more than the screen can wait for. */
 export async function changeInTurns(
 	ledger: Ledger,
 	deviceIds: readonly string[],
 	change: BatchChange,
 	onProgress: OnProgress,
-): Promise<{ batch: Batch; undos: Undo[] }> {
+): Promise<{ batch: Batch; turns: Recorded[] }> {
 	const turns = await inTurns(
 		ledger,
 		chunk(deviceIds, DEVICES_PER_TURN),
@@ -57,7 +58,7 @@ export async function changeInTurns(
 			unchanged: total("unchanged"),
 			deleted: total("deleted"),
 		},
-		undos: turns.flatMap(({ undo }) => undo ?? []),
+		turns,
 	};
 }
 

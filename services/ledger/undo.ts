@@ -17,6 +17,7 @@ import {
 	unpackWrite,
 	type Write,
 } from "@/services/storage/format";
+import type { Change } from "@/services/storage/store";
 import type { Row, Rows } from "@/services/storage/tables";
 import { FORMAT_VERSION } from "@/services/storage/upgrades";
 import { Refusal } from "@/utils/failure";
@@ -27,15 +28,19 @@ export type Undo = { era: number; steps: readonly UndoStep[] };
 /** In devices. An act that touched none counts as one. */
 export type Undone = { undone: number; skipped: number };
 
-/** Runs one act of the user's as one transaction. `undo` is undefined where it changed nothing. */
+/** What an act, or one turn of a long one, wrote. `undo` is undefined where it changed nothing. */
+export type Recorded = { changes: readonly Change[]; undo: Undo | undefined };
+
+/** Runs one act of the user's as one transaction. */
 export function recordAct<Result>(
 	ledger: Ledger,
 	act: () => Result,
-): { result: Result; undo: Undo | undefined } {
+): Recorded & { result: Result } {
 	const { result, changes } = ledger.store.record(act);
 	const steps = inverseOf(ledger, changes);
 	return {
 		result,
+		changes,
 		undo: steps.length > 0 ? { era: ledger.undoEra, steps } : undefined,
 	};
 }
