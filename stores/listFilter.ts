@@ -20,10 +20,14 @@ export function filterBy(parts: Partial<ListFilter>): void {
 	useListFilter.setState(({ filter }) => ({ filter: { ...filter, ...parts } }));
 }
 
-const searchFor = debounce((query: string) => filterBy({ query }), SETTLE_MS, {
-	leading: true,
-	maxWait: SETTLE_MS,
-});
+const searchFor = debounce(
+	(query: string) => filterBy({ query, byWords: undefined }),
+	SETTLE_MS,
+	{
+		leading: true,
+		maxWait: SETTLE_MS,
+	},
+);
 
 export function typeSearch(typed: string): void {
 	useListFilter.setState({ typed });

@@ -1,17 +1,17 @@
-import SearchX from "lucide-react-native/icons/search-x";
-import { memo, useCallback, useMemo } from "react";
+import { memo, useCallback, useMemo, useRef } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { DeviceRow } from "@/components/device/DeviceRow";
-import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { NoRows } from "@/components/list/NoRows";
 import { RowList } from "@/components/ui/RowList";
 import { SpokenText, useSpoken } from "@/components/ui/SpokenText";
 import { colors, space } from "@/constants/theme";
+import type { ListFilter } from "@/domain/list/listFilter";
 import {
 	captionOf,
 	hiddenMatchOf,
 	lookalikesAmong,
 } from "@/domain/list/rowText";
+import { termsOf } from "@/domain/list/search";
 import {
 	useDevicesInFront,
 	useLedger,
@@ -21,7 +21,7 @@ import { useFilterWords, useListedDevices } from "@/hooks/useListedDevices";
 import type { ListRow } from "@/services/ledger/deviceList";
 import { tickOf } from "@/services/ledger/roundMembership";
 import { pulse } from "@/services/platform/haptics";
-import { clearListFilter, useListFilter } from "@/stores/listFilter";
+import { useListFilter } from "@/stores/listFilter";
 import { select, toggleSelected, useSelection } from "@/stores/selection";
 import { countOf } from "@/utils/text";
 
@@ -36,9 +36,11 @@ export const DeviceRows = memo(function DeviceRows({
 	const rows = useListedDevices();
 	useSpoken(countOf(rows.length, "device"));
 	const filterWords = useFilterWords();
-	const query = useListFilter(({ filter }) => filter.query);
+	const filter = useListFilter((list) => list.filter);
+	const lastFruitful = useRef<ListFilter>(undefined);
+	if (rows.length > 0) lastFruitful.current = filter;
 	const sortKey = useLedger(({ settings }) => settings().sortKey);
-	const terms = useLedgerInFront(({ list }) => list.termsOf(query));
+	const terms = useMemo(() => termsOf(filter), [filter]);
 	const devices = useDevicesInFront();
 	const hasLookalike = useMemo(() => lookalikesAmong(devices), [devices]);
 	const renderRow = useCallback(
@@ -56,27 +58,18 @@ export const DeviceRows = memo(function DeviceRows({
 		[hasLookalike, terms, onOpen],
 	);
 
-	if (rows.length === 0) {
-		return (
-			<EmptyState
-				icon={SearchX}
-				title="No matches"
-				message="No device fits this search and these filters."
-			>
-				<Button tone="plain" label="Clear" onPress={clearListFilter} />
-			</EmptyState>
-		);
-	}
+	if (rows.length === 0)
+		return <NoRows filter={filter} hadRows={lastFruitful.current === filter} />;
 	return (
 		<>
-			{terms.length > 1 && (
+			{filter.byWords && (
 				<SpokenText
 					isNews
 					variant="label"
 					color={colors.muted}
 					style={styles.inexact}
 				>
-					No exact match
+					With all of these words, in any field
 				</SpokenText>
 			)}
 			<RowList

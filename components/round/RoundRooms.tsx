@@ -1,7 +1,7 @@
 import sumBy from "lodash/sumBy";
 import ChevronsDownUp from "lucide-react-native/icons/chevrons-down-up";
 import ChevronsUpDown from "lucide-react-native/icons/chevrons-up-down";
-import Search from "lucide-react-native/icons/search";
+import SearchIcon from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -11,11 +11,13 @@ import { useOpenGroups } from "@/components/round/useOpenGroups";
 import { AppText } from "@/components/ui/AppText";
 import { GroupedList } from "@/components/ui/GroupedList";
 import { IconButton } from "@/components/ui/IconButton";
+import { NearMatches } from "@/components/ui/NearMatches";
 import { SearchField } from "@/components/ui/SearchField";
 import { Segments } from "@/components/ui/Segments";
 import { ledger } from "@/config/ledger";
 import { colors, space } from "@/constants/theme";
 import type { Device } from "@/domain/device/device";
+import type { Search } from "@/domain/list/search";
 import { NO_LOCATION } from "@/domain/round/rooms";
 import { useTables } from "@/hooks/useLedger";
 import { openRooms, ROUND_TABLES } from "@/services/ledger/rounds";
@@ -33,13 +35,21 @@ type RoundRoomsProps = {
 export function RoundRooms({ children, onOpen }: RoundRoomsProps) {
 	const [side, setSide] = useState<Side>("unchecked");
 	// Undefined while the search is put away, to leave its room to the rows.
-	const [query, setQuery] = useState<string>();
+	const [search, setSearch] = useState<Search>();
+	const query = search?.query;
 	const [checking, setChecking] = useState<Device>();
 	const { areOpen, isOpen, toggle, toggleAll } = useOpenGroups(true);
 
-	const rooms = useTables(ROUND_TABLES, () => openRooms(ledger, query), [
-		query,
+	const rooms = useTables(ROUND_TABLES, () => openRooms(ledger, search), [
+		search,
 	]);
+	const near =
+		query && rooms.length === 0
+			? sumBy(
+					openRooms(ledger, { query, byWords: true }),
+					({ checked, unchecked }) => checked.length + unchecked.length,
+				)
+			: 0;
 	const groups = useMemo(
 		() =>
 			rooms
@@ -62,7 +72,8 @@ export function RoundRooms({ children, onOpen }: RoundRoomsProps) {
 	});
 
 	function emptyMessage() {
-		if (query) return "No matches";
+		if (query && rooms.length === 0) return "No matches";
+		if (query) return `None of the matches is ${side}.`;
 		if (rooms.length === 0)
 			return "This round has no devices. Any that you add or import will join it, if they fit its scope.";
 		return side === "checked"
@@ -102,24 +113,32 @@ export function RoundRooms({ children, onOpen }: RoundRoomsProps) {
 								label={
 									query === undefined ? "Search the round" : "Close search"
 								}
-								icon={query === undefined ? Search : SearchX}
-								onPress={() => setQuery(query === undefined ? "" : undefined)}
+								icon={query === undefined ? SearchIcon : SearchX}
+								onPress={() => setSearch(search ? undefined : { query: "" })}
 							/>
 						</View>
 						{query !== undefined && (
 							<SearchField
 								autoFocus
 								value={query}
-								onChange={setQuery}
+								onChange={(typed) => setSearch({ query: typed })}
 								placeholder="Name, user, location…"
 							/>
 						)}
 					</View>
 				}
 				empty={
-					<AppText centered color={colors.muted} style={styles.empty}>
-						{emptyMessage()}
-					</AppText>
+					<View style={styles.empty}>
+						<AppText centered color={colors.muted}>
+							{emptyMessage()}
+						</AppText>
+						{search && near > 0 && (
+							<NearMatches
+								count={near}
+								onShow={() => setSearch({ ...search, byWords: true })}
+							/>
+						)}
+					</View>
 				}
 				renderItem={(device) => (
 					<RoundRow
@@ -145,5 +164,5 @@ const styles = StyleSheet.create({
 	// The icons' own padding reaches into the gutter.
 	line: { flexDirection: "row", alignItems: "center", marginRight: -12 },
 	tabs: { flex: 1, marginRight: space.hair },
-	empty: { paddingVertical: space.huge },
+	empty: { gap: space.medium, paddingVertical: space.huge },
 });

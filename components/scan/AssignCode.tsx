@@ -34,7 +34,7 @@ export function AssignCode({
 		return (
 			<DevicePicker
 				title="Which device?"
-				suggest={(typed) => suggestDevices(ledger, typed)}
+				suggest={(typed, byWords) => suggestDevices(ledger, typed, byWords)}
 				onPick={setPicked}
 				onClose={onClose}
 			/>

@@ -2,17 +2,19 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { DeviceRow } from "@/components/device/DeviceRow";
 import { Button } from "@/components/ui/Button";
+import { NearMatches } from "@/components/ui/NearMatches";
 import { Panel } from "@/components/ui/Panel";
 import { SearchField } from "@/components/ui/SearchField";
 import { SpokenText } from "@/components/ui/SpokenText";
 import { colors, space } from "@/constants/theme";
 import type { Device } from "@/domain/device/device";
 import { isEquipmentCode, qrKey } from "@/domain/device/qrId";
+import type { Search } from "@/domain/list/search";
 import type { Suggestions } from "@/services/ledger/suggestDevices";
 import { dotted, groupDigits } from "@/utils/text";
 
 export type DevicePickerProps = {
-	suggest: (typed: string) => Suggestions;
+	suggest: (typed: string, byWords?: true) => Suggestions;
 	onPick: (device: Device) => void;
 	/** Given, text that is no device's ID can be taken as a new one. */
 	onUnknown?: (code: string) => void;
@@ -27,8 +29,11 @@ export function DevicePicker({
 	onUnknown,
 	onClose,
 }: DevicePickerProps & { title: string }) {
-	const [typed, setTyped] = useState("");
-	const { devices, more, exact } = suggest(typed);
+	const [{ query: typed, byWords }, setSearch] = useState<Search>({
+		query: "",
+	});
+	const { devices, more, exact } = suggest(typed, byWords);
+	const near = devices.length === 0 && suggest(typed, true);
 	const code = typed.trim();
 	const isFreeId =
 		isEquipmentCode(code) && !(exact && qrKey(exact.qrId) === qrKey(code));
@@ -61,7 +66,7 @@ export function DevicePicker({
 				isOnPanel
 				autoFocus
 				value={typed}
-				onChange={setTyped}
+				onChange={(query) => setSearch({ query })}
 				onSubmit={submit}
 				placeholder="ID, name or serial"
 			/>
@@ -79,6 +84,12 @@ export function DevicePicker({
 				<SpokenText variant="note" color={colors.onSelected}>
 					{summary || ""}
 				</SpokenText>
+				{near && near.devices.length > 0 && (
+					<NearMatches
+						count={near.devices.length + near.more}
+						onShow={() => setSearch({ query: typed, byWords: true })}
+					/>
+				)}
 			</View>
 		</Panel>
 	);

@@ -101,7 +101,7 @@ export function useScanControls(
 		...reader,
 		typing: isTyping
 			? {
-					suggest: (typed) => suggestDevices(ledger, typed),
+					suggest: (typed, byWords) => suggestDevices(ledger, typed, byWords),
 					onPick: (device) => finishTyping({ kind: "device", device }),
 					onUnknown: (code) => finishTyping({ kind: "unknown", code }),
 					onClose: () => setTyping(false),

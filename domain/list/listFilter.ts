@@ -1,5 +1,6 @@
 import type { Kind } from "@/domain/device/kinds";
 import { STATUS_LABELS, type Status } from "@/domain/device/statuses";
+import type { Search } from "@/domain/list/search";
 import { dotted } from "@/utils/text";
 
 /** What the Filter sets. Undefined asks nothing, and null asks for a blank. */
@@ -13,7 +14,7 @@ export type Facets = {
 
 export type Facet = keyof Facets;
 
-export type ListFilter = Facets & { query: string; kind?: Kind };
+export type ListFilter = Facets & Search & { kind?: Kind };
 
 export const NO_FILTER: ListFilter = { query: "" };
 
@@ -37,6 +38,6 @@ export function describeFilter(filter: ListFilter): string {
 	return dotted(
 		filter.kind,
 		...facetsIn(filter).map(({ label }) => label),
-		query && `“${query}”`,
+		query && `${filter.byWords ? "the words " : ""}“${query}”`,
 	);
 }

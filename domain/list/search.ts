@@ -63,8 +63,13 @@ export function parseQuery(typed: string): Term {
 	return termOf(searchKey(typed).replaceAll(BETWEEN_FIELDS, " ").trim());
 }
 
-export const wordsOf = ({ text }: Term): Term[] =>
-	text.split(/\s+/).map(termOf);
+/** A search is for the whole text within one field. `byWords`, it is for every word, in any fields. */
+export type Search = { query: string; byWords?: true };
+
+export function termsOf({ query, byWords }: Search): Term[] {
+	const whole = parseQuery(query);
+	return byWords ? whole.text.split(/\s+/).map(termOf) : [whole];
+}
 
 /** Whether whatever matches `term` also matched `earlier`, so that only those need a second look. */
 export function narrows(term: Term, earlier: Term): boolean {

@@ -7,7 +7,7 @@ import {
 	parseQuery,
 	searchTextOf,
 	type Term,
-	wordsOf,
+	termsOf,
 } from "@/domain/list/search";
 import type { SortKey } from "@/domain/list/sort";
 import {
@@ -25,11 +25,9 @@ export type ListRow = { readonly device: Device };
 
 export type DeviceList = {
 	/** The devices that match, in the list's order. The same array comes back until its rows or order change. */
-	search(text: string, kind?: Kind): readonly ListRow[];
-	/** What those devices matched: the whole text or, where no device has that, each of its words. */
-	termsOf(text: string): readonly Term[];
+	search(text: string, kind?: Kind, byWords?: true): readonly ListRow[];
 	/** How many of each kind match. */
-	kindCounts(text: string): Record<Kind, number>;
+	kindCounts(text: string, byWords?: true): Record<Kind, number>;
 	/** Every device, in the list's order. */
 	sorted(): Device[];
 	/** Builds the keys that the first search or change of sort would, while the user is still reaching for it. */
@@ -37,14 +35,13 @@ export type DeviceList = {
 };
 
 type Found = {
-	whole: Term;
-	/** The devices that have the whole text. */
-	exact: readonly Listed[];
-	terms: readonly Term[];
 	items: readonly Listed[];
 	byKind?: Record<Kind, Listed[]>;
 	counts?: Record<Kind, number>;
 };
+
+/** Its `items` have the whole text. */
+type Searched = Found & { whole: Term; byWords?: Found };
 
 /** Past this share of the list, sorting again beats placing each changed row. */
 const RESORT_SHARE = 1 / 20;
@@ -66,7 +63,7 @@ export function createDeviceList(
 	let outdated: readonly Listed[] = [];
 	let sortKey = chosenSort();
 	let isSearchable = false;
-	const searches = new Map<string, Found>();
+	const searches = new Map<string, Searched>();
 
 	const isFew = (count: number, among: readonly unknown[]) =>
 		count <= 1 + among.length * RESORT_SHARE;
@@ -146,32 +143,32 @@ export function createDeviceList(
 		let candidates: readonly Listed[] = all;
 		for (const earlier of searches.values()) {
 			if (
-				earlier.exact.length < candidates.length &&
+				earlier.items.length < candidates.length &&
 				narrows(whole, earlier.whole)
 			)
-				candidates = earlier.exact;
+				candidates = earlier.items;
 		}
 		return matching(candidates, whole);
 	}
 
-	function find(text: string): Found {
+	function find(text: string, byWords?: true): Found {
 		const all = inOrder();
 		let found = searches.get(text);
 		if (!found) {
 			const whole = parseQuery(text);
-			const exact = itemsMatching(whole, all);
-			const words = exact.length === 0 ? wordsOf(whole) : [];
-			found =
-				words.length > 1
-					? { whole, exact, terms: words, items: words.reduce(matching, all) }
-					: { whole, exact, terms: [whole], items: exact };
+			found = { whole, items: itemsMatching(whole, all) };
 		}
 		// Setting it anew makes it the last to be forgotten.
 		searches.delete(text);
 		searches.set(text, found);
 		if (searches.size > REMEMBERED_SEARCHES)
 			searches.delete(searches.keys().next().value as string);
-		return found;
+		if (!byWords) return found;
+		ensureSearchable(all);
+		found.byWords ??= {
+			items: termsOf({ query: text, byWords }).reduce(matching, all),
+		};
+		return found.byWords;
 	}
 
 	function splitByKind(found: Found): Record<Kind, Listed[]> {
@@ -184,11 +181,12 @@ export function createDeviceList(
 	}
 
 	return {
-		search: (text, kind) =>
-			kind ? splitByKind(find(text))[kind] : find(text).items,
-		termsOf: (text) => find(text).terms,
-		kindCounts(text) {
-			const found = find(text);
+		search(text, kind, byWords) {
+			const found = find(text, byWords);
+			return kind ? splitByKind(found)[kind] : found.items;
+		},
+		kindCounts(text, byWords) {
+			const found = find(text, byWords);
 			found.counts ??= perKind((kind) => splitByKind(found)[kind].length);
 			return found.counts;
 		},

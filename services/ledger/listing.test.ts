@@ -7,6 +7,7 @@ import {
 	hiddenMatchOf,
 	lookalikesAmong,
 } from "@/domain/list/rowText";
+import { termsOf } from "@/domain/list/search";
 import { SORT_KEYS } from "@/domain/list/sort";
 import { changeDevices, editing } from "@/services/ledger/batch";
 import { byScan, checkDevice } from "@/services/ledger/checks";
@@ -92,7 +93,11 @@ test.each([
 			"Bought with a stand, as part of the second order, PO-5512.\nKeep the box.",
 	});
 	expect(
-		hiddenMatchOf(device, ledger.list.termsOf(text), captionOf(device)),
+		hiddenMatchOf(
+			device,
+			termsOf({ query: text, byWords: true }),
+			captionOf(device),
+		),
 	).toBe(line);
 });
 
@@ -158,16 +163,15 @@ const ORDERS = {
 	updated: by("updatedAt", -1),
 };
 
-function modelled(devices, { query, kind, status, location, user }, sortKey) {
+function modelled(
+	devices,
+	{ query, byWords, kind, status, location, user },
+	sortKey,
+) {
 	const text = fold(query).trim();
-	const exact = devices.filter((device) => has(device, text));
-	const found =
-		exact.length > 0
-			? exact
-			: devices.filter((device) =>
-					text.split(/ +/).every((word) => has(device, word)),
-				);
-	return found
+	const wanted = byWords ? text.split(/ +/) : [text];
+	return devices
+		.filter((device) => wanted.every((part) => has(device, part)))
 		.filter(
 			(device) =>
 				device.type === (kind ?? device.type) &&
@@ -224,6 +228,7 @@ test("search, filters, kind and sort agree with a plain model, through edits and
 		filter: fc.option(
 			fc.record({
 				query: fc.array(words, { maxLength: 2 }).map((some) => some.join(" ")),
+				byWords: oneOf(undefined, true),
 				kind: rarely(kinds),
 				status: rarely(statuses),
 				location: rarely(locations),
@@ -283,9 +288,7 @@ test("search, filters, kind and sort agree with a plain model, through edits and
 					))
 						expect(count).toBe(model({ location: value }).length);
 					seen.rows += Number(rows.length > 1);
-					seen.inexact += Number(
-						rows.length > 0 && ledger.list.termsOf(filter.query).length > 1,
-					);
+					seen.inexact += Number(rows.length > 0 && termsOf(filter).length > 1);
 				}
 			},
 		),

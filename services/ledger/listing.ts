@@ -43,14 +43,14 @@ const remembered = new WeakMap<
 /** The list as searched, filtered and sorted. Both parts stay the same objects until the filter or the ledger changes. */
 export function listingOf(ledger: Ledger, filter: ListFilter): Listing {
 	const { list, store } = ledger;
-	const { query, kind } = filter;
+	const { query, kind, byWords } = filter;
 	if (facetsIn(filter).length === 0)
 		return {
-			rows: list.search(query, kind),
-			kindCounts: list.kindCounts(query),
+			rows: list.search(query, kind, byWords),
+			kindCounts: list.kindCounts(query, byWords),
 		};
 
-	const found = list.search(query);
+	const found = list.search(query, undefined, byWords);
 	const version = store.versionOf([
 		"devices",
 		"rounds",
@@ -76,10 +76,14 @@ function devicesBut(
 	filter: ListFilter,
 	facet: Facet,
 ): Device[] {
-	return fitting(ledger, ledger.list.search(filter.query, filter.kind), {
-		...filter,
-		[facet]: undefined,
-	}).map(({ device }) => device);
+	return fitting(
+		ledger,
+		ledger.list.search(filter.query, filter.kind, filter.byWords),
+		{
+			...filter,
+			[facet]: undefined,
+		},
+	).map(({ device }) => device);
 }
 
 export function statusCounts(ledger: Ledger, filter: ListFilter) {

@@ -2,6 +2,7 @@ import maxBy from "lodash/maxBy";
 import partition from "lodash/partition";
 import { formatDay, localDay } from "@/domain/days";
 import { type Device, isActive } from "@/domain/device/device";
+import type { Search } from "@/domain/list/search";
 import { type Room, roomsOf } from "@/domain/round/rooms";
 import {
 	inStartingOrder,
@@ -107,11 +108,14 @@ export function openProgress(ledger: Ledger): Progress {
 	};
 }
 
-function devicesInRound(ledger: Ledger, query: string): Device[] {
+function devicesInRound(
+	ledger: Ledger,
+	{ query, byWords }: Search = { query: "" },
+): Device[] {
 	const round = openRound(ledger);
 	const devices: Device[] = [];
 	if (!round) return devices;
-	for (const { device } of ledger.list.search(query))
+	for (const { device } of ledger.list.search(query, undefined, byWords))
 		if (isInRound(ledger, device, round)) devices.push(device);
 	return devices;
 }
@@ -125,8 +129,8 @@ function splitByCheck({ store }: Ledger, { location, items }: Room<Device>) {
 }
 
 /** The open round's devices that match a search, room by room. */
-export function openRooms(ledger: Ledger, query = "") {
-	return roomsOf(devicesInRound(ledger, query)).map((room) =>
+export function openRooms(ledger: Ledger, search?: Search) {
+	return roomsOf(devicesInRound(ledger, search)).map((room) =>
 		splitByCheck(ledger, room),
 	);
 }
@@ -144,7 +148,7 @@ export function resultRows(ledger: Ledger, round: Round): readonly ResultRow[] {
 	const { store } = ledger;
 	if (round.state === "Finished")
 		return store.get("roundResults", round.id)?.rows ?? [];
-	return devicesInRound(ledger, "")
+	return devicesInRound(ledger)
 		.map((device) => {
 			const check = store.get("checks", device.id);
 			if (check) return checkedRowOf(device, check);

@@ -38,14 +38,20 @@ function respelled({ index, store, settings }: Ledger, key: string): Device[] {
 }
 
 /** The devices that typed text may mean. */
-export function suggestDevices(ledger: Ledger, typed: string): Suggestions {
+export function suggestDevices(
+	ledger: Ledger,
+	typed: string,
+	byWords?: true,
+): Suggestions {
 	const { index, list } = ledger;
 	const key = qrKey(typed);
 	const holder = index.byQrId(typed);
 	const byId = holder ? [holder] : [];
 	const bySpokenId = respelled(ledger, key);
 	const [bySerial, byMac] = [index.bySerial(typed), index.byMac(typed)];
-	const matches = list.search(typed).map(({ device }) => device);
+	const matches = list
+		.search(typed, undefined, byWords)
+		.map(({ device }) => device);
 	const byName = matches.filter(
 		({ name }) => name.length === key.length && name.toLowerCase() === key,
 	);

@@ -6,8 +6,10 @@ export async function listLeg(guide: Guide) {
 	await dialog("Sort");
 	await dialog("More", "Close");
 	await app.search().fill("drawer warranty");
-	await app.text("No exact match").waitFor();
-	await look("No exact match");
+	await app.text("No matches").waitFor();
+	await look("Near matches offered");
+	await app.button(/with all of these words$/).click();
+	await look("Near matches");
 	await app.search().fill("nothing");
 	await app.text("No matches").waitFor();
 	await look("No matches");
