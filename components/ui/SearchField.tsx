@@ -1,7 +1,8 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { GuardedInput } from "@/components/ui/GuardedInput";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { useOwnText } from "@/components/ui/useOwnText";
@@ -47,7 +48,7 @@ export function SearchField({
 			]}
 		>
 			<Icon of={Search} size="medium" color={colors.muted} />
-			<TextInput
+			<GuardedInput
 				role="searchbox"
 				aria-label="Search"
 				{...text}

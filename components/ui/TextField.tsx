@@ -1,7 +1,8 @@
 import type { ReactNode, Ref } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { StyleSheet, type TextInput, type TextInputProps } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { FieldFrame, type FieldFrameProps } from "@/components/ui/FieldFrame";
+import { GuardedInput } from "@/components/ui/GuardedInput";
 import { useOwnText } from "@/components/ui/useOwnText";
 import { colors, TOUCH_SIZE, typeScale } from "@/constants/theme";
 
@@ -33,7 +34,7 @@ export function TextField({
 			below={below}
 			revealKey={revealKey}
 		>
-			<TextInput
+			<GuardedInput
 				aria-label={label}
 				aria-invalid={problem !== undefined}
 				autoComplete="off"

@@ -3,6 +3,7 @@ import {
 	type GestureResponderEvent,
 	Platform,
 } from "react-native";
+import { create } from "zustand";
 
 const DOUBLE_TAP_MS = 400;
 const DOUBLE_TAP_DISTANCE = 24;
@@ -12,6 +13,16 @@ type Touch = { at: number; x: number; y: number };
 let current: Touch | undefined;
 let accepted: (Touch & { repeats: boolean }) | undefined;
 let hasScreenReader = false;
+
+/** Whether the next touch could be the second of a double tap. */
+export const useIsJustTapped = create(() => false);
+let lapse: ReturnType<typeof setTimeout> | undefined;
+
+function setJustTapped(isSo: boolean): void {
+	clearTimeout(lapse);
+	useIsJustTapped.setState(isSo);
+	if (isSo) lapse = setTimeout(setJustTapped, DOUBLE_TAP_MS, false);
+}
 
 // VoiceOver acts through made-up touches. Android's reader and a browser's send none.
 if (Platform.OS === "ios") {
@@ -56,5 +67,6 @@ export function acceptTouch(
 			DOUBLE_TAP_DISTANCE;
 	if (isSecond && !(repeats && accepted?.repeats)) return false;
 	accepted = { ...touch, repeats };
+	setJustTapped(!repeats);
 	return true;
 }
