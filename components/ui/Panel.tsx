@@ -6,7 +6,7 @@ import {
 	Root,
 	Title,
 } from "@rn-primitives/alert-dialog";
-import { type ReactNode, useId } from "react";
+import { createContext, type ReactNode, use, useId } from "react";
 import { Platform, ScrollView, StyleSheet, type ViewStyle } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -29,6 +29,12 @@ type PanelProps = {
 	children?: ReactNode;
 };
 
+/** Whoever shows panels that it does not know can give each a warning, and tell its Cancel from its other ends. */
+export const PanelHost = createContext<{
+	warning?: string;
+	cancel: (close: () => void) => void;
+}>({ cancel: (close) => close() });
+
 /** A panel from the bottom, open for as long as it is rendered. Its children lose the screen's context. */
 export function Panel({
 	title,
@@ -42,8 +48,10 @@ export function Panel({
 	const insets = useSafeAreaInsets();
 	const id = useId();
 	const isBehind = usePanelIsBehind(id);
+	const host = use(PanelHost);
+	const cancel = () => host.cancel(onClose);
 	const dismiss = () => {
-		if (!isFirm) onClose();
+		if (!isFirm) cancel();
 	};
 	return (
 		<Root open onOpenChange={dismiss} style={styles.anchor}>
@@ -80,10 +88,13 @@ export function Panel({
 										{message}
 									</AppText>
 								</Description>
+								{host.warning ? (
+									<AppText color={colors.caution}>{host.warning}</AppText>
+								) : null}
 								{children}
 							</ScrollView>
 							<ButtonRow>
-								<Button tone="plain" label={closeLabel} onPress={onClose} />
+								<Button tone="plain" label={closeLabel} onPress={cancel} />
 								{action}
 							</ButtonRow>
 						</Content>
