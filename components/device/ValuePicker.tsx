@@ -31,6 +31,7 @@ export function ValuePicker({ field, ...panel }: ValuePickerProps) {
 			{...panel}
 			title={FIELDS[field].label}
 			options={options}
+			takesNewSpelling
 			parseNew={(typed) => parseField(field, typed, ledger.settings())}
 		/>
 	);

@@ -10,7 +10,7 @@ type DayFieldProps = FieldFrameProps & {
 	day: Day | null;
 	today: Day;
 	onChange: (day: Day | null) => void;
-	/** Focusing it opens the picker. */
+	/** Focusing it opens the picker, unless that would cover its error. */
 	ref?: Ref<{ focus(): void }>;
 };
 
@@ -26,7 +26,9 @@ export function DayField({
 		Keyboard.dismiss();
 		setPicking(true);
 	}
-	useImperativeHandle(ref, () => ({ focus: openPicker }));
+	useImperativeHandle(ref, () => ({
+		focus: frame.problem === undefined ? openPicker : Keyboard.dismiss,
+	}));
 	return (
 		<FieldFrame {...frame}>
 			<FieldButton

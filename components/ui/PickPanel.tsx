@@ -16,6 +16,8 @@ type PickPanelProps = {
 	value?: string | null;
 	/** Given, typed text that is not among the options is offered as new. */
 	parseNew?: (typed: string) => Parsed<string | null>;
+	/** An option in another case, or with other accents, is offered as new too. */
+	takesNewSpelling?: boolean;
 	/** Called after `onClose`. */
 	onPick: (value: string | null) => void;
 	onClose: () => void;
@@ -26,41 +28,52 @@ export function PickPanel({
 	options,
 	value,
 	parseNew,
+	takesNewSpelling,
 	onPick,
 	...panel
 }: PickPanelProps) {
 	const search = useOptionSearch(options);
-	const { exact } = search;
-	const fresh =
-		search.isSearching && !exact ? parseNew?.(search.typed) : undefined;
+	const { exact, matches } = search;
+	const mayBeNew = exact
+		? takesNewSpelling && exact.value !== null
+		: search.isSearching;
+	const parsed = mayBeNew ? parseNew?.(search.typed) : undefined;
+	const fresh = parsed?.value === exact?.value ? undefined : parsed?.value;
 
 	function pick(picked: string | null) {
 		panel.onClose();
 		onPick(picked);
 	}
-	const submitted = exact ? exact.value : (fresh?.value ?? undefined);
+
+	/** The keyboard's key never chooses between the typed text and a name that it finds. */
+	function submit() {
+		if (exact && !fresh) pick(exact.value);
+		else if (fresh && matches.length === 0) pick(fresh);
+	}
+
+	const rowForTyped = (caption: string) =>
+		fresh ? (
+			<ActionRow
+				label={fresh}
+				caption={caption}
+				icon={Plus}
+				color={colors.link}
+				onPress={() => pick(fresh)}
+			/>
+		) : null;
 
 	return (
 		<Panel {...panel}>
 			<SearchedList
 				search={search}
 				field={{
-					onSubmit: () => submitted !== undefined && pick(submitted),
+					onSubmit: submit,
 					placeholder: parseNew ? "Search, or type a new one" : "Search",
 					autoCapitalize: parseNew && "words",
 				}}
-				problem={fresh?.problem}
-				firstRow={
-					fresh?.value ? (
-						<ActionRow
-							label={fresh.value}
-							caption="New"
-							icon={Plus}
-							color={colors.link}
-							onPress={() => pick(fresh.value)}
-						/>
-					) : null
-				}
+				problem={parsed?.problem}
+				firstRow={!exact && rowForTyped("New")}
+				lastRow={exact && rowForTyped("New spelling")}
 				renderOption={({ value: own, label, count }) => (
 					<CountedRow
 						key={own ?? ""}

@@ -16,7 +16,8 @@ export function useOptionSearch<Option extends { label: string }>(
 		? options.filter(({ label }) => searchKey(label).includes(wanted))
 		: options;
 	const exact = wanted
-		? found.find(({ label }) => searchKey(label) === wanted)
+		? (found.find(({ label }) => label === typed.trim()) ??
+			found.find(({ label }) => searchKey(label) === wanted))
 		: undefined;
 	const matches = exact
 		? [exact, ...found.filter((option) => option !== exact)]
@@ -34,6 +35,7 @@ type SearchedListProps<Option extends { label: string }> = {
 	problem?: string;
 	/** A row above the matches, which also stands in for "Nothing matches". */
 	firstRow?: ReactNode;
+	lastRow?: ReactNode;
 	renderOption: (option: Option) => ReactElement;
 };
 
@@ -42,6 +44,7 @@ export function SearchedList<Option extends { label: string }>({
 	search: { typed, setTyped, matches },
 	field,
 	firstRow,
+	lastRow,
 	problem = matches.length === 0 && !firstRow ? "Nothing matches." : undefined,
 	renderOption,
 }: SearchedListProps<Option>) {
@@ -58,6 +61,7 @@ export function SearchedList<Option extends { label: string }>({
 			<View>
 				{firstRow}
 				<ShortList items={matches} renderItem={renderOption} />
+				{lastRow}
 			</View>
 		</>
 	);

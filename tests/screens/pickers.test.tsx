@@ -1,0 +1,64 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { ledger } from "@/config/ledger";
+import { add } from "@/tests/support/ledgers";
+import { openApp, tap, type } from "@/tests/support/phoneApp";
+
+const alpha = () => ledger.store.list("devices")[0];
+
+async function openAlpha(fields) {
+	await openApp((target) => {
+		add(target, "Alpha", fields);
+		add(target, "Bravo", { user: "Bob Stone" });
+	});
+	await tap(/^Alpha/);
+}
+
+async function searchKey(text: string) {
+	await type("Search", text);
+	await act(async () =>
+		fireEvent(screen.getAllByLabelText("Search").at(-1), "submitEditing"),
+	);
+}
+
+test("the Search key takes a whole name or a new one, and never a fragment", async () => {
+	await openAlpha({ user: "Kim" });
+	await tap(/^User/);
+	for (const unsure of ["Bob", "bob stone"]) {
+		await searchKey(unsure);
+		expect(alpha().user).toBe("Kim");
+	}
+	await searchKey("Bob Stone ");
+	expect(alpha().user).toBe("Bob Stone");
+	await tap(/^User/);
+	await searchKey("Noor Haddad");
+	expect(alpha().user).toBe("Noor Haddad");
+	await tap(/^User/);
+	await searchKey("nobody");
+	expect(alpha().user).toBeNull();
+});
+
+test.each([
+	["User", "user", "Jose Garcia", "José García"],
+	["Location", "location", "server room", "Server Room"],
+])("%s takes another spelling", async (label, key, known, typed) => {
+	await openAlpha({ [key]: known });
+	await tap(new RegExp(`^${label}`));
+	await type("Search", typed);
+	await tap(`${typed}, New spelling`);
+	expect(alpha()[key]).toBe(typed);
+});
+
+test("a refused date shows its error, and no calendar over it", async () => {
+	await openAlpha({
+		status: "Discarded",
+		purchaseDate: "2024-03-20",
+		discardedOn: "2024-03-25",
+	});
+	await tap("Edit");
+	await tap(/^Discard date/);
+	await tap(/^10 Mar 2024/);
+	await tap("Save");
+	await screen.findByRole("alert");
+	expect(screen.queryByRole("button", { name: "Previous month" })).toBeNull();
+	expect(alpha().discardedOn).toBe("2024-03-25");
+});
