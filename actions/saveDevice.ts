@@ -1,10 +1,10 @@
 import { offerUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
-import type { Device, DeviceFields } from "@/domain/device/device";
+import type { Device, FieldValues } from "@/domain/device/device";
 import {
-	FIELDS,
 	type FieldKey,
 	labelInSentence,
+	ruleOf,
 	showField,
 } from "@/domain/device/fields";
 import { editDevice } from "@/services/ledger/devices";
@@ -12,11 +12,11 @@ import { recordAct } from "@/services/ledger/undo";
 
 function describeEdit(device: Device, keys: FieldKey[]): string {
 	const [key, another] = keys;
-	if (!key || another || key === "name" || FIELDS[key].input === "paragraph")
+	if (!key || another || key === "name" || ruleOf(key).input === "paragraph")
 		return `Saved ${device.name}`;
 	const value = showField(device, key, ledger.settings());
 	if (key === "status") return `${device.name} is now ${value}`;
-	return `${device.name}: ${labelInSentence(key)} ${value === null ? "cleared" : `is now ${value}`}`;
+	return `${device.name}: ${labelInSentence(ledger.fields().of(key))} ${value === null ? "cleared" : `is now ${value}`}`;
 }
 
 /** Unlike `doWithUndo`, it throws, so that a panel can show the failure beside the text that it keeps. */
@@ -29,7 +29,7 @@ export function saveWithUndo(
 	return recorded.result;
 }
 
-export const saveEdit = (deviceId: string, fields: Partial<DeviceFields>) =>
+export const saveEdit = (deviceId: string, fields: FieldValues) =>
 	saveWithUndo(
 		() => editDevice(ledger, deviceId, fields),
 		(device) => describeEdit(device, Object.keys(fields) as FieldKey[]),

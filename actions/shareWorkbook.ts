@@ -44,6 +44,6 @@ export async function shareDevices(
 	const isAll = devices.length === ledger.store.count("devices");
 	const part = filter ? `filtered ${filter}` : isAll ? "" : "selection";
 	await shareWorkbook(`Equipment ${today} ${part}`, () =>
-		deviceSheet(devices, currencyDecimals, today),
+		deviceSheet(devices, currencyDecimals, today, ledger.fields().own),
 	);
 }

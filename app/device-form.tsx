@@ -18,11 +18,7 @@ import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import { anotherLike } from "@/domain/device/anotherLike";
 import { BLANK_INPUT, type DeviceInput } from "@/domain/device/device";
-import {
-	FIELDS,
-	type FieldKey,
-	missingPurchaseFields,
-} from "@/domain/device/fields";
+import { type FieldKey, missingPurchaseFields } from "@/domain/device/fields";
 import { formOrder } from "@/domain/device/formOrder";
 import { moneyAmong } from "@/domain/money/money";
 import { depreciationOn } from "@/domain/value/depreciation";
@@ -112,7 +108,7 @@ export default function DeviceFormScreen({
 			key={key}
 			fieldKey={key}
 			isNew={!editing}
-			text={form.draft[key]}
+			text={form.draft[key] ?? ""}
 			onChange={key === "purchaseDate" ? changeDate : form.change}
 			problem={form.problems[key]}
 			note={form.notes[key]}
@@ -144,7 +140,9 @@ export default function DeviceFormScreen({
 				) : (
 					<ActionRow
 						label="More fields"
-						caption={others.map((key) => FIELDS[key].label).join(", ")}
+						caption={others
+							.map((key) => ledger.fields().of(key).label)
+							.join(", ")}
 						icon={ChevronDown}
 						color={colors.link}
 						onPress={() => setShowsAll(true)}

@@ -1,7 +1,8 @@
 import { memo } from "react";
 import { useFactPanels } from "@/components/device/useFactPanels";
 import { FactButton } from "@/components/ui/Fact";
-import { FIELDS, type FieldKey, labelInSentence } from "@/domain/device/fields";
+import { type FieldKey, labelInSentence } from "@/domain/device/fields";
+import { useFields } from "@/hooks/useFields";
 
 type DeviceFactProps = {
 	deviceId: string;
@@ -17,14 +18,14 @@ export const DeviceFact = memo(function DeviceFact({
 	value,
 }: DeviceFactProps) {
 	const { edit, copy, panel } = useFactPanels(deviceId, fieldKey, value);
-	const { label, input } = FIELDS[fieldKey];
+	const field = useFields().of(fieldKey);
 	return (
 		<>
 			<FactButton
-				label={label}
+				label={field.label}
 				value={value}
-				invitation={`Add ${labelInSentence(fieldKey)}`}
-				hidesLabel={input === "paragraph"}
+				invitation={`Add ${labelInSentence(field)}`}
+				hidesLabel={field.input === "paragraph"}
 				onPress={edit}
 				onCopy={copy}
 			/>

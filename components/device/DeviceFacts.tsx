@@ -19,13 +19,20 @@ type DeviceFactsProps = {
 	currency: Currency;
 };
 
-/** Detail shows these above the sections. */
-const SHOWN_AT_TOP: FieldKey[] = ["name", "qrId", "status", "discardedOn"];
+/** Detail shows these above the sections, or not at all. */
+const SHOWN_APART: FieldKey[] = [
+	"name",
+	"qrId",
+	"status",
+	"discardedOn",
+	"dueBack",
+	"salePrice",
+];
 
 /** A section's facts. Its blanks shrink to one row, but for the user and the location, which are a tap from being filled. */
 export function DeviceFacts({ section, device, currency }: DeviceFactsProps) {
 	const navigation = useNavigation<ScreenProps<"DeviceDetail">["navigation"]>();
-	const keys = fieldsIn(section).filter((key) => !SHOWN_AT_TOP.includes(key));
+	const keys = fieldsIn(section).filter((key) => !SHOWN_APART.includes(key));
 	const [blanks, filled] = partition(keys, (key) => device[key] === null);
 	const isShrunk = section !== "Assignment" && blanks.length > 1;
 	// The depreciation card asks for its blanks in the spec's words.

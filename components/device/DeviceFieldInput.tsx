@@ -9,7 +9,7 @@ import { DayField } from "@/components/ui/DayField";
 import { TextField } from "@/components/ui/TextField";
 import { ledger } from "@/config/ledger";
 import { localDay } from "@/domain/days";
-import { FIELDS, type Field, type FieldKey } from "@/domain/device/fields";
+import { type Field, type FieldKey, ruleOf } from "@/domain/device/fields";
 import type { Kind } from "@/domain/device/kinds";
 import type { Status } from "@/domain/device/statuses";
 import { upcomingQrId } from "@/services/ledger/devices";
@@ -55,7 +55,7 @@ const KEYBOARDS: Partial<Record<Field["input"], TextInputProps>> = {
 };
 
 function placeholderOf(key: FieldKey, isNew?: boolean): string | undefined {
-	const { example } = FIELDS[key];
+	const { example } = ruleOf(key);
 	if (key === "qrId" && isNew) return `Automatic: ${upcomingQrId(ledger).qrId}`;
 	return example && `e.g. ${example}`;
 }
@@ -77,7 +77,7 @@ export const DeviceFieldInput = memo(function DeviceFieldInput({
 	focusKey,
 	...typing
 }: DeviceFieldInputProps) {
-	const { label, input, suggests } = FIELDS[fieldKey];
+	const { label, input, suggests } = ledger.fields().of(fieldKey);
 	const frame = { label, problem, note, revealKey };
 	const change = (changed: string) => onChange(fieldKey, changed);
 	// Suggestions outlast the focus: a tap on one, or on the next field, must not land on a shifted form.

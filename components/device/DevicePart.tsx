@@ -1,6 +1,6 @@
 import { type ReactNode, useRef } from "react";
 import { type Device, isActive } from "@/domain/device/device";
-import type { FieldKey } from "@/domain/device/fields";
+import { type FieldKey, readField } from "@/domain/device/fields";
 import { useLedger } from "@/hooks/useLedger";
 
 type DevicePartProps = {
@@ -16,9 +16,10 @@ export function DevicePart({ deviceId, reads, children }: DevicePartProps) {
 	const device = useLedger(({ store }) => {
 		const [before, now] = [shown.current, store.get("devices", deviceId)];
 		const readsTheSame =
-			before?.id === now?.id &&
+			before !== undefined &&
+			before.id === now?.id &&
 			isActive(before) === isActive(now) &&
-			reads.every((key) => before?.[key] === now?.[key]);
+			reads.every((key) => readField(before, key) === readField(now, key));
 		if (!readsTheSame) shown.current = now;
 		return shown.current;
 	});

@@ -9,7 +9,7 @@ import { SavePanel } from "@/components/ui/SavePanel";
 import { ledger } from "@/config/ledger";
 import { type Day, localDay } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
-import { FIELDS, type FieldKey } from "@/domain/device/fields";
+import { type FieldKey, readField } from "@/domain/device/fields";
 import { formerUserIn } from "@/domain/device/historyText";
 import { useDevice } from "@/hooks/useLedger";
 import { reviewDraft } from "@/services/ledger/deviceDraft";
@@ -45,11 +45,12 @@ export function FactPanel({ deviceId, fieldKey, onClose }: FactPanelProps) {
 	}
 	if (fieldKey === "type")
 		return <KindPanel kind={device.type} onChoose={save} onClose={onClose} />;
-	if (FIELDS[fieldKey].input === "day") {
+	const { label, input } = ledger.fields().of(fieldKey);
+	if (input === "day") {
 		return (
 			<DayPicker
-				title={FIELDS[fieldKey].label}
-				day={device[fieldKey] as Day | null}
+				title={label}
+				day={readField(device, fieldKey) as Day | null}
 				today={localDay(ledger.now())}
 				problemWith={(day) =>
 					reviewDraft(ledger, { [fieldKey]: day }, device, device).problems[
@@ -92,7 +93,7 @@ function TypedFact({
 			<DeviceFieldInput
 				autoFocus
 				fieldKey={fieldKey}
-				text={form.draft[fieldKey]}
+				text={form.draft[fieldKey] ?? ""}
 				problem={form.problems[fieldKey] ?? failure}
 				note={form.notes[fieldKey]}
 				onChange={form.change}

@@ -6,6 +6,7 @@ import { formatMoment } from "@/domain/days";
 import type { HistoryEntry } from "@/domain/device/history";
 import { showChanges, WAY_LABELS } from "@/domain/device/historyText";
 import type { Currency } from "@/domain/money/money";
+import { useFields } from "@/hooks/useFields";
 import { dotted } from "@/utils/text";
 
 type HistoryRowProps = {
@@ -22,9 +23,10 @@ export const HistoryRow = memo(function HistoryRow({
 	lines,
 	style,
 }: HistoryRowProps) {
+	const fields = useFields();
 	return (
 		<View accessible style={style}>
-			{showChanges(entry, currency).map(({ label, from, to }) => (
+			{showChanges(entry, currency, fields).map(({ label, from, to }) => (
 				<AppText key={label} variant="note" numberOfLines={lines}>
 					{`${label}: ${from} → ${to}`}
 				</AppText>

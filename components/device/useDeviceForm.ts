@@ -3,9 +3,9 @@ import pickBy from "lodash/pickBy";
 import { useCallback, useRef, useState } from "react";
 import { saveEdit, saveWithUndo } from "@/actions/saveDevice";
 import { ledger } from "@/config/ledger";
-import type { Device, DeviceFields, DeviceInput } from "@/domain/device/device";
+import type { Device, DeviceInput, FieldValues } from "@/domain/device/device";
 import { type Draft, draftOf } from "@/domain/device/draft";
-import { FIELD_KEYS, type FieldKey } from "@/domain/device/fields";
+import type { FieldKey } from "@/domain/device/fields";
 import type { Kind } from "@/domain/device/kinds";
 import type { Sighting } from "@/domain/round/round";
 import { registerInRound } from "@/services/ledger/checks";
@@ -30,7 +30,7 @@ export function useDeviceForm(
 	// An edit checks and writes only what was changed.
 	const changed = pickBy(
 		draft,
-		(text, key) => text !== initial[key as FieldKey],
+		(text, key) => text !== (initial[key as FieldKey] ?? ""),
 	);
 	const { input, preview, problems, notes } = reviewDraft(
 		ledger,
@@ -53,8 +53,8 @@ export function useDeviceForm(
 
 	const add = () =>
 		seenInRound
-			? registerInRound(ledger, input as DeviceInput, seenInRound)
-			: addDevice(ledger, input as DeviceInput);
+			? registerInRound(ledger, preview, seenInRound)
+			: addDevice(ledger, preview);
 
 	return {
 		draft,
@@ -65,14 +65,14 @@ export function useDeviceForm(
 		change,
 		/** The fields that block saving. Once there has been one, problems show as the user types. */
 		validate(): FieldKey[] {
-			const refused = FIELD_KEYS.filter((key) => problems[key] !== undefined);
+			const refused = Object.keys(problems) as FieldKey[];
 			if (refused.length > 0) setShowsProblems(true);
 			return refused;
 		},
 		/** Saves and offers Undo, or throws. */
 		write: (): Device =>
 			editing
-				? saveEdit(editing.id, input as Partial<DeviceFields>)
+				? saveEdit(editing.id, input as FieldValues)
 				: saveWithUndo(add, ({ name }) => `Added ${name}`),
 	};
 }

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { CopyPanel } from "@/components/device/CopyPanel";
 import { FactPanel } from "@/components/device/FactPanel";
-import { FIELDS, type FieldKey } from "@/domain/device/fields";
+import { ledger } from "@/config/ledger";
+import type { FieldKey } from "@/domain/device/fields";
 
 /** What a tap and a long press on a fact open. `shown` is its value as the user reads it. */
 export function useFactPanels(
@@ -21,7 +22,7 @@ export function useFactPanels(
 				open &&
 				shown && (
 					<CopyPanel
-						title={FIELDS[fieldKey].label}
+						title={ledger.fields().of(fieldKey).label}
 						text={shown}
 						onClose={close}
 					/>

@@ -3,9 +3,9 @@ import difference from "lodash/difference";
 import groupBy from "lodash/groupBy";
 import sortBy from "lodash/sortBy";
 import {
+	type BuiltInKey,
 	FIELD_KEYS,
 	FIELDS,
-	type FieldKey,
 	showField,
 } from "@/domain/device/fields";
 import type { Currency } from "@/domain/money/money";
@@ -83,7 +83,7 @@ export function updateLine(
 	currency: Currency,
 ): Line {
 	const after = { ...device, ...changes };
-	const lines = (Object.keys(changes) as FieldKey[]).map((key) => {
+	const lines = (Object.keys(changes) as BuiltInKey[]).map((key) => {
 		const [from, to] = [device, after].map(
 			(side) => showField(side, key, currency) ?? "blank",
 		) as [string, string];
@@ -95,7 +95,7 @@ export function updateLine(
 }
 
 /** The fields that a new device's first and last lines show. The others have a line for each section. */
-const SHOWN_APART: FieldKey[] = [
+const SHOWN_APART: BuiltInKey[] = [
 	"name",
 	"qrId",
 	"type",
@@ -112,7 +112,7 @@ export function additionLine(
 	{ row, input, isRepeat }: Addition,
 	currency: Currency,
 ): Line {
-	const show = (key: FieldKey) => showField(input, key, currency);
+	const show = (key: BuiltInKey) => showField(input, key, currency);
 	const lines = [
 		dotted(
 			isRepeat && "Repeats a stored device",

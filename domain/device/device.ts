@@ -1,5 +1,6 @@
 import type { Day, Moment } from "@/domain/days";
 import type { Kind } from "@/domain/device/kinds";
+import type { OwnKey, OwnValues } from "@/domain/device/ownValues";
 import type { Status } from "@/domain/device/statuses";
 import { groupDigits } from "@/utils/text";
 
@@ -7,7 +8,7 @@ import { groupDigits } from "@/utils/text";
 export const MAX_DEVICES = 50_000;
 export const LEDGER_IS_FULL = `The ledger holds at most ${groupDigits(MAX_DEVICES)} devices.`;
 
-/** What a user can edit. A blank is always `null`. */
+/** The built-in fields. A blank is always `null`. */
 export type DeviceFields = {
 	qrId: string;
 	type: Kind;
@@ -29,10 +30,21 @@ export type DeviceFields = {
 	notes: string | null;
 	/** Only a Discarded device has one. It leaves the books on that day. */
 	discardedOn: Day | null;
+	/** The last day of cover. */
+	warrantyEnds: Day | null;
+	dueBack: Day | null;
+	/** Only a Discarded device has one. In minor units. */
+	salePrice: number | null;
 };
+
+type OwnChanges = { [key: OwnKey]: string | null };
+
+/** Some fields' values by their keys, built-in and own alike. */
+export type FieldValues = Partial<DeviceFields> & OwnChanges;
 
 export type Device = DeviceFields & {
 	id: string;
+	own: OwnValues;
 	createdAt: Moment;
 	updatedAt: Moment;
 	/** Blank where the status was set before history was kept. */
@@ -42,7 +54,13 @@ export type Device = DeviceFields & {
 };
 
 /** Checked input. A null `qrId` asks for the next free one. */
-export type DeviceInput = Omit<DeviceFields, "qrId"> & { qrId: string | null };
+export type DeviceInput = Omit<DeviceFields, "qrId"> & {
+	qrId: string | null;
+	own: OwnValues;
+};
+
+/** `FieldValues` as they were typed, where the QR ID may be blank. */
+export type EnteredValues = Partial<Omit<DeviceInput, "own">> & OwnChanges;
 
 export const BLANK_INPUT: DeviceInput = {
 	qrId: null,
@@ -63,6 +81,10 @@ export const BLANK_INPUT: DeviceInput = {
 	usefulLifeYears: null,
 	notes: null,
 	discardedOn: null,
+	warrantyEnds: null,
+	dueBack: null,
+	salePrice: null,
+	own: null,
 };
 
 export function isActive(device: Device | undefined): boolean {

@@ -1,22 +1,29 @@
 import { z } from "zod";
 import { FIRST_YEAR, isDay, LAST_YEAR } from "@/domain/days";
-import type { DeviceInput } from "@/domain/device/device";
+import type { DeviceInput, EnteredValues } from "@/domain/device/device";
 import {
+	AMOUNT_KEYS,
+	type BuiltInKey,
 	FIELD_KEYS,
-	FIELDS,
 	type Field,
 	type FieldKey,
+	ruleOf,
 } from "@/domain/device/fields";
 import { KINDS } from "@/domain/device/kinds";
 import { normaliseIp, normaliseMac } from "@/domain/device/network";
+import { ownEntriesIn } from "@/domain/device/ownValues";
 import { isEquipmentCode } from "@/domain/device/qrId";
 import { STATUSES } from "@/domain/device/statuses";
 import { type Currency, parseAmount, plainAmount } from "@/domain/money/money";
 import type { Parsed } from "@/utils/parsed";
 import { groupDigits, narrow, visibleIn } from "@/utils/text";
 
-/** A device as text, the way that a form or a spreadsheet row holds it. */
+/** A device as text, the way that a form or a spreadsheet row holds it. A blank own field may be missing. */
 export type Draft = Record<FieldKey, string>;
+
+type ValueOf<Key extends FieldKey> = Key extends BuiltInKey
+	? DeviceInput[Key]
+	: string | null;
 
 export const MAX_LIFE_YEARS = 50;
 const DEFAULT_MAX_LENGTH = 500;
@@ -32,9 +39,10 @@ const wanted = <Value>(
 	problem: string,
 ): Parsed<Value> => (value === undefined ? { problem } : { value });
 
-const oneLine = (text: string) => ({
-	value: text.replace(/\s*[\p{Cc}\u2028\u2029][\p{Cc}\s]*/gu, " ").trim(),
-});
+export const oneLine = (text: string) =>
+	text.replace(/\s*[\p{Cc}\u2028\u2029][\p{Cc}\s]*/gu, " ").trim();
+
+const asLine = (text: string) => ({ value: oneLine(text) });
 
 const kind = z.enum(KINDS);
 const status = z.enum(STATUSES);
@@ -49,8 +57,8 @@ const RULES: Record<
 	Field["input"],
 	(text: string, currency: Currency) => Parsed<string | number>
 > = {
-	words: oneLine,
-	code: oneLine,
+	words: asLine,
+	code: asLine,
 	paragraph: (text) => ({ value: text.replace(/\r\n?/g, "\n") }),
 	qrId: (text) =>
 		wanted(
@@ -90,8 +98,8 @@ export function parseField<Key extends FieldKey>(
 	key: Key,
 	typed: string,
 	currency: Currency,
-): Parsed<DeviceInput[Key]> {
-	const { input, maxLength = DEFAULT_MAX_LENGTH } = FIELDS[key];
+): Parsed<ValueOf<Key>> {
+	const { input, maxLength = DEFAULT_MAX_LENGTH } = ruleOf(key);
 	const text = typed.trim();
 	// An emoji is one character to the user, and two to `length`.
 	if (text.length > maxLength && [...text].length > maxLength) {
@@ -101,37 +109,39 @@ export function parseField<Key extends FieldKey>(
 		visibleIn(text).trim() === ""
 			? { value: "" }
 			: RULES[input](text, currency);
-	if (parsed.value !== "") return parsed as Parsed<DeviceInput[Key]>;
+	if (parsed.value !== "") return parsed as Parsed<ValueOf<Key>>;
 	const problem = REQUIRED[key];
-	return problem ? { problem } : { value: null as DeviceInput[Key] };
+	return problem ? { problem } : { value: null as ValueOf<Key> };
 }
 
 /** The fields of a draft that read well, and what is wrong with the others. */
 export function parseDraft(
 	draft: Partial<Draft>,
 	currency: Currency,
-): { input: Partial<DeviceInput>; problems: Partial<Draft> } {
+): { input: EnteredValues; problems: Partial<Draft> } {
 	const input: Partial<Record<FieldKey, unknown>> = {};
 	const problems: Partial<Draft> = {};
-	for (const key of FIELD_KEYS) {
+	for (const key of Object.keys(draft) as FieldKey[]) {
 		const text = draft[key];
 		if (text === undefined) continue;
 		const { value, problem } = parseField(key, text, currency);
 		if (problem === undefined) input[key] = value;
 		else problems[key] = problem;
 	}
-	return { input: input as Partial<DeviceInput>, problems };
+	return { input: input as EnteredValues, problems };
 }
 
 export function draftOf(
 	device: DeviceInput,
 	{ currencyDecimals }: Currency,
 ): Draft {
-	const draft = Object.fromEntries(
-		FIELD_KEYS.map((key) => [key, String(device[key] ?? "")]),
-	) as Draft;
-	if (device.purchasePrice !== null) {
-		draft.purchasePrice = plainAmount(device.purchasePrice, currencyDecimals);
+	const draft = Object.fromEntries([
+		...FIELD_KEYS.map((key) => [key, String(device[key] ?? "")]),
+		...ownEntriesIn(device.own),
+	]) as Draft;
+	for (const key of AMOUNT_KEYS) {
+		const amount = device[key];
+		if (amount !== null) draft[key] = plainAmount(amount, currencyDecimals);
 	}
 	return draft;
 }

@@ -1,16 +1,29 @@
 import { formatDay } from "@/domain/days";
-import type { DeviceFields, DeviceInput } from "@/domain/device/device";
+import type {
+	DeviceFields,
+	DeviceInput,
+	EnteredValues,
+} from "@/domain/device/device";
+import {
+	isOwnKey,
+	type OwnKey,
+	ownEntriesIn,
+	ownValueIn,
+	packOwnValues,
+} from "@/domain/device/ownValues";
 import { MAX_QR_ID_LENGTH } from "@/domain/device/qrId";
 import { STATUS_LABELS, type Status } from "@/domain/device/statuses";
 import { type Currency, formatAmount } from "@/domain/money/money";
 import { countOf } from "@/utils/text";
 
-export type FieldKey = keyof DeviceFields;
+export type BuiltInKey = keyof DeviceFields;
+
+export type FieldKey = BuiltInKey | OwnKey;
 
 export type FieldValue = string | number | null;
 
 export type Section =
-	"Identity" | "Network" | "Assignment" | "Purchase" | "Notes";
+	"Identity" | "Network" | "Assignment" | "Purchase" | "Notes" | "Own";
 
 export type Field = {
 	label: string;
@@ -42,8 +55,8 @@ export type Field = {
 	onlyWhen?: Status;
 };
 
-/** Every editable field, in the order of an export's columns, so a new one goes last. The form, Detail, import and export all read this table. */
-export const FIELDS: Record<FieldKey, Field> = {
+/** The built-in fields, in the order of an export's columns, so a new one goes last. `FieldTable` adds a ledger's own. */
+export const FIELDS: Record<BuiltInKey, Field> = {
 	qrId: {
 		label: "QR ID",
 		section: "Identity",
@@ -146,36 +159,85 @@ export const FIELDS: Record<FieldKey, Field> = {
 		input: "day",
 		onlyWhen: "Discarded",
 	},
+	warrantyEnds: {
+		label: "Warranty ends",
+		short: "warranty",
+		section: "Purchase",
+		input: "day",
+		isCopied: true,
+	},
+	dueBack: { label: "Due back", section: "Assignment", input: "day" },
+	salePrice: {
+		label: "Sale price",
+		section: "Assignment",
+		input: "amount",
+		onlyWhen: "Discarded",
+	},
 };
 
-export const FIELD_KEYS = Object.keys(FIELDS) as FieldKey[];
+export const FIELD_KEYS = Object.keys(FIELDS) as BuiltInKey[];
 
-export function fieldsIn(section: Section): FieldKey[] {
+/** Those that hold money, in minor units. */
+export const AMOUNT_KEYS = ["purchasePrice", "salePrice"] as const;
+
+const OWN_RULE = { section: "Own", input: "words", suggests: true } as const;
+
+/** All of a field but its label, which for an own field only the ledger knows. */
+export const ruleOf = (key: FieldKey): Omit<Field, "label"> =>
+	isOwnKey(key) ? OWN_RULE : FIELDS[key];
+
+/** The one way to read a field whose key is not known beforehand. */
+export const readField = (device: DeviceInput, key: FieldKey): FieldValue =>
+	isOwnKey(key) ? ownValueIn(device.own, key) : device[key];
+
+/** A copy of `device` with these values: the one way to write them. */
+export function withValues<Holder extends DeviceInput>(
+	device: Holder,
+	values: EnteredValues,
+): Holder {
+	const changed: Record<string, unknown> = { ...device };
+	const own: [OwnKey, string | null][] = [];
+	for (const key of Object.keys(values) as FieldKey[]) {
+		if (isOwnKey(key)) own.push([key, values[key] ?? null]);
+		else changed[key] = values[key];
+	}
+	if (own.length > 0)
+		changed.own = packOwnValues([...ownEntriesIn(device.own), ...own]);
+	return changed as Holder;
+}
+
+export function fieldsIn(section: Section): BuiltInKey[] {
 	return FIELD_KEYS.filter((key) => FIELDS[key].section === section);
 }
 
 export function hasField(status: Status, key: FieldKey): boolean {
-	return (FIELDS[key].onlyWhen ?? status) === status;
+	return (ruleOf(key).onlyWhen ?? status) === status;
 }
 
 /** The three fields that a book value needs. */
-const VALUED_FROM: FieldKey[] = [
+const VALUED_FROM: BuiltInKey[] = [
 	"purchaseDate",
 	"purchasePrice",
 	"usefulLifeYears",
 ];
 
 /** What a device still needs for a book value, in the form's order. */
-export function missingPurchaseFields(device: DeviceInput): FieldKey[] {
+export function missingPurchaseFields(
+	device: Omit<DeviceInput, "own">,
+): BuiltInKey[] {
 	return VALUED_FROM.filter((key) => device[key] === null);
 }
 
-/** A label inside a sentence: "serial number", but "IP address". */
-export const labelInSentence = (key: FieldKey) =>
-	FIELDS[key].label.replace(/^[A-Z][a-z]/, (start) => start.toLowerCase());
+/** A label inside a sentence: "serial number", but "IP address". The user's own spelling is kept. */
+export const labelInSentence = ({ label, section }: Field) =>
+	section === "Own"
+		? label
+		: label.replace(/^[A-Z][a-z]/, (start) => start.toLowerCase());
 
-export const shortLabels = (keys: readonly FieldKey[]) =>
-	keys.map((key) => FIELDS[key].short ?? labelInSentence(key)).join(", ");
+export const shortLabels = (keys: readonly BuiltInKey[]) =>
+	keys
+		.map((key) => FIELDS[key].short ?? labelInSentence(FIELDS[key]))
+		.join(", ");
 
 /** A field's value as the user reads it, or null for a blank. */
 export function showValue(
@@ -184,7 +246,7 @@ export function showValue(
 	currency: Currency,
 ): string | null {
 	if (value === null) return null;
-	switch (FIELDS[key].input) {
+	switch (ruleOf(key).input) {
 		case "status":
 			return STATUS_LABELS[value as Status];
 		case "day":
@@ -202,4 +264,4 @@ export const showField = (
 	device: DeviceInput,
 	key: FieldKey,
 	currency: Currency,
-) => showValue(key, device[key], currency);
+) => showValue(key, readField(device, key), currency);

@@ -22,6 +22,8 @@ const SHARED_KINDS: readonly Kind[] = ["Printer", "Network"];
 
 const STATUS_FIELDS: FieldKey[] = ["status", "discardedOn"];
 
+const NOT_IN_FORM: FieldKey[] = ["dueBack", "salePrice"];
+
 function openingFields(start: DeviceInput, isNew: boolean, kind: Kind) {
 	if (!isNew) return ["user", "location", "name", "type", "qrId"] as const;
 	return [
@@ -40,7 +42,8 @@ export function formOrder(
 	isNew: boolean,
 	now: { type: Kind; status: Status },
 ): { leading: FieldKey[]; others: FieldKey[] } {
-	const applies = (key: FieldKey) => hasField(now.status, key);
+	const applies = (key: FieldKey) =>
+		hasField(now.status, key) && !NOT_IN_FORM.includes(key);
 	const leading = [
 		...openingFields(start, isNew, now.type),
 		...USUAL_FIELDS[now.type],

@@ -1,10 +1,13 @@
+import union from "lodash/union";
 import type { Moment } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
 import {
 	FIELD_KEYS,
 	type FieldKey,
 	type FieldValue,
+	readField,
 } from "@/domain/device/fields";
+import { ownKeysIn } from "@/domain/device/ownValues";
 
 export const WAYS = ["edit", "batch", "import", "round"] as const;
 
@@ -36,9 +39,18 @@ export const revisionOfEntry = ({ id }: HistoryEntry) =>
 	Number(id.slice(id.indexOf(":") + 1));
 
 export function changesBetween(before: Device, after: Device): FieldChange[] {
-	return FIELD_KEYS.filter((key) => before[key] !== after[key]).map((key) => [
-		key,
-		before[key],
-		after[key],
-	]);
+	const keys: FieldKey[] = FIELD_KEYS.filter(
+		(key) => before[key] !== after[key],
+	);
+	if (before.own !== after.own)
+		keys.push(...union(ownKeysIn(before.own), ownKeysIn(after.own)));
+	return keys
+		.map(
+			(key): FieldChange => [
+				key,
+				readField(before, key),
+				readField(after, key),
+			],
+		)
+		.filter(([, from, to]) => from !== to);
 }

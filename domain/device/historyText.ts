@@ -1,6 +1,7 @@
 import { formatDay, localDay, type Moment } from "@/domain/days";
-import { FIELDS, showValue } from "@/domain/device/fields";
+import { showValue } from "@/domain/device/fields";
 import type { FieldChange, HistoryEntry, Way } from "@/domain/device/history";
+import type { FieldTable } from "@/domain/device/ownFields";
 import type { Currency } from "@/domain/money/money";
 
 export const WAY_LABELS: Record<Way, string> = {
@@ -21,10 +22,11 @@ type ShownChange = { label: string; from: string; to: string };
 export function showChanges(
 	{ changes, decimals }: HistoryEntry,
 	currency: Currency,
+	fields: FieldTable,
 ): ShownChange[] {
 	const then = { ...currency, currencyDecimals: decimals };
 	return changes.map(([key, from, to]) => ({
-		label: FIELDS[key].label,
+		label: fields.of(key).label,
 		from: showValue(key, from, then) ?? BLANKS[key] ?? "Blank",
 		to: showValue(key, to, then) ?? BLANKS[key] ?? "Blank",
 	}));

@@ -4,8 +4,8 @@ import {
 	isDiscardedBeforePurchase,
 } from "@/domain/device/device";
 import {
+	type BuiltInKey,
 	FIELDS,
-	type FieldKey,
 	missingPurchaseFields,
 } from "@/domain/device/fields";
 import { bookValueOn, termsOf } from "@/domain/value/depreciation";
@@ -32,7 +32,7 @@ export function lacksDiscardDate(device: DeviceFields): boolean {
 }
 
 /** What keeps a device out of the totals, the most pressing first. */
-export function missingForTotals(device: DeviceFields): FieldKey[] {
+export function missingForTotals(device: DeviceFields): BuiltInKey[] {
 	const missing = missingPurchaseFields(device);
 	return lacksDiscardDate(device) ? ["discardedOn", ...missing] : missing;
 }

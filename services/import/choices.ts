@@ -1,9 +1,9 @@
-import type { FieldKey } from "@/domain/device/fields";
+import type { BuiltInKey } from "@/domain/device/fields";
 import type { Kind } from "@/domain/device/kinds";
 import type { Status } from "@/domain/device/statuses";
 
 /** The column that feeds each field. One column may feed several. */
-export type Mapping = Partial<Record<FieldKey, number>>;
+export type Mapping = Partial<Record<BuiltInKey, number>>;
 
 /** Something that a column's heading and values leave open. Its `id` names the column, so no answer outlives a change of it. */
 export type Question<Answer extends string = string> = {
@@ -38,7 +38,7 @@ export function choicesFor(mapping: Mapping): Choices {
 /** Gives `field` to a column, or to none. */
 export function withField(
 	choices: Choices,
-	field: FieldKey,
+	field: BuiltInKey,
 	column: number | undefined,
 ): Choices {
 	return { ...choices, mapping: { ...choices.mapping, [field]: column } };

@@ -1,6 +1,12 @@
 import attempt from "lodash/attempt";
 import { z } from "zod";
 import { isActive, MAX_DEVICES } from "@/domain/device/device";
+import {
+	fieldNamed,
+	fieldTableOf,
+	MAX_OWN_FIELDS,
+} from "@/domain/device/ownFields";
+import { ownKeysIn } from "@/domain/device/ownValues";
 import { spellingKey } from "@/domain/device/qrId";
 import type { Check } from "@/domain/round/round";
 import { createLastSeenTally } from "@/domain/round/tallyLastSeen";
@@ -90,6 +96,24 @@ function checkDevices(
 		demand(ids.has(id), `A row of "${table}" belongs to no device.`);
 }
 
+function checkOwnFields({ ownFields, devices }: Tables): void {
+	const { own, has } = fieldTableOf(ownFields);
+	demand(
+		own.length <= MAX_OWN_FIELDS,
+		`There are over ${MAX_OWN_FIELDS} own fields.`,
+	);
+	for (const field of own)
+		demand(
+			fieldNamed(own, field.name) === field,
+			`Two fields are named ${field.name}.`,
+		);
+	for (const device of devices)
+		demand(
+			ownKeysIn(device.own).every(has),
+			`${device.qrId} has a value of no field.`,
+		);
+}
+
 function checkOpenRound({ devices, rounds, checks, roundNotes }: Tables): void {
 	const [open, second] = rounds.filter(({ state }) => state === "Open");
 	demand(!second, "Two rounds are open.");
@@ -161,6 +185,7 @@ export function createLedgerCheck() {
 			await pause();
 			checkDevices(tables, owners);
 			await pause();
+			checkOwnFields(tables);
 			checkOpenRound(tables);
 			checkFinishedRounds(tables, ids.roundResults);
 			return { ...tables, lastSeen: lastSeen.of(tables.devices) };

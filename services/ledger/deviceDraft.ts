@@ -1,8 +1,17 @@
 import mapValues from "lodash/mapValues";
-import type { Device, DeviceInput } from "@/domain/device/device";
+import type {
+	Device,
+	DeviceInput,
+	EnteredValues,
+} from "@/domain/device/device";
 import { datesOutOfOrder } from "@/domain/device/discardDate";
 import { type Draft, parseDraft } from "@/domain/device/draft";
-import { FIELD_KEYS, FIELDS, labelInSentence } from "@/domain/device/fields";
+import {
+	FIELD_KEYS,
+	FIELDS,
+	labelInSentence,
+	withValues,
+} from "@/domain/device/fields";
 import { counterAfter, nextQrId, qrKey } from "@/domain/device/qrId";
 import { qrIdConflict } from "@/services/ledger/devices";
 import { otherHolder } from "@/services/ledger/knownValues";
@@ -10,7 +19,7 @@ import type { Ledger } from "@/services/ledger/ledger";
 
 type Reviewed = {
 	/** The typed fields that read well. */
-	input: Partial<DeviceInput>;
+	input: EnteredValues;
 	/** The device as it would be saved. A field that does not read is blank. */
 	preview: DeviceInput;
 	/** These block saving. */
@@ -39,7 +48,7 @@ function noteOnQrId(ledger: Ledger, qrId: string, editing?: Device) {
 
 function notesOn(
 	ledger: Ledger,
-	input: Partial<DeviceInput>,
+	input: EnteredValues,
 	editing?: Device,
 ): Partial<Draft> {
 	const notes: Partial<Draft> = {};
@@ -49,7 +58,8 @@ function notesOn(
 		const holder =
 			value && otherHolder(ledger, key, String(value), editing?.id);
 		if (holder)
-			notes[key] = `${holder.name} has the same ${labelInSentence(key)}.`;
+			notes[key] =
+				`${holder.name} has the same ${labelInSentence(FIELDS[key])}.`;
 	}
 	return notes;
 }
@@ -62,11 +72,10 @@ export function reviewDraft(
 	editing?: Device,
 ): Reviewed {
 	const { input, problems } = parseDraft(typed, ledger.settings());
-	const preview = {
-		...start,
-		...mapValues(problems, () => null),
+	const preview = withValues(start, {
+		...(mapValues(problems, () => null) as EnteredValues),
 		...input,
-	} as DeviceInput;
+	});
 	const conflict = input.qrId && qrIdConflict(ledger, input.qrId, editing?.id);
 	if (conflict) problems.qrId = conflict;
 	if (editing && input.qrId === null) problems.qrId = "Enter a QR ID.";

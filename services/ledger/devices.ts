@@ -1,14 +1,16 @@
 import { type Day, localDay } from "@/domain/days";
 import {
 	type Device,
-	type DeviceFields,
 	type DeviceInput,
 	discardDayOf,
+	type FieldValues,
 	isActive,
 	LEDGER_IS_FULL,
 	MAX_DEVICES,
 } from "@/domain/device/device";
+import { withValues } from "@/domain/device/fields";
 import { changesBetween, entryIdOf, type Way } from "@/domain/device/history";
+import { ownKeysIn } from "@/domain/device/ownValues";
 import { counterAfter, nextQrId } from "@/domain/device/qrId";
 import { historyOf } from "@/services/ledger/history";
 import type { Ledger } from "@/services/ledger/ledger";
@@ -59,6 +61,11 @@ function writeDevice(
 			if (lastQrSeq > ledger.settings().lastQrSeq)
 				updateSettings(ledger, { lastQrSeq });
 		}
+		if (
+			after.own !== before?.own &&
+			!ownKeysIn(after.own).every(ledger.fields().has)
+		)
+			throw new Refusal("One of these fields is no longer in the ledger.");
 		ledger.store.put("devices", after);
 		followDeviceInRound(ledger, before, after);
 		return after;
@@ -79,6 +86,9 @@ function discardDateFor(
 		(isDiscardedNow ? discardDayOf(device, localDay(now)) : null)
 	);
 }
+
+const salePriceFor = ({ status, salePrice }: DeviceInput) =>
+	status === "Discarded" ? salePrice : null;
 
 export function addDevice(
 	ledger: Ledger,
@@ -102,6 +112,7 @@ export function addDevice(
 			id: ledger.newId(),
 			qrId,
 			discardedOn: discardDateFor(input, true, way, now),
+			salePrice: salePriceFor(input),
 			createdAt,
 			updatedAt: createdAt,
 			// A spreadsheet does not say since when.
@@ -115,13 +126,14 @@ export function addDevice(
 export function editDevice(
 	ledger: Ledger,
 	id: string,
-	fields: Partial<DeviceFields>,
+	fields: FieldValues,
 	way: Way = "edit",
 ): Device {
 	const before = requireDevice(ledger, id);
 	const now = ledger.now();
-	const after = { ...before, ...fields };
+	const after = withValues(before, fields);
 	after.discardedOn = discardDateFor(after, isActive(before), way, now);
+	after.salePrice = salePriceFor(after);
 	const changes = changesBetween(before, after);
 	if (changes.length === 0) return before;
 	after.updatedAt = now.toISOString();

@@ -145,7 +145,9 @@ test("changes read as Detail writes them, and a price keeps the decimals of its 
 		discardedOn: "2026-03-01",
 	});
 	const [entry] = historyOf(ledger, id);
-	expect(showChanges(entry, { ...DOLLARS, currencyDecimals: 0 })).toEqual([
+	expect(
+		showChanges(entry, { ...DOLLARS, currencyDecimals: 0 }, ledger.fields()),
+	).toEqual([
 		{ label: "User", from: "Kim", to: "Nobody" },
 		{ label: "Status", from: "In Operation", to: "Discarded" },
 		{ label: "Purchase price", from: "Blank", to: "$1,200" },

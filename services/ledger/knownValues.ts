@@ -1,6 +1,6 @@
 import sortBy from "lodash/sortBy";
 import type { Device } from "@/domain/device/device";
-import type { FieldKey } from "@/domain/device/fields";
+import { type FieldKey, readField } from "@/domain/device/fields";
 import type { Ledger } from "@/services/ledger/ledger";
 import { searchKey } from "@/utils/searchKey";
 
@@ -18,7 +18,7 @@ export function knownValues(ledger: Ledger, key: FieldKey): Known[] {
 	if (!known) {
 		const byValue = new Map<string, Known>();
 		for (const device of devices) {
-			const value = device[key];
+			const value = readField(device, key);
 			if (typeof value !== "string") continue;
 			const seen = byValue.get(value);
 			if (seen) seen.uses++;
@@ -54,11 +54,11 @@ export function otherHolder(
 ): Device | undefined {
 	const wanted = value.toLowerCase();
 	return ledger.store.list("devices").find((device) => {
-		const own = device[key];
+		const held = readField(device, key);
 		return (
-			typeof own === "string" &&
-			own.length === value.length &&
-			own.toLowerCase() === wanted &&
+			typeof held === "string" &&
+			held.length === value.length &&
+			held.toLowerCase() === wanted &&
 			device.id !== ownId
 		);
 	});

@@ -1,3 +1,4 @@
+import { type FieldTable, fieldTableOf } from "@/domain/device/ownFields";
 import { SETTINGS_ID, type Settings } from "@/domain/settings";
 import {
 	createDeviceIndex,
@@ -15,6 +16,8 @@ export type Ledger = {
 	index: DeviceIndex;
 	list: DeviceList;
 	settings(): Settings;
+	/** The same table until an own field changes. */
+	fields(): FieldTable;
 	now(): Date;
 	newId(): string;
 	/** An Undo works only in the era of its act. */
@@ -28,11 +31,18 @@ export function createLedger({
 }: Pick<Ledger, "store" | "now" | "newId">): Ledger {
 	// Every way of filling a store includes the settings row.
 	const settings = () => store.get("settings", SETTINGS_ID) as Settings;
+	let built: { from: unknown; table: FieldTable } | undefined;
+	function fields(): FieldTable {
+		const from = store.list("ownFields");
+		if (built?.from !== from) built = { from, table: fieldTableOf(from) };
+		return built.table;
+	}
 	const ledger: Ledger = {
 		store,
 		index: createDeviceIndex(store),
 		list: createDeviceList(store, () => settings().sortKey),
 		settings,
+		fields,
 		now,
 		newId,
 		undoEra: 0,

@@ -1,5 +1,7 @@
+import isEmpty from "lodash/isEmpty";
 import { type Day, localDay } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
+import { AMOUNT_KEYS } from "@/domain/device/fields";
 import { formatAmount, MAX_PRICE } from "@/domain/money/money";
 import type { Settings } from "@/domain/settings";
 import { lastFinishedYearEnd } from "@/domain/value/financialYear";
@@ -17,19 +19,27 @@ export function updateSettings(
 	ledger.store.put("settings", { ...ledger.settings(), ...changes });
 }
 
-function rescaledPrice(
-	{ name, purchasePrice }: Device,
+const PRICE_VERBS = { purchasePrice: "costs", salePrice: "was sold for" };
+
+/** The device with its prices in other decimals, or itself where that changes nothing. */
+function rescaled(
+	device: Device,
 	settings: Settings,
 	decimals: number,
-): number | null {
-	if (purchasePrice === null) return null;
+): Device {
 	const shift = decimals - settings.currencyDecimals;
-	const price =
-		shift >= 0 ? purchasePrice * 10 ** shift : purchasePrice / 10 ** -shift;
-	if (Number.isInteger(price) && price <= MAX_PRICE) return price;
-	throw new Refusal(
-		`${name} costs ${formatAmount(purchasePrice, settings)}, which ${price > MAX_PRICE ? "is too large" : "cannot be kept"} with ${countOf(decimals, "decimal")}. Change that price first.`,
-	);
+	const prices: Partial<Device> = {};
+	for (const key of AMOUNT_KEYS) {
+		const amount = device[key];
+		if (!amount) continue;
+		const price = shift >= 0 ? amount * 10 ** shift : amount / 10 ** -shift;
+		prices[key] = price;
+		if (Number.isInteger(price) && price <= MAX_PRICE) continue;
+		throw new Refusal(
+			`${device.name} ${PRICE_VERBS[key]} ${formatAmount(amount, settings)}, which ${price > MAX_PRICE ? "is too large" : "cannot be kept"} with ${countOf(decimals, "decimal")}. Change that price first.`,
+		);
+	}
+	return isEmpty(prices) ? device : { ...device, ...prices };
 }
 
 /** In the minor units of before, and of after. */
@@ -42,16 +52,13 @@ export function totalsWithDecimals(
 ): TotalChange[] {
 	const settings = ledger.settings();
 	const devices = ledger.store.list("devices");
-	const rescaled = devices.map((device) => ({
-		...device,
-		purchasePrice: rescaledPrice(device, settings, decimals),
-	}));
+	const changed = devices.map((device) => rescaled(device, settings, decimals));
 	const today = localDay(ledger.now());
 	const yearEnd = lastFinishedYearEnd(today, settings.yearEndMonth);
 	return [valuationDate(today), valuationDate(today, yearEnd)].flatMap(
 		(date) => {
 			const { all } = valuationOf(devices, date);
-			const after = valuationOf(rescaled, date).all.bookValue;
+			const after = valuationOf(changed, date).all.bookValue;
 			return all.devices > 0
 				? { day: date.day, before: all.bookValue, after }
 				: [];
@@ -65,11 +72,8 @@ export function changeDecimals(ledger: Ledger, decimals: number): void {
 	const settings = ledger.settings();
 	if (decimals === settings.currencyDecimals) return;
 	store.transaction(() => {
-		for (const device of store.list("devices")) {
-			const purchasePrice = rescaledPrice(device, settings, decimals);
-			if (purchasePrice !== device.purchasePrice)
-				store.put("devices", { ...device, purchasePrice });
-		}
+		for (const device of store.list("devices"))
+			store.put("devices", rescaled(device, settings, decimals));
 		store.put("settings", { ...settings, currencyDecimals: decimals });
 		endUndos(ledger);
 	});

@@ -1,6 +1,12 @@
 import type { Day } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
-import { FIELD_KEYS, FIELDS, type FieldKey } from "@/domain/device/fields";
+import {
+	FIELD_KEYS,
+	type FieldKey,
+	readField,
+	ruleOf,
+} from "@/domain/device/fields";
+import type { OwnField } from "@/domain/device/ownFields";
 import { STATUS_LABELS } from "@/domain/device/statuses";
 import { depreciationOn } from "@/domain/value/depreciation";
 import { LAST_DAY_FROM_A_YEAR } from "@/services/xlsx/dateSerials";
@@ -14,19 +20,20 @@ import { eachPaced } from "@/utils/progress";
 const FIRST_KEYS = FIELD_KEYS.slice(0, FIELD_KEYS.indexOf("notes") + 1);
 const LATER_KEYS = FIELD_KEYS.slice(FIRST_KEYS.length);
 
-/** One row for each device: its fields, then its book value on `today`. */
+/** One row for each device: its fields, its book value on `today`, and last its own fields. */
 export async function deviceSheet(
 	devices: readonly Device[],
 	decimals: number,
 	today: Day,
+	own: readonly OwnField[] = [],
 ): Promise<OutgoingSheet> {
 	const amount = (minorUnits: number | null) =>
 		minorUnits === null ? null : { minorUnits, decimals };
 
 	function cellOf(device: Device, key: FieldKey): OutgoingCell {
-		const value = device[key];
+		const value = readField(device, key);
 		if (value === null) return null;
-		switch (FIELDS[key].input) {
+		switch (ruleOf(key).input) {
 			case "status":
 				return STATUS_LABELS[device.status];
 			case "day":
@@ -48,6 +55,7 @@ export async function deviceSheet(
 			{ moment: device.updatedAt },
 			amount(depreciationOn(device, today)?.bookValue ?? null),
 			...LATER_KEYS.map((key) => cellOf(device, key)),
+			...own.map(({ id }) => cellOf(device, id)),
 		]),
 	);
 	const headings = [
@@ -57,6 +65,7 @@ export async function deviceSheet(
 		"updatedAt",
 		"bookValue",
 		...LATER_KEYS,
+		...own.map(({ name }) => name),
 	];
 	return { name: "Devices", headings, rows };
 }

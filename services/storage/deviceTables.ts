@@ -6,6 +6,12 @@ import { FIELD_KEYS, FIELDS, type Field } from "@/domain/device/fields";
 import { type HistoryEntry, WAYS } from "@/domain/device/history";
 import { KINDS } from "@/domain/device/kinds";
 import { normaliseIp } from "@/domain/device/network";
+import type { OwnField } from "@/domain/device/ownFields";
+import {
+	type OwnKey,
+	ownEntriesIn,
+	packOwnValues,
+} from "@/domain/device/ownValues";
 import type { Photo } from "@/domain/device/photo";
 import { STATUSES } from "@/domain/device/statuses";
 import { MAX_PRICE } from "@/domain/money/money";
@@ -36,6 +42,24 @@ const STORED_AS: Record<Field["input"], z.ZodType> = {
 	years: blank(life),
 };
 
+const ownKey = z.string().regex(/^own-[0-9a-f]{4}$/) as z.ZodType<OwnKey>;
+
+const ownValues = z
+	.string()
+	.regex(/^[0-9a-f]{4}(?: [0-9a-f]{4})*\n/)
+	.refine((own) => packOwnValues(ownEntriesIn(own)) === own);
+
+export const ownFields: TableSpec<OwnField> = {
+	schema: z.object({
+		id: ownKey,
+		name: z.string().min(1),
+		place: count,
+		isInReports: z.boolean(),
+		isRemoved: z.boolean(),
+	}),
+	addedIn: 3,
+};
+
 export const devices: TableSpec<Device> = {
 	schema: z.object({
 		id,
@@ -45,6 +69,7 @@ export const devices: TableSpec<Device> = {
 		updatedAt: moment,
 		statusSince: blank(moment),
 		revision: count,
+		own: blank(ownValues),
 	}) as z.ZodType<Device>,
 	packing: asColumns<Device>(
 		(cells) => ({
@@ -71,6 +96,10 @@ export const devices: TableSpec<Device> = {
 			discardedOn: cells[20],
 			statusSince: cells[21],
 			revision: cells[22],
+			warrantyEnds: cells[23],
+			dueBack: cells[24],
+			salePrice: cells[25],
+			own: cells[26],
 		}),
 		({ type, status }) => KINDS.includes(type) && STATUSES.includes(status),
 	),
@@ -94,7 +123,9 @@ export const history: TableSpec<HistoryEntry> = {
 		id: z.string().regex(/^[\w-]{1,64}:\d+$/),
 		at: moment,
 		way: z.enum(WAYS),
-		changes: z.array(z.tuple([z.enum(FIELD_KEYS), fieldValue, fieldValue])),
+		changes: z.array(
+			z.tuple([z.enum(FIELD_KEYS).or(ownKey), fieldValue, fieldValue]),
+		),
 		decimals: count,
 	}),
 	packing: asColumns<HistoryEntry>((cells) => ({

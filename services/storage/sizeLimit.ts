@@ -9,9 +9,12 @@ import { Refusal } from "@/utils/failure";
 /** The devices are one stored value, and one sheet of an export. Up to here, both can be read back. */
 export const MAX_DEVICE_CHARACTERS = 40_000_000;
 
-const TEXT_KEYS = FIELD_KEYS.filter((key) =>
-	["words", "code", "paragraph", "qrId"].includes(FIELDS[key].input),
-);
+const TEXT_KEYS = [
+	...FIELD_KEYS.filter((key) =>
+		["words", "code", "paragraph", "qrId"].includes(FIELDS[key].input),
+	),
+	"own" as const,
+];
 
 const textIn = (device: Device | undefined) =>
 	device ? textOf(TEXT_KEYS.map((key) => device[key] ?? "")).length : 0;

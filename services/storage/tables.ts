@@ -1,7 +1,12 @@
 import groupBy from "lodash/groupBy";
 import { deviceIdOfEntry } from "@/domain/device/history";
 import type { Settings } from "@/domain/settings";
-import { devices, history, photos } from "@/services/storage/deviceTables";
+import {
+	devices,
+	history,
+	ownFields,
+	photos,
+} from "@/services/storage/deviceTables";
 import {
 	checks,
 	lastSeen,
@@ -16,6 +21,7 @@ import { keptUndos } from "@/services/storage/undoTable";
 /** The one list of the tables. The store, the journal, backups and their checks all follow it. */
 const TABLES = {
 	settings,
+	ownFields,
 	devices,
 	photos,
 	rounds,

@@ -4,6 +4,7 @@ import { writeBackup } from "@/services/backup/writeBackup";
 import { deleteDevice, editDevice } from "@/services/ledger/devices";
 import { rebuildLastSeen } from "@/services/ledger/lastSeen";
 import type { Ledger } from "@/services/ledger/ledger";
+import { addOwnField } from "@/services/ledger/ownFields";
 import type { PhotoFiles } from "@/services/ledger/photoFiles";
 import { addPhoto, setCaption } from "@/services/ledger/photos";
 import { add, contentsOf } from "@/tests/support/ledgers";
@@ -79,7 +80,11 @@ export async function fillEveryTable(
 		notes: 'Two lines,\nwith "quotes" and a \\',
 	});
 	const printer = add(ledger, "Printer-01", { type: "Printer" });
-	editDevice(ledger, printer.id, { user: "Post room" });
+	const department = addOwnField(ledger, "Department");
+	editDevice(ledger, printer.id, {
+		user: "Post room",
+		[department.id]: "総務",
+	});
 	const lost = add(ledger, "Dock-01", { type: "Peripheral" });
 	add(ledger, "Old switch", { type: "Network", status: "Discarded" });
 

@@ -1,4 +1,4 @@
-import { FIELD_KEYS, type FieldKey } from "@/domain/device/fields";
+import { type BuiltInKey, FIELD_KEYS } from "@/domain/device/fields";
 import type { Mapping, Question } from "@/services/import/choices";
 import {
 	type Column,
@@ -19,10 +19,10 @@ import { excerpt } from "@/services/import/words/words";
 const GUID = /^\{?[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\}?$/i;
 const PLAIN_NUMBER = /^(?:0|[1-9]\d*)$/;
 /** Their column may hold the kind as well. */
-const DESCRIBING: FieldKey[] = ["name", "model", "notes"];
+const DESCRIBING: BuiltInKey[] = ["name", "model", "notes"];
 
 /** The columns whose headings mean `field`, the most specific first. */
-function columnsFor({ columns }: HeadedSheet, field: FieldKey) {
+function columnsFor({ columns }: HeadedSheet, field: BuiltInKey) {
 	return columns
 		.flatMap((column) => {
 			const match = matchHeading(column.heading);
@@ -31,7 +31,7 @@ function columnsFor({ columns }: HeadedSheet, field: FieldKey) {
 		.sort((one, other) => one.rank - other.rank);
 }
 
-const meantValues = (table: HeadedSheet, column: Column, field: FieldKey) =>
+const meantValues = (table: HeadedSheet, column: Column, field: BuiltInKey) =>
 	valuesIn(table, column).filter((value) => !isPlaceholder(field, value));
 
 /** Another system's key is on no label. As QR IDs, the next such file would overwrite this one's devices. */
@@ -44,7 +44,7 @@ function isRowKey(table: HeadedSheet, column: Column & { key: string }) {
 		: column.key !== "qrid" && values.length > 0 && areAll(GUID);
 }
 
-function byHeading(table: HeadedSheet, field: FieldKey): Column | undefined {
+function byHeading(table: HeadedSheet, field: BuiltInKey): Column | undefined {
 	const fitting = columnsFor(table, field).filter((column) => {
 		if (field === "qrId") return !isRowKey(table, column);
 		// It is as often part of an address.

@@ -1,4 +1,4 @@
-import { FIELD_KEYS, FIELDS, type FieldKey } from "@/domain/device/fields";
+import { type BuiltInKey, FIELD_KEYS, FIELDS } from "@/domain/device/fields";
 import type { Mapping, Question } from "@/services/import/choices";
 import {
 	type ColumnStudy,
@@ -43,18 +43,18 @@ export type UnknownWord = {
 export type Survey = {
 	/** The mapping that it holds for. */
 	mapping: Mapping;
-	studies: Partial<Record<FieldKey, ColumnStudy>>;
+	studies: Partial<Record<BuiltInKey, ColumnStudy>>;
 	prices?: PriceStudy;
 	quantity?: Quantity;
 	/** Columns that fill an address where its own is blank, and otherwise go to the notes. */
-	spares: { field: FieldKey; index: number; heading: string }[];
+	spares: { field: BuiltInKey; index: number; heading: string }[];
 	questions: Question[];
 	unknownWords: UnknownWord[];
 	/** Why no row can become a new device, if none can. */
 	obstacle?: string;
 };
 
-const NAMING: FieldKey[] = ["name", "manufacturer", "model", "qrId"];
+const NAMING: BuiltInKey[] = ["name", "manufacturer", "model", "qrId"];
 
 async function findUnknown(
 	subject: Subject,
@@ -88,7 +88,7 @@ export async function surveySheet(
 	onProgress: OnProgress = restIfDue,
 ): Promise<Survey> {
 	const studies: Survey["studies"] = {};
-	const unknown: Partial<Record<FieldKey, UnknownWord[]>> = {};
+	const unknown: Partial<Record<BuiltInKey, UnknownWord[]>> = {};
 	let prices: PriceStudy | undefined;
 	for (const key of FIELD_KEYS) {
 		const column = columnAt(table, mapping[key]);

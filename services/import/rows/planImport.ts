@@ -6,7 +6,7 @@ import {
 	LEDGER_IS_FULL,
 } from "@/domain/device/device";
 import { parseField } from "@/domain/device/draft";
-import { FIELDS, type FieldKey } from "@/domain/device/fields";
+import { type BuiltInKey, FIELDS } from "@/domain/device/fields";
 import type { Currency } from "@/domain/money/money";
 import type {
 	CheckedRow,
@@ -72,8 +72,8 @@ function notesWith(notes: string, added: string[], currency: Currency) {
 }
 
 function changesTo(device: Device, values: Partial<DeviceFields>) {
-	const changes: Partial<Record<FieldKey, unknown>> = {};
-	for (const key of Object.keys(values) as FieldKey[]) {
+	const changes: Partial<Record<BuiltInKey, unknown>> = {};
+	for (const key of Object.keys(values) as BuiltInKey[]) {
 		if (values[key] !== device[key]) changes[key] = values[key];
 	}
 	return changes as Partial<DeviceFields>;

@@ -1,6 +1,6 @@
 import memoize from "lodash/memoize";
 import { parseField } from "@/domain/device/draft";
-import { FIELDS, type Field, type FieldKey } from "@/domain/device/fields";
+import { type BuiltInKey, FIELDS, type Field } from "@/domain/device/fields";
 import type { Currency } from "@/domain/money/money";
 import type { Choices } from "@/services/import/choices";
 import { readIps, readMacs } from "@/services/import/columns/addresses";
@@ -91,7 +91,7 @@ export function cellReaders(
 	choices: Choices,
 	{ studies }: Survey,
 	currency: Currency,
-): (key: FieldKey) => ReadCell {
+): (key: BuiltInKey) => ReadCell {
 	const translators = translatorsFor(table, choices);
 	return (key) => {
 		const { input } = FIELDS[key];

@@ -1,5 +1,5 @@
 import type { Device, DeviceFields } from "@/domain/device/device";
-import { FIELD_KEYS, FIELDS, type FieldKey } from "@/domain/device/fields";
+import { type BuiltInKey, FIELD_KEYS, FIELDS } from "@/domain/device/fields";
 import { isSecret } from "@/domain/device/qrId";
 import type { Currency } from "@/domain/money/money";
 import type { Choices } from "@/services/import/choices";
@@ -67,7 +67,7 @@ export function createRowReader(
 	);
 
 	return (row, stored) => {
-		const values: Partial<Record<FieldKey, unknown>> = {};
+		const values: Partial<Record<BuiltInKey, unknown>> = {};
 		const noteLines: string[] = [];
 		const faults: Fault[] = [];
 		if (isShifted(table, row))

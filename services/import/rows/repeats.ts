@@ -1,5 +1,5 @@
 import type { Device, DeviceFields } from "@/domain/device/device";
-import type { FieldKey } from "@/domain/device/fields";
+import type { BuiltInKey } from "@/domain/device/fields";
 import { eachPaced, type OnProgress } from "@/utils/progress";
 import { looseKey } from "@/utils/text";
 
@@ -10,7 +10,7 @@ type Row = { values: Values; device?: Device; isRepeat: boolean };
 const DEFAULTS: Values = { type: "Other", status: "InOperation" };
 
 /** An import adds lines to the notes, so only their first is the row's own. */
-const fingerprint = (values: Values, keys: FieldKey[]) =>
+const fingerprint = (values: Values, keys: BuiltInKey[]) =>
 	keys
 		.map((key) => String(values[key] ?? DEFAULTS[key] ?? "").split("\n", 1)[0])
 		.map((text = "") => looseKey(text))
@@ -23,7 +23,7 @@ const fingerprint = (values: Values, keys: FieldKey[]) =>
 export async function markRepeats(
 	rows: readonly Row[],
 	devices: readonly Device[],
-	mapped: FieldKey[],
+	mapped: BuiltInKey[],
 	onProgress: OnProgress,
 ): Promise<void> {
 	const answered = new Set(rows.map(({ device }) => device));
@@ -31,7 +31,7 @@ export async function markRepeats(
 	const cells = mapped.filter(
 		(key) => !["qrId", "usefulLifeYears", "notes"].includes(key),
 	);
-	const likenesses: [needed: FieldKey, compared: FieldKey[]][] = [
+	const likenesses: [needed: BuiltInKey, compared: BuiltInKey[]][] = [
 		["serial", ["serial"]],
 		["mac", ["mac"]],
 		["notes", [...cells, "notes"]],
@@ -47,7 +47,7 @@ export async function markRepeats(
 				!(needed === "name" && values.notes),
 		);
 		if (open.length === 0) continue;
-		const keys: FieldKey[] = ["name", ...compared];
+		const keys: BuiltInKey[] = ["name", ...compared];
 		const alike = new Map<string, Device[]>();
 		function file(device: Device) {
 			if (answered.has(device) || !device[needed]) return;

@@ -1,10 +1,10 @@
-import type { FieldKey } from "@/domain/device/fields";
+import type { BuiltInKey } from "@/domain/device/fields";
 
 /**
  * What ledgers call each field, in English, Japanese, German, French and Spanish. Where a sheet has two of them,
  * the earlier one wins. Case, accents, spaces and punctuation do not count, and "number", "nr" and "#" read as "no".
  */
-export const HEADINGS: Record<FieldKey, string> = {
+export const HEADINGS: Record<BuiltInKey, string> = {
 	qrId: `qr id, qr code id, asset tag, asset tag id, asset tag no, asset no, inventory no, inventory tag, inventory id,
 		asset id, asset code, inventory code, property tag, property no, equipment id, equipment no, management no,
 		control no, qr code, qr, tag no, tag id, tag, barcode, barcode no, device id, pc id, pc no, label id,
@@ -68,4 +68,7 @@ export const HEADINGS: Record<FieldKey, string> = {
 	notes: `asset notes, notes, note, remarks, remark, comments, comment, memo, 備考, メモ, Bemerkungen, Bemerkung, Notizen,
 		Anmerkungen, Kommentar, Commentaires, Commentaire, Remarques, Notas, Observaciones, Comentarios,
 		description, Beschreibung, Descripción`,
+	warrantyEnds: "warranty ends",
+	dueBack: "due back",
+	salePrice: "sale price",
 };

@@ -1,10 +1,10 @@
-import { FIELD_KEYS, type FieldKey } from "@/domain/device/fields";
+import { type BuiltInKey, FIELD_KEYS } from "@/domain/device/fields";
 import { HEADINGS } from "@/services/import/words/headingWords";
 import { listed, wordsIn } from "@/services/import/words/words";
 import { type SheetRow, textOf } from "@/services/xlsx/workbook";
 
 /** The lower the rank, the more specific the heading. */
-type HeadingMatch = { field: FieldKey; key: string; rank: number };
+type HeadingMatch = { field: BuiltInKey; key: string; rank: number };
 
 const keyOf = (heading: string) =>
 	wordsIn(heading.replace(/#|\bn\s?[°º]/gi, " no "))

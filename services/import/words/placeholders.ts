@@ -1,4 +1,4 @@
-import { FIELDS, type Field, type FieldKey } from "@/domain/device/fields";
+import { type BuiltInKey, FIELDS, type Field } from "@/domain/device/fields";
 import { listed } from "@/services/import/words/words";
 import { looseKey } from "@/utils/text";
 
@@ -18,7 +18,7 @@ const NOT_KNOWN = setOf(
 const UNSET = `to be filled by o.e.m., default string, o.e.m., invalid`;
 const NO_CODE = `na, nil, no, 無, ka, s/n, missing, pending`;
 
-const BY_FIELD: Partial<Record<FieldKey, Set<string>>> = {
+const BY_FIELD: Partial<Record<BuiltInKey, Set<string>>> = {
 	qrId: setOf(
 		`${NO_CODE}, no tag, no asset tag, no asset information, untagged, not tagged, no label, unassigned, ${UNSET}`,
 	),
@@ -43,7 +43,7 @@ const DASHES = /^[-‐–—―−ー_/]*$/;
 
 /** Whether a cell's text only says that there is nothing to say. */
 export function isPlaceholder(
-	field: FieldKey | undefined,
+	field: BuiltInKey | undefined,
 	text: string,
 ): boolean {
 	if (field === "notes" || text.length > MAX_LENGTH) return false;

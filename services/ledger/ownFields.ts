@@ -1,0 +1,99 @@
+import max from "lodash/max";
+import type { Device } from "@/domain/device/device";
+import { readField } from "@/domain/device/fields";
+import {
+	fieldTableOf,
+	MAX_OWN_FIELDS,
+	NO_ROOM_FOR_FIELD,
+	type OwnField,
+	parseFieldName,
+} from "@/domain/device/ownFields";
+import { CODE_LENGTH, type OwnKey, ownKeyOf } from "@/domain/device/ownValues";
+import { editDevice } from "@/services/ledger/devices";
+import type { Ledger } from "@/services/ledger/ledger";
+import { Refusal } from "@/utils/failure";
+
+function requireName(typed: string, others: readonly OwnField[]): string {
+	const { value, problem } = parseFieldName(typed, others);
+	if (value === undefined) throw new Refusal(problem);
+	return value;
+}
+
+/** `field`'s name as it is stored, if the field can stand beside `others`. */
+function admittedName({ name }: OwnField, others: readonly OwnField[]) {
+	if (others.length >= MAX_OWN_FIELDS) throw new Refusal(NO_ROOM_FOR_FIELD);
+	return requireName(name, others);
+}
+
+/** Fields with keys of their own, not yet checked or stored, so that an import can plan with them. */
+export function newOwnFields(
+	{ store, newId }: Ledger,
+	names: readonly string[],
+): OwnField[] {
+	const stored = store.list("ownFields");
+	const taken = new Set(stored.map(({ id }) => id));
+	const last = max(stored.map(({ place }) => place)) ?? 0;
+	return names.map((name, index) => {
+		// Not a counter: a pending Undo can hold values of a field whose adding was undone.
+		let id: OwnKey;
+		do id = ownKeyOf(newId().slice(-CODE_LENGTH));
+		while (taken.has(id));
+		taken.add(id);
+		const place = last + 1 + index;
+		return { id, name, place, isInReports: false, isRemoved: false };
+	});
+}
+
+/** Stores them all, or refuses. */
+export function addOwnFields(ledger: Ledger, fields: readonly OwnField[]) {
+	const { store } = ledger;
+	store.transaction(() => {
+		for (const field of fields) {
+			const { own } = fieldTableOf(store.list("ownFields"));
+			store.put("ownFields", { ...field, name: admittedName(field, own) });
+		}
+	});
+}
+
+export function addOwnField(ledger: Ledger, name: string): OwnField {
+	const [field] = newOwnFields(ledger, [name]) as [OwnField];
+	addOwnFields(ledger, [field]);
+	return requireOwnField(ledger, field.id);
+}
+
+function requireOwnField({ store }: Ledger, id: OwnKey): OwnField {
+	const field = store.get("ownFields", id);
+	if (!field || field.isRemoved)
+		throw new Refusal("This field is no longer in the ledger.");
+	return field;
+}
+
+/** Renames a field, or ticks it for reports. */
+export function changeOwnField(
+	ledger: Ledger,
+	id: OwnKey,
+	changes: Partial<Pick<OwnField, "name" | "isInReports">>,
+): OwnField {
+	const before = requireOwnField(ledger, id);
+	const others = ledger.fields().own.filter((field) => field.id !== id);
+	const after = { ...before, ...changes };
+	if (changes.name !== undefined) after.name = requireName(after.name, others);
+	if (after.name !== before.name || after.isInReports !== before.isInReports)
+		ledger.store.put("ownFields", after);
+	return after;
+}
+
+export const devicesWithValue = ({ store }: Ledger, id: OwnKey): Device[] =>
+	store.list("devices").filter((device) => readField(device, id) !== null);
+
+/** Clears it on every device, which their history records. Gives how many had a value. */
+export function removeOwnField(ledger: Ledger, id: OwnKey): number {
+	const field = requireOwnField(ledger, id);
+	const holders = devicesWithValue(ledger, id);
+	ledger.store.transaction(() => {
+		for (const device of holders)
+			editDevice(ledger, device.id, { [id]: null }, "batch");
+		ledger.store.put("ownFields", { ...field, isRemoved: true });
+	});
+	return holders.length;
+}
