@@ -1,4 +1,4 @@
-import { type ActOptions, offerUndo } from "@/actions/undo";
+import { offerUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
 import {
 	type Batch,
@@ -8,7 +8,7 @@ import {
 import { changeInTurns } from "@/services/ledger/longBatch";
 import { type Recorded, recordAct } from "@/services/ledger/undo";
 import { runReported, withProgress } from "@/stores/job";
-import { unselectDeleted } from "@/stores/selection";
+import { unselectDeleted, unspend } from "@/stores/selection";
 import { showToast, tryOrReport } from "@/stores/toast";
 import { letScreenDraw } from "@/utils/letScreenDraw";
 import { countOf, dotted, groupDigits } from "@/utils/text";
@@ -21,7 +21,6 @@ export function changeSelection(
 	deviceIds: readonly string[],
 	change: BatchChange,
 	describe: (devices: string) => string,
-	options?: ActOptions,
 ): void {
 	function report(
 		{ changed, unchanged, deleted }: Batch,
@@ -33,7 +32,8 @@ export function changeSelection(
 			hasUndo && unchanged > 0 && `${groupDigits(unchanged)} unchanged`,
 			deleted > 0 && `${groupDigits(deleted)} deleted meanwhile`,
 		);
-		if (hasUndo) offerUndo(message, turns, options);
+		if (hasUndo)
+			offerUndo(message, turns, { onUndone: () => unspend(deviceIds) });
 		else showToast(message);
 		if (deleted > 0) unselectDeleted();
 	}

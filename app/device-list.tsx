@@ -12,7 +12,7 @@ import { Keyboard, View } from "react-native";
 import { BackupReminder } from "@/components/backup/BackupReminder";
 import { DeviceRows } from "@/components/list/DeviceRows";
 import { ListTools } from "@/components/list/ListTools";
-import { SelectionActions } from "@/components/selection/SelectionActions";
+import { ListSelectionActions } from "@/components/selection/ListSelectionActions";
 import { SelectionHeader } from "@/components/selection/SelectionHeader";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Button } from "@/components/ui/Button";
@@ -25,7 +25,7 @@ import { Screen } from "@/components/ui/Screen";
 import type { TabProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import { useLedgerInFront } from "@/hooks/useLedger";
-import { select, selectedIds, useSelection } from "@/stores/selection";
+import { select, useSelection } from "@/stores/selection";
 
 const MENU = [
 	{ route: "ImportExport", label: "Import / Export", icon: FileSpreadsheet },
@@ -72,7 +72,7 @@ export default function DeviceListScreen({ navigation }: TabProps<"List">) {
 			}
 			footer={
 				isSelecting ? (
-					<SelectionFooter />
+					<ListSelectionActions />
 				) : (
 					<ButtonRow>
 						{!isEmpty && (
@@ -142,9 +142,4 @@ export default function DeviceListScreen({ navigation }: TabProps<"List">) {
 			)}
 		</Screen>
 	);
-}
-
-function SelectionFooter() {
-	const isEmpty = useSelection(({ ids }) => !ids?.size);
-	return <SelectionActions getDeviceIds={selectedIds} isEmpty={isEmpty} />;
 }

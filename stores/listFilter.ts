@@ -1,8 +1,9 @@
 import debounce from "lodash/debounce";
+import isEqual from "lodash/isEqual";
 import { create } from "zustand";
 import { ledger } from "@/config/ledger";
 import { type ListFilter, NO_FILTER } from "@/domain/list/listFilter";
-import { endSelection } from "@/stores/selection";
+import { endSelection, listSelection } from "@/stores/selection";
 
 type ListState = {
 	/** What the search field shows. The filter's query follows it, a moment later while the typing is fast. */
@@ -38,6 +39,10 @@ export function clearListFilter(): void {
 	searchFor.cancel();
 	useListFilter.setState(UNFILTERED);
 }
+
+useListFilter.subscribe(({ filter }, before) => {
+	if (!isEqual(filter, before.filter)) listSelection.endIfSpent();
+});
 
 // An empty list has no controls, so a search that outlived its devices would hide the next one.
 ledger.store.subscribe((changes) => {

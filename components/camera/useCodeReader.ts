@@ -19,6 +19,8 @@ export type CodeReader = ScanCameraProps & {
 	onFromPhoto: () => void;
 	onOpenSettings: () => void;
 	onRetry: () => void;
+	/** The codes in view are reported again. */
+	forgetSeen: () => void;
 };
 
 type Listener = {
@@ -132,6 +134,7 @@ export function useCodeReader(listener: Listener): CodeReader {
 		onCameraReady: () => gate.resume(Date.now()),
 		onCameraError: () => setFailed(true),
 		onRetry: () => setFailed(false),
+		forgetSeen: gate.forgetAll,
 		onFromPhoto: () => void photoJob.run(scanPhoto),
 		onOpenSettings: openSettings,
 	};

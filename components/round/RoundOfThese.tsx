@@ -5,6 +5,7 @@ import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { ledger } from "@/config/ledger";
 import { chosenScope } from "@/domain/round/roundScope";
 import { countable, startRound } from "@/services/ledger/rounds";
+import { unspend } from "@/stores/selection";
 import { countOf } from "@/utils/text";
 
 type RoundOfTheseProps = { deviceIds: string[]; onClose: () => void };
@@ -26,7 +27,10 @@ export function RoundOfThese({ deviceIds, onClose }: RoundOfTheseProps) {
 			}
 			tone="primary"
 			confirmLabel="Start round"
-			onConfirm={() => startWithUndo(start) && showRound()}
+			onConfirm={() =>
+				startWithUndo(start, { onUndone: () => unspend(deviceIds) }) &&
+				showRound()
+			}
 			onClose={onClose}
 		>
 			<RoundNameField name={name} onChange={setName} />

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { shareWorkbook } from "@/actions/shareWorkbook";
-import { doWithUndo } from "@/actions/undo";
+import { type ActOptions, doWithUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";
 import type { Progress, Round } from "@/domain/round/round";
@@ -24,8 +24,11 @@ export function useOpenProgress(): Progress {
 }
 
 /** Starts a round, with Undo. Gives whether it did. */
-export const startWithUndo = (start: () => Round): boolean =>
-	doWithUndo(start, ({ name }) => `Started ${name}`) !== undefined;
+export const startWithUndo = (
+	start: () => Round,
+	options?: ActOptions,
+): boolean =>
+	doWithUndo(start, ({ name }) => `Started ${name}`, options) !== undefined;
 
 const useStack = () => useNavigation<ScreenProps<"Tabs">["navigation"]>();
 

@@ -1,6 +1,3 @@
-import Barcode from "lucide-react-native/icons/barcode";
-import ImageIcon from "lucide-react-native/icons/image";
-import Keyboard from "lucide-react-native/icons/keyboard";
 import { Children, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
 import Animated from "react-native-reanimated";
@@ -11,8 +8,12 @@ import { useAim } from "@/components/camera/useAim";
 import { Viewfinder } from "@/components/camera/Viewfinder";
 import { DevicePicker } from "@/components/scan/DevicePicker";
 import { ScanChoices } from "@/components/scan/ScanChoices";
+import {
+	ScanControlRow,
+	type ScanControlRowProps,
+	ScanOptions,
+} from "@/components/scan/ScanControlRow";
 import type { ScanControls } from "@/components/scan/useScanControls";
-import { CaptionedButton } from "@/components/ui/CaptionedButton";
 import { Header } from "@/components/ui/Header";
 import { Panel } from "@/components/ui/Panel";
 import { SpokenText } from "@/components/ui/SpokenText";
@@ -25,10 +26,9 @@ type ScanViewProps = {
 	onBack: () => void;
 	/** Stands under the title. */
 	status?: ReactNode;
-	/** One more `ScanControl`, at the end of the row. */
-	extraControl?: ReactNode;
-	/** Stays above the row of controls while the rest scrolls. */
-	footer?: ReactNode;
+	several?: ScanControlRowProps["several"];
+	/** They take the place of the row of controls, which the header then offers. */
+	actions?: ReactNode;
 	/** What the last scan found. It stands under the window, never over it. */
 	children?: ReactNode;
 };
@@ -39,8 +39,8 @@ export function ScanView({
 	controls,
 	onBack,
 	status,
-	extraControl,
-	footer,
+	several,
+	actions,
 	children,
 }: ScanViewProps) {
 	const insets = useSafeAreaInsets();
@@ -54,7 +54,13 @@ export function ScanView({
 				{camera === "on" && <ScanCamera {...controls} />}
 			</Animated.View>
 			<Band style={{ paddingTop: insets.top }} isFlush>
-				<Header title={title} onBack={onBack} />
+				<Header
+					title={title}
+					onBack={onBack}
+					action={
+						actions && <ScanOptions controls={controls} several={several} />
+					}
+				/>
 			</Band>
 			<View style={styles.middle} onLayout={aim.onAreaLayout}>
 				<ScrollView bounces={false} contentContainerStyle={styles.scrolling}>
@@ -87,31 +93,7 @@ export function ScanView({
 					paddingBottom: insets.bottom + space.small,
 				}}
 			>
-				{footer}
-				<View style={styles.controls}>
-					<CaptionedButton
-						inRow
-						label="From photo"
-						icon={ImageIcon}
-						isBusy={controls.isReadingPhoto}
-						onPress={controls.onFromPhoto}
-					/>
-					<CaptionedButton
-						inRow
-						label="Type the ID"
-						icon={Keyboard}
-						disabled={controls.isReadingPhoto}
-						onPress={controls.onTypeId}
-					/>
-					<CaptionedButton
-						inRow
-						label="Barcodes"
-						icon={Barcode}
-						isOn={readsBarcodes}
-						onPress={controls.onBarcodes}
-					/>
-					{extraControl}
-				</View>
+				{actions || <ScanControlRow controls={controls} several={several} />}
 			</Band>
 			{typing && <DevicePicker title="Type the ID" {...typing} />}
 			{choosing && (
@@ -150,5 +132,4 @@ const styles = StyleSheet.create({
 		gap: space.small,
 	},
 	gutter: { paddingHorizontal: space.medium },
-	controls: { flexDirection: "row", flexWrap: "wrap", gap: 2 },
 });

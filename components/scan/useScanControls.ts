@@ -7,9 +7,12 @@ import {
 import type { DevicePickerProps } from "@/components/scan/DevicePicker";
 import type { ScanChoicesProps } from "@/components/scan/ScanChoices";
 import { ledger } from "@/config/ledger";
+import type { Device } from "@/domain/device/device";
 import {
 	choicesAmong,
 	type Decoded,
+	isStickerBeside,
+	labelsAmong,
 	lookUpCode,
 	type Scan,
 	type ScanSource,
@@ -40,16 +43,23 @@ const lookUp = (codes: Decoded[]) =>
 const isAmong = (scan: Scan, codes: Decoded[]) =>
 	lookUp(codes).some((other) => scanKey(other) === scanKey(scan));
 
+type Gatherers = {
+	/**
+	 * Given, the camera gathers each frame's codes. Only a lone device that has just come into view then goes to
+	 * `onScan`. Whatever else it sees comes here, whenever that changes, as do a picture's several codes.
+	 */
+	onSight?: (scans: Scan[]) => void;
+	/** Given, a picture of several labels gives all their devices at once, and how many labels named none for sure. */
+	onPictured?: (devices: Device[], skipped: number) => void;
+};
+
 /**
  * Calls `onScan` once for each label that the camera or a picked photo shows, and for each typed ID, with no wait.
  * Where devices share a code, the user first picks one.
- *
- * Given `onSight`, the camera gathers each frame's codes. Only a lone device that has just come into view then goes
- * to `onScan`. Whatever else it sees goes to `onSight`, whenever that changes, as do a picture's several codes.
  */
 export function useScanControls(
 	onScan: (scan: Scan, source: ScanSource) => void,
-	onSight?: (scans: Scan[]) => void,
+	{ onSight, onPictured }: Gatherers = {},
 ): ScanControls {
 	const [readsBarcodes, setBarcodes] = useRemembered(
 		"camera.barcodes",
@@ -68,8 +78,21 @@ export function useScanControls(
 
 	function onCode(code: Decoded, earlier: Decoded[]) {
 		const scans = lookUp([code]);
-		// A device's label and its serial, side by side, are one showing of it.
-		if (!scans.every((scan) => isAmong(scan, earlier))) offer(scans, "camera");
+		const others = lookUp(earlier);
+		// A device's label, its serial and its maker's stickers, side by side, are one showing of it.
+		const isOld = (scan: Scan) =>
+			isAmong(scan, earlier) || isStickerBeside(scan, others);
+		if (!scans.every(isOld)) offer(scans, "camera");
+	}
+
+	function onPicture(codes: Decoded[]) {
+		const { devices, skipped } = labelsAmong(
+			codes.map((code) => lookUp([code])),
+		);
+		if (onPictured && devices.length > 0 && devices.length + skipped > 1)
+			onPictured(devices, skipped);
+		else offer(choicesAmong(lookUp(codes)), "photo");
+		if (PICTURE_LIMIT && codes.length === 0) showToast(PICTURE_LIMIT);
 	}
 
 	function onView({ codes, earlier }: CodesInView) {
@@ -85,11 +108,9 @@ export function useScanControls(
 		isPaused: isTyping || isHeld || choice !== undefined,
 		onCode,
 		onView: onSight && onView,
-		onPicture(codes) {
-			offer(choicesAmong(lookUp(codes)), "photo");
-			if (PICTURE_LIMIT && codes.length === 0) showToast(PICTURE_LIMIT);
-		},
-		isWanted: (code) => lookUp([code])[0]?.kind === "device",
+		onPicture,
+		// A quick look may find only some of several labels.
+		isWanted: (code) => !onPictured && lookUp([code])[0]?.kind === "device",
 	});
 
 	function finishTyping(scan: Scan) {

@@ -1,5 +1,6 @@
+import sumBy from "lodash/sumBy";
 import CircleMinus from "lucide-react-native/icons/circle-minus";
-import Layers from "lucide-react-native/icons/layers";
+import CirclePlus from "lucide-react-native/icons/circle-plus";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KindIcon } from "@/components/device/KindIcon";
@@ -8,51 +9,59 @@ import {
 	type News,
 	OUTCOMES,
 	type ScanSeveral,
+	scannedIds,
 } from "@/components/selection/useScanSeveral";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { CaptionedButton } from "@/components/ui/CaptionedButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { Panel } from "@/components/ui/Panel";
 import { TextButton } from "@/components/ui/TextButton";
 import { ledger } from "@/config/ledger";
 import { colors, RADIUS, space, TOUCH_SIZE } from "@/constants/theme";
+import { type Device, isActive } from "@/domain/device/device";
 import { captionOf } from "@/domain/list/rowText";
+import { useTables } from "@/hooks/useLedger";
 import { devicesWithIds } from "@/services/ledger/batch";
 import { useScanHold } from "@/stores/scanHold";
-import { groupDigits } from "@/utils/text";
+import { scanSelection } from "@/stores/selection";
+import { countOf, dotted, groupDigits } from "@/utils/text";
 
 type SeveralProps = { several: ScanSeveral };
 
 const TINTS: Record<News["outcome"], string> = {
 	added: colors.good,
+	discarded: colors.caution,
+	suggested: colors.caution,
 	repeat: colors.onSelected,
 	takenOut: colors.onSelected,
 	unknown: colors.caution,
 	unusable: colors.error,
 };
 
-const titleOf = ({ deviceIds }: ScanSeveral) =>
-	`${groupDigits(deviceIds.length)} scanned`;
+const titleOf = (devices: Device[]) => `${groupDigits(devices.length)} scanned`;
 
-export function ScanSeveralSwitch({ several }: SeveralProps) {
-	return (
-		<CaptionedButton
-			inRow
-			label="Scan several"
-			icon={Layers}
-			isOn={several.isOn}
-			onPress={several.toggle}
-		/>
-	);
+const discardedAmong = (devices: Device[]) =>
+	sumBy(devices, (device) => Number(!isActive(device)));
+
+function warnOfDiscarded(): string | undefined {
+	const discarded = discardedAmong(devicesWithIds(ledger, scannedIds()));
+	return discarded > 0
+		? `${countOf(discarded, "scanned device is", "scanned devices are")} Discarded.`
+		: undefined;
 }
 
-export function ScannedActions({ several }: SeveralProps) {
+function useScanned(): Device[] {
+	const ids = scanSelection.use((state) => state.ids);
+	return useTables(["devices"], () => devicesWithIds(ledger, ids ?? []), [ids]);
+}
+
+export function ScannedActions() {
 	return (
 		<SelectionActions
-			getDeviceIds={several.getDeviceIds}
-			isEmpty={several.deviceIds.length === 0}
+			selection={scanSelection}
+			getDeviceIds={scannedIds}
+			getWarning={warnOfDiscarded}
 		/>
 	);
 }
@@ -60,16 +69,25 @@ export function ScannedActions({ several }: SeveralProps) {
 /** The count and the last scan. It keeps one height, so that the window stays where the user is aiming. */
 export function ScannedCard({ several }: SeveralProps) {
 	const [isListOpen, setListOpen] = useState(false);
-	const { news, deviceIds } = several;
+	const { news } = several;
+	const devices = useScanned();
+	const discarded = discardedAmong(devices);
 	return (
 		<View style={styles.card}>
 			<View style={[styles.line, styles.heading]}>
-				<AppText variant="subtitle" tabular>
-					{titleOf(several)}
-				</AppText>
+				<View>
+					<AppText variant="subtitle" tabular>
+						{titleOf(devices)}
+					</AppText>
+					{discarded > 0 && (
+						<AppText variant="caption" color={colors.caution}>
+							{`${groupDigits(discarded)} Discarded`}
+						</AppText>
+					)}
+				</View>
 				<TextButton
 					label="Show list"
-					disabled={deviceIds.length === 0}
+					disabled={devices.length === 0}
 					onPress={() => setListOpen(true)}
 				/>
 			</View>
@@ -89,9 +107,13 @@ export function ScannedCard({ several }: SeveralProps) {
 						</AppText>
 					) : null}
 				</View>
-				{news?.deviceId ? (
-					<TakeOut several={several} id={news.deviceId} name={news.subject} />
-				) : null}
+				{news?.device && (
+					<AddOrTakeOut
+						several={several}
+						device={news.device}
+						adds={news.outcome === "suggested"}
+					/>
+				)}
 			</View>
 			{isListOpen && (
 				<ScannedList several={several} onClose={() => setListOpen(false)} />
@@ -100,14 +122,15 @@ export function ScannedCard({ several }: SeveralProps) {
 	);
 }
 
-type TakeOutProps = SeveralProps & { id: string; name: string | undefined };
+type AddOrTakeOutProps = SeveralProps & { device: Device; adds?: boolean };
 
-function TakeOut({ several, id, name }: TakeOutProps) {
+function AddOrTakeOut({ several, device, adds }: AddOrTakeOutProps) {
 	return (
 		<IconButton
-			label={`Take out ${name}`}
-			icon={CircleMinus}
-			onPress={() => several.takeOut(id, name)}
+			label={`${adds ? "Add" : "Take out"} ${device.name}`}
+			icon={adds ? CirclePlus : CircleMinus}
+			fill={adds ? colors.primary : undefined}
+			onPress={() => (adds ? several.add(device) : several.takeOut(device))}
 		/>
 	);
 }
@@ -117,14 +140,14 @@ function ScannedList({
 	onClose,
 }: SeveralProps & { onClose: () => void }) {
 	useScanHold();
-	const newestFirst = devicesWithIds(ledger, several.deviceIds).reverse();
+	const newestFirst = [...useScanned()].reverse();
 	function empty() {
 		several.takeAllOut();
 		onClose();
 	}
 	return (
 		<Panel
-			title={titleOf(several)}
+			title={titleOf(newestFirst)}
 			closeLabel="Close"
 			onClose={onClose}
 			action={<Button tone="plain" label="Take all out" onPress={empty} />}
@@ -134,11 +157,12 @@ function ScannedList({
 					<ListRow
 						key={device.id}
 						title={device.name}
-						caption={captionOf(device, true)}
+						caption={dotted(
+							!isActive(device) && "Discarded",
+							captionOf(device, true),
+						)}
 						icon={<KindIcon kind={device.type} />}
-						action={
-							<TakeOut several={several} id={device.id} name={device.name} />
-						}
+						action={<AddOrTakeOut several={several} device={device} />}
 					/>
 				))}
 			</View>

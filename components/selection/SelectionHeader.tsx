@@ -1,5 +1,4 @@
 import { useFocusEffect } from "@react-navigation/native";
-import sumBy from "lodash/sumBy";
 import X from "lucide-react-native/icons/x";
 import {
 	BackHandler,
@@ -15,7 +14,12 @@ import { SpokenText } from "@/components/ui/SpokenText";
 import { TextButton } from "@/components/ui/TextButton";
 import { colors, space } from "@/constants/theme";
 import { useListedDevices } from "@/hooks/useListedDevices";
-import { endSelection, select, useSelection } from "@/stores/selection";
+import {
+	endSelection,
+	hiddenAmong,
+	listSelection,
+	useSelection,
+} from "@/stores/selection";
 import { groupDigits } from "@/utils/text";
 
 function endOnBack() {
@@ -32,13 +36,12 @@ export function SelectionHeader() {
 	const rows = useListedDevices();
 	const ids = useSelection((selection) => selection.ids);
 	const count = ids?.size ?? 0;
-	const hidden =
-		count - sumBy(rows, ({ device }) => Number(ids?.has(device.id)));
+	const hidden = hiddenAmong(ids, rows);
 	useFocusEffect(endOnBack);
 
 	function selectAll() {
 		Keyboard.dismiss();
-		select(rows.map(({ device }) => device.id));
+		listSelection.addAll(rows.map(({ device }) => device.id));
 	}
 
 	return (

@@ -13,7 +13,10 @@ export type MoreAction = {
 	isOffered?: (devices: readonly Device[]) => boolean;
 } & (
 	| { job: (devices: readonly Device[]) => Promise<unknown> }
-	/** Mounted on the screen until it calls `onClose`. It changes devices through `changeSelection`. */
+	/**
+	 * Mounted until it calls `onClose`, which spends the selection unless Cancel was the cause. It hands the very
+	 * `deviceIds` that it got to `changeSelection`, so that Undo unspends it.
+	 */
 	| { Panel: ComponentType<{ deviceIds: string[]; onClose: () => void }> }
 );
 

@@ -1,71 +1,94 @@
-import { useCallback, useRef, useState } from "react";
+import { useEffect, useState } from "react";
+import { type Device, isActive } from "@/domain/device/device";
 import type { Scan } from "@/domain/scan/scan";
 import { announce } from "@/services/platform/announce";
 import { type Pulse, pulse } from "@/services/platform/haptics";
-import { dotted } from "@/utils/text";
+import { scanSelection } from "@/stores/selection";
+import { countOf, dotted } from "@/utils/text";
 
 /** What the last scan, or taking one out, came to. */
 export type News = {
 	outcome: keyof typeof OUTCOMES;
 	subject?: string;
-	deviceId?: string;
+	/** The one device that it is about, which a tap takes out or, if it is only suggested, adds. */
+	device?: Device;
 };
 
 export const OUTCOMES = {
 	added: { words: "Added", pulse: "success" },
+	discarded: { words: "Added, but Discarded", pulse: "heavy" },
 	repeat: { words: "Already in the list", pulse: "light" },
 	takenOut: { words: "Taken out", pulse: "light" },
+	suggested: { words: "The code ends with the serial of", pulse: "warning" },
 	unknown: { words: "Unknown code, skipped", pulse: "warning" },
 	unusable: { words: "Not an equipment code", pulse: "error" },
 } satisfies Record<string, { words: string; pulse: Pulse }>;
 
 export type ScanSeveral = ReturnType<typeof useScanSeveral>;
 
+export const scannedIds = () => [...(scanSelection.use.getState().ids ?? [])];
+
+const about = (device: Device) => ({ subject: device.name, device });
+
 /** Gathers scanned devices, in the order of their scans. They stay while the switch is off, until the Scanner closes. */
 export function useScanSeveral() {
 	const [isOn, setOn] = useState(false);
-	const [shown, setShown] = useState<{ deviceIds: string[]; news?: News }>({
-		deviceIds: [],
-	});
-	// Several labels can arrive between two redraws.
-	const gathered = useRef(shown.deviceIds);
-	const getDeviceIds = useCallback(() => gathered.current, []);
+	const [news, setNews] = useState<News>();
+	useEffect(() => scanSelection.end, []);
 
-	function tell(news: News | undefined, deviceIds = gathered.current) {
-		gathered.current = deviceIds;
-		setShown({ deviceIds, news });
-		if (!news) return;
-		const outcome = OUTCOMES[news.outcome];
+	function tell(told: News) {
+		setNews(told);
+		const outcome = OUTCOMES[told.outcome];
 		pulse(outcome.pulse);
 		announce(
-			dotted(outcome.words, news.subject, `${deviceIds.length} scanned`),
+			dotted(outcome.words, told.subject, `${scannedIds().length} scanned`),
 		);
 	}
 
-	function onScan(scan: Scan) {
-		if (scan.kind === "unusable") return tell({ outcome: "unusable" });
-		if (scan.kind === "unknown")
-			return tell({ outcome: "unknown", subject: scan.code });
-		const { id: deviceId, name: subject } = scan.device;
-		if (gathered.current.includes(deviceId))
-			return tell({ outcome: "repeat", subject, deviceId });
-		tell({ outcome: "added", subject, deviceId }, [
-			...gathered.current,
-			deviceId,
-		]);
+	/** Gives whether any of them is new to the list. */
+	function gather(devices: Device[]): boolean {
+		const before = scanSelection.use.getState().ids;
+		scanSelection.add(devices.map(({ id }) => id));
+		return devices.some(({ id }) => !before?.has(id));
+	}
+
+	function add(device: Device) {
+		const added = isActive(device) ? "added" : "discarded";
+		tell({ outcome: gather([device]) ? added : "repeat", ...about(device) });
 	}
 
 	return {
-		...shown,
 		isOn,
-		getDeviceIds,
-		onScan,
-		toggle: () => setOn(!isOn),
-		takeOut: (deviceId: string, subject?: string) =>
-			tell(
-				{ outcome: "takenOut", subject },
-				gathered.current.filter((id) => id !== deviceId),
-			),
-		takeAllOut: () => tell(undefined, []),
+		news,
+		add,
+		toggle() {
+			scanSelection.endIfSpent();
+			setNews(undefined);
+			setOn(!isOn);
+		},
+		onScan(scan: Scan) {
+			if (scan.kind === "device") add(scan.device);
+			else if (scan.kind === "unusable") tell({ outcome: "unusable" });
+			else if (scan.suggestion)
+				tell({ outcome: "suggested", ...about(scan.suggestion) });
+			else tell({ outcome: "unknown", subject: scan.code });
+		},
+		onPictured(devices: Device[], skipped: number) {
+			tell({
+				outcome: gather(devices) ? "added" : "repeat",
+				subject: dotted(
+					countOf(devices.length, "device"),
+					skipped > 0 && `${countOf(skipped, "code")} skipped`,
+				),
+			});
+		},
+		takeOut({ id, name }: Device) {
+			scanSelection.remove(id);
+			tell({ outcome: "takenOut", subject: name });
+		},
+		takeAllOut() {
+			scanSelection.end();
+			setNews(undefined);
+		},
 	};
 }

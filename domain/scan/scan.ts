@@ -145,3 +145,34 @@ export function choicesAmong(scans: Scan[]): Scan[] {
 			: [...unknown.filter(({ suggestion }) => suggestion), ...unknown];
 	return best.length > 0 ? uniqBy(best, scanKey) : [{ kind: "unusable" }];
 }
+
+/** Whether a code is a maker's sticker on one of the devices that are in view with it, and so no news. */
+export function isStickerBeside(scan: Scan, others: Scan[]): boolean {
+	if (scan.kind !== "unknown") return false;
+	const { code, isBarcode, suggestion } = scan;
+	return others.some(
+		(other) =>
+			other.kind === "device" &&
+			(suggestion
+				? suggestion.id === other.device.id
+				: isBarcode || isUrl(code)),
+	);
+}
+
+/** The devices that a picture's codes, each looked up, name for sure, and how many other labels it shows. */
+export function labelsAmong(lookedUp: Scan[][]) {
+	const sure = uniqBy(
+		lookedUp.flatMap(([scan, another]) =>
+			scan?.kind === "device" && !another ? [scan] : [],
+		),
+		scanKey,
+	);
+	const keys = new Set(sure.map(scanKey));
+	const isAccountedFor = (scan: Scan) =>
+		keys.has(scanKey(scan)) || isStickerBeside(scan, sure);
+	const others = lookedUp.filter((scans) => !scans.some(isAccountedFor));
+	return {
+		devices: sure.map(({ device }) => device),
+		skipped: new Set(others.map((scans) => scans.map(scanKey).join())).size,
+	};
+}

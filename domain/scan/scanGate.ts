@@ -84,6 +84,9 @@ export function createScanGate() {
 			return { codes, earlier };
 		},
 
+		/** What is in view counts again. */
+		forgetAll: () => showings.clear(),
+
 		/** Makes the next view news, even if it is like the last. */
 		forgetView(): void {
 			lastView = "";
