@@ -8,6 +8,8 @@ import { DevicePart } from "@/components/device/DevicePart";
 import { DeviceStatus } from "@/components/device/DeviceStatus";
 import { HistoryCard } from "@/components/device/HistoryCard";
 import { NotFoundAlarm } from "@/components/device/NotFoundAlarm";
+import { OwnFieldsCard } from "@/components/device/OwnFieldsCard";
+import { WarrantyFact } from "@/components/device/WarrantyFact";
 import { LabelCard } from "@/components/labels/LabelCard";
 import { DevicePhotos } from "@/components/photo/DevicePhotos";
 import { DeviceInRound } from "@/components/round/DeviceInRound";
@@ -97,6 +99,13 @@ export default function DeviceDetailScreen({
 							device={device}
 							currency={currency}
 						/>
+						{device.warrantyEnds && (
+							<WarrantyFact
+								deviceId={deviceId}
+								ends={device.warrantyEnds}
+								today={today}
+							/>
+						)}
 						<BookValueFact device={device} {...valuing} />
 					</Card>
 				))}
@@ -105,6 +114,7 @@ export default function DeviceDetailScreen({
 				))}
 				{cardOf("Network")}
 				{cardOf("Identity")}
+				<OwnFieldsCard deviceId={deviceId} />
 				{part(VALUED_FROM, (device) => (
 					<DepreciationCard device={device} {...valuing} />
 				))}

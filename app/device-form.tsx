@@ -22,6 +22,7 @@ import { type FieldKey, missingPurchaseFields } from "@/domain/device/fields";
 import { formOrder } from "@/domain/device/formOrder";
 import { moneyAmong } from "@/domain/money/money";
 import { depreciationOn } from "@/domain/value/depreciation";
+import { useFields } from "@/hooks/useFields";
 import { useToday } from "@/hooks/useToday";
 import { tryOrReport } from "@/stores/toast";
 
@@ -32,6 +33,7 @@ type Focus = { key?: FieldKey; top?: FieldKey };
 
 function newDeviceFor({
 	likeDeviceId = "",
+	kind = BLANK_INPUT.type,
 	qrId,
 	serial,
 	seenInRound,
@@ -40,10 +42,11 @@ function newDeviceFor({
 	if (original) return anotherLike(original, ledger.store.list("devices"));
 	return {
 		...BLANK_INPUT,
+		type: kind,
 		qrId: qrId ?? null,
 		serial: serial ?? null,
 		location: seenInRound?.foundAt ?? null,
-		usefulLifeYears: ledger.settings().defaultLife[BLANK_INPUT.type],
+		usefulLifeYears: ledger.settings().defaultLife[kind],
 	};
 }
 
@@ -56,7 +59,8 @@ export default function DeviceFormScreen({
 	);
 	const [start] = useState(() => editing ?? newDeviceFor(params));
 	const form = useDeviceForm(start, editing, params.seenInRound);
-	const { leading, others } = formOrder(start, !editing, form.preview);
+	const fields = useFields();
+	const { leading, others } = formOrder(fields, start, !editing, form.preview);
 	const guard = useLeaveGuard(form.isDirty);
 	const insets = useSafeAreaInsets();
 	const [focus, setFocus] = useState<Focus | undefined>(
@@ -140,9 +144,7 @@ export default function DeviceFormScreen({
 				) : (
 					<ActionRow
 						label="More fields"
-						caption={others
-							.map((key) => ledger.fields().of(key).label)
-							.join(", ")}
+						caption={others.map((key) => fields.of(key).label).join(", ")}
 						icon={ChevronDown}
 						color={colors.link}
 						onPress={() => setShowsAll(true)}

@@ -25,6 +25,7 @@ import { Screen } from "@/components/ui/Screen";
 import type { TabProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import { useLedgerInFront } from "@/hooks/useLedger";
+import { useListFilter } from "@/stores/listFilter";
 import { select, useSelection } from "@/stores/selection";
 
 const MENU = [
@@ -38,7 +39,10 @@ export default function DeviceListScreen({ navigation }: TabProps<"List">) {
 	const isEmpty = useLedgerInFront(({ store }) => store.count("devices") === 0);
 	const isSelecting = useSelection(({ ids }) => ids !== undefined);
 	const [isMenuOpen, setMenuOpen] = useState(false);
-	const add = () => navigation.navigate("DeviceForm", {});
+	const add = () =>
+		navigation.navigate("DeviceForm", {
+			kind: useListFilter.getState().filter.kind,
+		});
 	const open = useCallback(
 		(deviceId: string) => {
 			Keyboard.dismiss();

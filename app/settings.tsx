@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 import { BackupSettings } from "@/components/backup/BackupSettings";
+import { FieldSettings } from "@/components/settings/FieldSettings";
 import {
 	CurrencySettings,
 	LifeSettings,
@@ -44,6 +45,7 @@ export default function SettingsScreen({
 		<Screen title="Settings" onBack={navigation.goBack}>
 			<ScrollingBody>
 				<BackupSettings onRestored={restart} />
+				<FieldSettings />
 				<CurrencySettings />
 				<QrSettings />
 				<LifeSettings />
@@ -60,7 +62,7 @@ export default function SettingsScreen({
 			{isDeleting && (
 				<ConfirmPanel
 					title="Delete all data?"
-					message={`${describeContents(ledger.store.count)} are removed for good. Your settings stay.`}
+					message={`${describeContents(ledger.store.count)} are removed for good. ${ledger.fields().own.length > 0 ? "So are your fields, but other" : "Your"} settings stay.`}
 					confirmLabel="Delete everything"
 					onConfirm={deleteAll}
 					onClose={() => setDeleting(false)}

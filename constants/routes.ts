@@ -6,6 +6,7 @@ import type {
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { DeviceInput } from "@/domain/device/device";
 import type { FieldKey } from "@/domain/device/fields";
+import type { Kind } from "@/domain/device/kinds";
 import type { Sighting } from "@/domain/round/round";
 import type { ValuedList } from "@/domain/value/valuedLists";
 
@@ -22,6 +23,8 @@ export type StackRoutes = {
 		focus?: FieldKey;
 		/** A new device starts as another like this one. */
 		likeDeviceId?: string;
+		/** A new device starts as this kind. */
+		kind?: Kind;
 		/** A new device takes this scanned ID. */
 		qrId?: string;
 		/** A new device takes this scanned serial. */

@@ -25,6 +25,7 @@ const SHOWN_APART: FieldKey[] = [
 	"qrId",
 	"status",
 	"discardedOn",
+	"warrantyEnds",
 	"dueBack",
 	"salePrice",
 ];

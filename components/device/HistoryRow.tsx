@@ -26,9 +26,9 @@ export const HistoryRow = memo(function HistoryRow({
 	const fields = useFields();
 	return (
 		<View accessible style={style}>
-			{showChanges(entry, currency, fields).map(({ label, from, to }) => (
-				<AppText key={label} variant="note" numberOfLines={lines}>
-					{`${label}: ${from} → ${to}`}
+			{showChanges(entry, currency, fields).map(({ key, text }) => (
+				<AppText key={key} variant="note" numberOfLines={lines}>
+					{text}
 				</AppText>
 			))}
 			<AppText variant="caption" color={colors.muted}>

@@ -55,7 +55,11 @@ export function useRoundExport() {
 		share: (round: Round) =>
 			run(() =>
 				shareWorkbook(`Round ${round.name}`, () =>
-					roundSheets(round, resultRows(ledger, round)),
+					roundSheets(
+						round,
+						resultRows(ledger, round),
+						ledger.fields().inReports,
+					),
 				),
 			),
 	};

@@ -2,6 +2,7 @@ import { shareWorkbook } from "@/actions/shareWorkbook";
 import { ledger } from "@/config/ledger";
 import { type Day, localDay } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
+import type { OwnField } from "@/domain/device/ownFields";
 import type { Currency } from "@/domain/money/money";
 import { yearEndingWith } from "@/domain/value/financialYear";
 import { valuationDate } from "@/domain/value/valuation";
@@ -16,6 +17,7 @@ type Reporter<When> = (
 	when: When,
 	currency: Currency,
 	today: Day,
+	own: readonly OwnField[],
 ) => FinanceReport | Promise<FinanceReport>;
 
 async function share<When>(
@@ -28,6 +30,7 @@ async function share<When>(
 		whenOn(today),
 		ledger.settings(),
 		today,
+		ledger.fields().inReports,
 	);
 	return shareWorkbook(fileTitle, () => sheets);
 }

@@ -1,6 +1,11 @@
+import difference from "lodash/difference";
 import { formatDay, localDay, type Moment } from "@/domain/days";
-import { showValue } from "@/domain/device/fields";
-import type { FieldChange, HistoryEntry, Way } from "@/domain/device/history";
+import {
+	type FieldKey,
+	type FieldValue,
+	showValue,
+} from "@/domain/device/fields";
+import type { HistoryEntry, Way } from "@/domain/device/history";
 import type { FieldTable } from "@/domain/device/ownFields";
 import type { Currency } from "@/domain/money/money";
 
@@ -11,25 +16,43 @@ export const WAY_LABELS: Record<Way, string> = {
 	round: "Round",
 };
 
-const BLANKS: Partial<Record<FieldChange[0], string>> = {
+const BLANKS: Partial<Record<FieldKey, string>> = {
 	user: "Nobody",
 	location: "No location",
 };
 
-type ShownChange = { label: string; from: string; to: string };
+const linesOf = (text: FieldValue) =>
+	String(text ?? "")
+		.split("\n")
+		.filter((line) => line.trim() !== "");
+
+/** Only the lines that went and those that came. */
+function changedLines(from: FieldValue, to: FieldValue): string {
+	const [before, after] = [linesOf(from), linesOf(to)];
+	const gone = difference(before, after).join("\n");
+	const come = difference(after, before).join("\n");
+	if (gone && come) return `${gone} → ${come}`;
+	if (gone || come) return gone ? `removed “${gone}”` : `added “${come}”`;
+	return "lines rearranged";
+}
 
 /** An entry's changes as the user reads them. A price is read with the decimals of its time. */
 export function showChanges(
 	{ changes, decimals }: HistoryEntry,
 	currency: Currency,
 	fields: FieldTable,
-): ShownChange[] {
+): { key: FieldKey; text: string }[] {
 	const then = { ...currency, currencyDecimals: decimals };
-	return changes.map(([key, from, to]) => ({
-		label: fields.of(key).label,
-		from: showValue(key, from, then) ?? BLANKS[key] ?? "Blank",
-		to: showValue(key, to, then) ?? BLANKS[key] ?? "Blank",
-	}));
+	return changes.map(([key, from, to]) => {
+		const { label, input } = fields.of(key);
+		const show = (value: FieldValue) =>
+			showValue(key, value, then) ?? BLANKS[key] ?? "Blank";
+		const change =
+			input === "paragraph"
+				? changedLines(from, to)
+				: `${show(from)} → ${show(to)}`;
+		return { key, text: `${label}: ${change}` };
+	});
 }
 
 export const dayOfMoment = (moment: Moment) =>

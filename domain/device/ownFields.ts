@@ -12,6 +12,7 @@ import type { Parsed } from "@/utils/parsed";
 import { isSameValue } from "@/utils/searchKey";
 import { visibleIn } from "@/utils/text";
 
+export const OWN_FIELDS_TITLE = "Your fields";
 export const MAX_OWN_FIELDS = 40;
 export const MAX_FIELD_NAME_LENGTH = 40;
 export const NO_ROOM_FOR_FIELD = `A ledger has at most ${MAX_OWN_FIELDS} fields of your own. Remove one in Settings first.`;
@@ -34,6 +35,8 @@ export type FieldTable = {
 	keys: readonly FieldKey[];
 	/** Without those that were removed. */
 	own: readonly OwnField[];
+	/** Those that are ticked for reports. */
+	inReports: readonly OwnField[];
 	has(key: FieldKey): boolean;
 	/** It also answers for a field that has gone. */
 	of(key: FieldKey): Field;
@@ -55,6 +58,7 @@ export function fieldTableOf(stored: readonly OwnField[]): FieldTable {
 	return {
 		keys,
 		own,
+		inReports: own.filter(({ isInReports }) => isInReports),
 		has: (key) => inUse.has(key),
 		of: (key) =>
 			isOwnKey(key)
@@ -97,3 +101,12 @@ export function parseFieldName(
 		? { problem: `You already have a field named “${twin.name}”.` }
 		: { value: name };
 }
+
+/** `parseFieldName` for one more field, which may be one too many. */
+export const parseNewFieldName = (
+	typed: string,
+	others: readonly { name: string }[],
+): Parsed<string> =>
+	others.length < MAX_OWN_FIELDS
+		? parseFieldName(typed, others)
+		: { problem: NO_ROOM_FOR_FIELD };

@@ -2,6 +2,7 @@ import sortBy from "lodash/sortBy";
 import type { Moment } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
 import type { Kind } from "@/domain/device/kinds";
+import type { OwnValues } from "@/domain/device/ownValues";
 import type { Scope } from "@/domain/round/roundScope";
 
 export type Progress = { checked: number; total: number };
@@ -70,6 +71,8 @@ export type ResultRow = {
 	at: Moment | null;
 	/** Of a removed device: it had been checked. */
 	hadCheck: boolean;
+	/** All of them, since a field can be ticked for reports after the finish. */
+	own: OwnValues;
 };
 
 /** "Member" is no result: it keeps a device in the round that no longer fits the scope. */
@@ -104,5 +107,6 @@ export function resultRowOf(
 		at,
 		serial,
 		hadCheck: false,
+		own: device.own,
 	};
 }

@@ -146,11 +146,40 @@ test("changes read as Detail writes them, and a price keeps the decimals of its 
 	});
 	const [entry] = historyOf(ledger, id);
 	expect(
-		showChanges(entry, { ...DOLLARS, currencyDecimals: 0 }, ledger.fields()),
+		showChanges(
+			entry,
+			{ ...DOLLARS, currencyDecimals: 0 },
+			ledger.fields(),
+		).map(({ text }) => text),
 	).toEqual([
-		{ label: "User", from: "Kim", to: "Nobody" },
-		{ label: "Status", from: "In Operation", to: "Discarded" },
-		{ label: "Purchase price", from: "Blank", to: "$1,200" },
-		{ label: "Discard date", from: "Blank", to: "1 Mar 2026" },
+		"User: Kim → Nobody",
+		"Status: In Operation → Discarded",
+		"Purchase price: Blank → $1,200",
+		"Discard date: Blank → 1 Mar 2026",
 	]);
 });
+
+test.each([
+	[
+		"Dent\nSpare charger",
+		"Dent\nSpare charger\nNew battery",
+		"added “New battery”",
+	],
+	["Dent\nSpare charger", "Spare charger", "removed “Dent”"],
+	["Dent\n8 GB\nBag", "Dent\n16 GB\nBag", "8 GB → 16 GB"],
+	["Dent\nBag", "Bag\n\nDent", "lines rearranged"],
+	[null, "Dent", "added “Dent”"],
+])(
+	"of Notes, only the changed lines are shown: %j to %j",
+	(from, to, shown) => {
+		const ledger = memoryLedger();
+		const { id } = add(ledger, "Laptop", { notes: from });
+		editDevice(ledger, id, { notes: to });
+		const [change] = showChanges(
+			historyOf(ledger, id)[0],
+			DOLLARS,
+			ledger.fields(),
+		);
+		expect(change.text).toBe(`Notes: ${shown}`);
+	},
+);

@@ -3,26 +3,19 @@ import type { Device } from "@/domain/device/device";
 import { readField } from "@/domain/device/fields";
 import {
 	fieldTableOf,
-	MAX_OWN_FIELDS,
-	NO_ROOM_FOR_FIELD,
 	type OwnField,
 	parseFieldName,
+	parseNewFieldName,
 } from "@/domain/device/ownFields";
 import { CODE_LENGTH, type OwnKey, ownKeyOf } from "@/domain/device/ownValues";
 import { editDevice } from "@/services/ledger/devices";
 import type { Ledger } from "@/services/ledger/ledger";
 import { Refusal } from "@/utils/failure";
+import type { Parsed } from "@/utils/parsed";
 
-function requireName(typed: string, others: readonly OwnField[]): string {
-	const { value, problem } = parseFieldName(typed, others);
+function requireName({ value, problem }: Parsed<string>): string {
 	if (value === undefined) throw new Refusal(problem);
 	return value;
-}
-
-/** `field`'s name as it is stored, if the field can stand beside `others`. */
-function admittedName({ name }: OwnField, others: readonly OwnField[]) {
-	if (others.length >= MAX_OWN_FIELDS) throw new Refusal(NO_ROOM_FOR_FIELD);
-	return requireName(name, others);
 }
 
 /** Fields with keys of their own, not yet checked or stored, so that an import can plan with them. */
@@ -50,7 +43,10 @@ export function addOwnFields(ledger: Ledger, fields: readonly OwnField[]) {
 	store.transaction(() => {
 		for (const field of fields) {
 			const { own } = fieldTableOf(store.list("ownFields"));
-			store.put("ownFields", { ...field, name: admittedName(field, own) });
+			store.put("ownFields", {
+				...field,
+				name: requireName(parseNewFieldName(field.name, own)),
+			});
 		}
 	});
 }
@@ -77,7 +73,8 @@ export function changeOwnField(
 	const before = requireOwnField(ledger, id);
 	const others = ledger.fields().own.filter((field) => field.id !== id);
 	const after = { ...before, ...changes };
-	if (changes.name !== undefined) after.name = requireName(after.name, others);
+	if (changes.name !== undefined)
+		after.name = requireName(parseFieldName(after.name, others));
 	if (after.name !== before.name || after.isInReports !== before.isInReports)
 		ledger.store.put("ownFields", after);
 	return after;

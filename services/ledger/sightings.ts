@@ -92,5 +92,6 @@ export function storeStrayCode(
 		reason,
 		at,
 		hadCheck: false,
+		own: null,
 	});
 }

@@ -1,5 +1,6 @@
 import { type Day, formatDay, formatMonth } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
+import type { OwnField } from "@/domain/device/ownFields";
 import type { Currency } from "@/domain/money/money";
 import {
 	type Figures,
@@ -27,6 +28,7 @@ export async function bookValueReport(
 	date: ValuationDate,
 	currency: Currency,
 	today: Day,
+	own: readonly OwnField[] = [],
 ): Promise<FinanceReport> {
 	const valuation = valuationOf(devices, date);
 	const through = `through ${formatMonth(date.throughMonth)}`;
@@ -40,6 +42,7 @@ export async function bookValueReport(
 
 	const rows = await devicesSheet(
 		devices,
+		own,
 		valuation,
 		["Cost", "Monthly depreciation", ...headingsOf(columns)],
 		(terms) => [

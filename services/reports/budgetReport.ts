@@ -1,6 +1,7 @@
 import sortBy from "lodash/sortBy";
 import { type Day, formatMonth, lastDayOf } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
+import type { OwnField } from "@/domain/device/ownFields";
 import type { Currency } from "@/domain/money/money";
 import { lastMonthOfLifeOf } from "@/domain/value/depreciation";
 import { type ValuationDate, valuationOf } from "@/domain/value/valuation";
@@ -13,6 +14,7 @@ import {
 	type Row,
 	remarks,
 } from "@/services/reports/financeReport";
+import { ownCells, ownHeadings } from "@/services/reports/ownColumns";
 
 const HEADINGS = [
 	"QR ID",
@@ -34,6 +36,7 @@ export function budgetReport(
 	date: ValuationDate,
 	currency: Currency,
 	today: Day,
+	own: readonly OwnField[] = [],
 ): FinanceReport {
 	const { budget } = valuationOf(devices, date);
 	const groups: [due: string, devices: Device[], cost?: number][] = [
@@ -56,6 +59,7 @@ export function budgetReport(
 				lastMonth === undefined ? null : { day: lastDayOf(lastMonth) },
 				due,
 				amountCell(device.purchasePrice, currency),
+				...ownCells(own, device),
 			];
 		}),
 	);
@@ -82,7 +86,7 @@ export function budgetReport(
 		fileTitle: title,
 		sheets: [
 			{ name: "Summary", headings: [title], rows: summary },
-			{ name: "Devices", headings: HEADINGS, rows },
+			{ name: "Devices", headings: [...HEADINGS, ...ownHeadings(own)], rows },
 		],
 	};
 }

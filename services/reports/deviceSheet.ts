@@ -9,6 +9,7 @@ import {
 import type { OwnField } from "@/domain/device/ownFields";
 import { STATUS_LABELS } from "@/domain/device/statuses";
 import { depreciationOn } from "@/domain/value/depreciation";
+import { ownCells, ownHeadings } from "@/services/reports/ownColumns";
 import { LAST_DAY_FROM_A_YEAR } from "@/services/xlsx/dateSerials";
 import type {
 	OutgoingCell,
@@ -55,7 +56,7 @@ export async function deviceSheet(
 			{ moment: device.updatedAt },
 			amount(depreciationOn(device, today)?.bookValue ?? null),
 			...LATER_KEYS.map((key) => cellOf(device, key)),
-			...own.map(({ id }) => cellOf(device, id)),
+			...ownCells(own, device),
 		]),
 	);
 	const headings = [
@@ -65,7 +66,7 @@ export async function deviceSheet(
 		"updatedAt",
 		"bookValue",
 		...LATER_KEYS,
-		...own.map(({ name }) => name),
+		...ownHeadings(own),
 	];
 	return { name: "Devices", headings, rows };
 }

@@ -2,10 +2,12 @@ import countBy from "lodash/countBy";
 import { type Day, formatMonth, type Month } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
 import { KINDS, type Kind } from "@/domain/device/kinds";
+import type { OwnField } from "@/domain/device/ownFields";
 import type { Currency } from "@/domain/money/money";
 import { type Terms, termsOf } from "@/domain/value/depreciation";
 import { describeMissing } from "@/domain/value/disposal";
 import { isStillToClose } from "@/domain/value/financialYear";
+import { ownCells, ownHeadings } from "@/services/reports/ownColumns";
 import type {
 	OutgoingCell,
 	OutgoingSheet,
@@ -68,6 +70,7 @@ const deviceCells = (device: Device): Row => [
 /** A row for each device that counts or is left out, in the order of `devices`. One that is left out says why. */
 export async function devicesSheet(
 	devices: readonly Device[],
+	own: readonly OwnField[],
 	{ counted, leftOut }: { counted: Device[]; leftOut: Device[] },
 	headings: string[],
 	amountsOf: (terms: Terms, device: Device) => Row,
@@ -77,15 +80,24 @@ export async function devicesSheet(
 	const rows: Row[] = [];
 	await eachPaced(devices, (device) => {
 		const terms = isCounted.has(device) && termsOf(device);
-		if (terms) rows.push(deviceCells(device).concat(amountsOf(terms, device)));
+		if (terms)
+			rows.push(
+				deviceCells(device).concat(
+					amountsOf(terms, device),
+					null,
+					ownCells(own, device),
+				),
+			);
 		else if (isLeftOut.has(device)) {
 			const note = `Left out. ${describeMissing(device)}`;
-			rows.push(deviceCells(device).concat(blanks, note));
+			rows.push(
+				deviceCells(device).concat(blanks, note, ownCells(own, device)),
+			);
 		}
 	});
 	return {
 		name: "Devices",
-		headings: [...DEVICE_HEADINGS, ...headings, "Note"],
+		headings: [...DEVICE_HEADINGS, ...headings, "Note", ...ownHeadings(own)],
 		rows,
 	};
 }

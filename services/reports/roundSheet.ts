@@ -1,5 +1,7 @@
+import type { OwnField } from "@/domain/device/ownFields";
 import type { Outcome, ResultRow, Round } from "@/domain/round/round";
 import { type RoundSummary, summariseRound } from "@/domain/round/roundSummary";
+import { ownCells, ownHeadings } from "@/services/reports/ownColumns";
 import type { OutgoingSheet } from "@/services/xlsx/outgoingSheet";
 
 const METHODS: Partial<Record<Outcome, string>> = {
@@ -8,7 +10,10 @@ const METHODS: Partial<Record<Outcome, string>> = {
 };
 
 /** A row for each device or stray code, the exceptions first. */
-function rowSheet({ sections }: RoundSummary): OutgoingSheet {
+function rowSheet(
+	{ sections }: RoundSummary,
+	own: readonly OwnField[],
+): OutgoingSheet {
 	return {
 		name: "Round results",
 		headings: [
@@ -23,6 +28,7 @@ function rowSheet({ sections }: RoundSummary): OutgoingSheet {
 			"Reason",
 			"Time",
 			"Serial",
+			...ownHeadings(own),
 		],
 		rows: sections.flatMap(({ title, isException, rows }) =>
 			rows.map((row) => [
@@ -37,6 +43,7 @@ function rowSheet({ sections }: RoundSummary): OutgoingSheet {
 				row.reason,
 				row.at === null ? null : { moment: row.at },
 				row.serial,
+				...ownCells(own, row),
 			]),
 		),
 	};
@@ -87,7 +94,8 @@ function summarySheet(round: Round, summary: RoundSummary): OutgoingSheet {
 export function roundSheets(
 	round: Round,
 	rows: readonly ResultRow[],
+	own: readonly OwnField[] = [],
 ): OutgoingSheet[] {
 	const summary = summariseRound(round, rows);
-	return [rowSheet(summary), summarySheet(round, summary)];
+	return [rowSheet(summary, own), summarySheet(round, summary)];
 }

@@ -1,5 +1,6 @@
 import type { Day } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
+import type { OwnField } from "@/domain/device/ownFields";
 import type { Currency } from "@/domain/money/money";
 import { disposalDayOf } from "@/domain/value/disposal";
 import {
@@ -60,6 +61,7 @@ export async function yearEndReport(
 	year: FinancialYear,
 	currency: Currency,
 	today: Day,
+	own: readonly OwnField[] = [],
 ): Promise<FinanceReport> {
 	const figures = yearEndFigures(devices, year);
 	const isForecast = isStillToClose(year.lastMonth, today);
@@ -67,6 +69,7 @@ export async function yearEndReport(
 
 	const rows = await devicesSheet(
 		devices,
+		own,
 		figures,
 		headingsOf(COLUMNS),
 		(terms, device) =>

@@ -7,11 +7,7 @@ import { type HistoryEntry, WAYS } from "@/domain/device/history";
 import { KINDS } from "@/domain/device/kinds";
 import { normaliseIp } from "@/domain/device/network";
 import type { OwnField } from "@/domain/device/ownFields";
-import {
-	type OwnKey,
-	ownEntriesIn,
-	packOwnValues,
-} from "@/domain/device/ownValues";
+import type { OwnKey } from "@/domain/device/ownValues";
 import type { Photo } from "@/domain/device/photo";
 import { STATUSES } from "@/domain/device/statuses";
 import { MAX_PRICE } from "@/domain/money/money";
@@ -23,6 +19,7 @@ import {
 	kind,
 	life,
 	moment,
+	ownValues,
 	shardOfDevice,
 	type TableSpec,
 	text,
@@ -44,11 +41,6 @@ const STORED_AS: Record<Field["input"], z.ZodType> = {
 
 const ownKey = z.string().regex(/^own-[0-9a-f]{4}$/) as z.ZodType<OwnKey>;
 
-const ownValues = z
-	.string()
-	.regex(/^[0-9a-f]{4}(?: [0-9a-f]{4})*\n/)
-	.refine((own) => packOwnValues(ownEntriesIn(own)) === own);
-
 export const ownFields: TableSpec<OwnField> = {
 	schema: z.object({
 		id: ownKey,
@@ -69,7 +61,7 @@ export const devices: TableSpec<Device> = {
 		updatedAt: moment,
 		statusSince: blank(moment),
 		revision: count,
-		own: blank(ownValues),
+		own: ownValues,
 	}) as z.ZodType<Device>,
 	packing: asColumns<Device>(
 		(cells) => ({

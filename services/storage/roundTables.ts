@@ -16,6 +16,7 @@ import {
 	id,
 	kind,
 	moment,
+	ownValues,
 	shardOfDevice,
 	type TableSpec,
 	text,
@@ -64,6 +65,7 @@ const resultRow = z.object({
 	at: blank(moment),
 	serial: text,
 	hadCheck: z.boolean(),
+	own: ownValues,
 });
 
 const resultColumns = asColumns<ResultRow>(
@@ -80,6 +82,7 @@ const resultColumns = asColumns<ResultRow>(
 		at: cells[9],
 		serial: cells[10],
 		hadCheck: cells[11],
+		own: cells[12],
 	}),
 	({ type, outcome }) =>
 		(type === null || KINDS.includes(type)) && OUTCOMES.includes(outcome),

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { MAX_LIFE_YEARS } from "@/domain/device/draft";
 import { KINDS } from "@/domain/device/kinds";
+import { ownEntriesIn, packOwnValues } from "@/domain/device/ownValues";
 
 /** How a row is stored, where that is not the row itself. */
 export type Packing<Row> = {
@@ -41,6 +42,12 @@ export const count = z.int().min(0);
 export const kind = z.enum(KINDS);
 export const life = z.int().min(1).max(MAX_LIFE_YEARS);
 export const moment = z.iso.datetime();
+export const ownValues = blank(
+	z
+		.string()
+		.regex(/^[0-9a-f]{4}(?: [0-9a-f]{4})*\n/)
+		.refine((own) => packOwnValues(ownEntriesIn(own)) === own),
+);
 
 /**
  * Stores rows as arrays, which halves their size and their parsing time. `read` names the columns in their
