@@ -143,3 +143,22 @@ test("quick taps on different places all count, and so does a key", async ({
 	await page.keyboard.press("Enter");
 	await expect(app.radio("In Operation")).toBeChecked();
 });
+
+test("the second half of a double tap does not put the cursor in a text field, but a tap elsewhere does", async ({
+	app,
+	page,
+}) => {
+	await page.clock.install();
+	await app.open(seededDevices(3));
+	await app.tap("Sort");
+	const { x, y } = await page.locator("input").boundingBox();
+	const cursors = page.locator("input:focus");
+	await page.clock.pauseAt(Date.now() + 60_000);
+	// The backdrop lies over the search field.
+	await page.touchscreen.tap(x + 20, y + 20);
+	await expect(app.dialog()).toHaveCount(0);
+	await app.tapAgain(200);
+	await expect(cursors).toHaveCount(0);
+	await app.tapAgain(50, 60);
+	await expect(cursors).toHaveCount(1);
+});

@@ -234,3 +234,48 @@ test("a change to 1,000 devices shows its progress, and is undone whole", async 
 	expect(await stored(app)).toEqual(before);
 	await expect(app.heading("1,000 selected")).toBeVisible();
 });
+
+test("two hires, a leaver and a room, back to back, each change only their own devices", async ({
+	app,
+}) => {
+	await app.open(DEVICES);
+	await scanSeveral(app, DEVICES.slice(60, 64));
+	await app.tap("User");
+	await pickNew(app, "Noor Haddad");
+	for (const [at, { qrId }] of DEVICES.slice(64, 66).entries()) {
+		await app.showCodes(qrId);
+		await app.text(`${at + 1} scanned`).waitFor();
+	}
+	await app.tap("User");
+	await pickNew(app, "Omar Said");
+	await app.tap("Back");
+
+	await app.search().fill("okafor");
+	await app.radio("All 5").waitFor();
+	await longPress(app.row(DEVICES[40].name));
+	await app.tap("Select all");
+	await app.tap("User");
+	await app.tap("Nobody");
+	await app.tap("Erase text");
+	await app.tap("Filter");
+	await app.tap("Location");
+	await app.tap("Room 1, 26");
+	await longPress(app.button(/, In Operation, .*Room 1\b/).first());
+	await app.tap("Select all");
+	await app.tap("Location");
+	await pickNew(app, "Annex 2");
+	await app.text("26 devices moved to Annex 2").waitFor();
+
+	const meant = DEVICES.map(({ user, location }) => ({ user, location }));
+	for (const [from, to, fields] of [
+		[60, 64, { user: "Noor Haddad" }],
+		[64, 66, { user: "Omar Said" }],
+		[40, 45, { user: null }],
+		[0, 26, { location: "Annex 2" }],
+	] as const)
+		for (const device of meant.slice(from, to)) Object.assign(device, fields);
+	const { store } = await app.storedLedger();
+	expect(DEVICES.map(({ id }) => store.get("devices", id))).toMatchObject(
+		meant,
+	);
+});

@@ -59,6 +59,14 @@ async function scanSeveral({ app, page, look, dialog, card, devices }: Guide) {
 	await card(devices[0].qrId, "2 scanned");
 	await app.showCodes();
 	await dialog("Show list", "Close");
+	await dialog("Scan options", "Close");
 	await card("STICKER-7", "Unknown code, skipped");
 	await app.showCodes();
+	await dialog("Back", "Keep scanning");
+	await app.tap("Status");
+	await app.radio("Under Maintenance").click();
+	await card(devices[1].qrId, "New selection");
+	await app.showCodes();
+	await app.tap("Add to the last 2");
+	await look("Added to the last");
 }
