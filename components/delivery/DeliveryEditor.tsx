@@ -1,6 +1,7 @@
 import ImageIcon from "lucide-react-native/icons/image";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
+import { ReadingRows } from "@/components/camera/ReadingRows";
 import { ArrivalPanel } from "@/components/delivery/ArrivalPanel";
 import { SerialCamera } from "@/components/delivery/SerialCamera";
 import type { DeliveryState } from "@/components/delivery/useDelivery";
@@ -11,6 +12,7 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { EditPanel } from "@/components/ui/EditPanel";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
+import { Panel } from "@/components/ui/Panel";
 import { RowList } from "@/components/ui/RowList";
 import { Screen } from "@/components/ui/Screen";
 import {
@@ -20,6 +22,8 @@ import {
 	withCount,
 } from "@/domain/device/delivery";
 import { dotted, groupDigits } from "@/utils/text";
+
+const MOST_LEFT_OUT = 30;
 
 type DeliveryEditorProps = {
 	state: DeliveryState;
@@ -31,17 +35,21 @@ type DeliveryEditorProps = {
 /** The camera, and under it the devices so far, the latest first. */
 export function DeliveryEditor({ state, isHeld, onBack }: DeliveryEditorProps) {
 	const { delivery, arrivals, change } = state;
-	const [panel, setPanel] = useState<Arrival | "count">();
+	const [panel, setPanel] = useState<Arrival | "count" | "leftOut">();
 	const scans = useSerialScans(state, isHeld || panel !== undefined);
 	const close = () => setPanel(undefined);
 
-	function remove(key: number) {
-		const latest = state.latest();
-		change({
-			...latest,
-			units: latest.units.filter((unit) => unit.key !== key),
-		});
-		scans.reconsider();
+	function remove({ key, input }: Arrival) {
+		state.remove((unit) => unit.key === key);
+		scans.takeOut(input.serial);
+	}
+
+	function correct(
+		{ key, input }: Arrival,
+		fields: Parameters<typeof editUnit>[2],
+	) {
+		change(editUnit(delivery, key, fields));
+		if (fields.serial !== input.serial) scans.takeOut(input.serial);
 	}
 
 	const rowFor = ({ item }: { item: Arrival }) => {
@@ -56,7 +64,7 @@ export function DeliveryEditor({ state, isHeld, onBack }: DeliveryEditorProps) {
 					<IconButton
 						label={`Remove ${name}`}
 						icon={X}
-						onPress={() => remove(item.key)}
+						onPress={() => remove(item)}
 					/>
 				}
 			/>
@@ -98,7 +106,9 @@ export function DeliveryEditor({ state, isHeld, onBack }: DeliveryEditorProps) {
 				data={[...arrivals].reverse()}
 				keyExtractor={({ key }) => String(key)}
 				renderItem={rowFor}
-				ListHeaderComponent={<SerialCamera scans={scans} />}
+				ListHeaderComponent={
+					<SerialCamera scans={scans} onLeftOut={() => setPanel("leftOut")} />
+				}
 			/>
 			{panel === "count" && (
 				<EditPanel
@@ -112,11 +122,26 @@ export function DeliveryEditor({ state, isHeld, onBack }: DeliveryEditorProps) {
 					onClose={close}
 				/>
 			)}
+			{panel === "leftOut" && (
+				<Panel
+					title="Codes left out"
+					message="If one of them is a serial number, tap it to add its device."
+					onClose={close}
+				>
+					<ReadingRows
+						readings={scans.leftOut.slice(0, MOST_LEFT_OUT).flat()}
+						onChoose={(reading) => {
+							close();
+							scans.choose(reading);
+						}}
+					/>
+				</Panel>
+			)}
 			{typeof panel === "object" && (
 				<ArrivalPanel
 					arrival={panel}
 					arrivals={arrivals}
-					onSave={(fields) => change(editUnit(delivery, panel.key, fields))}
+					onSave={(fields) => correct(panel, fields)}
 					onClose={close}
 				/>
 			)}

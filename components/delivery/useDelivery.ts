@@ -1,3 +1,4 @@
+import reject from "lodash/reject";
 import { useMemo, useRef, useState } from "react";
 import { doWithUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
@@ -5,9 +6,10 @@ import {
 	arrivalsOf,
 	type Delivery,
 	startDelivery,
+	type Unit,
 } from "@/domain/device/delivery";
 import type { DeviceInput } from "@/domain/device/device";
-import type { BoxChoice } from "@/domain/scan/scanReadings";
+import { createBoxSorter } from "@/domain/scan/boxSorter";
 import { useLedger } from "@/hooks/useLedger";
 import { addArrivals } from "@/services/ledger/delivery";
 import { countOf } from "@/utils/text";
@@ -19,7 +21,7 @@ export function useDelivery(first: DeviceInput) {
 	const [delivery, setDelivery] = useState(() => startDelivery(first));
 	// One frame can bring several serials before the next draw.
 	const current = useRef(delivery);
-	const box = useRef<BoxChoice>(undefined);
+	const [boxes] = useState(() => createBoxSorter(first.qrId));
 	const [savedIds, setSavedIds] = useState<string[]>([]);
 	const stored = useLedger(({ store }) => store.list("devices"));
 	const arrivals = useMemo(
@@ -27,16 +29,24 @@ export function useDelivery(first: DeviceInput) {
 		[delivery, stored],
 	);
 
+	function change(next: Delivery) {
+		current.current = next;
+		setDelivery(next);
+	}
+
 	return {
 		delivery,
 		arrivals,
 		/** Which of a box's codes is the serial. It is kept here, so that it outlives a Save that is undone. */
-		box,
+		boxes,
+		label: first.qrId,
 		latest: () => current.current,
-		change(next: Delivery) {
-			current.current = next;
-			setDelivery(next);
-		},
+		change,
+		remove: (isMeant: (unit: Unit) => boolean) =>
+			change({
+				...current.current,
+				units: reject(current.current.units, isMeant),
+			}),
 		savedIds: savedIds.filter((id) => ledger.store.get("devices", id)),
 		save() {
 			const done = doWithUndo(

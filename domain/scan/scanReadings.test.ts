@@ -1,6 +1,5 @@
 import {
 	describeReading,
-	judgeCode,
 	likeliestFirst,
 	readingsOf,
 } from "@/domain/scan/scanReadings";
@@ -40,37 +39,5 @@ test("a product number and a MAC are listed after the serial", () => {
 		"001EC947D49B",
 		"1PEF224A4",
 		"EF224A4",
-	]);
-});
-
-const judged = (choice, code: string) => {
-	const judgement = judgeCode(choice, read(code));
-	return judgement && `${judgement.verdict} ${judgement.reading.text}`;
-};
-
-test.each([
-	["SPF4M1X7B", "serial PF4M1X7B"],
-	["1P20W0004PUS", undefined],
-	["001EC947D4A0", undefined],
-	["XPF4M1X7B", "doubtful XPF4M1X7B"],
-	["SPF4M1X7B99", "doubtful PF4M1X7B99"],
-])("after a serial without its S was chosen, %s is: %s", (code, verdict) => {
-	const choice = {
-		taken: read("SPF3K9Z2A").slice(1),
-		passed: [...read("1P20W0004PUS"), ...read("001EC947D49B")],
-	};
-	expect(judged(choice, code)).toBe(verdict);
-});
-
-test("a prefix that was kept once is never removed", () => {
-	const choice = { taken: read("S4EVNX0R1").slice(0, 1), passed: [] };
-	expect(judged(choice, "S4EVNX0R2")).toBe("serial S4EVNX0R2");
-});
-
-test("a passed-over code that is shaped like the serial is asked about, since it may be the next box's", () => {
-	const choice = { taken: read("FGGQ6D1"), passed: read("7HJK2D1") };
-	expect(["7HJK2D1", "B4TR9D1"].map((code) => judged(choice, code))).toEqual([
-		"doubtful 7HJK2D1",
-		"serial B4TR9D1",
 	]);
 });

@@ -1,6 +1,6 @@
 import sortBy from "lodash/sortBy";
 import { normaliseMac } from "@/domain/device/network";
-import { codesIn, type Decoded, symbologyOf } from "@/domain/scan/scan";
+import { codesIn, type Decoded, isUrl, symbologyOf } from "@/domain/scan/scan";
 
 export type ScannedField = "serial" | "mac" | "qrId";
 
@@ -61,46 +61,6 @@ export function likeliestFirst(readings: Reading[]): Reading[] {
 	);
 }
 
-/** What the user took as the serial on earlier boxes, and the codes that were passed over. */
-export type BoxChoice = { taken: Reading[]; passed: Reading[] };
-
-const shapeOf = ({ code, symbology }: Reading) =>
-	`${symbology} ${code.length} ${normaliseMac(code) !== undefined}`;
-
-function sharedStart(one: string, other: string): number {
-	let length = 0;
-	while (length < one.length && one[length] === other[length]) length++;
-	return length;
-}
-
-/** Two codes that share fewer first characters do so by chance. */
-const TELLING_START = 2;
-
-/**
- * Applies the choice to a code on a later box. A code that is shaped like the serials is never dropped in silence:
- * where it may be something else, it is `doubtful`, and the user is asked.
- */
-export function judgeCode(
-	{ taken, passed }: BoxChoice,
-	readings: Reading[],
-): { verdict: "serial" | "doubtful"; reading: Reading } | undefined {
-	const [whole] = readings;
-	if (!whole) return undefined;
-	const shapedAlike = (samples: Reading[]) =>
-		samples.filter((sample) => shapeOf(sample) === shapeOf(whole));
-	const likeness = (samples: Reading[]) =>
-		Math.max(0, ...samples.map(({ code }) => sharedStart(code, whole.code)));
-	const readLike = (samples: Reading[]) =>
-		readings.find(({ removed }) =>
-			samples.some((sample) => sample.removed === removed),
-		);
-	const [serials, rivals] = [shapedAlike(taken), shapedAlike(passed)];
-	const reading = readLike(serials);
-	if (!reading)
-		return rivals.length > 0 && serials.length === 0
-			? undefined
-			: { verdict: "doubtful", reading: readLike(taken) ?? whole };
-	const isRival =
-		likeness(rivals) >= TELLING_START && likeness(rivals) > likeness(serials);
-	return { verdict: isRival ? "doubtful" : "serial", reading };
-}
+/** The code may be taken without a tap, if it stays alone: it has one reading, and is no web address. */
+export const plainReading = ([first, second]: Reading[]) =>
+	first && !second && !first.removed && !isUrl(first.code) ? first : undefined;
