@@ -1,5 +1,5 @@
 import ScanBarcode from "lucide-react-native/icons/scan-barcode";
-import { useState } from "react";
+import { createContext, use, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { CameraPane } from "@/components/camera/CameraPane";
 import { ReadingRows } from "@/components/camera/ReadingRows";
@@ -30,6 +30,9 @@ const NOUNS: Record<ScannedField, string> = {
 	mac: "MAC address",
 	qrId: "QR ID",
 };
+
+/** The QR ID that a form holds. Its sticker may still be in view, and is neither the serial nor the MAC. */
+export const UnsavedId = createContext<string | null>(null);
 
 const isScanned = (key: FieldKey): key is ScannedField => key in NOUNS;
 
@@ -68,6 +71,8 @@ type FieldScannerProps = Pick<ScanFieldButtonProps, "onScan"> & {
 
 function FieldScanner({ field, onScan, onClose }: FieldScannerProps) {
 	const noun = NOUNS[field];
+	const unsavedId = use(UnsavedId);
+	const read = (code: Decoded) => readingsFor(code, field, unsavedId);
 	const [miss, setMiss] = useState<string>();
 	const choice = useReadingChoice(({ text }) => {
 		pulse("success");
@@ -76,7 +81,7 @@ function FieldScanner({ field, onScan, onClose }: FieldScannerProps) {
 	});
 
 	function take(codes: Decoded[], otherwise: string) {
-		const readings = codes.flatMap((code) => readingsFor(code, field));
+		const readings = codes.flatMap(read);
 		choice.add(readings);
 		setMiss(readings.length > 0 ? undefined : otherwise);
 	}
@@ -87,7 +92,7 @@ function FieldScanner({ field, onScan, onClose }: FieldScannerProps) {
 		onCode: (code) => take([code], `That code is no ${noun}. Try another.`),
 		onPicture: (codes) =>
 			take(codes, PICTURE_LIMIT ?? `The picture shows no ${noun}.`),
-		isWanted: (code) => readingsFor(code, field).length > 0,
+		isWanted: (code) => read(code).length > 0,
 	});
 
 	return (

@@ -1,7 +1,7 @@
 import ImageIcon from "lucide-react-native/icons/image";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
-import { ReadingRows } from "@/components/camera/ReadingRows";
+import { ReadingsPanel } from "@/components/camera/ReadingsPanel";
 import { ArrivalPanel } from "@/components/delivery/ArrivalPanel";
 import { SerialCamera } from "@/components/delivery/SerialCamera";
 import type { DeliveryState } from "@/components/delivery/useDelivery";
@@ -12,7 +12,6 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { EditPanel } from "@/components/ui/EditPanel";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
-import { Panel } from "@/components/ui/Panel";
 import { RowList } from "@/components/ui/RowList";
 import { Screen } from "@/components/ui/Screen";
 import {
@@ -20,6 +19,7 @@ import {
 	editUnit,
 	parseCount,
 	withCount,
+	withoutUnit,
 } from "@/domain/device/delivery";
 import { dotted, groupDigits } from "@/utils/text";
 
@@ -40,7 +40,7 @@ export function DeliveryEditor({ state, isHeld, onBack }: DeliveryEditorProps) {
 	const close = () => setPanel(undefined);
 
 	function remove({ key, input }: Arrival) {
-		state.remove((unit) => unit.key === key);
+		change(withoutUnit(state.latest(), key));
 		scans.takeOut(input.serial);
 	}
 
@@ -123,19 +123,13 @@ export function DeliveryEditor({ state, isHeld, onBack }: DeliveryEditorProps) {
 				/>
 			)}
 			{panel === "leftOut" && (
-				<Panel
+				<ReadingsPanel
 					title="Codes left out"
 					message="If one of them is a serial number, tap it to add its device."
+					readings={scans.leftOut.slice(0, MOST_LEFT_OUT).flat()}
+					onChoose={scans.choose}
 					onClose={close}
-				>
-					<ReadingRows
-						readings={scans.leftOut.slice(0, MOST_LEFT_OUT).flat()}
-						onChoose={(reading) => {
-							close();
-							scans.choose(reading);
-						}}
-					/>
-				</Panel>
+				/>
 			)}
 			{typeof panel === "object" && (
 				<ArrivalPanel

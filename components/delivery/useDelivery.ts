@@ -1,4 +1,3 @@
-import reject from "lodash/reject";
 import { useMemo, useRef, useState } from "react";
 import { doWithUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
@@ -6,7 +5,6 @@ import {
 	arrivalsOf,
 	type Delivery,
 	startDelivery,
-	type Unit,
 } from "@/domain/device/delivery";
 import type { DeviceInput } from "@/domain/device/device";
 import { createBoxSorter } from "@/domain/scan/boxSorter";
@@ -29,11 +27,6 @@ export function useDelivery(first: DeviceInput) {
 		[delivery, stored],
 	);
 
-	function change(next: Delivery) {
-		current.current = next;
-		setDelivery(next);
-	}
-
 	return {
 		delivery,
 		arrivals,
@@ -41,12 +34,10 @@ export function useDelivery(first: DeviceInput) {
 		boxes,
 		label: first.qrId,
 		latest: () => current.current,
-		change,
-		remove: (isMeant: (unit: Unit) => boolean) =>
-			change({
-				...current.current,
-				units: reject(current.current.units, isMeant),
-			}),
+		change(next: Delivery) {
+			current.current = next;
+			setDelivery(next);
+		},
 		savedIds: savedIds.filter((id) => ledger.store.get("devices", id)),
 		save() {
 			const done = doWithUndo(

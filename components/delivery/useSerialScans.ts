@@ -4,11 +4,16 @@ import { useCodeReader } from "@/components/camera/useCodeReader";
 import { readingsFor, useSettled } from "@/components/camera/useReadingChoice";
 import type { DeliveryState } from "@/components/delivery/useDelivery";
 import { ledger } from "@/config/ledger";
-import { arrivalsOf, MAX_UNITS, withSerial } from "@/domain/device/delivery";
+import {
+	arrivalsOf,
+	MAX_UNITS,
+	withoutSerial,
+	withSerial,
+} from "@/domain/device/delivery";
 import type { Moves } from "@/domain/scan/boxSorter";
 import { codesIn, type Decoded } from "@/domain/scan/scan";
 import type { CodesInView } from "@/domain/scan/scanGate";
-import { type Reading, readingsOf } from "@/domain/scan/scanReadings";
+import { type Reading, serialsIn } from "@/domain/scan/scanReadings";
 import { holderOfSerial } from "@/services/ledger/delivery";
 import { pulse } from "@/services/platform/haptics";
 import { PICTURE_LIMIT } from "@/services/platform/readImage";
@@ -37,7 +42,7 @@ export function useSerialScans(state: DeliveryState, isPaused: boolean) {
 		holderOfSerial(
 			ledger,
 			arrivalsOf(state.latest(), ledger.store.list("devices")),
-			readingsOf({ data: code }, "serial").map(({ text }) => text),
+			serialsIn(code).map(({ text }) => text),
 		);
 
 	function add({ code, text }: Reading) {
@@ -55,7 +60,7 @@ export function useSerialScans(state: DeliveryState, isPaused: boolean) {
 	function apply({ added, dropped }: Moves) {
 		for (const reading of added) add(reading);
 		for (const { text } of dropped) {
-			state.remove(({ serial }) => serial === text);
+			state.change(withoutSerial(state.latest(), text));
 			refuse(`Took out ${text}: it is on several boxes, so it is no serial.`);
 		}
 		setStanding(boxes.standing());

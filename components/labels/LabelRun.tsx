@@ -109,6 +109,7 @@ export function LabelRun({
 					value={pdf.stockKey}
 					disabled={isBusy}
 					onChoose={pdf.chooseStock}
+					onSwitchForm={pdf.switchForm}
 				/>
 				{!isRoll(stock) && (
 					<PageStart

@@ -13,14 +13,13 @@ import {
 	type Stock,
 	type StockKey,
 	sizeInWords,
-	usualStockOn,
 } from "@/domain/label/labelStock";
-import { regionPaper } from "@/services/platform/regionPaper";
 
 type StockPickerProps = {
 	value: StockKey;
 	disabled: boolean;
 	onChoose: (key: StockKey) => void;
+	onSwitchForm: () => void;
 };
 
 const FORMS = [
@@ -36,7 +35,12 @@ const factsOf = (stock: Stock) => [
 ];
 
 /** A user has an office printer or a label printer, so only the stocks for one of them show. */
-export function StockPicker({ value, disabled, onChoose }: StockPickerProps) {
+export function StockPicker({
+	value,
+	disabled,
+	onChoose,
+	onSwitchForm,
+}: StockPickerProps) {
 	const form = isRoll(STOCKS[value]) ? "rolls" : "sheets";
 	const keys: readonly StockKey[] = form === "rolls" ? ROLL_KEYS : SHEET_KEYS;
 	return (
@@ -46,10 +50,7 @@ export function StockPicker({ value, disabled, onChoose }: StockPickerProps) {
 				options={FORMS.map((option) => ({ ...option, fill: colors.selected }))}
 				value={form}
 				onChoose={(next) => {
-					if (next === form || disabled) return;
-					onChoose(
-						next === "rolls" ? ROLL_KEYS[0] : usualStockOn(regionPaper()),
-					);
+					if (next !== form && !disabled) onSwitchForm();
 				}}
 			/>
 			<View role="radiogroup" aria-label="Label stock" style={styles.grid}>

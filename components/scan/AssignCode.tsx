@@ -7,9 +7,11 @@ import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
 import { Panel } from "@/components/ui/Panel";
 import { ledger } from "@/config/ledger";
 import type { Device } from "@/domain/device/device";
+import { describeReading, serialsIn } from "@/domain/scan/scanReadings";
 import { editDevice } from "@/services/ledger/devices";
 import { suggestDevices } from "@/services/ledger/suggestDevices";
 import { useScanHold } from "@/stores/scanHold";
+import { dotted } from "@/utils/text";
 
 type AssignCodeProps = {
 	code: string;
@@ -41,28 +43,38 @@ export function AssignCode({
 		);
 	}
 
-	const assign = (field: "qrId" | "serial") =>
-		onAssign(() => editDevice(ledger, picked.id, { [field]: code }), field);
+	const assign = (field: "qrId" | "serial", text: string) =>
+		onAssign(() => editDevice(ledger, picked.id, { [field]: text }), field);
 	const oldLabel = `Its old label, ${picked.qrId}, stops working.`;
 
 	if (isBarcode) {
-		const choose = (field: "qrId" | "serial") => () => {
+		const choose = (field: "qrId" | "serial", text: string) => () => {
 			onClose();
-			assign(field);
+			assign(field, text);
 		};
 		return (
 			<Panel title={`Give ${code} to ${picked.name}`} onClose={onClose}>
-				<ActionRow
-					label="As its serial"
-					caption={picked.serial ? `In place of ${picked.serial}` : undefined}
-					icon={Barcode}
-					onPress={choose("serial")}
-				/>
+				{serialsIn(code).map((reading) => (
+					<ActionRow
+						key={reading.text}
+						label={
+							reading.removed
+								? `As the serial ${reading.text}`
+								: "As its serial"
+						}
+						caption={dotted(
+							reading.removed && describeReading(reading),
+							picked.serial && `In place of ${picked.serial}`,
+						)}
+						icon={Barcode}
+						onPress={choose("serial", reading.text)}
+					/>
+				))}
 				<ActionRow
 					label="As its ID"
 					caption={oldLabel}
 					icon={Tag}
-					onPress={choose("qrId")}
+					onPress={choose("qrId", code)}
 				/>
 			</Panel>
 		);
@@ -72,7 +84,7 @@ export function AssignCode({
 			title={`Use this label for ${picked.name}?`}
 			message={`Its ID becomes ${code}. ${oldLabel}`}
 			confirmLabel="Replace label"
-			onConfirm={() => assign("qrId")}
+			onConfirm={() => assign("qrId", code)}
 			onClose={onClose}
 		/>
 	);

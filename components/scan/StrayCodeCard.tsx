@@ -1,12 +1,14 @@
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import CircleX from "lucide-react-native/icons/circle-x";
 import { type ComponentProps, useEffect, useState } from "react";
+import { ReadingsPanel } from "@/components/camera/ReadingsPanel";
 import { AssignCode } from "@/components/scan/AssignCode";
 import { brief, ScanCard } from "@/components/scan/ScanCard";
 import { Button } from "@/components/ui/Button";
 import { colors } from "@/constants/theme";
 import type { Device } from "@/domain/device/device";
 import type { Scan } from "@/domain/scan/scan";
+import { type Reading, serialsIn } from "@/domain/scan/scanReadings";
 import { announce } from "@/services/platform/announce";
 import { dotted } from "@/utils/text";
 
@@ -36,6 +38,7 @@ export function StrayCodeCard({
 	onDismiss,
 }: StrayCodeCardProps) {
 	const [assigning, setAssigning] = useState<Scan & { kind: "unknown" }>();
+	const [serials, setSerials] = useState<Reading[]>();
 	useEffect(
 		() =>
 			announce(
@@ -56,6 +59,13 @@ export function StrayCodeCard({
 	}
 
 	const { code, isBarcode, suggestion } = scan;
+
+	function registerSerial() {
+		const readings = serialsIn(code);
+		if (readings.length > 1) setSerials(readings);
+		else onRegister("serial", code);
+	}
+
 	return (
 		<>
 			<ScanCard
@@ -75,10 +85,7 @@ export function StrayCodeCard({
 					/>
 				)}
 				{isBarcode && !suggestion && (
-					<Button
-						label="Register with this serial"
-						onPress={() => onRegister("serial", code)}
-					/>
+					<Button label="Register with this serial" onPress={registerSerial} />
 				)}
 				<Button
 					tone={isBarcode || suggestion ? "plain" : "primary"}
@@ -91,6 +98,15 @@ export function StrayCodeCard({
 					onPress={() => setAssigning(scan)}
 				/>
 			</ScanCard>
+			{serials && (
+				<ReadingsPanel
+					title="Which is the serial?"
+					message="Tap it as it is printed on the device."
+					readings={serials}
+					onChoose={({ text }) => onRegister("serial", text)}
+					onClose={() => setSerials(undefined)}
+				/>
+			)}
 			{assigning && (
 				<AssignCode
 					{...assigning}

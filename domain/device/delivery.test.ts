@@ -5,6 +5,7 @@ import {
 	parseCount,
 	startDelivery,
 	withCount,
+	withoutSerial,
 	withSerial,
 } from "@/domain/device/delivery";
 import { BLANK_INPUT } from "@/domain/device/device";
@@ -73,4 +74,18 @@ test("the first name starts the series, and another changes itself alone", () =>
 test("a full list takes no further serial", () => {
 	const serials = Array.from({ length: MAX_UNITS }, (_, index) => `S${index}`);
 	expect(withSerial(scanned(start(), ...serials), "More")).toBeUndefined();
+});
+
+test("a code that proves to be no serial leaves its place to the next", () => {
+	const delivery = scanned(start({ qrId: "TAG-1" }), "PRODUCT", "A", "B");
+	expect(withoutSerial(delivery, "PRODUCT").units).toMatchObject([
+		{ qrId: "TAG-1", serial: "A" },
+		{ qrId: null, serial: "B" },
+	]);
+	const counted = scanned(withCount(start(), 3), "PRODUCT", "A");
+	expect(listed(withoutSerial(counted, "PRODUCT"))).toEqual([
+		"LT-08 A",
+		"LT-09 null",
+		"LT-10 null",
+	]);
 });

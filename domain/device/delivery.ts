@@ -71,6 +71,24 @@ export function withSerial(
 	return { ...delivery, units: [...units, unit] };
 }
 
+/** As if the serial had never been scanned: those after it move up, so the form's device gets the first real one. */
+export function withoutSerial(delivery: Delivery, serial: string): Delivery {
+	const scanned = delivery.units.filter((unit) => unit.serial !== null);
+	const kept = scanned.map((unit) => unit.serial).filter((it) => it !== serial);
+	const units = delivery.units.map((unit) => ({
+		...unit,
+		serial: kept[scanned.indexOf(unit)] ?? null,
+	}));
+	const last = units.at(-1);
+	const wasMadeByScan = last && isBlank(last) && delivery.units.at(-1)?.serial;
+	return { ...delivery, units: wasMadeByScan ? units.slice(0, -1) : units };
+}
+
+export const withoutUnit = (delivery: Delivery, key: number): Delivery => ({
+	...delivery,
+	units: delivery.units.filter((unit) => unit.key !== key),
+});
+
 /** Adds blank units, or drops the last blank ones, to make `count`. */
 export function withCount(delivery: Delivery, count: number): Delivery {
 	const { units } = delivery;

@@ -44,6 +44,9 @@ export function readingsOf(decoded: Decoded, field: ScannedField): Reading[] {
 	});
 }
 
+/** A code as a serial: whole, and without a maker's prefix if it may have one. */
+export const serialsIn = (code: string) => readingsOf({ data: code }, "serial");
+
 /** Helps the user to choose among a box's codes. */
 export function describeReading({ code, removed }: Reading): string {
 	if (!removed)

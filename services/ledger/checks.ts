@@ -25,6 +25,7 @@ import {
 	noteOn,
 	requireOpenRound,
 } from "@/services/ledger/roundMembership";
+import { claimPrefixedSerial } from "@/services/ledger/roundUpkeep";
 import {
 	storeSighting,
 	storeStrayCode,
@@ -141,6 +142,7 @@ export function registerInRound(
 ): Device {
 	return ledger.store.transaction(() => {
 		const device = addDevice(ledger, input, "round");
+		claimPrefixedSerial(ledger, device);
 		seeDevice(ledger, device.id, sighting);
 		return device;
 	});

@@ -8,6 +8,7 @@ import {
 	removedRowOf,
 } from "@/domain/round/roundResults";
 import { fitsScope } from "@/domain/round/roundScope";
+import { serialsIn } from "@/domain/scan/scanReadings";
 import type { Ledger } from "@/services/ledger/ledger";
 import {
 	isInRound,
@@ -96,6 +97,18 @@ function claimCodesOf(ledger: Ledger, round: Round, device: Device): void {
 	for (const [code, reason] of codes) {
 		const stray = code && noteOn(ledger, "UnknownSeen", qrKey(code));
 		if (stray) claim(ledger, round, device, stray, reason);
+	}
+}
+
+/** For a device that has just been given a scanned serial, whose code the round noted with its maker's prefix. */
+export function claimPrefixedSerial(ledger: Ledger, device: Device): void {
+	const round = openRound(ledger);
+	for (const note of ledger.store.list("roundNotes")) {
+		const isItsCode =
+			note.row.outcome === "UnknownSeen" &&
+			serialsIn(note.row.qrId).some(({ text }) => text === device.serial);
+		if (round && isItsCode)
+			claim(ledger, round, device, note, MATCHED_BY.serial);
 	}
 }
 

@@ -79,10 +79,11 @@ test("each kind of code unlike the first is asked about once, and the list can b
 	await openList();
 	await show("FGGQ6D1");
 	await screen.findByText("Added FGGQ6D1");
-	await show("33641872405", "CNK8181G2C", "33641872999", "CNK8181G2D");
-	await tap("Ignore it");
-	await tap("Add it");
-	expect(screen.queryByText("Add it")).toBeNull();
+	await show("33641872405");
+	await tap("No serial here");
+	await show("CNK8181G2C", "33641872999", "CNK8181G2D");
+	await tap(/^CNK8181G2C,/);
+	expect(screen.queryByText("No serial here")).toBeNull();
 	await tap("Remove LT-03");
 	await tap(/^LT-03/);
 	await type("Name", "Spare");
@@ -93,6 +94,69 @@ test("each kind of code unlike the first is asked about once, and the list can b
 		"EQ-000002 LT-01 FGGQ6D1",
 		"EQ-000003 Spare CNK8181G2D",
 	]);
+});
+
+test("a product number that was removed stays out, and is listed", async () => {
+	await openList();
+	await show("20W0004PUS");
+	await tap("Remove LT-01");
+	for (const serial of ["5CG1234XYZ", "5CG1234XZA"]) {
+		for (const code of [serial, "20W0004PUS"]) await show(code);
+		await screen.findByText(`Added ${serial}`);
+	}
+	expect(screen.getByText("Save all 2")).toBeOnTheScreen();
+	await tap("1 code left out, 20W0004PUS");
+	await tap("20W0004PUS, As scanned");
+	expect(screen.getByText("Save all 3")).toBeOnTheScreen();
+});
+
+test("a product number that got in is taken out aloud", async () => {
+	await openList();
+	await show("20W0004PUS");
+	await screen.findByText("Added 20W0004PUS");
+	await show("20W0004PUS", "5CG1234XYZ");
+	await tap(/^5CG1234XYZ,/);
+	await show("20W0004PUS", "5CG1234XZA");
+	expect(screen.getByText(/^Took out 20W0004PUS/)).toBeOnTheScreen();
+	await tap("Save all 2");
+	expect(stored().slice(1)).toEqual([
+		"EQ-000002 LT-01 5CG1234XYZ",
+		"EQ-000003 LT-03 5CG1234XZA",
+	]);
+});
+
+async function registerSticker() {
+	await openApp();
+	await tap("Scan");
+	await scan("STICKER-9");
+	await tap("Register new device with this ID");
+	await type("Name", "LT-01");
+}
+
+test("a pre-printed sticker that is still in view is not its device's serial", async () => {
+	await registerSticker();
+	await tap("Add several");
+	await scan("STICKER-9");
+	await show("5CG1234XYZ");
+	await screen.findByText("Added 5CG1234XYZ");
+	await tap("Save");
+	expect(stored()).toEqual(["STICKER-9 LT-01 5CG1234XYZ"]);
+});
+
+async function scanPrefixed() {
+	preferences.set("camera.barcodes", "true");
+	await tap("Scan");
+	await show("SPF3K9Z2A");
+}
+
+test("Register with this serial offers to remove a maker's prefix", async () => {
+	await openApp();
+	await scanPrefixed();
+	await tap("Register with this serial");
+	await tap("PF3K9Z2A, Without the prefix S");
+	await type("Name", "Found");
+	await tap("Save");
+	expect(stored()).toEqual(["EQ-000001 Found PF3K9Z2A"]);
 });
 
 test("a number needs no camera, leaving asks first, and a failed save keeps the list", async () => {

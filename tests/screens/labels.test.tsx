@@ -79,6 +79,24 @@ test("a roll takes a page for each label, and no start position", async () => {
 	expect(screen.getByText("3 labels on 1 sheet")).toBeOnTheScreen();
 });
 
+test("sheets and rolls each remember their stock, from one visit to the next", async () => {
+	const chosen = (name) => screen.getByRole("radio", { name, checked: true });
+	await openPrint(withDevices(1));
+	await choose("Sheets");
+	await choose(/^Avery L6009/);
+	await choose("Rolls and tapes");
+	await choose(/^Brother TZe/);
+	await choose("Sheets");
+	expect(chosen(/^Avery L6009/)).toBeOnTheScreen();
+	await tap("Back");
+	await tap("More");
+	await tap("Print labels");
+	await choose("Rolls and tapes");
+	expect(chosen(/^Brother TZe/)).toBeOnTheScreen();
+	await choose("Sheets");
+	await choose(/^Avery L7160/);
+});
+
 test("an ID that format 1 stored with half a surrogate pair is pointed out, and fails no sheet", async () => {
 	const [first, second] = devicesInUse(2);
 	await openPrint((ledger) =>

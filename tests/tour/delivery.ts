@@ -21,11 +21,12 @@ export async function deliveryLeg({ app, look, dialog, confirm }: Guide) {
 	await look("Choice of code");
 	await app.tap("PF4M1X7B");
 	await showBox(app, "CNK8181G2C");
-	await app.button("Add it").waitFor();
+	await app.row("CNK8181G2C").waitFor();
 	await look("Doubtful code");
 	await app.showCodes();
-	await app.tap("Add it");
+	await app.tap("CNK8181G2C");
 	await look("Three devices");
+	await dialog("1 code left out");
 	await dialog("Reception laptop 03");
 	await dialog("Give a number");
 	await app.tap("Back");
