@@ -16,11 +16,9 @@ export default function AddSeveralScreen({
 	route: { params },
 }: ScreenProps<"AddSeveral">) {
 	const state = useDelivery(params.first);
-	const { savedIds, arrivals } = state;
+	const { savedIds } = state;
 	const isSaved = savedIds.length > 0;
-	const guard = useLeaveGuard(
-		!isSaved && (arrivals.length > 0 || params.isTyped === true),
-	);
+	const guard = useLeaveGuard(!isSaved);
 
 	if (isSaved) {
 		const [first, ...rest] = devicesWithIds(ledger, savedIds);

@@ -2,6 +2,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useRef, useState } from "react";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { UnsavedId } from "@/components/camera/ScanFieldButton";
 import { DeviceFieldInput } from "@/components/device/DeviceFieldInput";
 import { useDeviceForm } from "@/components/device/useDeviceForm";
 import { useLeaveGuard } from "@/components/device/useLeaveGuard";
@@ -83,7 +84,7 @@ export default function DeviceFormScreen({
 	function addSeveral() {
 		if (!isValid()) return;
 		guard.leaveBy(() =>
-			navigation.replace("AddSeveral", { first: form.preview, isTyped: true }),
+			navigation.replace("AddSeveral", { first: form.preview }),
 		);
 	}
 
@@ -136,21 +137,23 @@ export default function DeviceFormScreen({
 				</KeyboardStickyView>
 			}
 		>
-			<FormBody>
-				{leading.map(inputFor)}
-				<DepreciationPreview device={form.preview} />
-				{showsAll ? (
-					others.map(inputFor)
-				) : (
-					<ActionRow
-						label="More fields"
-						caption={others.map((key) => fields.of(key).label).join(", ")}
-						icon={ChevronDown}
-						color={colors.link}
-						onPress={() => setShowsAll(true)}
-					/>
-				)}
-			</FormBody>
+			<UnsavedId value={form.preview.qrId}>
+				<FormBody>
+					{leading.map(inputFor)}
+					<DepreciationPreview device={form.preview} />
+					{showsAll ? (
+						others.map(inputFor)
+					) : (
+						<ActionRow
+							label="More fields"
+							caption={others.map((key) => fields.of(key).label).join(", ")}
+							icon={ChevronDown}
+							color={colors.link}
+							onPress={() => setShowsAll(true)}
+						/>
+					)}
+				</FormBody>
+			</UnsavedId>
 			{guard.isAsking && (
 				<ConfirmPanel
 					title="Discard your changes?"

@@ -33,10 +33,8 @@ export type StackRoutes = {
 		seenInRound?: Sighting;
 	};
 	AddSeveral: {
-		/** The first new device, whose name starts the series: `anotherLike` a stored one, or a form's checked input. */
+		/** The form's checked input. Its name starts the series. */
 		first: DeviceInput;
-		/** It comes from a form, which this screen replaces, so leaving asks first. */
-		isTyped?: boolean;
 	};
 	RoundScanner: undefined;
 	RoundResults: { roundId: string; isJustFinished?: boolean };

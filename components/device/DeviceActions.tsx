@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import CopyPlus from "lucide-react-native/icons/copy-plus";
-import PackagePlus from "lucide-react-native/icons/package-plus";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 import { View } from "react-native";
@@ -12,7 +11,6 @@ import { ledger } from "@/config/ledger";
 import { STATUS_LOOKS } from "@/constants/looks";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
-import { anotherLike } from "@/domain/device/anotherLike";
 import { type Device, isActive } from "@/domain/device/device";
 import { deleteDevice, requireDevice } from "@/services/ledger/devices";
 import { tryOrReport } from "@/stores/toast";
@@ -29,18 +27,6 @@ export function DeviceActions({ deviceId }: DeviceActionsProps) {
 				icon={CopyPlus}
 				onPress={() =>
 					navigation.navigate("DeviceForm", { likeDeviceId: deviceId })
-				}
-			/>
-			<ActionRow
-				label="Add several"
-				icon={PackagePlus}
-				onPress={() =>
-					navigation.navigate("AddSeveral", {
-						first: anotherLike(
-							requireDevice(ledger, deviceId),
-							ledger.store.list("devices"),
-						),
-					})
 				}
 			/>
 			<ActionRow

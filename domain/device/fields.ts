@@ -151,7 +151,6 @@ export const FIELDS: Record<BuiltInKey, Field> = {
 		section: "Notes",
 		input: "paragraph",
 		maxLength: 10_000,
-		isCopied: true,
 	},
 	discardedOn: {
 		label: "Discard date",

@@ -40,9 +40,15 @@ const NOT_IN_FORM: FieldKey[] = ["dueBack"];
 
 function openingFields(start: DeviceInput, isNew: boolean, kind: Kind) {
 	if (!isNew) return ["user", "location", "name", "type", "qrId"] as const;
+	// A copied purchase is likely to be an old one, so it shows without a scroll.
+	const purchase = fieldsIn("Purchase");
+	const isCopy = purchase.some(
+		(key) => key !== "usefulLifeYears" && start[key] !== null,
+	);
 	return [
-		"type",
-		"name",
+		...(isCopy
+			? (["name", ...purchase, "type"] as const)
+			: (["type", "name"] as const)),
 		// Whichever of them was scanned.
 		...(["qrId", "serial"] as const).filter((key) => start[key] !== null),
 		...(SHARED_KINDS.includes(kind) ? [] : (["user"] as const)),
