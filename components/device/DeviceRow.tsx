@@ -15,8 +15,8 @@ type DeviceRowProps = {
 	/** Undefined where the device is in no open round. */
 	isChecked?: boolean;
 	caption?: string;
-	/** Where a search found it. */
-	match?: string;
+	/** What it was found, sorted or filtered by. */
+	reasons?: string;
 	isSelected?: boolean;
 	onPress: () => void;
 	onLongPress?: () => void;
@@ -34,7 +34,7 @@ export function DeviceRow({
 	device,
 	isChecked,
 	caption,
-	match,
+	reasons,
 	...row
 }: DeviceRowProps) {
 	const isInRound = isChecked !== undefined;
@@ -42,8 +42,8 @@ export function DeviceRow({
 		<ListRow
 			title={device.name}
 			caption={caption ?? captionOf(device)}
-			detail={match}
-			detailLines={1}
+			detail={reasons}
+			detailLines={2}
 			icon={<KindIcon kind={device.type} />}
 			badge={badgeOf(device.status)}
 			spoken={dotted(

@@ -18,10 +18,13 @@ const OPTIONS = KINDS.map((kind) => ({
 	icon: KIND_LOOKS[kind].icon,
 }));
 
-export function KindPanel({
-	kind,
-	...panel
-}: KindFieldProps & { onClose: () => void }) {
+type KindPanelProps = Pick<KindFieldProps, "onChoose"> & {
+	kind: Kind | undefined;
+	message?: string;
+	onClose: () => void;
+};
+
+export function KindPanel({ kind, ...panel }: KindPanelProps) {
 	return (
 		<ChoicePanel {...panel} title={label} options={OPTIONS} value={kind} />
 	);

@@ -6,16 +6,12 @@ import { RowList } from "@/components/ui/RowList";
 import { SpokenText, useSpoken } from "@/components/ui/SpokenText";
 import { colors, space } from "@/constants/theme";
 import type { ListFilter } from "@/domain/list/listFilter";
-import {
-	captionOf,
-	hiddenMatchOf,
-	lookalikesAmong,
-} from "@/domain/list/rowText";
-import { termsOf } from "@/domain/list/search";
+import { captionOf, lookalikesAmong, reasonsFor } from "@/domain/list/rowText";
+import { useFields } from "@/hooks/useFields";
 import {
 	useDevicesInFront,
-	useLedger,
 	useLedgerInFront,
+	useSettings,
 } from "@/hooks/useLedger";
 import { useFilterWords, useListedDevices } from "@/hooks/useListedDevices";
 import type { ListRow } from "@/services/ledger/deviceList";
@@ -39,8 +35,12 @@ export const DeviceRows = memo(function DeviceRows({
 	const filter = useListFilter((list) => list.filter);
 	const lastFruitful = useRef<ListFilter>(undefined);
 	if (rows.length > 0) lastFruitful.current = filter;
-	const sortKey = useLedger(({ settings }) => settings().sortKey);
-	const terms = useMemo(() => termsOf(filter), [filter]);
+	const settings = useSettings();
+	const fields = useFields();
+	const reasonsOf = useMemo(
+		() => reasonsFor(filter, settings, fields),
+		[filter, settings, fields],
+	);
 	const devices = useDevicesInFront();
 	const hasLookalike = useMemo(() => lookalikesAmong(devices), [devices]);
 	const renderRow = useCallback(
@@ -50,12 +50,12 @@ export const DeviceRows = memo(function DeviceRows({
 				<Row
 					deviceId={device.id}
 					caption={caption}
-					match={hiddenMatchOf(device, terms, caption)}
+					reasons={reasonsOf(device, caption)}
 					onOpen={onOpen}
 				/>
 			);
 		},
-		[hasLookalike, terms, onOpen],
+		[hasLookalike, reasonsOf, onOpen],
 	);
 
 	if (rows.length === 0)
@@ -76,7 +76,7 @@ export const DeviceRows = memo(function DeviceRows({
 				data={rows}
 				keyExtractor={keyOf}
 				renderItem={renderRow}
-				resetKey={sortKey + filterWords}
+				resetKey={settings.sortKey + filterWords}
 			/>
 		</>
 	);
@@ -85,7 +85,7 @@ export const DeviceRows = memo(function DeviceRows({
 type RowProps = DeviceRowsProps & {
 	deviceId: string;
 	caption: string;
-	match: string;
+	reasons: string;
 };
 
 /** Each row follows its own device and its own place in the selection, so that a change of either redraws one row. */

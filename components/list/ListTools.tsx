@@ -12,8 +12,8 @@ import { ledger } from "@/config/ledger";
 import { colors, space } from "@/constants/theme";
 import type { Kind } from "@/domain/device/kinds";
 import { SORT_KEYS, SORT_ORDERS } from "@/domain/list/sort";
-import { useLedger, useLedgerInFront } from "@/hooks/useLedger";
-import { listingOf } from "@/services/ledger/listing";
+import { useLedger } from "@/hooks/useLedger";
+import { useListing } from "@/hooks/useListedDevices";
 import { updateSettings } from "@/services/ledger/settings";
 import { filterBy, typeSearch, useListFilter } from "@/stores/listFilter";
 import { tryOrReport } from "@/stores/toast";
@@ -106,11 +106,9 @@ function Sort() {
 }
 
 function Kinds() {
-	const filter = useListFilter((list) => list.filter);
-	const counts = useLedgerInFront(() => listingOf(ledger, filter).kindCounts);
-	return (
-		<KindFilter counts={counts} kind={filter.kind} onChoose={filterByKind} />
-	);
+	const kind = useListFilter(({ filter }) => filter.kind);
+	const counts = useListing("kindCounts");
+	return <KindFilter counts={counts} kind={kind} onChoose={filterByKind} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,8 +3,9 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { NearMatches } from "@/components/ui/NearMatches";
-import { describeFilter, type ListFilter } from "@/domain/list/listFilter";
+import type { ListFilter } from "@/domain/list/listFilter";
 import { useLedgerInFront } from "@/hooks/useLedger";
+import { useFilterWords } from "@/hooks/useListedDevices";
 import { listingOf } from "@/services/ledger/listing";
 import { clearListFilter, filterBy } from "@/stores/listFilter";
 
@@ -16,13 +17,16 @@ type NoRowsProps = {
 
 export function NoRows({ filter, hadRows }: NoRowsProps) {
 	const near = useLedgerInFront((ledger) =>
-		hadRows ? 0 : listingOf(ledger, { ...filter, byWords: true }).rows.length,
+		hadRows || filter.byWords
+			? 0
+			: listingOf(ledger, { ...filter, byWords: true }).rows.length,
 	);
+	const filterWords = useFilterWords();
 	const words = hadRows
 		? {
 				icon: ListChecks,
 				title: "None left",
-				message: `No device fits ${describeFilter(filter)} any more.`,
+				message: `No device fits ${filterWords} any more.`,
 			}
 		: {
 				icon: SearchX,

@@ -1,9 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
+import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import type { ComponentType } from "react";
 import { shareDevices } from "@/actions/shareWorkbook";
 import { ROUND_ACTIONS } from "@/components/round/selectionActions";
-import { DISCARD_DATE_ACTION } from "@/components/value/discardDateAction";
+import { ChangeField } from "@/components/selection/ChangeField";
 import type { Device } from "@/domain/device/device";
 
 export type MoreAction = {
@@ -22,7 +23,7 @@ export type MoreAction = {
 
 /** What a selection's More offers, on the list and on the Scanner. */
 export const MORE_ACTIONS: readonly MoreAction[] = [
+	{ label: "Change a field", icon: Pencil, Panel: ChangeField },
 	{ label: "Export", icon: Share, job: shareDevices },
-	DISCARD_DATE_ACTION,
 	...ROUND_ACTIONS,
 ];

@@ -12,7 +12,10 @@ import { type Day, firstDayOf, formatDay, monthOf } from "@/domain/days";
 
 type DayPickerProps = {
 	title: string;
+	message?: string;
 	day: Day | null;
+	/** By default, only a day that is shown can be cleared. */
+	canClear?: boolean;
 	today: Day;
 	/** Why a day cannot be chosen, if it cannot. The picker then says so, and stays open. */
 	problemWith?: (day: Day) => string | undefined;
@@ -22,7 +25,9 @@ type DayPickerProps = {
 
 export function DayPicker({
 	title,
+	message,
 	day,
+	canClear = day !== null,
 	today,
 	problemWith,
 	onChoose,
@@ -39,9 +44,10 @@ export function DayPicker({
 	return (
 		<Panel
 			title={title}
+			message={message}
 			onClose={onClose}
 			action={
-				day && (
+				canClear && (
 					<Button tone="plain" label="Clear" onPress={() => choose(null)} />
 				)
 			}

@@ -2,11 +2,11 @@ import { z } from "zod";
 import { FIRST_YEAR, isDay, LAST_YEAR } from "@/domain/days";
 import type { DeviceInput, EnteredValues } from "@/domain/device/device";
 import {
-	AMOUNT_KEYS,
 	type BuiltInKey,
 	FIELD_KEYS,
 	type Field,
 	type FieldKey,
+	type FieldValue,
 	ruleOf,
 } from "@/domain/device/fields";
 import { KINDS } from "@/domain/device/kinds";
@@ -131,17 +131,20 @@ export function parseDraft(
 	return { input: input as EnteredValues, problems };
 }
 
-export function draftOf(
-	device: DeviceInput,
+/** A stored value as it would be typed. */
+export function textOf(
+	key: FieldKey,
+	value: FieldValue,
 	{ currencyDecimals }: Currency,
-): Draft {
-	const draft = Object.fromEntries([
-		...FIELD_KEYS.map((key) => [key, String(device[key] ?? "")]),
+): string {
+	return value !== null && ruleOf(key).input === "amount"
+		? plainAmount(Number(value), currencyDecimals)
+		: String(value ?? "");
+}
+
+export function draftOf(device: DeviceInput, currency: Currency): Draft {
+	return Object.fromEntries([
+		...FIELD_KEYS.map((key) => [key, textOf(key, device[key], currency)]),
 		...ownEntriesIn(device.own),
 	]) as Draft;
-	for (const key of AMOUNT_KEYS) {
-		const amount = device[key];
-		if (amount !== null) draft[key] = plainAmount(amount, currencyDecimals);
-	}
-	return draft;
 }

@@ -1,15 +1,16 @@
+import compact from "lodash/compact";
 import uniqBy from "lodash/uniqBy";
+import { formatMoment } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
-import { FIELDS } from "@/domain/device/fields";
-import {
-	excerptOf,
-	fieldWith,
-	type SearchedField,
-	type Term,
-} from "@/domain/list/search";
+import { type FieldKey, showField } from "@/domain/device/fields";
+import type { FieldTable } from "@/domain/device/ownFields";
+import { facetsIn, type ListFilter } from "@/domain/list/listFilter";
+import { excerptOf, fieldWith, termsOf } from "@/domain/list/search";
+import { SORT_ORDERS, type SortKey } from "@/domain/list/sort";
+import type { Currency } from "@/domain/money/money";
 import { dotted } from "@/utils/text";
 
-const ALWAYS_SHOWN: SearchedField[] = ["name", "user", "ip", "location"];
+const ALWAYS_SHOWN: FieldKey[] = ["name", "user", "ip", "location"];
 
 /** The ID leads, since the end of a long caption is cut off. */
 export function captionOf(
@@ -37,24 +38,37 @@ export function lookalikesAmong(devices: readonly Device[]) {
 		);
 }
 
-/** Such as "Port: Gi1/0/12": the matches of a search in fields that the row does not show. */
-export function hiddenMatchOf(
-	device: Device,
-	terms: readonly Term[],
-	caption: string,
-): string {
-	const hidden = terms.flatMap((term) => {
-		const key = fieldWith(device, term);
-		const isShown =
-			!key ||
-			ALWAYS_SHOWN.includes(key) ||
-			(key === "qrId" && caption.includes(device.qrId));
-		return isShown ? [] : { key, term };
-	});
-	return dotted(
-		...uniqBy(hidden, "key").map(
-			({ key, term }) =>
-				`${FIELDS[key].label}: ${excerptOf(device[key] ?? "", term)}`,
-		),
-	);
+/** Gives a row's further line, such as "Port: Gi1/0/12": what it was found, sorted or filtered by, where the caption lacks that. */
+export function reasonsFor(
+	filter: ListFilter,
+	settings: Currency & { sortKey: SortKey },
+	fields: FieldTable,
+) {
+	const terms = termsOf(filter);
+	const sortedBy = SORT_ORDERS[settings.sortKey].shows;
+	const asked = compact([
+		sortedBy !== "updatedAt" && sortedBy,
+		...facetsIn(filter, fields).map(({ facet }) => facet.shows),
+	]);
+	return (device: Device, caption: string): string => {
+		const reasons = [
+			...terms.map((term) => ({ key: fieldWith(device, term), term })),
+			...asked.map((key) => ({ key, term: undefined })),
+		];
+		const lines = uniqBy(reasons, "key").map(({ key, term }) => {
+			const isShown =
+				!key ||
+				ALWAYS_SHOWN.includes(key) ||
+				(key === "qrId" && caption.includes(device.qrId));
+			const value = !isShown && showField(device, key, settings);
+			return (
+				value &&
+				`${fields.of(key).label}: ${term ? excerptOf(value, term) : value}`
+			);
+		});
+		return dotted(
+			...lines,
+			sortedBy === "updatedAt" && `Updated: ${formatMoment(device.updatedAt)}`,
+		);
+	};
 }

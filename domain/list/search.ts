@@ -1,7 +1,9 @@
 import type { Device } from "@/domain/device/device";
+import type { FieldKey } from "@/domain/device/fields";
+import { ownEntriesIn, ownLinesIn } from "@/domain/device/ownValues";
 import { searchKey } from "@/utils/searchKey";
 
-/** Beside the MAC, which is searched without its separators. */
+/** Beside the own fields, and the MAC, which is searched without its separators. */
 const SEARCHED = [
 	"name",
 	"user",
@@ -15,8 +17,6 @@ const SEARCHED = [
 	"port",
 	"notes",
 ] as const;
-
-export type SearchedField = (typeof SEARCHED)[number] | "mac";
 
 /** Nobody can type it, so a match never spans two fields. */
 const BETWEEN_FIELDS = "\u001f";
@@ -34,6 +34,7 @@ const BEYOND_ASCII = /[\u0080-\uffff]+/g;
 export function searchTextOf(device: Device): string {
 	let text = "";
 	for (const key of SEARCHED) text += (device[key] ?? "") + BETWEEN_FIELDS;
+	text += ownLinesIn(device.own);
 	return text.replace(BEYOND_ASCII, searchKey).toLowerCase();
 }
 
@@ -99,10 +100,13 @@ export function matching<Item extends Searchable>(
 export function fieldWith(
 	device: Device,
 	{ text, macDigits, ipPart }: Term,
-): SearchedField | undefined {
+): FieldKey | undefined {
 	if (hasIpPart(device, ipPart)) return "ip";
 	return (
 		SEARCHED.find((key) => searchKey(device[key] ?? "").includes(text)) ??
+		ownEntriesIn(device.own).find(([, value]) =>
+			searchKey(value).includes(text),
+		)?.[0] ??
 		(macDigits !== "" && macDigitsOf(device).includes(macDigits)
 			? "mac"
 			: undefined)

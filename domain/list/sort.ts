@@ -21,6 +21,8 @@ type SortOrder = {
 	direction: "asc" | "desc";
 	/** Compared with plain `<`. Blanks get the key that comes last. */
 	keyOf: (device: Device) => string;
+	/** What a row has to show besides, for the order to make sense. */
+	shows?: "purchaseDate" | "updatedAt";
 };
 
 const AFTER_ALL_TEXT = "\uffff";
@@ -60,11 +62,13 @@ export const SORT_ORDERS: Record<SortKey, SortOrder> = {
 		label: "Purchase date, newest",
 		direction: "desc",
 		keyOf: ({ purchaseDate }) => purchaseDate ?? "",
+		shows: "purchaseDate",
 	},
 	updated: {
 		label: "Updated, newest",
 		direction: "desc",
 		keyOf: ({ updatedAt }) => updatedAt,
+		shows: "updatedAt",
 	},
 };
 

@@ -17,7 +17,7 @@ import { qrIdConflict } from "@/services/ledger/devices";
 import { otherHolder } from "@/services/ledger/knownValues";
 import type { Ledger } from "@/services/ledger/ledger";
 
-type Reviewed = {
+export type Reviewed = {
 	/** The typed fields that read well. */
 	input: EnteredValues;
 	/** The device as it would be saved. A field that does not read is blank. */

@@ -1,23 +1,15 @@
 import fc from "fast-check";
 import { KINDS } from "@/domain/device/kinds";
-import { STATUSES } from "@/domain/device/statuses";
+import { STATUS_LABELS, STATUSES } from "@/domain/device/statuses";
 import { describeFilter } from "@/domain/list/listFilter";
-import {
-	captionOf,
-	hiddenMatchOf,
-	lookalikesAmong,
-} from "@/domain/list/rowText";
+import { captionOf, lookalikesAmong, reasonsFor } from "@/domain/list/rowText";
 import { termsOf } from "@/domain/list/search";
 import { SORT_KEYS } from "@/domain/list/sort";
 import { changeDevices, editing } from "@/services/ledger/batch";
 import { byScan, checkDevice } from "@/services/ledger/checks";
 import { deleteDevice, editDevice } from "@/services/ledger/devices";
-import {
-	listingOf,
-	notFoundCount,
-	statusCounts,
-	valueCounts,
-} from "@/services/ledger/listing";
+import { facetCounts, listingOf } from "@/services/ledger/listing";
+import { addOwnField, changeOwnField } from "@/services/ledger/ownFields";
 import { finishRound, startRound } from "@/services/ledger/rounds";
 import { updateSettings } from "@/services/ledger/settings";
 import { add, memoryLedger } from "@/tests/support/ledgers";
@@ -26,6 +18,20 @@ const namesIn = (ledger, filter) =>
 	listingOf(ledger, { query: "", ...filter }).rows.map(
 		({ device }) => device.name,
 	);
+
+const counts = (ledger, filter, key) =>
+	Object.fromEntries(
+		facetCounts(ledger, { query: "", ...filter }, key).map(
+			({ label, count }) => [label, count],
+		),
+	);
+
+const reasons = (ledger, filter, device) =>
+	reasonsFor(
+		{ query: "", ...filter },
+		ledger.settings(),
+		ledger.fields(),
+	)(device, captionOf(device));
 
 test("a filter takes whole values, and its counts leave its own choice aside", () => {
 	const ledger = memoryLedger();
@@ -41,25 +47,29 @@ test("a filter takes whole values, and its counts leave its own choice aside", (
 		location: "Room 1",
 		status: "InOperation",
 	} as const;
-	expect(statusCounts(ledger, filter)).toEqual({
-		InOperation: 1,
-		UnderMaintenance: 1,
+	expect(counts(ledger, filter, "status")).toEqual({
+		"In Operation": 1,
+		"Under Maintenance": 1,
+		Discarded: 0,
 	});
-	expect(valueCounts(ledger, filter, "location")).toEqual([
-		{ value: null, count: 0 },
-		{ value: "Room 1", count: 1 },
-		{ value: "Room 2", count: 1 },
-		{ value: "Room 10", count: 1 },
+	expect(Object.entries(counts(ledger, filter, "location"))).toEqual([
+		["No location", 0],
+		["Room 1", 1],
+		["Room 2", 1],
+		["Room 10", 1],
 	]);
 	expect(
-		describeFilter({ ...filter, kind: "PC", user: null, query: " dell " }),
-	).toBe("PC · In Operation · Room 1 · No user · “dell”");
+		describeFilter(
+			{ ...filter, kind: "PC", user: null, query: " dell " },
+			ledger.fields(),
+		),
+	).toBe("PC · Room 1 · In Operation · No user · “dell”");
 });
 
 test("Not found lists what the last round missed, until it is checked", () => {
 	const ledger = memoryLedger();
 	const [found, missed] = ["Found", "Missed"].map((name) => add(ledger, name));
-	const filter = { query: "", isNotFound: true } as const;
+	const filter = { query: "", notFound: "yes" } as const;
 	const listed = () =>
 		listingOf(ledger, filter).rows.map(({ device }) => device.name);
 	startRound(ledger, "First");
@@ -67,7 +77,7 @@ test("Not found lists what the last round missed, until it is checked", () => {
 	expect(listed()).toEqual([]);
 	finishRound(ledger);
 	expect(listed()).toEqual(["Missed"]);
-	expect(notFoundCount(ledger, { query: "" })).toBe(1);
+	expect(counts(ledger, {}, "notFound")).toEqual({ "Not found": 1 });
 	startRound(ledger, "Second");
 	expect(listed()).toEqual(["Missed"]);
 	checkDevice(ledger, missed.id, byScan(null));
@@ -92,13 +102,91 @@ test.each([
 		notes:
 			"Bought with a stand, as part of the second order, PO-5512.\nKeep the box.",
 	});
+	expect(reasons(ledger, { query: text, byWords: true }, device)).toBe(line);
+});
+
+test("a warranty covers its last day, and the 90 days follow the calendar", () => {
+	const ledger = memoryLedger();
+	ledger.now = () => new Date(2027, 0, 6, 23, 59);
+	const days = ["2027-01-05", "2027-01-06", "2027-04-06", "2027-04-07"];
+	const [first] = days.map((day) => add(ledger, day, { warrantyEnds: day }));
+	add(ledger, "None");
+	expect(counts(ledger, {}, "warranty")).toEqual({
+		Ended: 1,
+		"Ends within 90 days": 2,
+		"Ends later": 1,
+		None: 1,
+	});
+	expect(reasons(ledger, { warranty: "ended" }, first)).toBe(
+		"Warranty ends: 5 Jan 2027",
+	);
+	const filter = { query: "", warranty: "ending" };
+	const listed = () =>
+		listingOf(ledger, filter).rows.map(({ device }) => device.name);
+	expect(listed()).toEqual(days.slice(1, 3));
+	ledger.now = () => new Date(2027, 0, 7);
+	expect(listed()).toEqual(days.slice(2));
+});
+
+test("Shared serial lists every holder, with the serial", () => {
+	const ledger = memoryLedger();
+	const [first] = ["SN1", "sn1", "SN2", null, null].map((serial, at) =>
+		add(ledger, `PC ${at}`, { serial }),
+	);
+	expect(namesIn(ledger, { sharedSerial: "yes" })).toEqual(["PC 0", "PC 1"]);
+	expect(reasons(ledger, { sharedSerial: "yes" }, first)).toBe(
+		"Serial number: SN1",
+	);
+});
+
+test("an own field is searched, filtered and shown like a built-in one", () => {
+	const ledger = memoryLedger();
+	const [dept, floor] = ["Dept", "Floor"].map(
+		(name) => addOwnField(ledger, name).id,
+	);
+	const [first, second] = ["Sales", "SALES", "Pre-sales", null].map(
+		(value, at) =>
+			editDevice(ledger, add(ledger, `PC ${at}`).id, {
+				[dept]: value,
+				[floor]: "Étage",
+			}),
+	);
+	expect(namesIn(ledger, { query: "sales" })).toEqual(["PC 0", "PC 1", "PC 2"]);
+	expect(namesIn(ledger, { query: "etage" })).toHaveLength(4);
+	for (const query of [
+		"sales etage",
+		"etage sales",
+		"dept",
+		first.own.split("\n")[0],
+	])
+		expect(namesIn(ledger, { query })).toEqual([]);
+	expect(counts(ledger, {}, dept)).toEqual({
+		"No Dept": 1,
+		"Pre-sales": 1,
+		Sales: 2,
+	});
 	expect(
-		hiddenMatchOf(
-			device,
-			termsOf({ query: text, byWords: true }),
-			captionOf(device),
-		),
-	).toBe(line);
+		reasons(ledger, { query: "sal", [dept]: "Sales", [floor]: "Étage" }, first),
+	).toBe("Dept: Sales · Floor: Étage");
+
+	editDevice(ledger, second.id, { [dept]: "Legal" });
+	expect(namesIn(ledger, { query: "legal" })).toEqual(["PC 1"]);
+	expect(namesIn(ledger, { [dept]: "Sales" })).toEqual(["PC 0"]);
+	changeOwnField(ledger, dept, { name: "Team" });
+	expect(describeFilter({ query: "", [dept]: "Sales" }, ledger.fields())).toBe(
+		"Team: Sales",
+	);
+});
+
+test.each([
+	["nameAsc", /^$/],
+	["purchased", /^Purchase date: 1 Mar 2024$/],
+	["updated", /^Updated: \d+ \w+ \d{4}, \d\d:\d\d$/],
+] as const)("sorted by %s, a row shows %s", (sortKey, line) => {
+	const ledger = memoryLedger();
+	const device = add(ledger, "PC", { purchaseDate: "2024-03-01" });
+	updateSettings(ledger, { sortKey });
+	expect(reasons(ledger, {}, device)).toMatch(line);
 });
 
 test("only rows that would read alike need their ID", () => {
@@ -278,10 +366,10 @@ test("search, filters, kind and sort agree with a plain model, through edits and
 					expect(rows.map(({ device }) => device)).toEqual(model());
 					expect(listingOf(ledger, filter).rows).toBe(rows);
 					expect(kindCounts.PC).toBe(model({ kind: "PC" }).length);
-					expect(statusCounts(ledger, filter)[status] ?? 0).toBe(
+					expect(counts(ledger, filter, "status")[STATUS_LABELS[status]]).toBe(
 						model({ status }).length,
 					);
-					for (const { value, count } of valueCounts(
+					for (const { value, count } of facetCounts(
 						ledger,
 						filter,
 						"location",

@@ -1,13 +1,14 @@
 import memoize from "lodash/memoize";
 import sortBy from "lodash/sortBy";
-import type { Device } from "@/domain/device/device";
+import { type Day, localDay } from "@/domain/days";
 import { type Kind, perKind } from "@/domain/device/kinds";
-import type { Status } from "@/domain/device/statuses";
 import {
 	type Facet,
-	facetsIn,
-	type ListFilter,
-} from "@/domain/list/listFilter";
+	type FacetKey,
+	type FacetValue,
+	facetOf,
+} from "@/domain/list/facets";
+import { facetsIn, type ListFilter } from "@/domain/list/listFilter";
 import { textSortKey } from "@/domain/list/sort";
 import type { ListRow } from "@/services/ledger/deviceList";
 import { roundThatMissed } from "@/services/ledger/lastSeen";
@@ -15,36 +16,43 @@ import type { Ledger } from "@/services/ledger/ledger";
 import { valueKey } from "@/utils/searchKey";
 
 /** `kindCounts` leaves the filter's kind aside. */
-type Listing = { rows: readonly ListRow[]; kindCounts: Record<Kind, number> };
+export type Listing = {
+	rows: readonly ListRow[];
+	kindCounts: Record<Kind, number>;
+};
+
+function readerOf(ledger: Ledger, facet: Facet) {
+	return facet.reader({
+		today: localDay(ledger.now()),
+		isMissed: ({ id }) => roundThatMissed(ledger, id) !== undefined,
+		sharesSerial: ({ serial }) =>
+			serial !== null && ledger.index.bySerial(serial).length > 1,
+	});
+}
 
 function fitting(
 	ledger: Ledger,
 	rows: readonly ListRow[],
-	{ status, isNotFound, location, user }: ListFilter,
-): ListRow[] {
+	filter: ListFilter,
+): readonly ListRow[] {
 	const key = memoize(valueKey);
-	const has = (value: string | null, wanted: string | null | undefined) =>
-		wanted === undefined || key(value) === key(wanted);
-	return rows.filter(
-		({ device }) =>
-			(!status || device.status === status) &&
-			has(device.location, location) &&
-			has(device.user, user) &&
-			(!isNotFound || roundThatMissed(ledger, device.id) !== undefined),
-	);
+	return facetsIn(filter, ledger.fields()).reduce((left, { facet, value }) => {
+		const [read, wanted] = [readerOf(ledger, facet), key(value)];
+		return left.filter(({ device }) => key(read(device)) === wanted);
+	}, rows);
 }
 
 // The last listing of each search, with what it was made from: an edit can change what fits a filter, and not the search.
 const remembered = new WeakMap<
 	object,
-	Listing & { filter: ListFilter; version: number }
+	Listing & { filter: ListFilter; version: number; today: Day }
 >();
 
-/** The list as searched, filtered and sorted. Both parts stay the same objects until the filter or the ledger changes. */
+/** The list as searched, filtered and sorted. Both parts stay the same objects until the filter, the ledger or the day changes. */
 export function listingOf(ledger: Ledger, filter: ListFilter): Listing {
 	const { list, store } = ledger;
 	const { query, kind, byWords } = filter;
-	if (facetsIn(filter).length === 0)
+	if (facetsIn(filter, ledger.fields()).length === 0)
 		return {
 			rows: list.search(query, kind, byWords),
 			kindCounts: list.kindCounts(query, byWords),
@@ -58,65 +66,55 @@ export function listingOf(ledger: Ledger, filter: ListFilter): Listing {
 		"roundNotes",
 		"lastSeen",
 	]);
+	const today = localDay(ledger.now());
 	const last = remembered.get(found);
-	if (last?.filter === filter && last.version === version) return last;
+	if (
+		last?.filter === filter &&
+		last.version === version &&
+		last.today === today
+	)
+		return last;
 
 	const fits = fitting(ledger, found, filter);
 	const kindCounts = perKind(() => 0);
 	for (const { device } of fits) kindCounts[device.type]++;
 	const rows = kind ? fits.filter(({ device }) => device.type === kind) : fits;
-	const listing = { rows, kindCounts, filter, version };
+	const listing = { rows, kindCounts, filter, version, today };
 	remembered.set(found, listing);
 	return listing;
 }
 
-/** What the list would show without one facet, which is what its counts are taken from. */
-function devicesBut(
+export type Counted = { value: FacetValue; label: string; count: number };
+
+/** How many the list would show with each value of a facet: its choices, or the blank and then what devices have, in natural order. */
+export function facetCounts(
 	ledger: Ledger,
 	filter: ListFilter,
-	facet: Facet,
-): Device[] {
-	return fitting(
-		ledger,
-		ledger.list.search(filter.query, filter.kind, filter.byWords),
-		{
-			...filter,
-			[facet]: undefined,
-		},
-	).map(({ device }) => device);
-}
-
-export function statusCounts(ledger: Ledger, filter: ListFilter) {
-	const counts: Partial<Record<Status, number>> = {};
-	for (const { status } of devicesBut(ledger, filter, "status"))
-		counts[status] = (counts[status] ?? 0) + 1;
-	return counts;
-}
-
-export function notFoundCount(ledger: Ledger, filter: ListFilter): number {
-	return devicesBut(ledger, filter, "isNotFound").filter(({ id }) =>
-		roundThatMissed(ledger, id),
-	).length;
-}
-
-type Counted = { value: string | null; count: number };
-
-/** The rooms or people that would list anything, in natural order, after the blank. */
-export function valueCounts(
-	ledger: Ledger,
-	filter: ListFilter,
-	field: "location" | "user",
+	facetKey: FacetKey,
 ): Counted[] {
-	const key = memoize(valueKey);
-	const byKey = new Map<string | null, Counted>([
-		[null, { value: null, count: 0 }],
-	]);
-	for (const { [field]: value } of devicesBut(ledger, filter, field)) {
+	const facet = facetOf(facetKey, ledger.fields());
+	const { choices } = facet;
+	const [read, key] = [readerOf(ledger, facet), memoize(valueKey)];
+	const entry = (value: FacetValue, count: number) => ({
+		value,
+		label: facet.nameOf(value),
+		count,
+	});
+	const byKey = new Map(
+		(choices ?? [null]).map((value) => [key(value), entry(value, 0)]),
+	);
+	const found = ledger.list.search(filter.query, filter.kind, filter.byWords);
+	const others = { ...filter, [facetKey]: undefined };
+	for (const { device } of fitting(ledger, found, others)) {
+		const value = read(device);
 		const seen = byKey.get(key(value));
 		if (seen) seen.count++;
-		else byKey.set(key(value), { value, count: 1 });
+		else if (!choices) byKey.set(key(value), entry(value, 1));
 	}
-	return sortBy(Array.from(byKey.values()), ({ value }) =>
-		value === null ? "" : textSortKey(value),
-	);
+	const counted = Array.from(byKey.values());
+	return choices
+		? counted
+		: sortBy(counted, ({ value }) =>
+				value === null ? "" : textSortKey(value),
+			);
 }

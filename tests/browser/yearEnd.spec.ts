@@ -89,11 +89,13 @@ test("a selection's discard date moves its devices out of the past", async ({
 	await app.row("Old-1").click({ delay: 800 });
 	await app.tap("Select all");
 	await app.tap("More");
+	await app.tap("Change a field");
 	await app.tap("Discard date");
 	await app.tap("Previous year");
 	await app.tap("15 Jan 2026");
+	await app.tap("Change the other 2");
 	await expect(
-		app.text("2 devices discarded on 15 Jan 2026 · 1 unchanged"),
+		app.text("2 devices: discard date is now 15 Jan 2026 · 1 unchanged"),
 	).toBeVisible();
 	await app.page.reload();
 	await app.menu("Book value");

@@ -23,6 +23,14 @@ export async function listLeg(guide: Guide) {
 	await look("Filter by location");
 	await app.tap(`1 ${LONG_NAME}`);
 	await look("Filtered");
+	await app.tap("Filter");
+	await app.tap("Other fields");
+	await look("Filter by another field");
+	await app.tap("Cancel");
+	await app.tap("Filter");
+	await app.tap("Warranty");
+	await look("Filter by warranty");
+	await app.tap("Cancel");
 	await app.tap("Clear");
 
 	await selection(guide);
@@ -42,6 +50,16 @@ async function selection({ app, look, dialog }: Guide) {
 	await dialog("User");
 	await dialog("Location");
 	await dialog("More", "Close");
+	await app.tap("More");
+	await app.tap("Change a field");
+	await look("Change a field");
+	await app.tap("OS");
+	await look("OS of a selection");
+	await app.tap("Cancel");
+	await app.tap("Discard date");
+	await app.button(/^15 /).click();
+	await look("Refused by some");
+	await app.tap("Cancel");
 	await app.tap("Status");
 	await look("Status of a selection");
 	await app.radio("Under Maintenance").click();
