@@ -7,8 +7,13 @@ import {
 	ruleOf,
 	showField,
 } from "@/domain/device/fields";
-import { editDevice } from "@/services/ledger/devices";
+import { editDevice, requireDevice } from "@/services/ledger/devices";
+import {
+	describeRegained,
+	formerDiscard,
+} from "@/services/ledger/formerDiscard";
 import { recordAct } from "@/services/ledger/undo";
+import { dotted } from "@/utils/text";
 
 function describeEdit(device: Device, keys: FieldKey[]): string {
 	const [key, another] = keys;
@@ -29,8 +34,18 @@ export function saveWithUndo(
 	return recorded.result;
 }
 
-export const saveEdit = (deviceId: string, fields: FieldValues) =>
-	saveWithUndo(
-		() => editDevice(ledger, deviceId, fields),
-		(device) => describeEdit(device, Object.keys(fields) as FieldKey[]),
+export function saveEdit(deviceId: string, fields: FieldValues): Device {
+	const regained = formerDiscard(
+		ledger,
+		requireDevice(ledger, deviceId),
+		fields,
 	);
+	return saveWithUndo(
+		() => editDevice(ledger, deviceId, fields),
+		(device) =>
+			dotted(
+				describeEdit(device, Object.keys(fields) as FieldKey[]),
+				regained && describeRegained(regained),
+			),
+	);
+}

@@ -11,9 +11,10 @@ import { Panel } from "@/components/ui/Panel";
 import { ledger } from "@/config/ledger";
 import { STATUS_LOOKS } from "@/constants/looks";
 import type { Device } from "@/domain/device/device";
-import { STATUS_LABELS, STATUSES } from "@/domain/device/statuses";
+import { STATUS_LABELS, STATUSES, type Status } from "@/domain/device/statuses";
 import { devicesWithIds, editing } from "@/services/ledger/batch";
-import { countOf } from "@/utils/text";
+import { describeRegaining } from "@/services/ledger/formerDiscard";
+import { countOf, dotted } from "@/utils/text";
 
 export type SelectionPanelProps = { deviceIds: string[]; onClose: () => void };
 
@@ -65,19 +66,23 @@ export const UserPanel = valuePanel("user");
 export const LocationPanel = valuePanel("location");
 
 export function StatusPanel({ deviceIds, onClose }: SelectionPanelProps) {
+	function setStatus(status: Status) {
+		const changes = { status };
+		const regained = describeRegaining(
+			ledger,
+			devicesWithIds(ledger, deviceIds).map((device) => ({ device, changes })),
+		);
+		changeSelection(deviceIds, editing(ledger, changes), (devices) =>
+			dotted(`${devices} now ${STATUS_LABELS[status]}`, regained),
+		);
+	}
 	return (
 		<ChoicePanel
 			title="Status"
 			message={forDevices(deviceIds)}
 			options={STATUS_OPTIONS}
 			value={sharedValue(deviceIds, "status")}
-			onChoose={(status) =>
-				changeSelection(
-					deviceIds,
-					editing(ledger, { status }),
-					(devices) => `${devices} now ${STATUS_LABELS[status]}`,
-				)
-			}
+			onChoose={setStatus}
 			onClose={onClose}
 		/>
 	);

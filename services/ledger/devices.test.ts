@@ -59,7 +59,7 @@ test.each([
 	expect(interpretScan(decoded, ledger.index.byQrId).kind).toBe(kind);
 });
 
-test("a tap on Discarded stores the later of today and the purchase, and an import no date", () => {
+test("a tap on Discarded stores the later of today and the purchase, as does an import", () => {
 	const ledger = memoryLedger();
 	const discardDate = (fields, way?) =>
 		editDevice(
@@ -70,7 +70,7 @@ test("a tap on Discarded stores the later of today and the purchase, and an impo
 		).discardedOn;
 	expect(discardDate({})).toBe("2027-01-06");
 	expect(discardDate({ purchaseDate: "2027-03-01" })).toBe("2027-03-01");
-	expect(discardDate({}, "import")).toBeNull();
+	expect(discardDate({}, "import")).toBe("2027-01-06");
 	const { id } = add(ledger, "B", {
 		status: "Discarded",
 		discardedOn: "2023-06-30",

@@ -12,6 +12,7 @@ import { withValues } from "@/domain/device/fields";
 import { changesBetween, entryIdOf, type Way } from "@/domain/device/history";
 import { ownKeysIn } from "@/domain/device/ownValues";
 import { counterAfter, nextQrId } from "@/domain/device/qrId";
+import { formerDiscard } from "@/services/ledger/formerDiscard";
 import { historyOf } from "@/services/ledger/history";
 import type { Ledger } from "@/services/ledger/ledger";
 import { followDeviceInRound } from "@/services/ledger/roundUpkeep";
@@ -72,15 +73,13 @@ function writeDevice(
 	});
 }
 
-/** Only a Discarded device has a discard date. An import does not know the day, so it gives none of its own. */
+/** Only a Discarded device has a discard date. */
 function discardDateFor(
 	device: DeviceInput,
-	wasActive: boolean,
-	way: Way,
+	isDiscardedNow: boolean,
 	now: Date,
 ): Day | null {
 	if (device.status !== "Discarded") return null;
-	const isDiscardedNow = wasActive && way !== "import";
 	return (
 		device.discardedOn ??
 		(isDiscardedNow ? discardDayOf(device, localDay(now)) : null)
@@ -111,7 +110,8 @@ export function addDevice(
 			...input,
 			id: ledger.newId(),
 			qrId,
-			discardedOn: discardDateFor(input, true, way, now),
+			// A spreadsheet's device may have been discarded long ago.
+			discardedOn: discardDateFor(input, way !== "import", now),
 			salePrice: salePriceFor(input),
 			createdAt,
 			updatedAt: createdAt,
@@ -131,8 +131,9 @@ export function editDevice(
 ): Device {
 	const before = requireDevice(ledger, id);
 	const now = ledger.now();
-	const after = withValues(before, fields);
-	after.discardedOn = discardDateFor(after, isActive(before), way, now);
+	const regained = formerDiscard(ledger, before, fields);
+	const after = withValues(before, { ...fields, ...regained });
+	after.discardedOn = discardDateFor(after, isActive(before) && !regained, now);
 	after.salePrice = salePriceFor(after);
 	const changes = changesBetween(before, after);
 	if (changes.length === 0) return before;

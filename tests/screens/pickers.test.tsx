@@ -62,3 +62,20 @@ test("a refused date shows its error, and no calendar over it", async () => {
 	expect(screen.queryByRole("button", { name: "Previous month" })).toBeNull();
 	expect(alpha().discardedOn).toBe("2024-03-25");
 });
+
+test("a slip off Discarded is put right by hand, alone or in a batch, and the message says so", async () => {
+	const sold = { discardedOn: "2024-05-10", salePrice: 5000 };
+	await openAlpha({ status: "Discarded", ...sold });
+	await tap("Under Maintenance", "radio");
+	await tap("Discarded", "radio");
+	screen.getByText(/Discard date back to 10 May 2024, with its sale price/);
+	expect(alpha()).toMatchObject(sold);
+
+	for (const name of ["Back", "More", "Select", "Select all"]) await tap(name);
+	for (const status of ["In Operation", "Discarded"]) {
+		await tap("Status");
+		await tap(status, "radio");
+	}
+	screen.getByText(/Former discard date and sale price back on 1 device/);
+	expect(alpha()).toMatchObject(sold);
+});
