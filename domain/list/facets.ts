@@ -9,6 +9,7 @@ import {
 } from "@/domain/device/fields";
 import type { FieldTable } from "@/domain/device/ownFields";
 import { STATUS_LABELS } from "@/domain/device/statuses";
+import { hasWarrantyEnded } from "@/domain/device/warranty";
 
 /** What a facet may know besides the device. */
 export type Circumstances = {
@@ -93,7 +94,7 @@ const warranty: Facet = {
 		const horizon = localDay(addDays(parseISO(today), WARNING_DAYS));
 		return ({ warrantyEnds }) => {
 			if (warrantyEnds === null) return null;
-			if (warrantyEnds < today) return "ended";
+			if (hasWarrantyEnded(warrantyEnds, today)) return "ended";
 			return warrantyEnds <= horizon ? "ending" : "later";
 		};
 	},
