@@ -8,6 +8,7 @@ import {
 import type { HistoryEntry, Way } from "@/domain/device/history";
 import type { FieldTable } from "@/domain/device/ownFields";
 import type { Currency } from "@/domain/money/money";
+import { isSameValue } from "@/utils/searchKey";
 
 export const WAY_LABELS: Record<Way, string> = {
 	edit: "Edit",
@@ -63,8 +64,9 @@ export function formerUserIn(
 	entries: readonly HistoryEntry[],
 ): string | undefined {
 	for (const { changes, at } of entries) {
-		const user = changes.find(([key]) => key === "user")?.[1];
-		if (user) return `${user}, until ${dayOfMoment(at)}`;
+		const [, user, next] = changes.find(([key]) => key === "user") ?? [];
+		if (user && !isSameValue(user as string, next as string | null))
+			return `${user}, until ${dayOfMoment(at)}`;
 	}
 	return undefined;
 }

@@ -46,6 +46,9 @@ test.each([
 	await type("Search", typed);
 	await tap(`${typed}, New spelling`);
 	expect(alpha()[key]).toBe(typed);
+	// It is still the same person.
+	await tap(new RegExp(`^${label}`));
+	expect(screen.queryByText(/^Before: /)).toBeNull();
 });
 
 test("a refused date shows its error, and no calendar over it", async () => {
