@@ -17,14 +17,24 @@ function inspect(content: string | Uint8Array, ...options: string[]) {
 }
 
 test("prints the plan, with no uuid or timestamp", () => {
-	const { stdout } = inspect("Ledger\nName,Cost,Status\nA,31.40,\nB,,Lost");
+	const { stdout } = inspect(
+		"Ledger\nName,Cost,Status,Dept\nA,31.40,,Sales\nB,,Lost,",
+	);
 	expect(JSON.parse(stdout)).toMatchObject({
 		headerRow: 2,
 		mapping: { name: "Name", purchasePrice: "Cost", status: "Status" },
 		questions: ["Which status is “Lost”?"],
 		offers: ["Give the default life to 1 device"],
 		counts: { new: 1, update: 0, skip: 0, error: 1 },
-		devices: [{ row: 3, qrId: "EQ-000001", name: "A", purchasePrice: 3140 }],
+		devices: [
+			{
+				row: 3,
+				qrId: "EQ-000001",
+				name: "A",
+				purchasePrice: 3140,
+				own: { Dept: "Sales" },
+			},
+		],
 		errors: [{ row: 4 }],
 	});
 	expect(stdout).not.toMatch(/"id"|At"/);

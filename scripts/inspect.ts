@@ -4,7 +4,8 @@ import { readFileSync, statSync } from "node:fs";
 import { basename, resolve } from "node:path";
 import { parseArgs } from "node:util";
 import pick from "lodash/pick";
-import { FIELD_KEYS } from "@/domain/device/fields";
+import { FIELD_KEYS, readField } from "@/domain/device/fields";
+import { isOwnKey, type OwnKey } from "@/domain/device/ownValues";
 import { initialSettings } from "@/domain/settings";
 import {
 	applyImport,
@@ -70,14 +71,15 @@ async function importOf(file: LoadedFile, tab?: string) {
 		newId: randomUUID,
 	});
 	const opened = await openImport(ledger, file, tab);
-	const { table, choices } = opened;
+	const { table, fields, choices } = opened;
+	const nameOf = (key: OwnKey) => fields.table.of(key).label;
 	const checked = await checkRows(ledger, opened);
 	const plan = planImport(checked);
 	return {
 		headerRow: table.header.number,
 		mapping: Object.fromEntries(
-			FIELD_KEYS.map((key) => [
-				key,
+			fields.table.keys.map((key) => [
+				isOwnKey(key) ? nameOf(key) : key,
 				columnAt(table, choices.mapping[key])?.heading,
 			]),
 		),
@@ -88,6 +90,12 @@ async function importOf(file: LoadedFile, tab?: string) {
 			(device, index) => ({
 				row: plan.additions[index]?.row,
 				...pick(device, FIELD_KEYS),
+				own: Object.fromEntries(
+					fields.table.own.flatMap(({ id, name }) => {
+						const value = readField(device, id);
+						return value === null ? [] : [[name, value]];
+					}),
+				),
 			}),
 		),
 		errors: plan.errors.map((error) => ({

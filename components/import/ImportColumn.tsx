@@ -1,40 +1,81 @@
+import omitBy from "lodash/omitBy";
 import xor from "lodash/xor";
 import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { TickRow } from "@/components/ui/TickRow";
 import { ValueRow } from "@/components/ui/ValueRow";
 import { colors } from "@/constants/theme";
-import { FIELD_KEYS, FIELDS } from "@/domain/device/fields";
+import { FIELDS, type FieldKey } from "@/domain/device/fields";
+import { NO_ROOM_FOR_FIELD } from "@/domain/device/ownFields";
+import { isOwnKey } from "@/domain/device/ownValues";
 import { type Choices, withField } from "@/services/import/choices";
-import type { Survey } from "@/services/import/columns/survey";
-import type { Column } from "@/services/import/sheet/headedSheet";
+import type { MatchedSheet } from "@/services/import/columns/survey";
+import {
+	type Column,
+	columnAt,
+	valuesIn,
+} from "@/services/import/sheet/headedSheet";
+import {
+	hasRoomFor,
+	type SheetFields,
+	subtypeIn,
+	type Withheld,
+	withOwnColumns,
+} from "@/services/import/sheetFields";
+import { saysMoreThanItsKind } from "@/services/import/words/knownWords";
 import { excerpt } from "@/services/import/words/words";
+import { countOf, dotted } from "@/utils/text";
 
-type ColumnRowProps = {
-	column: Column;
-	choices: Choices;
-	survey: Survey;
-	onPress: () => void;
+type Choosing = { opened: MatchedSheet; onChoose: (choices: Choices) => void };
+
+const WITHHELD: Record<Withheld, string> = {
+	secret: "May be a password or a key",
+	rowKey: "Another system's row key",
+	refresh: "",
+	noRoom: "No room for another field",
 };
 
-export function ColumnRow({
-	column,
-	choices,
-	survey,
-	onPress,
-}: ColumnRowProps) {
-	const { index, heading, sample } = column;
-	const uses = FIELD_KEYS.filter((key) => choices.mapping[key] === index).map(
-		(key) => FIELDS[key].label,
-	);
+const isFresh = ({ fresh }: SheetFields, key: FieldKey) =>
+	fresh.some(({ id }) => id === key);
+
+const givesSubtypes = ({ table, choices }: MatchedSheet, column: Column) =>
+	choices.mapping.type === column.index &&
+	valuesIn(table, column).some(saysMoreThanItsKind);
+
+function usesOf(opened: MatchedSheet, column: Column): string[] {
+	const { fields, choices, survey } = opened;
+	const { index, heading } = column;
+	const uses = fields.table.keys
+		.filter((key) => choices.mapping[key] === index)
+		.map((key) => {
+			const { label } = fields.table.of(key);
+			if (!isFresh(fields, key)) return label;
+			return label === heading ? "New field" : `New field “${label}”`;
+		});
+	const subtype = subtypeIn(fields, choices);
+	if (subtype && givesSubtypes(opened, column))
+		uses.push(fields.table.of(subtype).label);
 	const spare = survey.spares.find((one) => one.index === index);
 	if (choices.toNotes.includes(index)) uses.push("Added to notes");
 	else if (spare) uses.push(`${FIELDS[spare.field].label}, or notes`);
 	if (survey.quantity?.column.index === index) uses.push("Quantity");
+	return uses;
+}
+
+type ColumnRowProps = {
+	column: Column;
+	opened: MatchedSheet;
+	onPress: () => void;
+};
+
+export function ColumnRow({ column, opened, onPress }: ColumnRowProps) {
+	const uses = usesOf(opened, column);
+	const why = uses.length === 0 && opened.fields.withheld.get(column.index);
 	return (
 		<ValueRow
-			label={excerpt(heading)}
-			caption={excerpt(sample) || "Empty"}
+			label={excerpt(column.heading)}
+			caption={dotted(excerpt(column.sample) || "Empty", why && WITHHELD[why])}
 			value={uses.join(", ") || "Not imported"}
 			valueColor={uses.length > 0 ? colors.link : colors.muted}
 			onPress={onPress}
@@ -42,22 +83,80 @@ export function ColumnRow({
 	);
 }
 
-type ColumnPanelProps = {
-	column: Column;
-	columns: Column[];
-	choices: Choices;
-	onChoose: (choices: Choices) => void;
-	onClose: () => void;
-};
+/** Keeps, in one tap, the columns that were left out because the file refreshes stored devices. */
+export function NewColumnsTick({ opened, onChoose }: Choosing) {
+	const { table, fields, choices } = opened;
+	const columns = table.columns.filter(
+		({ index }) => fields.withheld.get(index) === "refresh",
+	);
+	if (columns.length === 0) return null;
+	const indexes = columns.map(({ index }) => index);
+	const keys = indexes.map((index) => fields.ofColumn.get(index));
+	const without = omitBy(choices.mapping, (_index, key) =>
+		keys.some((one) => one === key),
+	);
+	return (
+		<TickRow
+			label={`Keep ${countOf(columns.length, "other column as a field", "other columns as fields")}`}
+			caption={columns.map(({ heading }) => excerpt(heading)).join(", ")}
+			isTicked={keys.some((key) => key && choices.mapping[key] !== undefined)}
+			onChange={(isKept) =>
+				onChoose({
+					...choices,
+					mapping: withOwnColumns(fields, without, isKept ? indexes : []),
+					keepsSubtype: isKept || !isFresh(fields, fields.subtype),
+				})
+			}
+		/>
+	);
+}
 
 /** The fields that one column feeds. */
 export function ColumnPanel({
-	column: { index, heading },
-	columns,
-	choices,
+	column,
+	opened,
 	onChoose,
 	onClose,
-}: ColumnPanelProps) {
+}: Choosing & { column: Column; onClose: () => void }) {
+	const { table, fields, choices } = opened;
+	const { index, heading } = column;
+	const named = fields.ofColumn.get(index);
+
+	// A column that is given another use needs no new field.
+	const reused =
+		named && isFresh(fields, named)
+			? withField(choices, named, undefined)
+			: choices;
+
+	function tickFor(key: FieldKey) {
+		const source = columnAt(table, choices.mapping[key]);
+		const isTicked = source?.index === index;
+		const name = fields.table.of(key).label;
+		const label = isFresh(fields, key) ? `New field “${name}”` : name;
+		return isOwnKey(key) && !hasRoomFor(fields, choices.mapping, key) ? (
+			<AppText key={key} variant="note" color={colors.muted}>
+				{NO_ROOM_FOR_FIELD}
+			</AppText>
+		) : (
+			<TickRow
+				key={key}
+				isTicked={isTicked}
+				label={
+					source && !isTicked
+						? `${label} (now ${excerpt(source.heading)})`
+						: label
+				}
+				onChange={() =>
+					onChoose(
+						isTicked
+							? withField(choices, key, undefined)
+							: withField(reused, key, index),
+					)
+				}
+			/>
+		);
+	}
+
 	return (
 		<Panel
 			title={excerpt(heading)}
@@ -66,33 +165,24 @@ export function ColumnPanel({
 			onClose={onClose}
 		>
 			<View>
+				{named && tickFor(named)}
+				{givesSubtypes(opened, column) && (
+					<TickRow
+						isTicked={choices.keepsSubtype}
+						label="Keep a word such as Laptop in Subtype"
+						onChange={(keepsSubtype) => onChoose({ ...choices, keepsSubtype })}
+					/>
+				)}
 				<TickRow
 					isTicked={choices.toNotes.includes(index)}
 					label="Add to notes, with its heading"
 					onChange={() =>
-						onChoose({ ...choices, toNotes: xor(choices.toNotes, [index]) })
+						onChoose({ ...reused, toNotes: xor(choices.toNotes, [index]) })
 					}
 				/>
-				{FIELD_KEYS.map((key) => {
-					const source = columns.find(
-						(column) => column.index === choices.mapping[key],
-					);
-					const isOwn = source?.index === index;
-					return (
-						<TickRow
-							key={key}
-							isTicked={isOwn}
-							label={
-								source && !isOwn
-									? `${FIELDS[key].label} (now ${excerpt(source.heading)})`
-									: FIELDS[key].label
-							}
-							onChange={() =>
-								onChoose(withField(choices, key, isOwn ? undefined : index))
-							}
-						/>
-					);
-				})}
+				{fields.table.keys
+					.filter((key) => key !== named && !isFresh(fields, key))
+					.map(tickFor)}
 			</View>
 		</Panel>
 	);

@@ -1,6 +1,10 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { ColumnPanel, ColumnRow } from "@/components/import/ImportColumn";
+import {
+	ColumnPanel,
+	ColumnRow,
+	NewColumnsTick,
+} from "@/components/import/ImportColumn";
 import {
 	ImportSource,
 	type SourceActions,
@@ -74,6 +78,7 @@ export function ImportMapping({
 				onPickHeader={onPickHeader}
 			/>
 			<Questions opened={opened} onChoose={onChoose} />
+			<NewColumnsTick opened={opened} onChoose={onChoose} />
 			{words.length > 0 && (
 				<Segments
 					label="What to match"
@@ -115,7 +120,7 @@ export function ImportMapping({
 					return "field" in item ? (
 						<WordRow word={item} {...row} />
 					) : (
-						<ColumnRow column={item} survey={survey} {...row} />
+						<ColumnRow column={item} opened={opened} onPress={row.onPress} />
 					);
 				}}
 			/>
@@ -123,7 +128,12 @@ export function ImportMapping({
 				("field" in chosen ? (
 					<WordPanel word={chosen} {...panel} />
 				) : (
-					<ColumnPanel column={chosen} columns={table.columns} {...panel} />
+					<ColumnPanel
+						column={chosen}
+						opened={opened}
+						onChoose={onChoose}
+						onClose={panel.onClose}
+					/>
 				))}
 		</Screen>
 	);

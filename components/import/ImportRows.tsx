@@ -74,7 +74,7 @@ type ImportRowsProps = {
 /** The counts of an import, then `children`, then its rows. */
 export function ImportRows({ plan, table, onTick, children }: ImportRowsProps) {
 	const [wanted, setWanted] = useState<ListName>();
-	const { errors, updates, additions, skips, currency } = plan;
+	const { errors, updates, additions, skips } = plan;
 	const sizes = {
 		Errors: errors.length,
 		Updates: updates.length,
@@ -93,8 +93,8 @@ export function ImportRows({ plan, table, onTick, children }: ImportRowsProps) {
 
 	function renderItem({ item }: { item: Item }) {
 		if ("detail" in item) return <LineRow {...item} />;
-		if ("input" in item) return <LineRow {...additionLine(item, currency)} />;
-		const { title, detail } = updateLine(item, currency);
+		if ("input" in item) return <LineRow {...additionLine(item, plan)} />;
+		const { title, detail } = updateLine(item, plan);
 		if (!onTick)
 			return (
 				<LineRow title={title} detail={item.isTaken ? detail : "Left out"} />

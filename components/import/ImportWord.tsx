@@ -24,7 +24,7 @@ export function WordRow({ word, choices, onPress }: WordRowProps) {
 		<ValueRow
 			label={excerpt(word.text)}
 			caption={dotted(isKind ? "Type" : "Status", countOf(word.rows, "row"))}
-			value={meaning ?? (isKind ? "Other, kept in notes" : "Choose a status")}
+			value={meaning ?? (isKind ? "Other, word kept" : "Choose a status")}
 			valueColor={
 				meaning ? colors.link : isKind ? colors.muted : colors.caution
 			}

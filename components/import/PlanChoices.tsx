@@ -9,6 +9,7 @@ import type {
 	ImportPlan,
 	PlanOptions,
 } from "@/services/import/rows/planImport";
+import { excerpt } from "@/services/import/words/words";
 import { countOf } from "@/utils/text";
 
 type PlanChoicesProps = {
@@ -58,7 +59,7 @@ function Questions({ plan: { tally }, options, onChoose }: PlanChoicesProps) {
 	);
 }
 
-function Offers({ checked, plan, options, onChoose }: PlanChoicesProps) {
+function Offers({ checked, plan, onChoose }: PlanChoicesProps) {
 	const offers = offersOf(checked, plan);
 	if (offers.length === 0) return null;
 	return (
@@ -67,7 +68,6 @@ function Offers({ checked, plan, options, onChoose }: PlanChoicesProps) {
 				<TickRow
 					key={option}
 					{...words}
-					isTicked={Boolean(options[option])}
 					onChange={(isTicked) => onChoose({ [option]: isTicked })}
 				/>
 			))}
@@ -75,10 +75,24 @@ function Offers({ checked, plan, options, onChoose }: PlanChoicesProps) {
 	);
 }
 
+const NAMED = 20;
+
+const naming = (what: string, names: string[]) =>
+	names.length > 0 &&
+	`${what}: ${names.slice(0, NAMED).map(excerpt).join(", ")}${names.length > NAMED ? ` and ${names.length - NAMED} more` : ""}.`;
+
 /** What the preview asks, offers and remarks on. */
 export function PlanChoices(props: PlanChoicesProps) {
-	const { tally, updates, skips } = props.plan;
+	const { tally, updates, skips, newFields } = props.plan;
 	const remarks = [
+		naming(
+			"New fields",
+			newFields.map(({ name }) => name),
+		),
+		naming(
+			"Not imported",
+			props.checked.unused.map(({ heading }) => heading),
+		),
 		tally.defaultNames > 0 &&
 			`${countOf(tally.defaultNames, "device without a name is", "devices without a name are")} named by make and model, or else by tag.`,
 		updates.length + skips.length > 0 &&
@@ -90,7 +104,7 @@ export function PlanChoices(props: PlanChoicesProps) {
 			<Offers {...props} />
 			{remarks.length > 0 && (
 				<AppText variant="note" color={colors.muted}>
-					{remarks.join(" ")}
+					{remarks.join("\n")}
 				</AppText>
 			)}
 		</>

@@ -6,9 +6,10 @@ import {
 	type BuiltInKey,
 	FIELD_KEYS,
 	FIELDS,
+	type FieldKey,
 	showField,
+	withValues,
 } from "@/domain/device/fields";
-import type { Currency } from "@/domain/money/money";
 import type {
 	Addition,
 	ImportPlan,
@@ -66,10 +67,10 @@ export function skipLines(
 			name: rowExcerpt(row),
 			why: ROLES[row.role],
 		})),
-		...skips.map(({ row, name, isRepeat }) => ({
+		...skips.map(({ row, name, isRepeat, why }) => ({
 			row,
 			name,
-			why: isRepeat ? "Repeats a stored device" : "Changes nothing",
+			why: why ?? (isRepeat ? "Repeats a stored device" : "Changes nothing"),
 		})),
 	];
 	return sortBy(lines, "row").map(({ row, name, why }) => ({
@@ -80,20 +81,22 @@ export function skipLines(
 
 export function updateLine(
 	{ row, device, changes, isOutdated }: Update,
-	currency: Currency,
+	{ fields, currency }: ImportPlan,
 ): Line {
-	const after = { ...device, ...changes };
-	const lines = (Object.keys(changes) as BuiltInKey[]).map((key) => {
+	const after = withValues(device, changes);
+	const lines = (Object.keys(changes) as FieldKey[]).map((key) => {
 		const [from, to] = [device, after].map(
 			(side) => showField(side, key, currency) ?? "blank",
 		) as [string, string];
 		// Notes often differ only at their end, so the new ones are shown whole.
-		return `${FIELDS[key].label}: ${excerpt(from)} → ${to}`;
+		return `${fields.of(key).label}: ${excerpt(from)} → ${to}`;
 	});
 	if (isOutdated) lines.unshift("Older than the device's last change");
 	return { title: dotted(`Row ${row}`, device.name), detail: lines.join("\n") };
 }
 
+/** Their values alone would not say what they are. */
+const LABELLED = ["warrantyEnds", "dueBack", "salePrice"] as const;
 /** The fields that a new device's first and last lines show. The others have a line for each section. */
 const SHOWN_APART: BuiltInKey[] = [
 	"name",
@@ -102,6 +105,7 @@ const SHOWN_APART: BuiltInKey[] = [
 	"status",
 	"discardedOn",
 	"notes",
+	...LABELLED,
 ];
 const FACTS = Object.values(
 	groupBy(difference(FIELD_KEYS, SHOWN_APART), (key) => FIELDS[key].section),
@@ -110,9 +114,12 @@ const FACTS = Object.values(
 /** Every value of a new device, as it will be stored. */
 export function additionLine(
 	{ row, input, isRepeat }: Addition,
-	currency: Currency,
+	{ fields, currency }: ImportPlan,
 ): Line {
-	const show = (key: BuiltInKey) => showField(input, key, currency);
+	const show = (key: FieldKey) => showField(input, key, currency);
+	const labelled = [...LABELLED, ...fields.own.map(({ id }) => id)].map(
+		(key) => show(key) && `${fields.of(key).label}: ${show(key)}`,
+	);
 	const lines = [
 		dotted(
 			isRepeat && "Repeats a stored device",
@@ -122,6 +129,7 @@ export function additionLine(
 			show("discardedOn"),
 		),
 		...FACTS.map((keys) => dotted(...keys.map(show))),
+		dotted(...labelled),
 		input.notes && `Notes: ${input.notes.replaceAll("\n", "; ")}`,
 	];
 	return {

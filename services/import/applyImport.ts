@@ -12,6 +12,7 @@ import type {
 } from "@/services/import/rows/planImport";
 import { addDevice, editDevice } from "@/services/ledger/devices";
 import type { Ledger } from "@/services/ledger/ledger";
+import { addOwnFields } from "@/services/ledger/ownFields";
 import {
 	endUndos,
 	keepUndo,
@@ -93,8 +94,12 @@ export async function applyImport(
 		onProgress,
 	);
 	const settings = { ...ledger.settings(), ...plan.currency, lastQrSeq };
-	// A turn does not see what earlier ones wrote, so each is shown the settings that they end with.
-	const settled = { ...ledger, settings: () => settings };
+	// A turn does not see what earlier ones wrote, so each is shown the settings and fields that they end with.
+	const settled = {
+		...ledger,
+		settings: () => settings,
+		fields: () => plan.fields,
+	};
 
 	const added: Device[] = [];
 	const writes = [
@@ -113,6 +118,7 @@ export async function applyImport(
 
 	transaction.add(() => makeWayFor(ledger, plan.currency));
 	record(() => ledger.store.put("settings", settings));
+	record(() => addOwnFields(ledger, plan.newFields));
 	const turns = chunk(writes, DEVICES_PER_TURN);
 	for (const [index, turn] of turns.entries()) {
 		record(() => turn.map((write) => write()));

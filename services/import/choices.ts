@@ -1,9 +1,9 @@
-import type { BuiltInKey } from "@/domain/device/fields";
+import type { FieldKey } from "@/domain/device/fields";
 import type { Kind } from "@/domain/device/kinds";
 import type { Status } from "@/domain/device/statuses";
 
 /** The column that feeds each field. One column may feed several. */
-export type Mapping = Partial<Record<BuiltInKey, number>>;
+export type Mapping = Partial<Record<FieldKey, number>>;
 
 /** Something that a column's heading and values leave open. Its `id` names the column, so no answer outlives a change of it. */
 export type Question<Answer extends string = string> = {
@@ -19,6 +19,8 @@ export type Choices = {
 	mapping: Mapping;
 	/** Columns added to the notes, each after its heading. */
 	toNotes: readonly number[];
+	/** A word that says more than its kind, such as Laptop, goes to the own field Subtype. */
+	keepsSubtype: boolean;
 	/** What unknown words mean, by their keys. */
 	kinds: ReadonlyMap<string, Kind>;
 	statuses: ReadonlyMap<string, Status>;
@@ -29,6 +31,7 @@ export function choicesFor(mapping: Mapping): Choices {
 	return {
 		mapping,
 		toNotes: [],
+		keepsSubtype: true,
 		kinds: new Map(),
 		statuses: new Map(),
 		answers: {},
@@ -38,7 +41,7 @@ export function choicesFor(mapping: Mapping): Choices {
 /** Gives `field` to a column, or to none. */
 export function withField(
 	choices: Choices,
-	field: BuiltInKey,
+	field: FieldKey,
 	column: number | undefined,
 ): Choices {
 	return { ...choices, mapping: { ...choices.mapping, [field]: column } };

@@ -9,6 +9,7 @@ import {
 	importFile,
 	lines,
 	openFile,
+	ownOf,
 	rowXml,
 	styled,
 	workbookParts,
@@ -100,7 +101,11 @@ describe("headings", () => {
 		["Name,ID", "Front,7", { name: 0 }],
 		["Name,Hostname", ",Front", { name: 1 }],
 		["Type,Category,Checked Out", "user,Laptop,Kim", { type: 1, user: 2 }],
-		["HB.name,HB.serial_number,Sold Price", "a,b,1", { name: 0, serial: 1 }],
+		[
+			"HB.name,HB.serial_number,Sold Price",
+			"a,b,1",
+			{ name: 0, serial: 1, salePrice: 2 },
+		],
 		["Nom,Prix d’achat HT (€)", "a,1", { name: 0, purchasePrice: 1 }],
 		["S/N,Asset #,State", "a,b,Ohio", { serial: 0, qrId: 1 }],
 		[
@@ -113,7 +118,7 @@ describe("headings", () => {
 		["N° d’inventaire,Désignation", "a,b", { qrId: 0, name: 1 }],
 	])("%s", async (headings, row, mapping) => {
 		const { choices } = await openFile(lines(headings, row));
-		expect(choices.mapping).toEqual(mapping);
+		expect(pick(choices.mapping, FIELD_KEYS)).toEqual(mapping);
 	});
 });
 
@@ -160,8 +165,6 @@ test("an untidy ledger goes in whole, and Undo import takes it out", async () =>
 			answers: ["Use £ for the ledger"],
 			choose: () => ({ statuses: new Map([["lost", "Discarded"]]) }),
 			withBadCells: true,
-			withDefaultLives: true,
-			withOtherColumns: true,
 		},
 	);
 	expect(counts).toEqual({ new: 429, update: 0, skip: 0, error: 0 });
@@ -169,14 +172,24 @@ test("an untidy ledger goes in whole, and Undo import takes it out", async () =>
 		qrId: "IT-01001",
 		name: "Dell P2422H",
 		type: "Display",
-		notes:
-			"Dept: Admin\nFloor: 1\nWarranty end: 05/02/2025\nSupplier: CDW\nPO number: PO-29774\nOwned/Leased: Owned",
+		warrantyEnds: "2025-02-05",
+		notes: null,
 	});
+	expect(ownOf(ledger, added[1])).toEqual({
+		Dept: "Admin",
+		Floor: "1",
+		Supplier: "CDW",
+		"PO number": "PO-29774",
+		"Owned/Leased": "Owned",
+		Subtype: "Monitor",
+	});
+	expect(ownOf(ledger, added[3]).IMEI).toBe("358872341006061");
 	expect(depreciationOn(added[1], "2023-02-01").bookValue).toBe(15_120);
 	expect(ledger.settings().currencySymbol).toBe("£");
 
 	expect(undoImport(ledger)).toEqual({ undone: 429, skipped: 0 });
 	expect(ledger.store.count("devices")).toBe(0);
+	expect(ledger.fields().own).toEqual([]);
 	expect(ledger.settings().currencySymbol).toBe("$");
 });
 

@@ -1,10 +1,10 @@
-import { type Choices, choicesFor } from "@/services/import/choices";
-import { matchColumns } from "@/services/import/columns/matchColumns";
-import { type Survey, surveySheet } from "@/services/import/columns/survey";
+import { FIELD_KEYS } from "@/domain/device/fields";
+import { matchFields } from "@/services/import/columns/ownColumns";
 import {
-	type HeadedSheet,
-	headedSheetOf,
-} from "@/services/import/sheet/headedSheet";
+	type MatchedSheet,
+	surveySheet,
+} from "@/services/import/columns/survey";
+import { headedSheetOf } from "@/services/import/sheet/headedSheet";
 import { type LoadedFile, readSheet } from "@/services/import/sheet/readSheet";
 import type { Ledger } from "@/services/ledger/ledger";
 import { unreadable } from "@/services/xlsx/limits";
@@ -18,13 +18,10 @@ export { checkRows } from "@/services/import/rows/checkRows";
 export { loadFile } from "@/services/import/sheet/readSheet";
 export { surveySheet };
 
-/** A file on its way in: its cells, the user's choices so far, and what those leave open. */
-export type OpenImport = {
+/** A file on its way in. */
+export type OpenImport = MatchedSheet & {
 	file: LoadedFile;
 	sheet: IncomingSheet;
-	table: HeadedSheet;
-	choices: Choices;
-	survey: Survey;
 };
 
 /** Matches a sheet's columns afresh, under the row of headings that is given or else found. */
@@ -35,9 +32,9 @@ export async function matchSheet(
 	onProgress: OnProgress = restIfDue,
 ): Promise<OpenImport> {
 	const table = await headedSheetOf(sheet, headerRow, onProgress);
-	const mapping = matchColumns(table);
-	const survey = await surveySheet(ledger, table, mapping, onProgress);
-	return { file, sheet, table, choices: choicesFor(mapping), survey };
+	const { fields, choices } = matchFields(ledger, table);
+	const survey = await surveySheet(ledger, table, choices.mapping, onProgress);
+	return { file, sheet, table, fields, choices, survey };
 }
 
 /** Opens the sheet called `tab`, or else the first. */
@@ -56,7 +53,7 @@ export async function openImport(
 		onProgress,
 	);
 	const { rows, header } = opened.table;
-	const isKnown = Object.keys(opened.choices.mapping).length > 0;
+	const isKnown = FIELD_KEYS.some((key) => key in opened.choices.mapping);
 	// Otherwise the user can still pick another sheet, or say that this row is a device.
 	if (
 		rows.length === 0 &&

@@ -1,3 +1,4 @@
+import { FIELD_KEYS } from "@/domain/device/fields";
 import { surveySheet } from "@/services/import/importer";
 import { memoryLedger } from "@/tests/support/ledgers";
 import {
@@ -11,6 +12,8 @@ const workbooks = outsideSamples("xlsx");
 const ledgers = outsideSamples("ledgers");
 const isReadable = ([, { encoding = "utf-8" }]: any) =>
 	encoding.startsWith("utf-8");
+
+const SCORED_FIELDS = FIELD_KEYS.slice(0, FIELD_KEYS.indexOf("warrantyEnds"));
 
 const comparable = (value) =>
 	typeof value === "number"
@@ -95,8 +98,7 @@ if (workbooks.length === 0 || ledgers.length === 0) {
 			const content =
 				expected.format === "csv" ? Buffer.from(bytes).toString() : bytes;
 			const { table, choices } = await openFile(content, { name });
-			const fields = Object.keys({ ...expected.mapping, ...choices.mapping });
-			for (const field of fields) {
+			for (const field of SCORED_FIELDS) {
 				const heading = table.columns.find(
 					({ index }) => index === choices.mapping[field],
 				)?.heading;

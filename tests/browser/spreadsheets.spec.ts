@@ -6,6 +6,7 @@ import { add } from "@/tests/support/ledgers";
 import { messyCsv } from "@/tests/support/messyLedger";
 import { accessFaults } from "@/tests/support/pageFaults";
 import { seededDevices } from "@/tests/support/seededDevices";
+import { importUntidyLedger } from "@/tests/support/untidyLedger";
 
 const upload = (name: string, content: string | Uint8Array) => ({
 	name,
@@ -59,11 +60,11 @@ test("a messy file is matched, asked about, previewed and applied", async ({
 	await app.radio("Day first: 5 Jun 2024").click();
 	await app.radio("Thousands: 1299").click();
 	await page.mouse.wheel(0, 2000);
-	await app.tap("RAM, 16 GB: Not imported");
+	await app.tap("RAM, 16 GB: New field");
 	await tick("Add to notes, with its heading");
 	await checkAccess();
 	await app.tap("Done");
-	await app.tap("Desk, Room 2: Not imported");
+	await app.tap("Desk, Room 2: New field");
 	await tick("Location");
 	await app.tap("Done");
 	await app.tab("Unknown words (2)").click();
@@ -97,37 +98,37 @@ test("a messy file is matched, asked about, previewed and applied", async ({
 		type: "Other",
 		status: "Discarded",
 		name: "Galaxy Tab",
-		notes: "Type: Tablet\nStatus: Lost",
+		notes: "Status: Lost",
+		own: expect.stringContaining("Tablet"),
 	});
 });
 
-test("an untidy ledger goes in whole in nine taps, and Undo import outlives a restart", async ({
+test("an untidy ledger goes in whole in seven taps, and Undo import outlives a restart", async ({
 	app,
 	page,
 }) => {
-	const tick = (name: RegExp) => page.getByRole("checkbox", { name });
 	await app.open();
-	await app.tap("Import");
-	await app.pickFile("Choose a file", "tests/fixtures/untidy-ledger.csv");
-	const taps = [
-		app.radio("Use £ for the ledger"),
-		app.tab(/^Unknown words/),
-		app.button(/^Lost,/),
-		app.radio("Discarded"),
-		app.button("Preview"),
-		tick(/^Import 1 row with a bad cell anyway/),
-		tick(/^Give the default life/),
-		tick(/^Keep 7 other columns in the notes/),
-		app.button("Confirm"),
-	];
-	for (const control of taps) await control.click();
+	expect(await importUntidyLedger(app)).toBe(7);
 	await expect(app.text("429New")).toBeVisible();
 	await expect(app.text(/^225 devices got new QR IDs/)).toBeVisible();
 
-	const devices = (await app.storedLedger()).store.list("devices");
-	expect(devices).toHaveLength(429);
-	expect(devices.every(({ notes }) => notes.includes("Supplier: "))).toBe(true);
+	const stored = await app.storedLedger();
+	expect(
+		stored.store.list("devices").filter((one) => one.warrantyEnds),
+	).toHaveLength(429);
+	expect(stored.fields().own.map(({ name }) => name)).toEqual([
+		"Dept",
+		"Floor",
+		"Supplier",
+		"PO number",
+		"Owned/Leased",
+		"IMEI",
+		"Subtype",
+	]);
 	await app.tap("Done");
+	await app.search().fill("laptop");
+	await expect(app.radio("All 157")).toBeVisible();
+	await app.search().fill("");
 	await app.menu("Book value");
 	await expect(app.text(/^£\d{2,3},\d{3}/).first()).toBeVisible();
 

@@ -59,7 +59,6 @@ test("another row of headings is picked, and the new IDs are given", async () =>
 	await tap("Row 2: Hostname, Price", "radio");
 	await screen.findByText("2 rows below · 1 row above: Name, Type");
 	await tap("Preview");
-	await tap(/^Give the default life to 2 devices/, "checkbox");
 	await screen.findByText(/\$5 · 5 years/);
 	await tap("Confirm");
 	await screen.findByText("2 devices got new QR IDs: EQ-000001 to EQ-000002");

@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from "node:fs";
 import { resolve } from "node:path";
 import JSZip from "jszip";
+import { readField } from "@/domain/device/fields";
 import { type Choices, withAnswer } from "@/services/import/choices";
 import {
 	applyImport,
@@ -99,6 +100,15 @@ export async function importColumn(
 		[];
 	return { ...result, values: result.added.map((device) => device[field]) };
 }
+
+/** A device's own values, by the names of their fields. */
+export const ownOf = (ledger: Ledger, device) =>
+	Object.fromEntries(
+		ledger
+			.fields()
+			.own.map(({ id, name }) => [name, readField(device, id)])
+			.filter(([, value]) => value !== null),
+	);
 
 export const sheetOf = async (content: string | Uint8Array, name?: string) =>
 	readSheet(await loadFile(fileOf(content, name)));

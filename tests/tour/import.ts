@@ -1,6 +1,6 @@
 import { type Guide, LONG_NAME } from "@/tests/tour/guide";
 
-export async function importLeg({ app, page, look, confirm, reach }: Guide) {
+export async function importLeg({ app, look, confirm, reach }: Guide) {
 	const CSV = [
 		LONG_NAME,
 		"Asset Tag;Name;Category;Status;Purchased;Cost (£);RAM",
@@ -42,7 +42,6 @@ export async function importLeg({ app, page, look, confirm, reach }: Guide) {
 	await app.tap("Preview");
 	await app.heading("Preview").waitFor();
 	await look("Preview");
-	await page.getByRole("checkbox", { name: /^Keep 1 other column/ }).click();
 	for (const list of ["Updates", "New", "Skipped"]) {
 		await app.tab(list).click();
 		await look(`Preview of ${list}`);

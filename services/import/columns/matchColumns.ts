@@ -1,4 +1,6 @@
-import { type BuiltInKey, FIELD_KEYS } from "@/domain/device/fields";
+import { isDay } from "@/domain/days";
+import { type BuiltInKey, FIELD_KEYS, FIELDS } from "@/domain/device/fields";
+import { isOwnKey } from "@/domain/device/ownValues";
 import type { Mapping, Question } from "@/services/import/choices";
 import {
 	type Column,
@@ -15,9 +17,13 @@ import {
 } from "@/services/import/words/knownWords";
 import { isPlaceholder } from "@/services/import/words/placeholders";
 import { excerpt } from "@/services/import/words/words";
+import { readWrittenDay } from "@/services/import/words/writtenDays";
+import { narrow } from "@/utils/text";
 
 const GUID = /^\{?[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\}?$/i;
 const PLAIN_NUMBER = /^(?:0|[1-9]\d*)$/;
+/** A date, or a try at one. */
+const DATE_SHAPE = /\d{4}|\d[./-]\d|\d年\d|^0$/;
 /** Their column may hold the kind as well. */
 const DESCRIBING: BuiltInKey[] = ["name", "model", "notes"];
 
@@ -35,18 +41,32 @@ const meantValues = (table: HeadedSheet, column: Column, field: BuiltInKey) =>
 	valuesIn(table, column).filter((value) => !isPlaceholder(field, value));
 
 /** Another system's key is on no label. As QR IDs, the next such file would overwrite this one's devices. */
-function isRowKey(table: HeadedSheet, column: Column & { key: string }) {
+export function isRowKey(table: HeadedSheet, column: Column): boolean {
+	const key = matchHeading(column.heading)?.key;
 	const values = meantValues(table, column, "qrId");
 	const areAll = (pattern: RegExp) =>
 		values.every((value) => pattern.test(value));
-	return column.key === "id"
+	return key === "id"
 		? areAll(PLAIN_NUMBER) || areAll(GUID)
-		: column.key !== "qrid" && values.length > 0 && areAll(GUID);
+		: key !== "qrid" && values.length > 0 && areAll(GUID);
+}
+
+/** `Warranty` may head "3 years" as well as a day. */
+function holdsDays(table: HeadedSheet, column: Column, field: BuiltInKey) {
+	const values = meantValues(table, column, field);
+	const days = values.filter((text) => {
+		const day = readWrittenDay(text, false);
+		return (
+			DATE_SHAPE.test(narrow(text)) || (typeof day === "string" && isDay(day))
+		);
+	});
+	return days.length * 2 >= values.length;
 }
 
 function byHeading(table: HeadedSheet, field: BuiltInKey): Column | undefined {
 	const fitting = columnsFor(table, field).filter((column) => {
 		if (field === "qrId") return !isRowKey(table, column);
+		if (FIELDS[field].input === "day") return holdsDays(table, column, field);
 		// It is as often part of an address.
 		return column.key !== "state" || valuesIn(table, column).some(knownStatus);
 	});
@@ -95,23 +115,26 @@ export function matchColumns(table: HeadedSheet): Mapping {
 }
 
 /** Further columns for an address that has one, such as a wireless MAC beside the wired. */
-export function spareColumns(
-	table: HeadedSheet,
-	mapping: Mapping,
-	field: "ip" | "mac",
-) {
-	if (mapping[field] === undefined) return [];
+export function spareColumns(table: HeadedSheet, mapping: Mapping) {
 	const taken = Object.values(mapping);
-	return columnsFor(table, field).filter(({ index }) => !taken.includes(index));
+	return (["ip", "mac"] as const)
+		.filter((field) => mapping[field] !== undefined)
+		.flatMap((field) => columnsFor(table, field))
+		.filter(({ index }) => !taken.includes(index));
 }
 
 /** Offers a row key as the QR ID, in a sheet that has no better. */
 export function askAboutRowKey(
 	table: HeadedSheet,
-	{ qrId }: Mapping,
+	mapping: Mapping,
 ): Question | undefined {
+	const { qrId } = mapping;
+	const own = Object.entries(mapping).flatMap(([key, index]) =>
+		isOwnKey(key) ? index : [],
+	);
 	const column = columnsFor(table, "qrId").find(
-		(column) => column.sample && isRowKey(table, column),
+		(column) =>
+			column.sample && !own.includes(column.index) && isRowKey(table, column),
 	);
 	if (!column || (qrId ?? column.index) !== column.index) return undefined;
 	const { index, heading, sample } = column;

@@ -42,6 +42,8 @@ type LedgerCurrency = Currency & { isFree: boolean };
 export type PriceStudy = ColumnStudy & {
 	/** The ledger's currency once the file is in. */
 	currency(answers: Answers): Currency;
+	/** Where the column is in another currency than the ledger. */
+	foreign?: { sign: string; question: Question<"adopt" | "same" | "notes"> };
 };
 
 const CURRENCY_HEADING =
@@ -82,8 +84,10 @@ async function findMark(
 
 /** The currency of each row, from its price or from a column of currencies. */
 function signReader({ table, column }: Subject) {
-	const signs = table.columns.find(({ heading }) =>
-		CURRENCY_HEADING.test(wordsIn(heading).join(" ")),
+	// In the app's own export, such a column is one of the user's fields.
+	const signs = table.columns.find(
+		({ heading }) =>
+			!table.own && CURRENCY_HEADING.test(wordsIn(heading).join(" ")),
 	);
 	return ({ cells }: SheetRow): string | undefined => {
 		const beside =
@@ -150,33 +154,44 @@ function askAboutScale({ table, column }: Subject): Question | undefined {
 	};
 }
 
+/** A later column of amounts follows the `first` one's currency, unless it names another. */
 export async function studyPrices(
 	subject: Subject,
 	ledger: LedgerCurrency,
+	first?: PriceStudy,
 ): Promise<PriceStudy> {
 	const { heading } = subject.column;
 	const { currencySymbol, currencyDecimals } = ledger;
 	const mark = await findMark(subject);
-	const sign = signInHeading(heading) ?? (await commonestSign(subject));
-	const foreign =
-		sign !== undefined && !meansCurrency(sign, currencySymbol)
-			? askAboutCurrency(subject, sign, ledger)
-			: undefined;
-	const scale = zerosIn(heading) === 0 ? askAboutScale(subject) : undefined;
+	const lead = first?.foreign;
+	const sign =
+		signInHeading(heading) ?? (await commonestSign(subject)) ?? lead?.sign;
 	const columnSign = sign ?? currencySymbol;
+	const isForeign =
+		sign !== undefined && (lead || !meansCurrency(sign, currencySymbol));
+	const asked = isForeign
+		? askAboutCurrency(subject, sign, {
+				...ledger,
+				isFree: ledger.isFree && !first,
+			})
+		: undefined;
+	const foreign = lead && isSame(lead.sign, columnSign) ? lead.question : asked;
+	const scale = zerosIn(heading) === 0 ? askAboutScale(subject) : undefined;
 	const signIn = signReader(subject);
 	const fitsColumn = memoize((own: string) =>
 		foreign ? isSame(own, columnSign) : meansCurrency(own, currencySymbol),
 	);
 
 	const currency = (answers: Answers) =>
-		answerTo(foreign, answers) === "adopt"
+		first?.currency(answers) ??
+		(answerTo(foreign, answers) === "adopt"
 			? currencyOf(columnSign)
-			: { currencySymbol, currencyDecimals };
+			: { currencySymbol, currencyDecimals });
 
 	return {
 		questions: [foreign, scale, mark.question],
 		currency,
+		foreign: foreign && { sign: columnSign, question: foreign },
 		translator(answers) {
 			const use = answerTo(foreign, answers);
 			const zeros = scale ? answerTo(scale, answers) : zerosIn(heading);

@@ -1,4 +1,4 @@
-import type { DeviceFields } from "@/domain/device/device";
+import type { FieldValues } from "@/domain/device/device";
 import { FIELD_KEYS, FIELDS } from "@/domain/device/fields";
 import type { Mapping, Question } from "@/services/import/choices";
 import { eachText } from "@/services/import/columns/columnStudy";
@@ -25,14 +25,23 @@ const COUNT =
 export const countIn = (text: string): number =>
 	Number(COUNT.exec(narrow(text.slice(0, 30)))?.[1]?.replace(/\D/g, "")) || 1;
 
+export const quantityColumn = (
+	{ columns, own }: HeadedSheet,
+	mapping: Mapping,
+) =>
+	columns.find(
+		({ index, heading }) =>
+			!own &&
+			HEADING.test(wordsIn(heading).join(" ")) &&
+			!Object.values(mapping).includes(index),
+	);
+
 export async function studyQuantity(
 	table: HeadedSheet,
 	mapping: Mapping,
 	onProgress: OnProgress,
 ): Promise<Quantity | undefined> {
-	const column = table.columns.find(({ heading }) =>
-		HEADING.test(wordsIn(heading).join(" ")),
-	);
+	const column = quantityColumn(table, mapping);
 	if (!column) return undefined;
 	let example = 1;
 	await eachText({ table, column, onProgress }, (text) => {
@@ -66,10 +75,10 @@ const OF_ONE_UNIT = FIELD_KEYS.filter(
 
 /** The values of each of a row's devices. Only the first has what identifies one unit, and any odd cents. */
 export function copiesOf(
-	values: Partial<DeviceFields>,
+	values: FieldValues,
 	count: number,
 	isPriceShared: boolean,
-): Partial<DeviceFields>[] {
+): FieldValues[] {
 	const [first, other] = [{ ...values }, { ...values }];
 	for (const key of OF_ONE_UNIT) delete other[key];
 	if (isPriceShared && values.purchasePrice) {

@@ -1,5 +1,12 @@
-import { type BuiltInKey, FIELD_KEYS, FIELDS } from "@/domain/device/fields";
-import type { Mapping, Question } from "@/services/import/choices";
+import compact from "lodash/compact";
+import uniqBy from "lodash/uniqBy";
+import {
+	type BuiltInKey,
+	FIELD_KEYS,
+	FIELDS,
+	type FieldKey,
+} from "@/domain/device/fields";
+import type { Choices, Mapping, Question } from "@/services/import/choices";
 import {
 	type ColumnStudy,
 	eachText,
@@ -23,6 +30,7 @@ import {
 	columnAt,
 	type HeadedSheet,
 } from "@/services/import/sheet/headedSheet";
+import type { SheetFields } from "@/services/import/sheetFields";
 import {
 	knownKind,
 	knownStatus,
@@ -43,7 +51,7 @@ export type UnknownWord = {
 export type Survey = {
 	/** The mapping that it holds for. */
 	mapping: Mapping;
-	studies: Partial<Record<BuiltInKey, ColumnStudy>>;
+	studies: Partial<Record<FieldKey, ColumnStudy>>;
 	prices?: PriceStudy;
 	quantity?: Quantity;
 	/** Columns that fill an address where its own is blank, and otherwise go to the notes. */
@@ -52,6 +60,14 @@ export type Survey = {
 	unknownWords: UnknownWord[];
 	/** Why no row can become a new device, if none can. */
 	obstacle?: string;
+};
+
+/** A sheet with the user's choices so far, and what those leave open. */
+export type MatchedSheet = {
+	table: HeadedSheet;
+	fields: SheetFields;
+	choices: Choices;
+	survey: Survey;
 };
 
 const NAMING: BuiltInKey[] = ["name", "manufacturer", "model", "qrId"];
@@ -76,7 +92,7 @@ function findObstacle(table: HeadedSheet, mapping: Mapping) {
 	if (table.rows.length === 0) return "This sheet has no rows of devices.";
 	if (NAMING.some((key) => columnAt(table, mapping[key])?.sample))
 		return undefined;
-	return Object.values(mapping).some((index) => index !== undefined)
+	return FIELD_KEYS.some((key) => mapping[key] !== undefined)
 		? "No column holds device names, and a new device needs one. Tap a column to use it as the name."
 		: "No heading is known. Check the sheet and its row of headings, or tap each column to say what it holds.";
 }
@@ -99,8 +115,13 @@ export async function surveySheet(
 		else if (input === "years") studies[key] = await studyLives(subject);
 		else if (input === "amount") {
 			const isFree = ledger.store.count("devices") === 0;
-			prices = await studyPrices(subject, { ...ledger.settings(), isFree });
-			studies[key] = prices;
+			const study = await studyPrices(
+				subject,
+				{ ...ledger.settings(), isFree },
+				prices,
+			);
+			studies[key] = study;
+			prices ??= study;
 		} else if (key === "type" || key === "status")
 			unknown[key] = await findUnknown(subject, key);
 	}
@@ -108,17 +129,15 @@ export async function surveySheet(
 	const questions = [
 		askAboutRowKey(table, mapping),
 		quantity?.question,
-		...Object.values(studies).flatMap(({ questions }) => questions),
+		...Object.values(studies).flatMap((study) => study?.questions),
 	];
 	return {
 		mapping,
 		studies,
 		prices,
 		quantity,
-		spares: (["ip", "mac"] as const).flatMap((field) =>
-			spareColumns(table, mapping, field),
-		),
-		questions: questions.filter((question) => question !== undefined),
+		spares: spareColumns(table, mapping),
+		questions: uniqBy(compact(questions), "id"),
 		unknownWords: [unknown.status ?? [], unknown.type ?? []].flat(),
 		obstacle: findObstacle(table, mapping),
 	};

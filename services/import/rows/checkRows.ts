@@ -7,9 +7,10 @@ import {
 import { FIELD_KEYS } from "@/domain/device/fields";
 import type { Currency } from "@/domain/money/money";
 import type { Settings } from "@/domain/settings";
-import { answerTo, type Choices } from "@/services/import/choices";
+import { answerTo } from "@/services/import/choices";
+import { unusedColumns } from "@/services/import/columns/ownColumns";
 import { copiesOf, countIn } from "@/services/import/columns/quantity";
-import type { Survey } from "@/services/import/columns/survey";
+import type { MatchedSheet } from "@/services/import/columns/survey";
 import {
 	createRowReader,
 	type RowReading,
@@ -20,12 +21,10 @@ import {
 	identifyRows,
 	sharedIdFault,
 } from "@/services/import/rows/rowIdentity";
-import {
-	nameByDefault,
-	settleDiscardDate,
-} from "@/services/import/rows/rowRules";
-import type { Column, HeadedSheet } from "@/services/import/sheet/headedSheet";
+import { nameByDefault, settleDisposal } from "@/services/import/rows/rowRules";
+import type { Column } from "@/services/import/sheet/headedSheet";
 import { isExported, isOutdated } from "@/services/import/sheet/ownExport";
+import type { SheetFields } from "@/services/import/sheetFields";
 import { isPlaceholder } from "@/services/import/words/placeholders";
 import type { Ledger } from "@/services/ledger/ledger";
 import { type SheetRow, textOf } from "@/services/xlsx/workbook";
@@ -35,8 +34,6 @@ import { eachPaced, type OnProgress, restIfDue } from "@/utils/progress";
 export type CheckedRow = RowReading &
 	Pick<Identity, "device" | "former"> & {
 		row: number;
-		/** The columns that fill no field, as lines for the notes. */
-		otherLines: string[];
 		hasDefaultName: boolean;
 		/** From an export that is older than the device. */
 		isOutdated: boolean;
@@ -46,7 +43,11 @@ export type CheckedRow = RowReading &
 /** Every row read and compared with the ledger. What the preview asks is still open. */
 export type CheckedSheet = {
 	rows: CheckedRow[];
-	otherColumns: Column[];
+	fields: SheetFields;
+	/** Those with values that are not imported. */
+	unused: Column[];
+	/** It is the app's own export. */
+	isExport: boolean;
 	reserved: ReadonlySet<string>;
 	/** The ledger's, once the file is in. */
 	currency: Currency;
@@ -55,34 +56,13 @@ export type CheckedSheet = {
 	room: number;
 };
 
-type MatchedSheet = { table: HeadedSheet; choices: Choices; survey: Survey };
-
-function otherColumnsIn({ table, choices, survey }: MatchedSheet): Column[] {
-	const used = [
-		...Object.values(choices.mapping),
-		...choices.toNotes,
-		...survey.spares.map(({ index }) => index),
-		...Object.values(table.own ?? {}),
-		survey.quantity?.column.index,
-	];
-	return table.columns.filter(
-		({ index, sample }) => sample && !used.includes(index),
-	);
-}
-
-const linesOf = (columns: Column[], { cells }: SheetRow) =>
-	columns.flatMap(({ index, heading }) => {
-		const text = textOf(cells[index]);
-		return isPlaceholder(undefined, text) ? [] : `${heading}: ${text}`;
-	});
-
 /** Reads each row, and finds its device. Nothing is written. */
 export async function checkRows(
 	ledger: Ledger,
 	matched: MatchedSheet,
 	onProgress: OnProgress = restIfDue,
 ): Promise<CheckedSheet> {
-	const { table, choices, survey } = matched;
+	const { table, fields, choices, survey } = matched;
 	const { mapping, answers } = choices;
 	const { quantity } = survey;
 	const { currencySymbol, currencyDecimals, defaultLife } = ledger.settings();
@@ -91,8 +71,7 @@ export async function checkRows(
 		currencyDecimals,
 	};
 	const today = localDay(ledger.now());
-	const readRow = createRowReader(table, choices, survey, currency);
-	const otherColumns = otherColumnsIn(matched);
+	const readRow = createRowReader(matched, currency);
 	const copies = answerTo(quantity?.question, answers) ?? "one";
 	const { byRow, reserved } = await identifyRows(
 		ledger,
@@ -108,7 +87,8 @@ export async function checkRows(
 		const stored: Device | undefined = device ?? former;
 		const reading = readRow(sheetRow, device);
 		if (sharers.length > 1) reading.faults.push(sharedIdFault(row, sharers));
-		settleDiscardDate(reading, device, {
+		settleDisposal(reading, device, {
+			currency,
 			today,
 			isTrusted: Boolean(own && !device),
 		});
@@ -116,10 +96,10 @@ export async function checkRows(
 			values: reading.values,
 			noteLines: reading.noteLines,
 			faults: reading.faults,
+			leftOut: reading.leftOut,
 			row,
 			device,
 			former,
-			otherLines: linesOf(otherColumns, sheetRow),
 			hasDefaultName: !device && nameByDefault(reading, sheetRow, currency),
 			isOutdated: Boolean(own && stored && isOutdated(own, sheetRow, stored)),
 			isRepeat: false,
@@ -134,7 +114,8 @@ export async function checkRows(
 		if (!quantity || text === "1") return;
 		const count = copies === "one" ? 1 : countIn(text);
 		if (count === 1) {
-			checked.noteLines.push(...linesOf([quantity.column], sheetRow));
+			if (!isPlaceholder(undefined, text))
+				checked.noteLines.push(`${quantity.column.heading}: ${text}`);
 		} else if (rows.length + count > MAX_DEVICES + 1) {
 			checked.faults.push({
 				label: quantity.column.heading,
@@ -158,5 +139,14 @@ export async function checkRows(
 	const mapped = FIELD_KEYS.filter((key) => mapping[key] !== undefined);
 	await markRepeats(rows, ledger.store.list("devices"), mapped, onProgress);
 	const room = MAX_DEVICES - ledger.store.count("devices");
-	return { rows, otherColumns, reserved, currency, defaultLife, room };
+	return {
+		rows,
+		fields,
+		unused: unusedColumns(table, choices),
+		isExport: table.own !== undefined,
+		reserved,
+		currency,
+		defaultLife,
+		room,
+	};
 }

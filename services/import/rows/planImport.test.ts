@@ -41,7 +41,7 @@ describe("against the ledger", () => {
 		const send = () =>
 			importFile(lines("qrId,RAM", "EQ-000001,16 GB"), {
 				ledger,
-				choose: () => ({ toNotes: [1] }),
+				choose: () => ({ mapping: { qrId: 0 }, toNotes: [1] }),
 			});
 		await send();
 		expect((await send()).counts.skip).toBe(1);
@@ -170,11 +170,7 @@ describe("against the ledger", () => {
 	});
 
 	test("a file imported twice repeats in every row, whatever was added to its notes", async () => {
-		const user = {
-			ledger: memoryLedger(),
-			withOtherColumns: true,
-			withDefaultLives: true,
-		};
+		const user = { ledger: memoryLedger() };
 		const text = lines(
 			"Model,Price,Life,Notes,RAM",
 			"T14,5,,Dented,16",

@@ -1,13 +1,18 @@
+import truncate from "lodash/truncate";
 import {
 	BLANK_INPUT,
 	type Device,
-	type DeviceFields,
 	type DeviceInput,
+	type FieldValues,
 	LEDGER_IS_FULL,
 } from "@/domain/device/device";
-import { parseField } from "@/domain/device/draft";
-import { type BuiltInKey, FIELDS } from "@/domain/device/fields";
-import type { Currency } from "@/domain/money/money";
+import {
+	FIELDS,
+	type FieldKey,
+	readField,
+	withValues,
+} from "@/domain/device/fields";
+import type { FieldTable, OwnField } from "@/domain/device/ownFields";
 import type {
 	CheckedRow,
 	CheckedSheet,
@@ -24,7 +29,6 @@ export type PlanOptions = {
 	/** For rows of an export whose QR ID was changed. */
 	changedIds?: "add" | "change";
 	withBadCells?: boolean;
-	withOtherColumns?: boolean;
 	withDefaultLives?: boolean;
 	/** Single updates that were ticked or unticked, by row. */
 	ticks?: ReadonlyMap<number, boolean>;
@@ -34,14 +38,24 @@ export type Addition = { row: number; input: DeviceInput; isRepeat: boolean };
 export type Update = {
 	row: number;
 	device: Device;
-	changes: Partial<DeviceFields>;
+	changes: FieldValues;
 	isOutdated: boolean;
 	isTaken: boolean;
 };
-export type Skip = { row: number; name: string; isRepeat: boolean };
+export type Skip = {
+	row: number;
+	name: string;
+	isRepeat: boolean;
+	why?: string;
+};
 export type RowError = { row: number; faults: Fault[] };
 
 export type ImportPlan = Pick<CheckedSheet, "reserved" | "currency"> & {
+	/** As they were chosen, or else stand at first. */
+	options: PlanOptions;
+	fields: FieldTable;
+	/** The fields that this import adds to the ledger. */
+	newFields: OwnField[];
 	additions: Addition[];
 	/** Those that are left out too. */
 	updates: Update[];
@@ -63,27 +77,41 @@ const NO_ROOM: Fault = {
 	problem: LEDGER_IS_FULL,
 };
 
-/** Adds lines to the notes, unless an earlier import already did. */
-function notesWith(notes: string, added: string[], currency: Currency) {
+/** Adds lines to the notes, unless an earlier import already did. What passes their limit is cut, so that it costs no row. */
+function notesWith(notes: string, added: string[]) {
 	const lines = added
 		.map((line) => line.replace(/\r\n?/g, "\n"))
 		.filter((line) => !`\n${notes}\n`.includes(`\n${line}\n`));
-	return parseField("notes", [notes, ...lines].join("\n"), currency);
+	return truncate([notes, ...lines].join("\n").trim(), {
+		length: FIELDS.notes.maxLength,
+		omission: "…",
+	});
 }
 
-function changesTo(device: Device, values: Partial<DeviceFields>) {
-	const changes: Partial<Record<BuiltInKey, unknown>> = {};
-	for (const key of Object.keys(values) as BuiltInKey[]) {
-		if (values[key] !== device[key]) changes[key] = values[key];
+function changesTo(device: Device, values: FieldValues) {
+	const changes: Partial<Record<FieldKey, unknown>> = {};
+	for (const key of Object.keys(values) as FieldKey[]) {
+		if (values[key] !== readField(device, key)) changes[key] = values[key];
 	}
-	return changes as Partial<DeviceFields>;
+	return changes as FieldValues;
 }
 
 /** Works out what importing would do. It is quick enough to run at each tap in the preview. */
 export function planImport(
-	{ rows, reserved, currency, defaultLife, room }: CheckedSheet,
-	options: PlanOptions = {},
+	{
+		rows,
+		fields,
+		isExport,
+		reserved,
+		currency,
+		defaultLife,
+		room,
+	}: CheckedSheet,
+	chosen: PlanOptions = {},
 ): ImportPlan {
+	// An export says what the ledger held, a blank life included.
+	const options = { withDefaultLives: !isExport, ...chosen };
+	const filled = new Set<string>();
 	const tally = {
 		repeats: 0,
 		outdated: 0,
@@ -93,6 +121,9 @@ export function planImport(
 		defaultNames: 0,
 	};
 	const plan: ImportPlan = {
+		options,
+		fields: fields.table,
+		newFields: [],
 		additions: [],
 		updates: [],
 		skips: [],
@@ -111,7 +142,7 @@ export function planImport(
 	function update(
 		{ row, isOutdated, former }: CheckedRow,
 		device: Device,
-		values: Partial<DeviceFields>,
+		values: FieldValues,
 	) {
 		const changes = changesTo(device, values);
 		// The stored spelling of an ID is the one on the label.
@@ -123,15 +154,20 @@ export function planImport(
 		if (isOutdated) tally.outdated++;
 		const isTaken =
 			options.ticks?.get(row) ?? (!isOutdated || options.outdated === "apply");
+		if (isTaken) for (const key in changes) filled.add(key);
 		plan.updates.push({ row, device, changes, isOutdated, isTaken });
 	}
 
 	function add(
 		{ row, isRepeat, hasDefaultName }: CheckedRow,
-		values: Partial<DeviceFields>,
+		values: FieldValues,
 	) {
 		if (plan.additions.length >= room) return fail(row, [NO_ROOM]);
-		const input: DeviceInput = { ...BLANK_INPUT, type: "Other", ...values };
+		const input = withValues<DeviceInput>(BLANK_INPUT, {
+			type: "Other",
+			...values,
+		});
+		for (const key in values) filled.add(key);
 		if (hasDefaultName) tally.defaultNames++;
 		if (
 			input.usefulLifeYears === null &&
@@ -146,6 +182,15 @@ export function planImport(
 
 	function place(checked: CheckedRow) {
 		const { row, faults, isRepeat, former } = checked;
+		if (checked.leftOut && !options.ticks?.get(row)) {
+			plan.skips.push({
+				row,
+				name: checked.values.name ?? "",
+				isRepeat,
+				why: checked.leftOut,
+			});
+			return;
+		}
 		if (!faults.every(({ isBadCell }) => isBadCell)) return fail(row, faults);
 		if (isRepeat) tally.repeats++;
 		if (isRepeat && options.repeats === "skip") {
@@ -161,23 +206,18 @@ export function planImport(
 		const lines = [
 			...checked.noteLines,
 			...faults.flatMap(({ label, text }) => (text ? `${label}: ${text}` : [])),
-			...(options.withOtherColumns ? checked.otherLines : []),
 		];
 		let { values } = checked;
-		if (lines.length > 0) {
-			const { value, problem } = notesWith(
-				values.notes ?? device?.notes ?? "",
-				lines,
-				currency,
-			);
-			if (problem !== undefined)
-				return fail(row, [{ label: FIELDS.notes.label, problem }]);
-			values = { ...values, notes: value };
-		}
+		if (lines.length > 0)
+			values = {
+				...values,
+				notes: notesWith(values.notes ?? device?.notes ?? "", lines),
+			};
 		return device ? update(checked, device, values) : add(checked, values);
 	}
 
 	rows.forEach(place);
+	plan.newFields = fields.fresh.filter(({ id }) => filled.has(id));
 	return plan;
 }
 

@@ -1,6 +1,6 @@
 import memoize from "lodash/memoize";
 import { parseField } from "@/domain/device/draft";
-import { type BuiltInKey, FIELDS, type Field } from "@/domain/device/fields";
+import { type Field, type FieldKey, ruleOf } from "@/domain/device/fields";
 import type { Currency } from "@/domain/money/money";
 import type { Choices } from "@/services/import/choices";
 import { readIps, readMacs } from "@/services/import/columns/addresses";
@@ -45,7 +45,7 @@ const BLANK: CellReading = { value: null };
 
 function translatorsFor(
 	{ format }: HeadedSheet,
-	{ kinds, statuses, mapping }: Choices,
+	{ kinds, statuses }: Choices,
 ): Partial<Record<Field["input"], Translate>> {
 	const code: Translate = (text, cell) => {
 		const value = plainValue(cell);
@@ -60,20 +60,16 @@ function translatorsFor(
 				}
 			: { text };
 	};
-	const isKindKept = [mapping.name, mapping.model, mapping.notes].includes(
-		mapping.type,
-	);
 	return {
 		qrId: code,
 		code,
 		ip: readIps,
 		mac: readMacs,
-		kind: memoize((word: string): Translated => {
-			const text = knownKind(word) ?? kinds.get(wordKey(word));
-			return text
-				? { text }
-				: { text: "Other", forNotes: isKindKept ? "" : word };
-		}),
+		kind: memoize(
+			(word: string): Translated => ({
+				text: knownKind(word) ?? kinds.get(wordKey(word)) ?? "Other",
+			}),
+		),
 		status: memoize((word: string): Translated => {
 			const text = knownStatus(word) ?? statuses.get(wordKey(word));
 			return text
@@ -91,10 +87,10 @@ export function cellReaders(
 	choices: Choices,
 	{ studies }: Survey,
 	currency: Currency,
-): (key: BuiltInKey) => ReadCell {
+): (key: FieldKey) => ReadCell {
 	const translators = translatorsFor(table, choices);
 	return (key) => {
-		const { input } = FIELDS[key];
+		const { input } = ruleOf(key);
 		const translate =
 			studies[key]?.translator(choices.answers) ?? translators[input];
 		const isFreeText = FREE_TEXT.includes(input);

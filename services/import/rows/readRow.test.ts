@@ -30,7 +30,7 @@ describe("lives", () => {
 		expect((await read("36 months")).values).toEqual([3, 4, 5]);
 	});
 
-	test("the default is offered, and fills a gap only when it is taken", async () => {
+	test("the default fills a gap, unless it is unticked", async () => {
 		const text = lines(
 			"Name,Type,Price,Bought",
 			"A,Laptop,5,2024-04-01",
@@ -39,16 +39,12 @@ describe("lives", () => {
 		);
 		const lives = ({ added }) =>
 			added.map(({ usefulLifeYears }) => usefulLifeYears);
-		const unaided = await importFile(text);
+		const unaided = await importFile(text, { withDefaultLives: false });
 		expect([unaided.plan.tally.noLife, lives(unaided)]).toEqual([
 			2,
 			[null, null, null],
 		]);
-		expect(lives(await importFile(text, { withDefaultLives: true }))).toEqual([
-			4,
-			10,
-			null,
-		]);
+		expect(lives(await importFile(text))).toEqual([4, 10, null]);
 	});
 });
 
@@ -197,7 +193,7 @@ describe("a quantity", () => {
 	});
 });
 
-test("left alone, an unknown kind is Other with a note, and an unknown status is an error", async () => {
+test("left alone, an unknown kind is Other with its word kept, and an unknown status is an error", async () => {
 	const text = lines(
 		"Name,Type,Status",
 		"A,Laptop bag,Retired",
@@ -211,7 +207,11 @@ test("left alone, an unknown kind is Other with a note, and an unknown status is
 		{ field: "type", text: "Laptop bag", rows: 1 },
 	]);
 	expect(unaided.added).toMatchObject([
-		{ type: "Other", status: "Discarded", notes: "Type: Laptop bag" },
+		{
+			type: "Other",
+			status: "Discarded",
+			own: expect.stringContaining("Laptop bag"),
+		},
 		{ type: "Other", status: "InOperation", notes: "Status: Spare" },
 	]);
 	const { added } = await importFile(text, {

@@ -1,12 +1,19 @@
-import type { Device, DeviceFields } from "@/domain/device/device";
-import { type BuiltInKey, FIELD_KEYS, FIELDS } from "@/domain/device/fields";
+import memoize from "lodash/memoize";
+import type { Device, FieldValues } from "@/domain/device/device";
+import { parseField } from "@/domain/device/draft";
+import { FIELDS, type FieldKey, readField } from "@/domain/device/fields";
+import { isOwnKey } from "@/domain/device/ownValues";
 import { isSecret } from "@/domain/device/qrId";
 import type { Currency } from "@/domain/money/money";
-import type { Choices } from "@/services/import/choices";
-import type { Survey } from "@/services/import/columns/survey";
+import type { MatchedSheet } from "@/services/import/columns/survey";
 import { cellReaders } from "@/services/import/rows/readCell";
 import type { HeadedSheet } from "@/services/import/sheet/headedSheet";
 import { isExported } from "@/services/import/sheet/ownExport";
+import { isKindWordKept, subtypeIn } from "@/services/import/sheetFields";
+import {
+	knownKind,
+	saysMoreThanItsKind,
+} from "@/services/import/words/knownWords";
 import { isBlank, type SheetRow, textOf } from "@/services/xlsx/workbook";
 
 export type Fault = {
@@ -20,10 +27,12 @@ export type Fault = {
 
 export type RowReading = {
 	/** Only the fields whose cells hold a good value. */
-	values: Partial<DeviceFields>;
+	values: FieldValues;
 	/** Lines for the notes, which are added to whatever the notes hold. */
 	noteLines: string[];
 	faults: Fault[];
+	/** Why the row is left out until the user takes it, if it is. */
+	leftOut?: string;
 };
 
 /** In a CSV file, a separator inside an unquoted value moves every cell after it into the wrong column. */
@@ -45,20 +54,40 @@ const SHIFTED: Fault = {
 		"This row has more cells than there are headings. Put quotation marks around any value that holds the separator.",
 };
 
+/** Keeps a word such as Laptop in Subtype. One that cannot go there, and that no kind stands for, goes to the notes. */
+function kindWordKeeper({ choices, fields }: MatchedSheet, currency: Currency) {
+	const { type = -1 } = choices.mapping;
+	const subtype = subtypeIn(fields, choices);
+	const isKept = isKindWordKept(choices.mapping);
+	const study = memoize((word: string) => ({
+		saysMore: !isKept && saysMoreThanItsKind(word),
+		isKnown: knownKind(word) !== undefined,
+		value: subtype && parseField(subtype, word, currency).value,
+	}));
+	return ({ cells }: SheetRow, { values, noteLines }: RowReading) => {
+		const word = textOf(cells[type]);
+		const { saysMore, isKnown, value } = study(word);
+		if (!values.type || !saysMore) return;
+		if (subtype && value) values[subtype] ??= value;
+		if (!isKnown && !(subtype && value && values[subtype] === value))
+			noteLines.unshift(`${FIELDS.type.label}: ${word}`);
+	};
+}
+
 /** Reads rows into device fields. `stored` is the device that a row updates. */
 export function createRowReader(
-	table: HeadedSheet,
-	choices: Choices,
-	survey: Survey,
+	matched: MatchedSheet,
 	currency: Currency,
 ): (row: SheetRow, stored: Device | undefined) => RowReading {
+	const { table, choices, survey, fields } = matched;
+	const keepKindWord = kindWordKeeper(matched, currency);
 	const readerFor = cellReaders(table, choices, survey, currency);
 	const sources = [
-		...FIELD_KEYS.flatMap((field) => {
+		...fields.table.keys.flatMap((field) => {
 			const index = choices.mapping[field];
 			return index === undefined
 				? []
-				: { field, index, heading: FIELDS[field].label };
+				: { field, index, heading: fields.table.of(field).label };
 		}),
 		...survey.spares.filter(({ index }) => !choices.toNotes.includes(index)),
 	].map((source) => ({ ...source, read: readerFor(source.field) }));
@@ -67,7 +96,7 @@ export function createRowReader(
 	);
 
 	return (row, stored) => {
-		const values: Partial<Record<BuiltInKey, unknown>> = {};
+		const values: Partial<Record<FieldKey, unknown>> = {};
 		const noteLines: string[] = [];
 		const faults: Fault[] = [];
 		if (isShifted(table, row))
@@ -79,11 +108,14 @@ export function createRowReader(
 			if (cell === undefined || isBlank(cell)) continue;
 			const text = textOf(cell);
 			// Today's rules are for what is entered, and not for what the ledger already holds.
-			if (text === exported?.[field]) continue;
+			if (exported && text === readField(exported, field)) continue;
 			const { value, forNotes, problem, isUnanswered } = read(text, cell, row);
 			if (value === null && !forNotes) continue;
-			if (field in values) noteLines.push(`${heading}: ${text}`);
-			else if (problem !== undefined) {
+			// An own field never costs a row.
+			const isForNotes = problem !== undefined && isOwnKey(field);
+			if (field in values || isForNotes) {
+				if (text) noteLines.push(`${heading}: ${text}`);
+			} else if (problem !== undefined) {
 				faults.push({
 					label: heading,
 					text: field === "qrId" && isSecret(text) ? "" : text,
@@ -99,6 +131,8 @@ export function createRowReader(
 			const text = textOf(row.cells[index]);
 			if (text) noteLines.push(`${heading}: ${text}`);
 		}
-		return { values: values as Partial<DeviceFields>, noteLines, faults };
+		const reading = { values: values as FieldValues, noteLines, faults };
+		keepKindWord(row, reading);
+		return reading;
 	};
 }

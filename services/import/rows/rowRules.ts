@@ -1,8 +1,8 @@
-import { type Day, formatDay } from "@/domain/days";
+import type { Day } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
 import { datesOutOfOrder } from "@/domain/device/discardDate";
 import { parseField } from "@/domain/device/draft";
-import { FIELDS } from "@/domain/device/fields";
+import { FIELDS, showValue } from "@/domain/device/fields";
 import type { Currency } from "@/domain/money/money";
 import type { RowReading } from "@/services/import/rows/readRow";
 import { isBlank, type SheetRow } from "@/services/xlsx/workbook";
@@ -43,18 +43,27 @@ export function nameByDefault(
 	return false;
 }
 
-/** A discard date belongs to a Discarded device, and not before its purchase. */
-export function settleDiscardDate(
+/** A discard date and a sale price belong to a Discarded device, and the date not before its purchase. */
+export function settleDisposal(
 	{ values, noteLines, faults }: RowReading,
 	stored: Device | undefined,
-	{ today, isTrusted }: { today: Day; isTrusted: boolean },
+	{
+		today,
+		currency,
+		isTrusted,
+	}: { today: Day; currency: Currency; isTrusted: boolean },
 ): void {
-	const { label } = FIELDS.discardedOn;
 	const given = values.discardedOn;
 	if (given && given <= today) values.status ??= "Discarded";
 	if ((values.status ?? stored?.status) !== "Discarded") {
-		if (given) noteLines.push(`${label}: ${formatDay(given)}`);
-		delete values.discardedOn;
+		for (const key of ["discardedOn", "salePrice"] as const) {
+			const value = values[key];
+			if (value)
+				noteLines.push(
+					`${FIELDS[key].label}: ${showValue(key, value, currency)}`,
+				);
+			delete values[key];
+		}
 		return;
 	}
 	const late = !isTrusted && datesOutOfOrder(values, stored);

@@ -77,6 +77,16 @@ const VAGUE =
 
 export const isTelling = (word: string) => !VAGUE.has(wordKey(word));
 
+const PLAIN_KINDS =
+	keysOf(`pc, pcs, computer, computers, パソコン, Rechner, Ordinateur, Ordenador, Computadora, display, displays, screen,
+	ディスプレイ, Bildschirm, Écran, Pantalla, printer, printers, プリンター, プリンタ, Drucker, Imprimante, Impresora, network,
+	networking, network equipment, network device, ネットワーク, ネットワーク機器, Netzwerk, Netzwerkgerät, Réseau, Red, peripheral,
+	peripherals, 周辺機器, Peripherie, Périphérique, Periférico, ${KIND_WORDS.Other}`);
+
+/** A laptop is a PC, but the user will want to find the laptops. */
+export const saysMoreThanItsKind = (word: string) =>
+	!PLAIN_KINDS.has(wordKey(word));
+
 const SAYS_MORE =
 	keysOf(`available, ready, ready to deploy, deployable, in stock, spare, in storage, on loan, 予備, 在庫, 貸出中,
 	保管中, Einsatzbereit, Reserve, Lager, Auf Lager, Ersatz, En stock, Disponible, De rechange, En almacén, Repuesto,

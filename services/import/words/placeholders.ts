@@ -1,4 +1,10 @@
-import { type BuiltInKey, FIELDS, type Field } from "@/domain/device/fields";
+import {
+	type BuiltInKey,
+	FIELDS,
+	type Field,
+	type FieldKey,
+} from "@/domain/device/fields";
+import { isOwnKey } from "@/domain/device/ownValues";
 import { listed } from "@/services/import/words/words";
 import { looseKey } from "@/utils/text";
 
@@ -43,7 +49,7 @@ const DASHES = /^[-‐–—―−ー_/]*$/;
 
 /** Whether a cell's text only says that there is nothing to say. */
 export function isPlaceholder(
-	field: BuiltInKey | undefined,
+	field: FieldKey | undefined,
 	text: string,
 ): boolean {
 	if (field === "notes" || text.length > MAX_LENGTH) return false;
@@ -58,7 +64,7 @@ export function isPlaceholder(
 	if (field === "status") return false;
 	if (NOT_KNOWN.has(key) || /^\?+$/.test(key)) return true;
 	if (field === "serial" && /^(?:0+|x{3,})$/.test(key)) return true;
-	if (!field) return false;
+	if (!field || isOwnKey(field)) return false;
 	const words = NOT_TEXT.includes(FIELDS[field].input)
 		? NO_VALUE
 		: BY_FIELD[field];
