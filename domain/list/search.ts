@@ -1,3 +1,4 @@
+import memoize from "lodash/memoize";
 import type { Device } from "@/domain/device/device";
 import type { FieldKey } from "@/domain/device/fields";
 import { ownEntriesIn, ownLinesIn } from "@/domain/device/ownValues";
@@ -30,12 +31,17 @@ export type Searchable = {
 
 const BEYOND_ASCII = /[\u0080-\uffff]+/g;
 
+// A lone accented letter is by far the commonest case, and there are few of them to remember.
+const keyOfLetter = memoize(searchKey);
+const keyOfRun = (run: string) =>
+	run.length === 1 ? keyOfLetter(run) : searchKey(run);
+
 /** The first search does this for every device, so only the letters that need it take the slow way. */
 export function searchTextOf(device: Device): string {
 	let text = "";
 	for (const key of SEARCHED) text += (device[key] ?? "") + BETWEEN_FIELDS;
 	text += ownLinesIn(device.own);
-	return text.replace(BEYOND_ASCII, searchKey).toLowerCase();
+	return text.replace(BEYOND_ASCII, keyOfRun).toLowerCase();
 }
 
 export function macDigitsOf({ mac }: Device): string {
