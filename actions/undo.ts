@@ -1,18 +1,24 @@
+import { remarksOn } from "@/actions/remarks";
 import { ledger } from "@/config/ledger";
 import { undoInTurns } from "@/services/ledger/longBatch";
-import { removeUnusedFiles } from "@/services/ledger/photoFiles";
 import {
-	canUndo,
-	filesHeldBy,
+	NO_LONGER_UNDOABLE,
 	type Recorded,
 	recordAct,
 	type Undone,
 	undoAct,
 } from "@/services/ledger/undo";
-import { photoFiles } from "@/services/platform/photoFiles";
 import { runReported, withProgress } from "@/stores/job";
-import { dismissToast, showToast, tryOrReport } from "@/stores/toast";
-import { countOf } from "@/utils/text";
+import {
+	addRecentChange,
+	markUndone,
+	type RecentChange,
+	recentChange,
+} from "@/stores/recentChanges";
+import { unselectDeleted } from "@/stores/selection";
+import { dismissToast, showToast, tryOrReport, useToast } from "@/stores/toast";
+import { Refusal } from "@/utils/failure";
+import { countOf, dotted } from "@/utils/text";
 
 export function describeUndone({ undone, skipped }: Undone): string {
 	if (skipped === 0) return "Undone";
@@ -20,42 +26,68 @@ export function describeUndone({ undone, skipped }: Undone): string {
 	return `Undone, but for ${countOf(skipped, "device that has", "devices that have")} changed since`;
 }
 
+/** An Undo that took nothing back stays on offer: it may work once a later act is undone. */
+function settle({ id, onUndone }: RecentChange, undone: Undone): string {
+	const verdict = describeUndone(undone);
+	if (undone.undone > 0) {
+		markUndone(id, verdict);
+		unselectDeleted();
+		onUndone?.();
+	}
+	return verdict;
+}
+
+/** Takes back an act of one turn, and says how that went. It throws if it fails. */
+export function undoAtOnce(changeId: number): string {
+	const change = recentChange(changeId);
+	const [undo] = change?.undos ?? [];
+	if (!change || !undo) throw new Refusal(NO_LONGER_UNDOABLE);
+	return settle(change, undoAct(ledger, undo));
+}
+
+/** Takes back a recent act, and shows how that went. */
+export function undoChange(changeId: number): void {
+	const change = recentChange(changeId);
+	if (!change || change.undos.length <= 1) {
+		tryOrReport(() => showToast(undoAtOnce(changeId)));
+		return;
+	}
+	void runReported(async () => {
+		const undone = await withProgress("Undoing", (onProgress) =>
+			undoInTurns(ledger, change.undos, onProgress),
+		);
+		showToast(settle(change, undone));
+	});
+}
+
 export type ActOptions = {
 	/** Called once any of the act has been taken back, from wherever. */
 	onUndone?: () => void;
+	/** A card shows the act and its Undo, so it needs a message only for a remark. */
+	hasCard?: boolean;
 };
 
-/** Every act that has an Undo is announced here, if it changed anything. It is one turn, unless it was long. */
+/**
+ * Every act that has an Undo passes through here: it gets its message, and its place in Recent changes.
+ * It is one turn, unless it was long. Gives its ID there, if it changed anything.
+ */
 export function offerUndo(
 	description: string,
 	turns: readonly Recorded[],
-	{ onUndone }: ActOptions = {},
-): void {
+	{ onUndone, hasCard }: ActOptions = {},
+): number | undefined {
 	const undos = turns.flatMap(({ undo }) => undo ?? []);
-	const [first, second] = undos;
-	if (!first) return;
-	function report(undone: Undone) {
-		showToast(describeUndone(undone));
-		if (undone.undone > 0) onUndone?.();
-	}
-	const takeBack = () =>
-		second
-			? runReported(() =>
-					withProgress("Undoing", (onProgress) =>
-						undoInTurns(ledger, undos, onProgress),
-					).then(report),
-				)
-			: tryOrReport(() => report(undoAct(ledger, first)));
-	const stopWatching = ledger.store.subscribe(() => {
-		if (!canUndo(ledger, first)) dismissToast();
-	});
-	showToast(description, {
-		action: { label: "Undo", onPress: takeBack },
-		onGone() {
-			stopWatching();
-			void removeUnusedFiles(ledger, photoFiles, undos.flatMap(filesHeldBy));
-		},
-	});
+	if (undos.length === 0) return undefined;
+	const remarks = remarksOn(turns.flatMap(({ changes }) => changes));
+	const message = dotted(description, ...remarks);
+	const changeId = addRecentChange({ message, undos, onUndone });
+	if (!hasCard) {
+		const action = { label: "Undo", onPress: () => undoChange(changeId) };
+		showToast(message, { action, changeId });
+	} else if (remarks.length > 0) showToast(message);
+	// An earlier act's Undo would be taken for the card's.
+	else if (!useToast.getState().toast?.isFailure) dismissToast();
+	return changeId;
 }
 
 /** Does one act of the user's, and offers Undo if it changed anything. Gives nothing if it failed, which it reports. */

@@ -1,5 +1,5 @@
 import Pencil from "lucide-react-native/icons/pencil";
-import { type ReactNode, useLayoutEffect, useRef } from "react";
+import type { ReactNode } from "react";
 import { BookValueFact } from "@/components/device/BookValueFact";
 import { DeviceActions } from "@/components/device/DeviceActions";
 import { DeviceFacts } from "@/components/device/DeviceFacts";
@@ -28,6 +28,7 @@ import {
 	fieldsIn,
 	type Section,
 } from "@/domain/device/fields";
+import { useLeaveOnceGone } from "@/hooks/useLeaveOnceGone";
 import { useLedger, useSettings } from "@/hooks/useLedger";
 import { useToday } from "@/hooks/useToday";
 
@@ -47,13 +48,7 @@ export default function DeviceDetailScreen({
 	const currency = useSettings();
 	const today = useToday();
 
-	// Deleted here, or taken back by the Undo of its adding.
-	const existed = useRef(false);
-	useLayoutEffect(() => {
-		if (existed.current && !exists && navigation.isFocused())
-			navigation.goBack();
-		existed.current = exists;
-	}, [exists, navigation]);
+	useLeaveOnceGone(exists);
 
 	if (!exists) {
 		return (

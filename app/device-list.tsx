@@ -7,6 +7,7 @@ import QrCode from "lucide-react-native/icons/qr-code";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import Settings from "lucide-react-native/icons/settings";
 import Tags from "lucide-react-native/icons/tags";
+import Undo2 from "lucide-react-native/icons/undo-2";
 import { useCallback, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { BackupReminder } from "@/components/backup/BackupReminder";
@@ -29,6 +30,7 @@ import { useListFilter } from "@/stores/listFilter";
 import { select, useSelection } from "@/stores/selection";
 
 const MENU = [
+	{ route: "RecentChanges", label: "Recent changes", icon: Undo2 },
 	{ route: "ImportExport", label: "Import / Export", icon: FileSpreadsheet },
 	{ route: "BookValue", label: "Book value", icon: ChartColumn },
 	{ route: "PrintLabels", label: "Print labels", icon: Tags },

@@ -15,6 +15,7 @@ import PastRoundsScreen from "@/app/past-rounds";
 import PhotoCameraScreen from "@/app/photo-camera";
 import PhotoViewerScreen from "@/app/photo-viewer";
 import PrintLabelsScreen from "@/app/print-labels";
+import RecentChangesScreen from "@/app/recent-changes";
 import RoundResultsScreen from "@/app/round-results";
 import RoundScannerScreen from "@/app/round-scanner";
 import ScannerScreen from "@/app/scanner";
@@ -94,6 +95,10 @@ export default function Navigator() {
 						/>
 						<Stack.Screen name="ImportExport" component={ImportExportScreen} />
 						<Stack.Screen name="PrintLabels" component={PrintLabelsScreen} />
+						<Stack.Screen
+							name="RecentChanges"
+							component={RecentChangesScreen}
+						/>
 						<Stack.Screen name="Settings" component={SettingsScreen} />
 						<Stack.Screen name="PhotoCamera" component={PhotoCameraScreen} />
 						<Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />

@@ -30,14 +30,29 @@ export default function PrintLabelsScreen({
 type WayBack = { onBack: () => void };
 
 function ChosenLabels({ ids, onBack }: WayBack & { ids: string[] }) {
-	return <Labels {...useChosenForLabels(ids)} onBack={onBack} />;
+	return (
+		<Labels
+			{...useChosenForLabels(ids)}
+			whyNone="These devices are no longer in the ledger."
+			onBack={onBack}
+		/>
+	);
 }
 
 function ListedLabels({ onBack }: WayBack) {
-	return <Labels {...useListedForLabels()} onBack={onBack} />;
+	return (
+		<Labels
+			{...useListedForLabels()}
+			whyNone="Labels are made for the devices that the list shows, and it shows none."
+			onBack={onBack}
+		/>
+	);
 }
 
-function Labels(props: LabelledDevices & WayBack) {
+function Labels({
+	whyNone,
+	...props
+}: LabelledDevices & WayBack & { whyNone: string }) {
 	const { devices, discarded, onBack } = props;
 	if (devices.length > 0 && devices.length <= MAX_LABELS_PER_PDF)
 		return <LabelRun {...props} title={TITLE} />;
@@ -48,7 +63,7 @@ function Labels(props: LabelledDevices & WayBack) {
 					title: "No labels to print",
 					message: discarded
 						? `${leftOut(discarded)}. To label them all the same, select them in the list and choose Labels.`
-						: "Labels are made for the devices that the list shows, and it shows none.",
+						: whyNone,
 				}
 			: {
 					title: "Too many labels at once",

@@ -18,11 +18,7 @@ import { useRunningJob } from "@/stores/job";
 import { useToast } from "@/stores/toast";
 
 function Toasts({ children }: { children: ReactNode }) {
-	return (
-		<ToastContext value={useToast(({ toast }) => toast)}>
-			{children}
-		</ToastContext>
-	);
+	return <ToastContext value={useToast()}>{children}</ToastContext>;
 }
 
 function RunningJob() {

@@ -10,7 +10,7 @@ import { colorOf, ResultsSummary } from "@/components/round/ResultsSummary";
 import { RoundReportButton } from "@/components/round/RoundReportButton";
 import { moveWithUndo } from "@/components/round/resultActs";
 import { useOpenGroups } from "@/components/round/useOpenGroups";
-import { useLeaveWithout, useRoundExport } from "@/components/round/useRound";
+import { useRoundExport } from "@/components/round/useRound";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { GroupedList } from "@/components/ui/GroupedList";
@@ -20,6 +20,7 @@ import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";
 import type { Round } from "@/domain/round/round";
 import { type Section, summariseRound } from "@/domain/round/roundSummary";
+import { useLeaveOnceGone } from "@/hooks/useLeaveOnceGone";
 import { useLedger, useTables } from "@/hooks/useLedger";
 import { deviceToMove } from "@/services/ledger/checks";
 import { ROUND_TABLES, resultRows } from "@/services/ledger/rounds";
@@ -52,7 +53,7 @@ function moveAll({ title, isException, rows }: Section) {
 export default function RoundResultsScreen(props: Props) {
 	const { roundId } = props.route.params;
 	const stored = useLedger(({ store }) => store.get("rounds", roundId));
-	useLeaveWithout(stored);
+	useLeaveOnceGone(stored !== undefined);
 	// A deleted round's screen stays as it was while it slides away.
 	const [round] = useState(stored);
 	const [isLost] = useState(() => stored && hasLostResults(stored));

@@ -7,24 +7,21 @@ import { RoundCard } from "@/components/round/RoundCard";
 import { RoundProgress } from "@/components/round/RoundProgress";
 import { StrayCard } from "@/components/round/StrayCard";
 import { UnsavedCard } from "@/components/round/UnsavedCard";
-import {
-	useLeaveWithout,
-	useOpenProgress,
-	useOpenRound,
-} from "@/components/round/useRound";
+import { useOpenProgress, useOpenRound } from "@/components/round/useRound";
 import { useRoundScans } from "@/components/round/useRoundScans";
 import { ScanView } from "@/components/scan/ScanView";
 import { useScanControls } from "@/components/scan/useScanControls";
 import { Chip } from "@/components/ui/Chip";
 import type { ScreenProps } from "@/constants/routes";
 import { colors, RADIUS, space } from "@/constants/theme";
+import { useLeaveOnceGone } from "@/hooks/useLeaveOnceGone";
 import { placeIn, useWhereabouts } from "@/stores/whereabouts";
 
 export default function RoundScannerScreen({
 	navigation,
 }: ScreenProps<"RoundScanner">) {
 	const round = useOpenRound();
-	useLeaveWithout(round);
+	useLeaveOnceGone(round !== undefined);
 	const progress = useOpenProgress();
 	const place = useWhereabouts((it) => placeIn(round?.id, it));
 	const [panel, setPanel] = useState<"place" | "left">();

@@ -44,6 +44,7 @@ export type StackRoutes = {
 	ImportExport: undefined;
 	/** Without `deviceIds`, the devices that the list shows. */
 	PrintLabels: { deviceIds?: string[] } | undefined;
+	RecentChanges: undefined;
 	Settings: undefined;
 	PhotoCamera: { deviceId: string };
 	PhotoViewer: { deviceId: string; photoId: string };

@@ -9,26 +9,27 @@ type Toast = {
 	action?: { label: string; onPress: () => void };
 	/** Like a failure, it belongs to the screen that it came from. */
 	staysOnScreen?: boolean;
-	onGone?: () => void;
+	/** The recent change whose Undo it offers. */
+	changeId?: number;
 };
 
 const SHOWN_MS = 6000;
 
-export const useToast = create<{ toast: Toast | undefined }>(() => ({
-	toast: undefined,
-}));
+/** `hasLapsed`: the last one went by itself. Its room stays until the user acts, so that nothing moves under a finger. */
+export const useToast = create<{ toast?: Toast; hasLapsed?: boolean }>(
+	() => ({}),
+);
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-function show(toast: Toast | undefined): void {
+function show(toast: Toast | undefined, hasLapsed = false): void {
 	clearTimeout(timer);
-	const gone = useToast.getState().toast;
-	useToast.setState({ toast });
-	gone?.onGone?.();
+	useToast.setState({ toast, hasLapsed });
 	if (!toast) return;
 	announce(toast.message);
 	// A failure stays until it has been read.
-	if (!toast.isFailure) timer = setTimeout(dismissToast, SHOWN_MS);
+	if (!toast.isFailure)
+		timer = setTimeout(() => show(undefined, true), SHOWN_MS);
 }
 
 export function dismissToast(): void {
@@ -37,13 +38,13 @@ export function dismissToast(): void {
 
 /** For when the screen changes, or something new is tried. An Undo outlives both. */
 export function dismissScreenToast(): void {
-	const { toast } = useToast.getState();
-	if (toast?.isFailure || toast?.staysOnScreen) dismissToast();
+	const { toast, hasLapsed } = useToast.getState();
+	if (hasLapsed || toast?.isFailure || toast?.staysOnScreen) dismissToast();
 }
 
 export function showToast(
 	message: string,
-	more?: Pick<Toast, "action" | "staysOnScreen" | "onGone">,
+	more?: Pick<Toast, "action" | "staysOnScreen" | "changeId">,
 ): void {
 	show({ message, ...more });
 }

@@ -1,6 +1,6 @@
 import { useForm, useStore } from "@tanstack/react-form";
 import pickBy from "lodash/pickBy";
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useMemo, useRef, useState } from "react";
 import { saveEdit, saveWithUndo } from "@/actions/saveDevice";
 import { ledger } from "@/config/ledger";
 import type { Device, DeviceInput, FieldValues } from "@/domain/device/device";
@@ -12,15 +12,21 @@ import { registerInRound } from "@/services/ledger/checks";
 import { reviewDraft } from "@/services/ledger/deviceDraft";
 import { addDevice } from "@/services/ledger/devices";
 
+const NOTHING_TYPED: Partial<Draft> = {};
+
 /** The form's text, what is wrong with it, and saving it. `editing` is undefined for a new device. */
 export function useDeviceForm(
 	start: DeviceInput,
 	editing: Device | undefined,
 	seenInRound?: Sighting,
 ) {
-	const [initial] = useState(() => draftOf(start, ledger.settings()));
-	const form = useForm({ defaultValues: initial });
-	const draft = useStore(form.store, (state) => state.values);
+	// The form holds only what was typed. The rest follows `start`, which an Undo can change.
+	const initial = useMemo(() => draftOf(start, ledger.settings()), [start]);
+	const form = useForm({ defaultValues: NOTHING_TYPED });
+	const draft = {
+		...initial,
+		...useStore(form.store, (state) => state.values),
+	} as Draft;
 	const [showsProblems, setShowsProblems] = useState(false);
 	const lifeFollowsKind = useRef(
 		!editing &&

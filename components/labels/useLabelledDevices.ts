@@ -2,8 +2,9 @@ import { useMemo } from "react";
 import { ledger } from "@/config/ledger";
 import { type Device, isActive } from "@/domain/device/device";
 import { SORT_ORDERS } from "@/domain/list/sort";
-import { useSettings } from "@/hooks/useLedger";
+import { useSettings, useTables } from "@/hooks/useLedger";
 import { useFilterWords, useListedDevices } from "@/hooks/useListedDevices";
+import { devicesWithIds } from "@/services/ledger/batch";
 import { countOf, dotted } from "@/utils/text";
 
 export type LabelledDevices = {
@@ -43,8 +44,8 @@ export function useListedForLabels(): LabelledDevices {
 
 /** These devices, in this order. Whoever picks only Discarded ones means them. */
 export function useChosenForLabels(ids: readonly string[]): LabelledDevices {
-	return useMemo(() => {
-		const devices = ids.flatMap((id) => ledger.store.get("devices", id) ?? []);
+	return useTables(["devices"], () => {
+		const devices = devicesWithIds(ledger, ids);
 		return devices.some(isActive)
 			? inUse(devices)
 			: { devices, discarded: 0, caption: undefined };

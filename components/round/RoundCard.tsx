@@ -24,11 +24,7 @@ import { colors, space } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
 import { isFoundElsewhere } from "@/domain/round/roundResults";
 import { useDevice, useLedger } from "@/hooks/useLedger";
-import {
-	moveToWhereFound,
-	returnToRound,
-	whereFound,
-} from "@/services/ledger/checks";
+import { returnToRound, whereFound } from "@/services/ledger/checks";
 import { leftIn, openProgress } from "@/services/ledger/rounds";
 import { announce } from "@/services/platform/announce";
 import { isSameValue } from "@/utils/searchKey";
@@ -114,6 +110,9 @@ export function RoundCard({ shown, scans, place, onListLeft }: RoundCardProps) {
 	// biome-ignore lint/correctness/useExhaustiveDependencies: each scan is spoken once, even if it reads like the last
 	useEffect(() => announce(spoken), [shown]);
 
+	// Its registering has been undone.
+	if (!device) return null;
+
 	const buttons = [
 		scans.undo && (
 			<Button
@@ -130,7 +129,7 @@ export function RoundCard({ shown, scans, place, onListLeft }: RoundCardProps) {
 				style={styles.wide}
 				tone={isSameValue(room, foundAt) ? "primary" : "plain"}
 				label={`Move to ${brief(room)}`}
-				onPress={() => scans.seeIn(room, (id) => moveToWhereFound(ledger, id))}
+				onPress={() => scans.seeIn(room, true)}
 			/>
 		),
 		shown.kind === "discarded" && (
@@ -139,8 +138,10 @@ export function RoundCard({ shown, scans, place, onListLeft }: RoundCardProps) {
 				style={styles.wide}
 				label="Return to operation"
 				onPress={() =>
-					scans.attempt(deviceId, () =>
-						returnToRound(ledger, deviceId, scans.sighting),
+					scans.attempt(
+						deviceId,
+						() => returnToRound(ledger, deviceId, scans.sighting),
+						"returned to operation",
 					)
 				}
 			/>

@@ -42,7 +42,9 @@ export function StrayCard({ shown, scans }: StrayCardProps) {
 					seenInRound: scans.sighting,
 				})
 			}
-			onAssign={(assign) => scans.attempt(code, () => show(assign().id))}
+			onAssign={(assign) =>
+				scans.attempt(code, () => show(assign().id), `given the code ${code}`)
+			}
 			onDismiss={() => {
 				scans.clearCard();
 				if (code) dismissStray(code);

@@ -1,5 +1,4 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useNavigation } from "@react-navigation/native";
 import { shareWorkbook } from "@/actions/shareWorkbook";
 import { type ActOptions, doWithUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
@@ -37,15 +36,6 @@ export function useShowRound(): () => void {
 	const navigation = useStack();
 	return () =>
 		navigation.navigate("Tabs", { screen: "Inventory" }, { pop: true });
-}
-
-/** Closes a round's screen once the round is gone, as when its start is undone. */
-export function useLeaveWithout(round: Round | undefined): void {
-	const navigation = useStack();
-	const mustLeave = useIsFocused() && !round;
-	useEffect(() => {
-		if (mustLeave) navigation.goBack();
-	}, [mustLeave, navigation]);
 }
 
 export function useRoundExport() {

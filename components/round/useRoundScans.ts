@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { describeUndone } from "@/actions/undo";
+import { offerUndo, undoAtOnce } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
 import type { Device } from "@/domain/device/device";
 import type { Sighting } from "@/domain/round/round";
@@ -12,15 +12,15 @@ import {
 	byScan,
 	dismissCode,
 	isPlaceInDoubt,
+	moveToWhereFound,
 	type RoundScan,
 	recordScan,
 	seeDevice,
 	sightingOf,
 } from "@/services/ledger/checks";
 import { openRound } from "@/services/ledger/roundMembership";
-import { recordAct, type Undo, undoAct } from "@/services/ledger/undo";
+import { recordAct } from "@/services/ledger/undo";
 import { type Pulse, pulse } from "@/services/platform/haptics";
-import { dismissToast, useToast } from "@/stores/toast";
 import { placeIn, useWhereabouts } from "@/stores/whereabouts";
 import { describeFailure } from "@/utils/failure";
 
@@ -35,8 +35,20 @@ export type Unsaved = {
 	retry(): void;
 };
 
-/** Runs a write about a device, given by its ID, or about a code, and shows what it returns. */
-type Attempt = (key: string, write: () => ShownScan) => void;
+/** Runs a write about a device, given by its ID, or about a code, and shows what it returns. `deed` says what it did to that device. */
+type Attempt = (key: string, write: () => RoundScan, deed?: string) => void;
+
+const DEEDS: Record<RoundScan["kind"], string> = {
+	checked: "checked",
+	repeat: "seen again",
+	outside: "seen outside the round",
+	discarded: "seen, though Discarded",
+	unknown: "noted as an unknown code",
+	unusable: "not an equipment code",
+};
+
+const subjectOf = (key: string) =>
+	ledger.store.get("devices", key)?.name ?? key;
 
 const PULSES: Record<ShownScan["kind"], Pulse> = {
 	checked: "success",
@@ -66,33 +78,40 @@ export const seenDeviceOn = (shown: ShownScan | undefined) =>
 /** Stores each scan of a round, then pulses and shows it: feedback follows the write. */
 export function useRoundScans() {
 	const [shown, setShown] = useState<ShownScan>();
-	const [undo, setUndo] = useState<Undo>();
+	const [changeId, setChangeId] = useState<number>();
 	const [sighting, setSighting] = useState<Sighting>(byScan(null));
 	// They stay while other labels pass, until each has been stored or put away.
 	const [unsaved, setUnsaved] = useState<Unsaved[]>([]);
 
-	const attempt: Attempt = (key, write) => {
+	function show(key: string, write: () => ShownScan): void {
 		const others = (all: Unsaved[]) => all.filter((it) => it.key !== key);
 		try {
-			const { result, undo: inverse } = recordAct(ledger, write);
-			setUndo(result.kind === "undone" ? undefined : inverse);
-			// An earlier act's Undo would lie over the card, and be taken for this one's.
-			if (inverse && !useToast.getState().toast?.isFailure) dismissToast();
+			const result = write();
 			setUnsaved(others);
 			pulse(PULSES[result.kind]);
 			setShown(result);
 		} catch (error) {
 			const failure = {
 				key,
-				subject: ledger.store.get("devices", key)?.name ?? key,
+				subject: subjectOf(key),
 				problem: describeFailure(error),
-				retry: () => attempt(key, write),
+				retry: () => show(key, write),
 			};
 			setUnsaved((all) => [...others(all), failure]);
 			pulse("error");
 			setShown(undefined);
 		}
-	};
+	}
+
+	const attempt: Attempt = (key, write, deed) =>
+		show(key, () => {
+			const recorded = recordAct(ledger, write);
+			const { result } = recorded;
+			const subject = subjectOf("deviceId" in result ? result.deviceId : key);
+			const description = `${subject}: ${deed ?? DEEDS[result.kind]}`;
+			setChangeId(offerUndo(description, [recorded], { hasCard: true }));
+			return result;
+		});
 
 	function record(scan: Scan, source: ScanSource): void {
 		const seen = sightingOf(scan, source, placeIn(openRound(ledger)?.id));
@@ -115,20 +134,24 @@ export function useRoundScans() {
 
 	const deviceId = seenDeviceOn(shown);
 
-	/** Stores the card's device as seen in `place`, and then does `more` in the same act. */
-	function seeIn(place: string, more?: (deviceId: string) => void): void {
-		if (!deviceId || !shown) return;
-		attempt(deviceId, () => {
-			const { kind } = seeDevice(ledger, deviceId, {
-				...sighting,
-				foundAt: place,
-			});
-			more?.(deviceId);
-			if (kind !== "outside") return { ...shown };
-			// A move can bring it into the scope.
-			const isCounted = ledger.store.get("checks", deviceId);
-			return { kind: isCounted ? "checked" : kind, deviceId };
-		});
+	/** Stores the card's device as seen in `place`, and with `moves` records it there in the same act. */
+	function seeIn(place: string, moves = false): void {
+		if (!deviceId || !shown || shown.kind === "undone") return;
+		attempt(
+			deviceId,
+			() => {
+				const { kind } = seeDevice(ledger, deviceId, {
+					...sighting,
+					foundAt: place,
+				});
+				if (moves) moveToWhereFound(ledger, deviceId);
+				if (kind !== "outside") return { ...shown };
+				// A move can bring it into the scope.
+				const isCounted = ledger.store.get("checks", deviceId);
+				return { kind: isCounted ? "checked" : kind, deviceId };
+			},
+			`${moves ? "moved to" : "seen in"} ${place}`,
+		);
 	}
 
 	function setPlace(place: string | null): void {
@@ -152,12 +175,12 @@ export function useRoundScans() {
 		forgetUnsaved: () => setUnsaved([]),
 		/** Takes back what the card shows, where that changed a device or its check. */
 		undo:
-			undo && deviceId
+			changeId && deviceId
 				? () =>
-						attempt(deviceId, () => ({
+						show(deviceId, () => ({
 							kind: "undone",
 							deviceId,
-							verdict: describeUndone(undoAct(ledger, undo)),
+							verdict: undoAtOnce(changeId),
 						}))
 				: undefined,
 	};

@@ -85,8 +85,10 @@ export function ScanView({
 						)}
 					</Band>
 				</ScrollView>
-				<ToastSlot />
 			</View>
+			<Band isFlush>
+				<ToastSlot />
+			</Band>
 			<Band
 				style={{
 					paddingTop: space.small,

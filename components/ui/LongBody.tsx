@@ -17,7 +17,6 @@ import {
 } from "react-native";
 import { bodyContentStyle } from "@/components/ui/Screen";
 import { IsCovered } from "@/components/ui/ScreenFrame";
-import { space, TOUCH_SIZE } from "@/constants/theme";
 
 type LongBodyProps = {
 	/** How many of the sections usually fill a phone's screen. */
@@ -53,7 +52,7 @@ export function LongBody({ atFirst, children }: LongBodyProps) {
 
 	return (
 		<ScrollView
-			contentContainerStyle={CONTENT}
+			contentContainerStyle={bodyContentStyle}
 			keyboardShouldPersistTaps="handled"
 			scrollEventThrottle={100}
 			onScroll={wantsAll ? undefined : wantAll}
@@ -99,8 +98,4 @@ function Rest({ onPlaced, onWanted }: RestProps) {
 
 const styles = StyleSheet.create({
 	rest: { height: 1200 },
-	// A toast must not cover the last row.
-	end: { paddingBottom: TOUCH_SIZE + space.large },
 });
-
-const CONTENT = [bodyContentStyle, styles.end];

@@ -28,10 +28,8 @@ export function Screen({ header, children, footer, ...usual }: ScreenProps) {
 		<View style={[styles.screen, clearance]}>
 			<View style={styles.column}>
 				{header || <Header {...usual} />}
-				<View style={styles.body}>
-					{children}
-					<ToastSlot />
-				</View>
+				<View style={styles.body}>{children}</View>
+				<ToastSlot />
 				{footer ? <View style={styles.footer}>{footer}</View> : null}
 			</View>
 		</View>

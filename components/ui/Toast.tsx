@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { createContext, use } from "react";
+import { createContext, use, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
@@ -13,17 +13,33 @@ type ToastProps = {
 	action?: { label: string; onPress: () => void };
 };
 
-export const ToastContext = createContext<ToastProps | undefined>(undefined);
+export const ToastContext = createContext<{
+	toast?: ToastProps;
+	hasLapsed?: boolean;
+}>({});
 
-/** Shows the current toast at the bottom of its parent, on the screen that is in front. */
+/** The room of the current toast, on the screen that is in front. It takes its height from the body above it. */
 export function ToastSlot() {
-	const toast = use(ToastContext);
-	return useIsFocused() && toast ? <Toast {...toast} /> : null;
+	const { toast, hasLapsed } = use(ToastContext);
+	const height = useRef(0);
+	if (!useIsFocused() || !(toast || hasLapsed)) return null;
+	return (
+		<View
+			testID="message-room"
+			onLayout={({ nativeEvent }) => {
+				height.current = nativeEvent.layout.height;
+			}}
+			style={{ height: toast ? "auto" : height.current }}
+		>
+			{toast && <Toast {...toast} />}
+		</View>
+	);
 }
 
 function Toast({ message, isFailure, action }: ToastProps) {
 	return (
 		<View
+			testID="message"
 			role={isFailure ? "alert" : "status"}
 			style={[styles.toast, isFailure && styles.failure]}
 		>
@@ -50,10 +66,8 @@ function Toast({ message, isFailure, action }: ToastProps) {
 
 const styles = StyleSheet.create({
 	toast: {
-		position: "absolute",
-		left: space.medium,
-		right: space.medium,
-		bottom: space.small,
+		marginHorizontal: space.medium,
+		marginVertical: space.hair,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: space.small,
@@ -62,7 +76,7 @@ const styles = StyleSheet.create({
 		backgroundColor: colors.selected,
 	},
 	failure: { backgroundColor: colors.danger },
-	message: { flex: 1, marginVertical: 14 },
+	message: { flex: 1, marginVertical: 12 },
 	action: {
 		minHeight: TOUCH_SIZE,
 		justifyContent: "center",

@@ -11,14 +11,10 @@ import type {
 	Update,
 } from "@/services/import/rows/planImport";
 import { addDevice, editDevice } from "@/services/ledger/devices";
+import { keepUndo } from "@/services/ledger/keptUndo";
 import type { Ledger } from "@/services/ledger/ledger";
 import { addOwnFields } from "@/services/ledger/ownFields";
-import {
-	endUndos,
-	keepUndo,
-	recordAct,
-	type Undo,
-} from "@/services/ledger/undo";
+import { endUndos, recordAct, type Undo } from "@/services/ledger/undo";
 import { Refusal } from "@/utils/failure";
 import { letScreenDraw } from "@/utils/letScreenDraw";
 import { eachPaced, type OnProgress, restIfDue } from "@/utils/progress";

@@ -1,10 +1,22 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { undoKeptAct } from "@/services/ledger/keptUndo";
 import type { Ledger } from "@/services/ledger/ledger";
-import { undoKeptAct } from "@/services/ledger/undo";
+import { NO_LONGER_UNDOABLE } from "@/services/ledger/undo";
+import { Refusal } from "@/utils/failure";
 
 export const IMPORT_UNDO = "import";
 
-/** The import that can be undone, if there is one. */
-export const lastImport = ({ store }: Ledger) =>
-	store.get("keptUndos", IMPORT_UNDO);
+const OFFERED_DAYS = 30;
 
-export const undoImport = (ledger: Ledger) => undoKeptAct(ledger, IMPORT_UNDO);
+/** The import that can be undone, if there is one. */
+export function lastImport(ledger: Ledger) {
+	const kept = ledger.store.get("keptUndos", IMPORT_UNDO);
+	return kept && differenceInCalendarDays(ledger.now(), kept.at) <= OFFERED_DAYS
+		? kept
+		: undefined;
+}
+
+export function undoImport(ledger: Ledger) {
+	if (!lastImport(ledger)) throw new Refusal(NO_LONGER_UNDOABLE);
+	return undoKeptAct(ledger, IMPORT_UNDO);
+}

@@ -38,16 +38,26 @@ const ALSO_STAMPED = DEVICE_OWNED_TABLES.filter(
 );
 
 /** A device's revision stands for its fields and its history. */
-function deviceStamp({ store, index }: Ledger, deviceId: string): unknown[] {
-	const rowsIn = (table: Table) => {
-		const rows = index.rowsOf(table, deviceId);
-		return rows.length > 0 ? rows : undefined;
-	};
+function deviceStamp(
+	{ store, index }: Ledger,
+	deviceId: string,
+	isRoundLater: boolean,
+): unknown[] {
+	const ifAny = <Item>(rows: readonly Item[]) =>
+		rows.length > 0 ? rows : undefined;
+	const rowsIn = (table: Table) => ifAny(index.rowsOf(table, deviceId));
+	// Only another Undo can have left these in a later round without a new revision.
+	const notes = index
+		.rowsOf("roundNotes", deviceId)
+		.filter(
+			({ row }) =>
+				!(isRoundLater && ["Member", "Removed"].includes(row.outcome)),
+		);
 	return [
 		store.get("devices", deviceId)?.revision,
 		store.get("checks", deviceId),
 		rowsIn("photos"),
-		rowsIn("roundNotes"),
+		ifAny(notes),
 		...sortBy(
 			ALSO_STAMPED.flatMap((table) => rowsIn(table) ?? []),
 			idOf,
@@ -72,6 +82,7 @@ function restStamp(ledger: Ledger, writes: readonly Write[]): unknown[] {
 export function stampOf(
 	ledger: Ledger,
 	{ deviceId, writes }: Pick<UndoStep, "deviceId" | "writes">,
+	isRoundLater = false,
 ): string {
 	const isOfRound = writes.some(
 		({ table }) => table === "checks" || table === "roundNotes",
@@ -79,7 +90,7 @@ export function stampOf(
 	const state =
 		deviceId === null
 			? restStamp(ledger, writes)
-			: deviceStamp(ledger, deviceId);
+			: deviceStamp(ledger, deviceId, isRoundLater);
 	return JSON.stringify([isOfRound && openRound(ledger)?.id, state]);
 }
 

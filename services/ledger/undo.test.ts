@@ -11,10 +11,11 @@ import {
 	uncheckDevice,
 } from "@/services/ledger/checks";
 import { deleteDevice, editDevice } from "@/services/ledger/devices";
+import { keepUndo, undoKeptAct } from "@/services/ledger/keptUndo";
 import { addPhoto, deletePhoto } from "@/services/ledger/photos";
 import { finishRound, startRound } from "@/services/ledger/rounds";
 import { changeDecimals, updateSettings } from "@/services/ledger/settings";
-import { keepUndo, recordAct, undoKeptAct } from "@/services/ledger/undo";
+import { recordAct } from "@/services/ledger/undo";
 import { deleteAllData, tablesOf } from "@/services/ledger/wholeLedger";
 import { mapFiles } from "@/tests/support/backups";
 import {

@@ -1,29 +1,44 @@
-import chunk from "lodash/chunk";
+import isMatch from "lodash/isMatch";
+import omit from "lodash/omit";
 import pick from "lodash/pick";
 import { MAX_DEVICES } from "@/domain/device/device";
+import { AMOUNT_KEYS } from "@/domain/device/fields";
 import { qrKey } from "@/domain/device/qrId";
+import type { Settings } from "@/domain/settings";
 import {
 	deviceIn,
 	inverseOf,
 	stampOf,
 	type UndoStep,
 } from "@/services/ledger/inverse";
+import { rebuildLastSeen } from "@/services/ledger/lastSeen";
 import type { Ledger } from "@/services/ledger/ledger";
-import { noteOn } from "@/services/ledger/roundMembership";
-import { claimStrayCodes } from "@/services/ledger/roundUpkeep";
+import { noteOn, openRound } from "@/services/ledger/roundMembership";
 import {
-	type PackedWrite,
-	packWrite,
-	unpackWrite,
-	type Write,
-} from "@/services/storage/format";
+	claimStrayCodes,
+	followDeviceInRound,
+} from "@/services/ledger/roundUpkeep";
+import type { Write } from "@/services/storage/format";
 import type { Change } from "@/services/storage/store";
-import type { Row, Rows } from "@/services/storage/tables";
-import { FORMAT_VERSION } from "@/services/storage/upgrades";
+import type { Table } from "@/services/storage/tables";
 import { Refusal } from "@/utils/failure";
 
 /** The exact inverse of one act. Run it at most once. */
-export type Undo = { era: number; steps: readonly UndoStep[] };
+export type Undo = {
+	era: number;
+	/** The round that was open after the act. */
+	roundId: string | null;
+	/** How many rounds had finished, if the act deleted what they say of a device. */
+	pastRounds?: number;
+	steps: readonly UndoStep[];
+};
+
+export const NO_LONGER_UNDOABLE = "This can no longer be undone.";
+
+export const openRoundId = (ledger: Ledger) => openRound(ledger)?.id ?? null;
+
+const countPastRounds = ({ store }: Ledger) =>
+	store.list("rounds").filter(({ state }) => state === "Finished").length;
 
 /** In devices. An act that touched none counts as one. */
 export type Undone = { undone: number; skipped: number };
@@ -38,14 +53,18 @@ export function recordAct<Result>(
 ): Recorded & { result: Result } {
 	const { result, changes } = ledger.store.record(act);
 	const steps = inverseOf(ledger, changes);
-	return {
-		result,
-		changes,
-		undo: steps.length > 0 ? { era: ledger.undoEra, steps } : undefined,
+	if (steps.length === 0) return { result, changes, undo: undefined };
+	const undo: Undo = {
+		era: ledger.undoEra,
+		roundId: openRoundId(ledger),
+		steps,
 	};
+	if (changes.some(({ table }) => table === "lastSeen"))
+		undo.pastRounds = countPastRounds(ledger);
+	return { result, changes, undo };
 }
 
-export const canUndo = (ledger: Ledger, { era }: Undo) =>
+export const canUndo = (ledger: Ledger, { era }: Pick<Undo, "era">) =>
 	era === ledger.undoEra;
 
 /** For an act that has no Undo, and after which the earlier ones would be wrong. */
@@ -68,29 +87,36 @@ function isBlocked({ store, index }: Ledger, step: UndoStep): boolean {
 	);
 }
 
-/** Other decimals would change the meaning of every price that has been entered since. */
-function wouldRescale({ store }: Ledger, { writes }: UndoStep): boolean {
-	return (
-		writes.some(({ row }) => row && "currencyDecimals" in row) &&
-		store.list("devices").some(({ purchasePrice }) => purchasePrice !== null)
-	);
+const CURRENCY = ["currencySymbol", "currencyDecimals"] as const;
+
+/** A currency stays once a price is in it. When it does go, so do the Undos that could bring back such a price. */
+function restoreSettings(ledger: Ledger, earlier: Partial<Settings>): void {
+	const now = ledger.settings();
+	const hasPrices = ledger.store
+		.list("devices")
+		.some((device) => AMOUNT_KEYS.some((key) => device[key] !== null));
+	const settings = {
+		...now,
+		...(hasPrices ? omit(earlier, CURRENCY) : earlier),
+	};
+	ledger.store.put("settings", settings);
+	if (!isMatch(settings, pick(now, CURRENCY))) endUndos(ledger);
 }
 
 function apply(ledger: Ledger, { table, id, row }: Write): void {
 	if (!row) ledger.store.delete(table, id);
-	else
-		ledger.store.put(
-			table,
-			table === "settings" ? { ...ledger.settings(), ...row } : row,
-		);
+	else if (table === "settings") restoreSettings(ledger, row as Settings);
+	else ledger.store.put<Table>(table, row);
 }
 
 /** Takes an act back in one transaction. A device that has changed since, or whose ID is now taken, is skipped. */
 export function undoAct(ledger: Ledger, undo: Undo): Undone {
-	if (!canUndo(ledger, undo))
-		throw new Refusal("This can no longer be undone.");
+	if (!canUndo(ledger, undo)) throw new Refusal(NO_LONGER_UNDOABLE);
+	const isRoundLater = openRoundId(ledger) !== undo.roundId;
 	const unchanged = new Set(
-		undo.steps.filter((step) => stampOf(ledger, step) === step.stamp),
+		undo.steps.filter(
+			(step) => stampOf(ledger, step, isRoundLater) === step.stamp,
+		),
 	);
 	const devices = undo.steps.filter(({ deviceId }) => deviceId !== null);
 	// An act that was worked out in turns can have several.
@@ -98,18 +124,21 @@ export function undoAct(ledger: Ledger, undo: Undo): Undone {
 
 	return ledger.store.transaction(() => {
 		function take(step: UndoStep): boolean {
-			if (
-				!unchanged.has(step) ||
-				isBlocked(ledger, step) ||
-				wouldRescale(ledger, step)
-			)
-				return false;
+			if (!unchanged.has(step) || isBlocked(ledger, step)) return false;
+			const device = () => ledger.store.get("devices", step.deviceId ?? "");
+			const present = device();
 			for (const write of step.writes) apply(ledger, write);
+			// To a round that began after the act, its Undo is a change like any other.
+			if (isRoundLater && device() !== present)
+				followDeviceInRound(ledger, present, device());
 			return true;
 		}
 		const undone = devices.filter(take).length;
 		const skipped = devices.length - undone;
 		const isRestUndone = skipped === 0 && rest.filter(take).length > 0;
+		const { pastRounds } = undo;
+		if (pastRounds !== undefined && pastRounds !== countPastRounds(ledger))
+			rebuildLastSeen(ledger);
 		// An ID that comes back may have been scanned meanwhile, as an unknown code.
 		claimStrayCodes(
 			ledger,
@@ -129,67 +158,4 @@ export function filesHeldBy({ steps }: Undo): string[] {
 	return steps.flatMap(({ writes }) =>
 		writes.flatMap(({ row }) => (row && "filePath" in row ? row.filePath : [])),
 	);
-}
-
-/** A long Undo takes several rows, so that it is never one text of many megabytes. */
-const STEPS_PER_ROW = 500;
-
-const keptId = (name: string, place: number) =>
-	place === 0 ? name : `${name}-${place}`;
-
-function keptRows({ store }: Ledger, name: string) {
-	const rows: Rows["keptUndos"][] = [];
-	for (;;) {
-		const row = store.get("keptUndos", keptId(name, rows.length));
-		if (!row) return rows;
-		rows.push(row);
-	}
-}
-
-/** Stores an act's Undo under `name`, in place of the last. It goes in the act's transaction, which must delete no photo. */
-export function keepUndo(
-	ledger: Ledger,
-	name: string,
-	steps: Undo["steps"],
-	summary: string,
-): void {
-	const { store } = ledger;
-	const at = ledger.now().toISOString();
-	for (const { id } of keptRows(ledger, name)) store.delete("keptUndos", id);
-	for (const [place, some] of chunk(steps, STEPS_PER_ROW).entries()) {
-		store.add("keptUndos", {
-			id: keptId(name, place),
-			summary,
-			at,
-			format: FORMAT_VERSION,
-			steps: some.map((step) => ({
-				...step,
-				writes: step.writes.map(packWrite),
-			})),
-		});
-	}
-}
-
-/** A kept write to the settings holds only those that changed, so today's stand in for the rest while it is read. */
-function unpackKept(ledger: Ledger, write: PackedWrite, format: number): Write {
-	const [table, id, changed] = write;
-	if (table !== "settings") return unpackWrite(write, format);
-	const whole = { ...ledger.settings(), ...(changed as object) };
-	const { row } = unpackWrite([table, id, whole], format);
-	return { table, id, row: pick(row, Object.keys(changed as object)) as Row };
-}
-
-export function undoKeptAct(ledger: Ledger, name: string): Undone {
-	const kept = keptRows(ledger, name);
-	if (kept.length === 0) throw new Refusal("This can no longer be undone.");
-	const steps = kept.flatMap(({ steps, format }) =>
-		steps.map((step) => ({
-			...step,
-			writes: step.writes.map((write) => unpackKept(ledger, write, format)),
-		})),
-	);
-	return ledger.store.transaction(() => {
-		for (const { id } of kept) ledger.store.delete("keptUndos", id);
-		return undoAct(ledger, { era: ledger.undoEra, steps });
-	});
 }

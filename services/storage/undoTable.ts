@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+	blank,
 	count,
 	id,
 	moment,
@@ -12,6 +13,8 @@ const keptUndo = z.object({
 	/** What the user is told that it would take back. */
 	summary: z.string(),
 	at: moment,
+	/** The round that was open then. */
+	roundId: blank(id),
 	/** The format of the rows in `steps`, which are packed. */
 	format: count,
 	steps: z.array(

@@ -9,6 +9,7 @@ import { LEGS } from "@/tests/tour/legs";
 
 const VIEWS = [
 	{ name: "at 320 px", width: 320, height: 568, runsAxe: true },
+	{ name: "at 390 px", width: 390, height: 844 },
 	{ name: "on a tablet", width: 1024, height: 768 },
 	{
 		name: "with text at 200%",
@@ -58,4 +59,14 @@ test("the layout check sees text that is cut off or overlaps", async ({
 		"cut off at the side: Too long to fit",
 		"overlap: Under and Over",
 	]);
+});
+
+test("the layout check sees a control under the message, but not one that is scrolled away", async ({
+	page,
+}) => {
+	await page.setContent(`
+		<div style="height:50px;overflow-y:auto"><div style="height:60px"></div><button>Scrolled</button></div>
+		<button style="height:40px">Delete</button>
+		<div data-testid="message" style="position:absolute;top:60px;width:200px;height:60px"><button>Undo</button></div>`);
+	expect(await layoutFaults(page)).toEqual(["under the message: Delete"]);
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import {
 	getPendingResultAsync,
 	launchImageLibraryAsync,
@@ -104,9 +104,7 @@ test("the viewer captions and deletes the photo in view", async () => {
 	await tap("Delete photo");
 	await tap("Delete");
 	await screen.findByRole("heading", { name: "Photo 1 of 1" });
-	await waitFor(async () =>
-		expect(await photoFiles.list()).toEqual([first.filePath]),
-	);
+	expect(photos()).toEqual([first]);
 	await tap("Delete photo");
 	await tap("Delete");
 	await screen.findByRole("heading", { name: "Sales-01" });

@@ -1,13 +1,30 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { changeSelection } from "@/actions/changeSelection";
+import { saveEdit } from "@/actions/saveDevice";
 import { ledger } from "@/config/ledger";
+import { editing } from "@/services/ledger/batch";
 import { addPhoto } from "@/services/ledger/photos";
 import { openRound } from "@/services/ledger/roundMembership";
-import { startRound } from "@/services/ledger/rounds";
+import { finishRound, startRound } from "@/services/ledger/rounds";
 import { photoFiles } from "@/services/platform/photoFiles";
 import { dismissToast } from "@/stores/toast";
 import { useWhereabouts } from "@/stores/whereabouts";
 import { add, contentsOf } from "@/tests/support/ledgers";
-import { openApp, scan, tap } from "@/tests/support/phoneApp";
+import { openApp, scan, tap, untilStill } from "@/tests/support/phoneApp";
+import { importFile, lines } from "@/tests/support/spreadsheets";
+import { StorageFull } from "@/utils/failure";
+
+afterEach(() => jest.restoreAllMocks());
+
+const idOf = (qrId: string) => ledger.index.byQrId(qrId).id;
+const rename = (qrId: string, name: string) => saveEdit(idOf(qrId), { name });
+const undos = () => screen.queryAllByRole("button", { name: /^Undo, / });
+
+async function openRecentChanges() {
+	act(dismissToast);
+	await tap("More");
+	await tap("Recent changes");
+}
 
 async function openRoundOfTwo() {
 	await openApp((target) => {
@@ -54,7 +71,7 @@ test("a status tap in a round leaves no trace once undone, also from the screen 
 	});
 });
 
-test("a deleted device returns with its photo, whose file goes only once Undo has", async () => {
+test("a deleted device returns with its photo, whose file stays for as long as its Undo", async () => {
 	await openRoundOfTwo();
 	const { id } = ledger.index.byQrId("EQ-000001");
 	await act(() => addPhoto(ledger, photoFiles, id, new Uint8Array(3)));
@@ -68,7 +85,101 @@ test("a deleted device returns with its photo, whose file goes only once Undo ha
 	}
 	await expectUndone(deleteLaptop);
 	await deleteLaptop();
+	const renames = (count: number) =>
+		act(async () => {
+			for (let n = 0; n < count; n++) rename("EQ-000002", `${count}-${n}`);
+			await new Promise((resolve) => setTimeout(resolve, 100));
+		});
+	// The first delete leaves the list here, and must not take the file with it.
+	await renames(19);
 	expect(await photoFiles.list()).toHaveLength(1);
-	act(dismissToast);
+	await renames(1);
 	await waitFor(async () => expect(await photoFiles.list()).toEqual([]));
+});
+
+describe("Recent changes", () => {
+	test("undoes several acts in reverse order, and keeps one that had to wait", async () => {
+		await openRoundOfTwo();
+		const before = contentsOf(ledger);
+		act(() => {
+			rename("EQ-000001", "First");
+			rename("EQ-000001", "Second");
+		});
+		await tap("Inventory", "tab");
+		await tap("Scan");
+		await scan("EQ-000001");
+		await tap("Back");
+		await tap("List", "tab");
+		await openRecentChanges();
+		await tap("Undo, Saved First");
+		await screen.findByText("Not undone: it has changed since");
+		for (const act of ["Second: checked", "Saved Second", "Saved First"])
+			await tap(`Undo, ${act}`);
+		expect(contentsOf(ledger)).toEqual(before);
+		expect(undos()).toEqual([]);
+	});
+
+	test("lists the last 20, until a round is finished", async () => {
+		await openRoundOfTwo();
+		act(() => {
+			for (let n = 1; n <= 21; n++) rename("EQ-000001", `N${n}`);
+		});
+		await openRecentChanges();
+		expect(undos()).toHaveLength(20);
+		expect(screen.queryByText("Saved N1")).toBeNull();
+		act(() => void finishRound(ledger));
+		await screen.findByText("Nothing to undo");
+	});
+
+	test("keeps an Undo that could not be stored", async () => {
+		await openRoundOfTwo();
+		act(() => void rename("EQ-000001", "First"));
+		await openRecentChanges();
+		const { transaction } = ledger.store;
+		jest.spyOn(ledger.store, "transaction").mockImplementationOnce((work) =>
+			transaction(() => {
+				work();
+				throw new StorageFull();
+			}),
+		);
+		await tap("Undo, Saved First");
+		await screen.findByRole("button", { name: "OK" });
+		expect(ledger.index.byQrId("EQ-000001").name).toBe("First");
+		await tap("Undo, Saved First");
+		expect(ledger.index.byQrId("EQ-000001").name).toBe("Laptop");
+	});
+
+	test("undoes a long batch, and then the import before it", async () => {
+		await openApp();
+		const names = Array.from({ length: 320 }, (_, n) => `PC-${n}`);
+		await act(() => importFile(lines("Name", ...names), { ledger }));
+		const ids = ledger.store.list("devices").map(({ id }) => id);
+		act(() =>
+			changeSelection(
+				ids,
+				editing(ledger, { user: "Kim" }),
+				(all) => `${all} given`,
+			),
+		);
+		await untilStill();
+		await openRecentChanges();
+		await tap("Undo, 320 devices given");
+		await tap(/^Undo, Imported .* 320 new/);
+		await tap("Undo import");
+		await waitFor(() => expect(ledger.store.count("devices")).toBe(0));
+	});
+});
+
+test("a message that goes by itself keeps its room until the user acts", async () => {
+	await openRoundOfTwo();
+	jest.useFakeTimers();
+	act(() => void rename("EQ-000001", "First"));
+	const room = () => screen.queryByTestId("message-room");
+	fireEvent(room(), "layout", { nativeEvent: { layout: { height: 52 } } });
+	act(() => jest.advanceTimersByTime(6000));
+	jest.useRealTimers();
+	expect(screen.queryByText("Saved First")).toBeNull();
+	expect(room()).toHaveStyle({ height: 52 });
+	await tap(/^First/);
+	expect(room()).toBeNull();
 });

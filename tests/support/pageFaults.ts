@@ -31,7 +31,7 @@ export const DOUBLE_TEXT = `{
 	}
 }`;
 
-// An ellipsis is a choice, and so is what scrolls. A toast floats over the screen on purpose.
+// An ellipsis is a choice, and so is what scrolls.
 const LAYOUT_FAULTS = `{
 	const faults = [];
 	const front = [...document.querySelectorAll('[role="alertdialog"]')].pop() ?? document.body;
@@ -53,11 +53,10 @@ const LAYOUT_FAULTS = `{
 		let { top, bottom } = box;
 		if (box.width < 12 && text.length > 2) faults.push("squeezed out: " + text);
 		if (own.overflowY === "visible" && element.scrollHeight > element.clientHeight + parseFloat(own.fontSize) / 2) faults.push("taller than its box: " + text);
-		let [scrollsAcross, scrollsDown, floats] = [false, false, false];
+		let [scrollsAcross, scrollsDown] = [false, false];
 		for (let parent = element.parentElement; parent; parent = parent.parentElement) {
 			const style = getComputedStyle(parent);
 			const edge = parent.getBoundingClientRect();
-			floats ||= ["status", "alert"].includes(parent.role) && style.position === "absolute";
 			scrollsAcross ||= style.overflowX === "auto";
 			scrollsDown ||= style.overflowY === "auto";
 			if (style.overflowY === "auto" && parent.scrollHeight > edge.height + 1 && edge.height < 44) faults.push("no room to scroll: " + text);
@@ -67,7 +66,7 @@ const LAYOUT_FAULTS = `{
 			[left, right, top, bottom] = [Math.max(left, edge.left), Math.min(right, edge.right), Math.max(top, edge.top), Math.min(bottom, edge.bottom)];
 			if (left >= right || top >= bottom) break;
 		}
-		if (!floats && left < right && top < bottom) texts.push({ element, text, left, right, top, bottom });
+		if (left < right && top < bottom) texts.push({ element, text, left, right, top, bottom });
 	}
 	texts.forEach((a, index) => {
 		for (const b of texts.slice(index + 1)) {
@@ -75,9 +74,20 @@ const LAYOUT_FAULTS = `{
 			if (overlaps && !a.element.contains(b.element)) faults.push("overlap: " + a.text + " and " + b.text);
 		}
 	});
+	const message = front.querySelector('[data-testid="message"]');
+	for (const control of message ? front.querySelectorAll('button, input, textarea, [role="button"], [role="radio"], [role="checkbox"], [role="switch"], [role="tab"], [role="slider"]') : []) {
+		if (message.contains(control) || !control.checkVisibility() || control.closest('[aria-hidden="true"]')) continue;
+		// What is scrolled out of its body is under nothing.
+		const boxes = [message, control];
+		for (let parent = control.parentElement; parent; parent = parent.parentElement)
+			if (getComputedStyle(parent).overflowY !== "visible") boxes.push(parent);
+		const edges = (side) => boxes.map((box) => box.getBoundingClientRect()[side]);
+		const shared = (start, end) => Math.min(...edges(end)) - Math.max(...edges(start));
+		if (shared("left", "right") > 1 && shared("top", "bottom") > 1) faults.push("under the message: " + (control.ariaLabel ?? control.textContent));
+	}
 	[...new Set(faults)];
 }`;
 
-/** Text that is cut off, or lies over other text. */
+/** Text that is cut off or lies over other text, and any control that the message covers. */
 export const layoutFaults = (page: Page): Promise<string[]> =>
 	page.evaluate(LAYOUT_FAULTS);

@@ -8,6 +8,7 @@ import { photoLeg } from "@/tests/tour/photo";
 import { roundLeg } from "@/tests/tour/round";
 import { scanLeg } from "@/tests/tour/scan";
 import { settingsLeg } from "@/tests/tour/settings";
+import { undoLeg } from "@/tests/tour/undo";
 import { valueLeg } from "@/tests/tour/value";
 
 /** Together they visit every screen and dialog. */
@@ -21,6 +22,7 @@ export const LEGS = Object.entries({
 	value: valueLeg,
 	labels: labelsLeg,
 	import: importLeg,
+	undo: undoLeg,
 	settings: settingsLeg,
 	backup: backupLeg,
 });

@@ -1,0 +1,10 @@
+import type { Change } from "@/services/storage/store";
+
+/** Says what else an act did that the user should know, if anything. It runs once `changes` are stored, in their order. */
+type Remark = (changes: readonly Change[]) => string | undefined;
+
+/** Each follows the message of every act that has an Undo, in this order. */
+const REMARKS: Remark[] = [];
+
+export const remarksOn = (changes: readonly Change[]): string[] =>
+	REMARKS.flatMap((remark) => remark(changes) ?? []);
