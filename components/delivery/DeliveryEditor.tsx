@@ -1,3 +1,4 @@
+import { SharedFacts } from "@/components/delivery/SharedFacts";
 import ImageIcon from "lucide-react-native/icons/image";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
@@ -106,6 +107,7 @@ export function DeliveryEditor({ state, isHeld, onBack }: DeliveryEditorProps) {
 				data={[...arrivals].reverse()}
 				keyExtractor={({ key }) => String(key)}
 				renderItem={rowFor}
+				ListFooterComponent={<SharedFacts shared={delivery.shared} />}
 				ListHeaderComponent={
 					<SerialCamera scans={scans} onLeftOut={() => setPanel("leftOut")} />
 				}

@@ -1,3 +1,4 @@
+import { add } from "@/tests/support/ledgers";
 import { execFileSync } from "node:child_process";
 import { showBox } from "@/tests/support/barcodes";
 import { expect, test } from "@/tests/support/browserTest";
@@ -7,9 +8,10 @@ const LAPTOPS = Array.from({ length: 20 }, (_, index) => ({
 	qrId: `EQ-${String(index + 1).padStart(6, "0")}`,
 	serial: `PF${(2_000_000_000 + index * 7_654_321).toString(36).toUpperCase()}`,
 	model: "ThinkPad T14",
+	purchasePrice: 120_000,
 }));
 
-test("twenty laptops are registered from their boxes, and their labels printed, in twenty taps or fewer", async ({
+test("twenty laptops are registered from their boxes, and their labels printed, in ten taps with the purchase in view", async ({
 	app,
 	page,
 }) => {
@@ -21,10 +23,14 @@ test("twenty laptops are registered from their boxes, and their labels printed, 
 	await app.button("Add").first().click();
 	await app.field("Name").click();
 	await page.keyboard.type("LT-01");
-	await app.tap("More fields");
 	await app.field("Model").click();
 	await page.keyboard.type("ThinkPad T14");
+	await app.tap("Purchase date");
+	await app.dialog().getByRole("button", { name: /^1 / }).click();
+	await expect(app.field("Purchase price")).toBeFocused();
+	await page.keyboard.type("1200");
 	await app.tap("Add several");
+	await expect(app.text(/1,200/)).toBeInViewport();
 	for (const [index, { serial }] of LAPTOPS.entries()) {
 		const mac = `001EC947D4${(160 + index).toString(16).toUpperCase()}`;
 		await showBox(app, "1P20W0004PUS", `S${serial}`, mac);
@@ -37,7 +43,7 @@ test("twenty laptops are registered from their boxes, and their labels printed, 
 
 	const taps = await page.evaluate("taps");
 	console.log("Taps for 20 laptops and their labels:", taps);
-	expect(taps).toBeLessThanOrEqual(20);
+	expect(taps).toBeLessThanOrEqual(10);
 	expect((await app.storedLedger()).store.list("devices")).toEqual(
 		expect.arrayContaining(LAPTOPS.map((one) => expect.objectContaining(one))),
 	);
@@ -53,4 +59,14 @@ test("twenty laptops are registered from their boxes, and their labels printed, 
 	expect([...new Set(printed.trim().split("\n"))].sort()).toEqual(
 		LAPTOPS.map(({ qrId }) => qrId),
 	);
+});
+
+test("another like this shows the purchase that it copied without a scroll", async ({ app }) => {
+	await app.open([], (ledger) =>
+		add(ledger, "LT-01", { purchaseDate: "2023-03-10", purchasePrice: 120_000 }),
+	);
+	await app.row("LT-01").click();
+	await app.tap("Add another like this");
+	await expect(app.button("Purchase date, 10 Mar 2023")).toBeInViewport({ ratio: 1 });
+	await expect(app.field("Purchase price")).toBeInViewport({ ratio: 1 });
 });

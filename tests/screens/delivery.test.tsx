@@ -1,3 +1,4 @@
+import { startRound } from "@/services/ledger/rounds";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { ledger } from "@/config/ledger";
 import { preferences } from "@/services/platform/storage";
@@ -143,6 +144,14 @@ test("a pre-printed sticker that is still in view is not its device's serial", a
 	expect(stored()).toEqual(["STICKER-9 LT-01 5CG1234XYZ"]);
 });
 
+test("nor does the serial's own scan button take that sticker", async () => {
+	await registerSticker();
+	await tap("Scan the serial number");
+	await scan("STICKER-9");
+	await show("5CG1234XYZ");
+	expect(await screen.findByDisplayValue("5CG1234XYZ")).toBeOnTheScreen();
+});
+
 async function scanPrefixed() {
 	preferences.set("camera.barcodes", "true");
 	await tap("Scan");
@@ -157,6 +166,56 @@ test("Register with this serial offers to remove a maker's prefix", async () => 
 	await type("Name", "Found");
 	await tap("Save");
 	expect(stored()).toEqual(["EQ-000001 Found PF3K9Z2A"]);
+});
+
+test.each([
+	["Register with this serial", /^PF3K9Z2A,/, "Save"],
+	["Use for an existing device", /^Old/, /^As the serial PF3K9Z2A,/],
+])("in a round, %s without the prefix checks the device, and leaves no unknown code", async (way, next, last) => {
+	await openApp((target) => {
+		add(target, "Old");
+		startRound(target, "Spring");
+	});
+	await tap("Inventory", "tab");
+	await scanPrefixed();
+	await tap(way);
+	await tap(next);
+	if (last === "Save") await type("Name", "Found");
+	await tap(last);
+	const [device] = ledger.index.bySerial("PF3K9Z2A");
+	expect(ledger.store.list("checks")).toMatchObject([
+		{ deviceId: device.id, reason: "Matched by serial" },
+	]);
+	expect(ledger.store.count("roundNotes")).toBe(0);
+	expect(screen.queryByText("Unknown code")).toBeNull();
+});
+
+test("from a device, the way in is the form, which leads with the old purchase and has no notes", async () => {
+	await openApp((target) =>
+		add(target, "LT-01", {
+			model: "T14",
+			purchaseDate: "2023-03-10",
+			purchasePrice: 120_000,
+			notes: "Cracked bezel",
+		}),
+	);
+	await tap(/^LT-01/);
+	await screen.findByText("Add another like this");
+	expect(screen.queryByText("Add several")).toBeNull();
+	await tap("Add another like this");
+	expect(
+		screen.getAllByDisplayValue(/./).map(({ props }) => props["aria-label"]),
+	).toEqual(["Name", "Purchase price", "Model"]);
+	await type("Purchase price", "990");
+	await tap("Add several");
+	for (const fact of ["10 Mar 2023", /990/, "T14"])
+		expect(screen.getByText(fact)).toBeOnTheScreen();
+	await show("5CG1234XYZ");
+	await screen.findByText("Added 5CG1234XYZ");
+	await tap("Save");
+	expect(ledger.index.bySerial("5CG1234XYZ")).toMatchObject([
+		{ name: "LT-02", purchasePrice: 99_000, notes: null },
+	]);
 });
 
 test("a number needs no camera, leaving asks first, and a failed save keeps the list", async () => {

@@ -4,7 +4,6 @@ import type { Guide } from "@/tests/tour/guide";
 export async function deliveryLeg({ app, look, dialog, confirm }: Guide) {
 	await app.tap("Add");
 	await app.fill({ Name: "Reception laptop 01" });
-	await app.tap("More fields");
 	await app.tap("Scan the serial number");
 	await showBox(app, "1P20W0004PUS", "SPF3K9Z2A");
 	await app.row("20W0004PUS").waitFor();
