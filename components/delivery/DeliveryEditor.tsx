@@ -1,10 +1,10 @@
-import { SharedFacts } from "@/components/delivery/SharedFacts";
 import ImageIcon from "lucide-react-native/icons/image";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { ReadingsPanel } from "@/components/camera/ReadingsPanel";
 import { ArrivalPanel } from "@/components/delivery/ArrivalPanel";
 import { SerialCamera } from "@/components/delivery/SerialCamera";
+import { SharedFacts } from "@/components/delivery/SharedFacts";
 import type { DeliveryState } from "@/components/delivery/useDelivery";
 import { useSerialScans } from "@/components/delivery/useSerialScans";
 import { KindIcon } from "@/components/device/KindIcon";

@@ -1,7 +1,7 @@
-import { add } from "@/tests/support/ledgers";
 import { execFileSync } from "node:child_process";
 import { showBox } from "@/tests/support/barcodes";
 import { expect, test } from "@/tests/support/browserTest";
+import { add } from "@/tests/support/ledgers";
 
 const LAPTOPS = Array.from({ length: 20 }, (_, index) => ({
 	name: `LT-${String(index + 1).padStart(2, "0")}`,
@@ -61,12 +61,19 @@ test("twenty laptops are registered from their boxes, and their labels printed, 
 	);
 });
 
-test("another like this shows the purchase that it copied without a scroll", async ({ app }) => {
+test("another like this shows the purchase that it copied without a scroll", async ({
+	app,
+}) => {
 	await app.open([], (ledger) =>
-		add(ledger, "LT-01", { purchaseDate: "2023-03-10", purchasePrice: 120_000 }),
+		add(ledger, "LT-01", {
+			purchaseDate: "2023-03-10",
+			purchasePrice: 120_000,
+		}),
 	);
 	await app.row("LT-01").click();
 	await app.tap("Add another like this");
-	await expect(app.button("Purchase date, 10 Mar 2023")).toBeInViewport({ ratio: 1 });
+	await expect(app.button("Purchase date, 10 Mar 2023")).toBeInViewport({
+		ratio: 1,
+	});
 	await expect(app.field("Purchase price")).toBeInViewport({ ratio: 1 });
 });

@@ -1,6 +1,6 @@
-import { startRound } from "@/services/ledger/rounds";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { ledger } from "@/config/ledger";
+import { startRound } from "@/services/ledger/rounds";
 import { preferences } from "@/services/platform/storage";
 import { add } from "@/tests/support/ledgers";
 import { openApp, scan, tap, type } from "@/tests/support/phoneApp";
@@ -171,24 +171,27 @@ test("Register with this serial offers to remove a maker's prefix", async () => 
 test.each([
 	["Register with this serial", /^PF3K9Z2A,/, "Save"],
 	["Use for an existing device", /^Old/, /^As the serial PF3K9Z2A,/],
-])("in a round, %s without the prefix checks the device, and leaves no unknown code", async (way, next, last) => {
-	await openApp((target) => {
-		add(target, "Old");
-		startRound(target, "Spring");
-	});
-	await tap("Inventory", "tab");
-	await scanPrefixed();
-	await tap(way);
-	await tap(next);
-	if (last === "Save") await type("Name", "Found");
-	await tap(last);
-	const [device] = ledger.index.bySerial("PF3K9Z2A");
-	expect(ledger.store.list("checks")).toMatchObject([
-		{ deviceId: device.id, reason: "Matched by serial" },
-	]);
-	expect(ledger.store.count("roundNotes")).toBe(0);
-	expect(screen.queryByText("Unknown code")).toBeNull();
-});
+])(
+	"in a round, %s without the prefix checks the device, and leaves no unknown code",
+	async (way, next, last) => {
+		await openApp((target) => {
+			add(target, "Old");
+			startRound(target, "Spring");
+		});
+		await tap("Inventory", "tab");
+		await scanPrefixed();
+		await tap(way);
+		await tap(next);
+		if (last === "Save") await type("Name", "Found");
+		await tap(last);
+		const [device] = ledger.index.bySerial("PF3K9Z2A");
+		expect(ledger.store.list("checks")).toMatchObject([
+			{ deviceId: device.id, reason: "Matched by serial" },
+		]);
+		expect(ledger.store.count("roundNotes")).toBe(0);
+		expect(screen.queryByText("Unknown code")).toBeNull();
+	},
+);
 
 test("from a device, the way in is the form, which leads with the old purchase and has no notes", async () => {
 	await openApp((target) =>

@@ -32,7 +32,13 @@ export async function scanLeg({
 
 	await app.showCodes();
 	await page.getByRole("switch", { name: "Barcodes" }).click();
+	await showBox(app, "SPF3K9Z2A");
+	await app.tap("Register with this serial");
+	await look("Prefix dialog");
+	await app.showCodes();
+	await app.tap("Cancel");
 	await showBox(app, "CNK8181G2C");
+	await app.text("CNK8181G2C").waitFor();
 	await app.button("Register with this serial").waitFor();
 	await look("Unknown barcode");
 	await app.tap("Use for an existing device");
