@@ -49,6 +49,7 @@ export async function guideFor(
 			location: `1 ${LONG_NAME}`,
 			purchasePrice: 99_999_999_999,
 			purchaseDate: "2025-03-01",
+			warrantyEnds: "2028-09-28",
 		});
 		editDevice(ledger, devices[1].id, {
 			status: "Discarded",
