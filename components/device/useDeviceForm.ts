@@ -8,6 +8,7 @@ import { type Draft, draftOf } from "@/domain/device/draft";
 import type { FieldKey } from "@/domain/device/fields";
 import type { Kind } from "@/domain/device/kinds";
 import type { Sighting } from "@/domain/round/round";
+import { useFields } from "@/hooks/useFields";
 import { registerInRound } from "@/services/ledger/checks";
 import { reviewDraft } from "@/services/ledger/deviceDraft";
 import { addDevice } from "@/services/ledger/devices";
@@ -23,10 +24,11 @@ export function useDeviceForm(
 	// The form holds only what was typed. The rest follows `start`, which an Undo can change.
 	const initial = useMemo(() => draftOf(start, ledger.settings()), [start]);
 	const form = useForm({ defaultValues: NOTHING_TYPED });
-	const draft = {
-		...initial,
-		...useStore(form.store, (state) => state.values),
-	} as Draft;
+	const typed = useStore(form.store, (state) => state.values);
+	const fields = useFields();
+	const draft = pickBy({ ...initial, ...typed }, (_, key) =>
+		fields.has(key as FieldKey),
+	) as Draft;
 	const [showsProblems, setShowsProblems] = useState(false);
 	const lifeFollowsKind = useRef(
 		!editing &&

@@ -18,7 +18,7 @@ import {
 	type Table,
 } from "@/services/storage/tables";
 
-/** What takes back one device's share of an act or, without a device, all the rest of it. */
+/** What takes back one device's share of an act or, without a device, one own field's or all the rest of it. */
 export type UndoStep = {
 	deviceId: string | null;
 	/** How it stood after the act. With another stamp, it has changed since. */
@@ -115,14 +115,16 @@ export function inverseOf(
 	const byOwner = new Map<string | null, Write[]>();
 	for (const change of changes) {
 		const { table, id } = change;
-		const owner = ownerOf(change);
+		// An own field stays or goes by itself, as a device does.
+		const owner = table === "ownFields" ? id : ownerOf(change);
 		const writes = byOwner.get(owner) ?? [];
 		byOwner.set(owner, writes);
 		writes.push({ table, id, row: change.before });
 	}
 
 	const steps: UndoStep[] = [];
-	for (const [deviceId, all] of byOwner) {
+	for (const [owner, all] of byOwner) {
+		const deviceId = all[0]?.table === "ownFields" ? null : owner;
 		// A row that was written twice goes back to how it was first.
 		const writes = uniqBy(all, ({ table, id }) => table + id).flatMap(
 			(write) => {

@@ -1,7 +1,8 @@
 import isMatch from "lodash/isMatch";
 import omit from "lodash/omit";
+import partition from "lodash/partition";
 import pick from "lodash/pick";
-import { MAX_DEVICES } from "@/domain/device/device";
+import { type Device, MAX_DEVICES } from "@/domain/device/device";
 import { AMOUNT_KEYS } from "@/domain/device/fields";
 import { qrKey } from "@/domain/device/qrId";
 import type { Settings } from "@/domain/settings";
@@ -18,6 +19,12 @@ import {
 	claimStrayCodes,
 	followDeviceInRound,
 } from "@/services/ledger/roundUpkeep";
+import {
+	dropAddedField,
+	isOfOwnField,
+	restoreField,
+	withinFields,
+} from "@/services/ledger/undoOwnFields";
 import type { Write } from "@/services/storage/format";
 import type { Change } from "@/services/storage/store";
 import type { Table } from "@/services/storage/tables";
@@ -106,6 +113,8 @@ function restoreSettings(ledger: Ledger, earlier: Partial<Settings>): void {
 function apply(ledger: Ledger, { table, id, row }: Write): void {
 	if (!row) ledger.store.delete(table, id);
 	else if (table === "settings") restoreSettings(ledger, row as Settings);
+	else if (table === "devices")
+		ledger.store.put(table, withinFields(ledger, row as Device));
 	else ledger.store.put<Table>(table, row);
 }
 
@@ -120,7 +129,11 @@ export function undoAct(ledger: Ledger, undo: Undo): Undone {
 	);
 	const devices = undo.steps.filter(({ deviceId }) => deviceId !== null);
 	// An act that was worked out in turns can have several.
-	const rest = undo.steps.filter(({ deviceId }) => deviceId === null);
+	const [ofFields, rest] = partition(
+		undo.steps.filter(({ deviceId }) => deviceId === null),
+		isOfOwnField,
+	);
+	const fields = ofFields.filter((step) => unchanged.has(step));
 
 	return ledger.store.transaction(() => {
 		function take(step: UndoStep): boolean {
@@ -133,9 +146,12 @@ export function undoAct(ledger: Ledger, undo: Undo): Undone {
 				followDeviceInRound(ledger, present, device());
 			return true;
 		}
+		const restored = fields.filter((step) => restoreField(ledger, step));
 		const undone = devices.filter(take).length;
 		const skipped = devices.length - undone;
-		const isRestUndone = skipped === 0 && rest.filter(take).length > 0;
+		const dropped = fields.filter((step) => dropAddedField(ledger, step));
+		const others = skipped === 0 ? rest.filter(take) : [];
+		const isRestUndone = [...restored, ...dropped, ...others].length > 0;
 		const { pastRounds } = undo;
 		if (pastRounds !== undefined && pastRounds !== countPastRounds(ledger))
 			rebuildLastSeen(ledger);

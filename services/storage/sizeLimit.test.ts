@@ -1,5 +1,6 @@
 import { byScan, checkDevice } from "@/services/ledger/checks";
 import { deleteDevice, editDevice } from "@/services/ledger/devices";
+import { addOwnField } from "@/services/ledger/ownFields";
 import { startRound } from "@/services/ledger/rounds";
 import { MAX_DEVICE_CHARACTERS } from "@/services/storage/sizeLimit";
 import { add, launch, mapStorage, setStatus } from "@/tests/support/ledgers";
@@ -19,6 +20,10 @@ test("past the limit only more text is refused, and nothing of it is kept", () =
 			/at most 40 MB.*Shorten long notes/,
 		);
 	}
+	const dept = addOwnField(ledger, "Dept").id;
+	expect(() =>
+		editDevice(ledger, short.id, { [dept]: "語".repeat(150) }),
+	).toThrow(/at most 40 MB/);
 	editDevice(ledger, short.id, { notes: "x".repeat(150) });
 	expect(() => {
 		for (;;)
