@@ -1,5 +1,5 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { useRef, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { UnsavedId } from "@/components/camera/ScanFieldButton";
@@ -18,12 +18,18 @@ import { ledger } from "@/config/ledger";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import { anotherLike } from "@/domain/device/anotherLike";
-import { BLANK_INPUT, type DeviceInput } from "@/domain/device/device";
+import {
+	BLANK_INPUT,
+	type Device,
+	type DeviceInput,
+} from "@/domain/device/device";
 import { type FieldKey, missingPurchaseFields } from "@/domain/device/fields";
 import { formOrder } from "@/domain/device/formOrder";
 import { moneyAmong } from "@/domain/money/money";
 import { depreciationOn } from "@/domain/value/depreciation";
 import { useFields } from "@/hooks/useFields";
+import { useLeaveOnceGone } from "@/hooks/useLeaveOnceGone";
+import { useDevice } from "@/hooks/useLedger";
 import { useToday } from "@/hooks/useToday";
 import { tryOrReport } from "@/stores/toast";
 
@@ -32,14 +38,10 @@ type Params = ScreenProps<"DeviceForm">["route"]["params"];
 /** The field to type in, and the one to bring to the top where that is another. */
 type Focus = { key?: FieldKey; top?: FieldKey };
 
-function newDeviceFor({
-	likeDeviceId = "",
-	kind = BLANK_INPUT.type,
-	qrId,
-	serial,
-	seenInRound,
-}: Params): DeviceInput {
-	const original = ledger.store.get("devices", likeDeviceId);
+function newDeviceFor(
+	{ kind = BLANK_INPUT.type, qrId, serial, seenInRound }: Params,
+	original: Device | undefined,
+): DeviceInput {
 	if (original) return anotherLike(original, ledger.store.list("devices"));
 	return {
 		...BLANK_INPUT,
@@ -51,14 +53,25 @@ function newDeviceFor({
 	};
 }
 
-export default function DeviceFormScreen({
+export default function DeviceFormScreen(props: ScreenProps<"DeviceForm">) {
+	const { deviceId, likeDeviceId } = props.route.params;
+	const source = useDevice(deviceId ?? likeDeviceId ?? "");
+	const hasSubject = !deviceId || source !== undefined;
+	useLeaveOnceGone(hasSubject);
+	return hasSubject && <DeviceForm {...props} source={source} />;
+}
+
+/** `source` is the device to edit or to copy, as it is now: an Undo can change it while the form is open. */
+function DeviceForm({
 	navigation,
 	route: { params },
-}: ScreenProps<"DeviceForm">) {
-	const [editing] = useState(() =>
-		ledger.store.get("devices", params.deviceId ?? ""),
+	source,
+}: ScreenProps<"DeviceForm"> & { source: Device | undefined }) {
+	const editing = params.deviceId ? source : undefined;
+	const start = useMemo(
+		() => editing ?? newDeviceFor(params, source),
+		[editing, params, source],
 	);
-	const [start] = useState(() => editing ?? newDeviceFor(params));
 	const form = useDeviceForm(start, editing, params.seenInRound);
 	const fields = useFields();
 	const { leading, others } = formOrder(fields, start, !editing, form.preview);

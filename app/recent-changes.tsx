@@ -67,7 +67,7 @@ function ChangeRow({ message, at, verdict, onUndo }: ChangeRowProps) {
 	return (
 		<View style={styles.row}>
 			<View accessible style={styles.text}>
-				<AppText numberOfLines={4} color={verdict ? colors.muted : colors.text}>
+				<AppText color={verdict ? colors.muted : colors.text}>
 					{message}
 				</AppText>
 				<AppText variant="caption" color={colors.muted}>

@@ -10,7 +10,7 @@ import { photoFiles } from "@/services/platform/photoFiles";
 import { dismissToast } from "@/stores/toast";
 import { useWhereabouts } from "@/stores/whereabouts";
 import { add, contentsOf } from "@/tests/support/ledgers";
-import { openApp, scan, tap, untilStill } from "@/tests/support/phoneApp";
+import { openApp, scan, tap, type, untilStill } from "@/tests/support/phoneApp";
 import { importFile, lines } from "@/tests/support/spreadsheets";
 import { StorageFull } from "@/utils/failure";
 
@@ -182,4 +182,65 @@ test("a message that goes by itself keeps its room until the user acts", async (
 	expect(room()).toHaveStyle({ height: 52 });
 	await tap(/^First/);
 	expect(room()).toBeNull();
+});
+
+describe("an Undo that is tapped on another screen", () => {
+	const shown = (label: string) => screen.getAllByLabelText(label).at(-1);
+
+	async function openChanged(fields) {
+		await openApp((target) => add(target, "Laptop", { model: "T14" }));
+		await tap(/^Laptop/);
+		act(() => void saveEdit(idOf("EQ-000001"), fields));
+	}
+
+	test("shows on the Edit form, which keeps what was typed and stores what it shows", async () => {
+		await openChanged({ name: "Slip", ip: "10.0.0.9" });
+		await tap("Edit");
+		await type("IP address", "10.0.0.7");
+		await tap("Undo");
+		expect(shown("Name")).toHaveDisplayValue("Laptop");
+		expect(shown("IP address")).toHaveDisplayValue("10.0.0.7");
+		await type("Name", "Slip");
+		await tap("Save");
+		expect(ledger.index.byQrId("EQ-000001")).toMatchObject({
+			name: "Slip",
+			ip: "10.0.0.7",
+		});
+	});
+
+	test("shows on the form of another like it", async () => {
+		await openChanged({ model: "Slip" });
+		await tap("Add another like this");
+		await tap("Undo");
+		await type("Name", "Second");
+		await tap("Save");
+		expect(ledger.index.byQrId("EQ-000002").model).toBe("T14");
+	});
+
+	async function addOne() {
+		await openApp((target) => add(target, "Laptop"));
+		await tap("Add");
+		await type("Name", "Slip");
+		await tap("Save");
+	}
+
+	test("closes the form and the screen of a device that it removes", async () => {
+		await addOne();
+		await tap("Edit");
+		await type("Name", "Typed");
+		await tap("Undo");
+		await screen.findByRole("heading", { name: "Equipment" });
+		expect(ledger.store.count("devices")).toBe(1);
+	});
+
+	test("takes that device out of a selection", async () => {
+		await addOne();
+		await tap("Back");
+		await tap("More");
+		await tap("Select");
+		await tap("Select all");
+		await screen.findByRole("heading", { name: "2 selected" });
+		await tap("Undo");
+		await screen.findByRole("heading", { name: "1 selected" });
+	});
 });
