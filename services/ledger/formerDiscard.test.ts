@@ -1,6 +1,7 @@
 import { editDevice } from "@/services/ledger/devices";
 import { changeDecimals } from "@/services/ledger/settings";
 import { add, memoryLedger } from "@/tests/support/ledgers";
+import { importFile } from "@/tests/support/spreadsheets";
 
 const SOLD = { discardedOn: "2024-05-10", salePrice: 5000 };
 
@@ -59,4 +60,10 @@ test("what comes back follows a later purchase date, and a change of decimals", 
 		discardedOn: "2025-01-15",
 		salePrice: 50_000,
 	});
+});
+
+test("a spreadsheet's row with no date counts as a tap", async () => {
+	const { ledger } = afterSlip();
+	await importFile("QR ID,Status\nEQ-000001,Discarded", { ledger });
+	expect(ledger.store.list("devices")).toMatchObject([{ ...DISCARD, ...SOLD }]);
 });

@@ -13,7 +13,7 @@ import { countOf } from "@/utils/text";
 
 const REMEMBERED_DAYS = 7;
 
-export type Discard = Pick<Device, "discardedOn" | "salePrice">;
+type Discard = Pick<Device, "discardedOn" | "salePrice">;
 
 /**
  * What a device gets back if `fields` are written to it: they discard it with no date of their own, and it has
