@@ -11,8 +11,6 @@ import type { Reading } from "@/domain/scan/scanReadings";
 /** What the list must do. A dropped serial was taken without a tap, and has proved to be on several boxes. */
 export type Moves = { added: Reading[]; dropped: Reading[] };
 
-export type BoxSorter = ReturnType<typeof createBoxSorter>;
-
 /**
  * Sorts the codes on a delivery's boxes. Each is a serial, waits for the rest of its box, is asked about, or is
  * left out where the user can see it. `label` is the ID on the first device's sticker.

@@ -16,7 +16,7 @@ export type BoxCode = {
 };
 
 /** What the boxes so far have taught. */
-export type Precedent = {
+type Precedent = {
 	serials: BoxCode[];
 	/** The user chose another code, or none. */
 	passed: BoxCode[];
@@ -25,7 +25,7 @@ export type Precedent = {
 };
 
 /** A `likely` code is the serial if it stays alone. The user is asked about a `doubtful` one. */
-export type Verdict =
+type Verdict =
 	| { kind: "serial" | "likely"; reading: Reading }
 	| { kind: "doubtful" | "other" };
 
