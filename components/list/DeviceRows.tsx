@@ -69,7 +69,7 @@ export const DeviceRows = memo(function DeviceRows({
 					color={colors.muted}
 					style={styles.inexact}
 				>
-					With all of these words, in any field
+					Near matches
 				</SpokenText>
 			)}
 			<RowList

@@ -5,7 +5,6 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { NearMatches } from "@/components/ui/NearMatches";
 import type { ListFilter } from "@/domain/list/listFilter";
 import { useLedgerInFront } from "@/hooks/useLedger";
-import { useFilterWords } from "@/hooks/useListedDevices";
 import { listingOf } from "@/services/ledger/listing";
 import { clearListFilter, filterBy } from "@/stores/listFilter";
 
@@ -21,12 +20,11 @@ export function NoRows({ filter, hadRows }: NoRowsProps) {
 			? 0
 			: listingOf(ledger, { ...filter, byWords: true }).rows.length,
 	);
-	const filterWords = useFilterWords();
 	const words = hadRows
 		? {
 				icon: ListChecks,
 				title: "None left",
-				message: `No device fits ${filterWords} any more.`,
+				message: "No device fits this search and these filters any more.",
 			}
 		: {
 				icon: SearchX,

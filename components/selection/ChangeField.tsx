@@ -86,7 +86,7 @@ export function ChangeField({ deviceIds, onClose }: ChangeFieldProps) {
 	return (
 		<FieldEditor
 			fieldKey={key}
-			title={ledger.fields().of(key).label}
+			title="Change a field"
 			message={
 				isMixed
 					? `${forDevices}. They differ now, and all will get this one.`

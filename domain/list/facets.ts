@@ -85,7 +85,7 @@ const warranty: Facet = {
 		[
 			"ending",
 			`Ends within ${WARNING_DAYS} days`,
-			`Warranty ends within ${WARNING_DAYS} days`,
+			`Warranty: next ${WARNING_DAYS} days`,
 		],
 		["later", "Ends later", "Warranty ends later"],
 		[null, "None", "No warranty"],

@@ -40,10 +40,11 @@ export function planFieldBatch(
 	value: FieldValue,
 ): FieldBatch {
 	const typed = { [key]: textOf(key, value, ledger.settings()) };
+	const { onlyWhen } = ruleOf(key);
 	const problemOf = (device: Device) =>
-		value === null || hasField(device.status, key)
-			? reviewDraft(ledger, typed, device, device).problems[key]
-			: `It is ${STATUS_LABELS[device.status]}.`;
+		onlyWhen && device.status !== onlyWhen && value !== null
+			? `It is not ${STATUS_LABELS[onlyWhen]}.`
+			: reviewDraft(ledger, typed, device, device).problems[key];
 	const refused = devices.flatMap((device) => {
 		const problem = problemOf(device);
 		return problem ? { device, problem } : [];

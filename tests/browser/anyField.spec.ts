@@ -38,7 +38,7 @@ test("four taps list Sales's devices, and a search finds the laptops", async ({
 }) => {
 	await tapThrough(app, "Filter", "Other fields", "Dept", "Sales");
 	await expectListed(app, 53);
-	await expect(rowWith(app, /Dept: Sales/)).toBeVisible();
+	await expect(rowWith(app, /, Dept: Sales/)).toBeVisible();
 	await app.tap("Clear");
 	await app.search().fill("laptop");
 	await expectListed(app, 157);
@@ -49,7 +49,7 @@ test("the 30 Windows 10 PCs become Windows 11 in one act, and are undone", async
 }) => {
 	const before = await app.storedLedger();
 	await tapThrough(app, "Filter", "Other fields", "OS", "Windows 10");
-	await rowWith(app, /OS: Windows 10/).click({ delay: 800 });
+	await rowWith(app, /, OS: Windows 10/).click({ delay: 800 });
 	await tapThrough(app, "Select all", "More", "Change a field", "OS");
 	await app.fill({ OS: "Windows 11" });
 	await app.tap("Save");

@@ -156,7 +156,7 @@ describe("Change a field", () => {
 		await tap("3 Mar 2025");
 		await screen.findByRole("heading", { name: "2 devices cannot take this" });
 		screen.getByText("Choose a day on or after the purchase, 10 Mar 2025.");
-		screen.getByText("It is In Operation.");
+		screen.getByText("It is not Discarded.");
 		expect(column("discardedOn")).toEqual(["2025-03-20", "2025-03-20", null]);
 		await tap("Change the other 1");
 		expect(column("discardedOn")).toEqual(["2025-03-03", "2025-03-20", null]);
