@@ -7,7 +7,7 @@ export type OwnKey = `own-${string}`;
  */
 export type OwnValues = string | null;
 
-export type OwnEntry = [key: OwnKey, value: string];
+type OwnEntry = [key: OwnKey, value: string];
 
 const PREFIX = "own-";
 export const CODE_LENGTH = 4;

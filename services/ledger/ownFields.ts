@@ -80,7 +80,7 @@ export function changeOwnField(
 	return after;
 }
 
-export const devicesWithValue = ({ store }: Ledger, id: OwnKey): Device[] =>
+const devicesWithValue = ({ store }: Ledger, id: OwnKey): Device[] =>
 	store.list("devices").filter((device) => readField(device, id) !== null);
 
 /** Clears it on every device, which their history records. Gives how many had a value. */

@@ -1,0 +1,46 @@
+import { screen } from "@testing-library/react-native";
+import { ledger } from "@/config/ledger";
+import { readField } from "@/domain/device/fields";
+import { add } from "@/tests/support/ledgers";
+import { openApp, tap, type } from "@/tests/support/phoneApp";
+
+const stored = () => ledger.store.list("devices")[0];
+
+async function addDeptInSettings() {
+	await tap("More");
+	await tap(/^Settings/);
+	await tap("Add a field");
+	await type("Field name", "Dept");
+	await tap("Save");
+	await tap("Back");
+	await tap(/^Laptop/);
+}
+
+test("a device has no card of own fields until Settings adds one, which the form then fills", async () => {
+	await openApp((target) => add(target, "Laptop"));
+	await tap(/^Laptop/);
+	await screen.findByRole("button", { name: "Delete" });
+	expect(screen.queryByText("Your fields")).toBeNull();
+	await tap("Back");
+	await addDeptInSettings();
+	await tap("Edit");
+	await tap(/^More fields/);
+	await type("Dept", " Sales ");
+	await tap("Save");
+	expect(readField(stored(), ledger.fields().own[0].id)).toBe("Sales");
+	expect(
+		await screen.findByRole("button", { name: "Dept, Sales" }),
+	).toBeOnTheScreen();
+});
+
+test("a form still saves after an Undo has taken away a field that was typed in", async () => {
+	await openApp((target) => add(target, "Laptop"));
+	await addDeptInSettings();
+	await tap("Edit");
+	await tap(/^More fields/);
+	await type("Dept", "Sales");
+	await type("User", "Kim");
+	await tap("Undo");
+	await tap("Save");
+	expect(stored()).toMatchObject({ user: "Kim", own: null });
+});
