@@ -27,7 +27,7 @@ export const batchFieldsOf = (ledger: Ledger, devices: readonly Device[]) =>
 
 export type Refused = { device: Device; problem: string };
 
-export type FieldBatch = {
+type FieldBatch = {
 	/** Those that Detail would not let have the value. The change passes over them. */
 	refused: Refused[];
 	change: BatchChange;
