@@ -76,7 +76,7 @@ function Reminder({
 const TARGET = 44;
 
 const styles = StyleSheet.create({
-	line: { flexDirection: "row", alignItems: "center", gap: space.small },
+	line: { flexDirection: "row", alignItems: "center" },
 	inGutter: { paddingLeft: space.gutter, paddingRight: space.small },
 	text: { flex: 1 },
 	action: {

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { createContext, use, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
@@ -41,23 +41,28 @@ function Toast({ message, isFailure, action }: ToastProps) {
 		<View
 			testID="message"
 			role={isFailure ? "alert" : "status"}
-			style={[styles.toast, isFailure && styles.failure]}
+			style={[
+				styles.toast,
+				!action && styles.plain,
+				isFailure && styles.failure,
+			]}
 		>
 			{isFailure && <Icon of={CircleAlert} size="medium" />}
-			<AppText
-				variant="note"
-				numberOfLines={isFailure ? undefined : 4}
-				style={styles.message}
+			<ScrollView
+				tabIndex={0}
+				style={[styles.message, !isFailure && styles.brief]}
 			>
-				{message}
-			</AppText>
+				<AppText variant="note">{message}</AppText>
+			</ScrollView>
 			{action && (
 				<Touchable
 					label={action.label}
 					onPress={action.onPress}
 					style={styles.action}
 				>
-					<AppText variant="strong">{action.label}</AppText>
+					<AppText variant="label" centered>
+						{action.label}
+					</AppText>
 				</Touchable>
 			)}
 		</View>
@@ -70,16 +75,20 @@ const styles = StyleSheet.create({
 		marginVertical: space.hair,
 		flexDirection: "row",
 		alignItems: "center",
-		gap: space.small,
-		paddingHorizontal: space.medium,
+		minHeight: TOUCH_SIZE,
+		paddingLeft: space.medium,
 		borderRadius: RADIUS,
 		backgroundColor: colors.selected,
 	},
-	failure: { backgroundColor: colors.danger },
-	message: { flex: 1, marginVertical: 12 },
+	plain: { paddingRight: space.medium },
+	failure: { gap: space.small, backgroundColor: colors.danger },
+	message: { flex: 1, maxHeight: 200, marginVertical: 6 },
+	// The rest scrolls, so that the screen keeps its own room at large text. Half a line shows that there is more.
+	brief: { maxHeight: 70 },
 	action: {
 		minHeight: TOUCH_SIZE,
+		maxWidth: "55%",
 		justifyContent: "center",
-		paddingHorizontal: space.small,
+		paddingHorizontal: space.medium,
 	},
 });
