@@ -18,7 +18,7 @@ async function ledgerOf(app) {
 		rows
 			.map((row) =>
 				JSON.stringify(row).replace(
-					/[\da-f]{8}-[\da-f-]{27}|\d{4}-\d\d-\d\dT[\d:.]+Z/g,
+					/[\da-f]{8}-[\da-f-]{27}|own-[\da-f]+|\d{4}-\d\d-\d\dT[\d:.]+Z/g,
 					"",
 				),
 			)
