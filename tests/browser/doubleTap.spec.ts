@@ -11,13 +11,17 @@ import { LEGS } from "@/tests/tour/legs";
 const GAPS_MS = [80, 200, 350];
 const STEPPER = /Previous|Next|Start (earlier|later)/;
 
+/** Own values start with their fields' random codes, and follow their order. */
+const withoutCodes = (key, value) =>
+	key === "own" ? value?.split("\n").slice(1).sort() : value;
+
 /** The ledger without what differs from run to run. */
 async function ledgerOf(app) {
 	const tables = await app.storedLedger().then(contentsOf, () => ({}));
 	return Object.values<unknown[]>(tables).map((rows) =>
 		rows
 			.map((row) =>
-				JSON.stringify(row).replace(
+				JSON.stringify(row, withoutCodes).replace(
 					/[\da-f]{8}-[\da-f-]{27}|own-[\da-f]+|\d{4}-\d\d-\d\dT[\d:.]+Z/g,
 					"",
 				),
