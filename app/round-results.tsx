@@ -22,8 +22,9 @@ import type { Round } from "@/domain/round/round";
 import { type Section, summariseRound } from "@/domain/round/roundSummary";
 import { useLeaveOnceGone } from "@/hooks/useLeaveOnceGone";
 import { useLedger, useTables } from "@/hooks/useLedger";
-import { deviceToMove } from "@/services/ledger/checks";
-import { ROUND_TABLES, resultRows } from "@/services/ledger/rounds";
+import { ROUND_TABLES } from "@/services/ledger/lastSeen";
+import { rowsToMove } from "@/services/ledger/roundSequel";
+import { resultRows } from "@/services/ledger/rounds";
 import { groupDigits } from "@/utils/text";
 
 type Props = ScreenProps<"RoundResults">;
@@ -31,20 +32,18 @@ type Props = ScreenProps<"RoundResults">;
 /** A longer section starts folded, so that it does not hide those below it. */
 const LONGEST_OPEN = 20;
 
-const startsOpen = ({ isException, rows }: Section) =>
-	isException && rows.length <= LONGEST_OPEN;
+const startsOpen = ({ exceptions, rows }: Section) =>
+	exceptions.length > 0 && rows.length <= LONGEST_OPEN;
 
-function moveAll({ title, isException, rows }: Section) {
-	const movable = isException
-		? rows.filter((row) => deviceToMove(ledger, row))
-		: [];
+function moveAll({ title, exceptions }: Section, round: Round) {
+	const movable = rowsToMove(ledger, round, exceptions);
 	return (
 		movable.length > 0 && (
 			<Button
 				tone="plain"
 				label="Move all"
 				aria-label={`Move all, ${title}`}
-				onPress={() => moveWithUndo(movable)}
+				onPress={() => moveWithUndo(round, movable)}
 			/>
 		)
 	);
@@ -71,14 +70,14 @@ function Results({ navigation, route, round }: Props & { round: Round }) {
 	const { isOpen: isToggled, toggle } = useOpenGroups(false);
 	const [opened] = useState(() => summary.sections.map(startsOpen));
 	const groups = useTables(
-		["devices"],
+		ROUND_TABLES,
 		() =>
 			summary.sections
 				.map((section, place) => ({
 					title: section.title,
 					count: groupDigits(section.rows.length),
 					color: colorOf(section, round),
-					action: moveAll(section),
+					action: moveAll(section, round),
 					items: section.rows,
 					isOpen: opened[place] !== isToggled(section.title),
 				}))

@@ -16,6 +16,7 @@ import type { ScreenProps } from "@/constants/routes";
 import { colors, RADIUS, space } from "@/constants/theme";
 import { useLeaveOnceGone } from "@/hooks/useLeaveOnceGone";
 import { placeIn, useWhereabouts } from "@/stores/whereabouts";
+import { shortened } from "@/utils/shortened";
 
 export default function RoundScannerScreen({
 	navigation,
@@ -39,7 +40,8 @@ export default function RoundScannerScreen({
 				<View style={styles.status}>
 					<RoundProgress progress={progress}>
 						<Chip
-							label={place ? `In ${place}` : "Set where you are"}
+							label={place ? `In ${shortened(place)}` : "Set where you are"}
+							aria-label={place ? `In ${place}` : "Set where you are"}
 							icon={MapPin}
 							iconColor={colors.link}
 							onPress={() => setPanel("place")}
@@ -69,7 +71,9 @@ export default function RoundScannerScreen({
 			{panel === "place" && (
 				<PlacePicker
 					place={place}
-					onChoose={scans.setPlace}
+					onChoose={(room) =>
+						useWhereabouts.setState({ roundId: round?.id, place: room })
+					}
 					onClose={closePanel}
 				/>
 			)}

@@ -1,4 +1,5 @@
 import ScanSearch from "lucide-react-native/icons/scan-search";
+import { View } from "react-native";
 import {
 	startWithUndo,
 	useOpenRound,
@@ -9,32 +10,38 @@ import { Button } from "@/components/ui/Button";
 import { ledger } from "@/config/ledger";
 import { colors } from "@/constants/theme";
 import type { Round } from "@/domain/round/round";
+import { endingCounts, foundInTheEnd, hasNews } from "@/domain/round/sequel";
 import { useTables } from "@/hooks/useLedger";
-import {
-	missingSince,
-	ROUND_TABLES,
-	startFollowUp,
-} from "@/services/ledger/rounds";
-import { groupDigits } from "@/utils/text";
+import { ROUND_TABLES } from "@/services/ledger/lastSeen";
+import { sinceTheRound } from "@/services/ledger/roundSequel";
+import { resultRows, startFollowUp } from "@/services/ledger/rounds";
+import { dotted } from "@/utils/text";
 
-/** How many of a finished round's missing have turned up, and the way to chase the rest. */
+/** What has become of a finished round's missing, and the way to chase the rest. */
 export function FollowUp({ round }: { round: Round }) {
 	const showRound = useShowRound();
 	const isBusy = useOpenRound() !== undefined;
-	const { turnedUp, stillMissing } = useTables(
+	const since = useTables(
 		ROUND_TABLES,
-		() => missingSince(ledger, round),
+		() => sinceTheRound(ledger, round, resultRows(ledger, round)),
 		[round],
+	);
+	if (!since) return null;
+	const isAnyMissing = since.groups.some(
+		({ sequel, endings }) => sequel === "StillMissing" && endings.length > 0,
 	);
 	const start = () => startFollowUp(ledger, round);
 	return (
 		<>
-			{turnedUp > 0 && (
-				<AppText variant="note" color={colors.good}>
-					{`${groupDigits(turnedUp)} turned up since · ${groupDigits(stillMissing.length)} still missing`}
-				</AppText>
+			{hasNews(since) && (
+				<View>
+					<AppText variant="strong">{foundInTheEnd(since)}</AppText>
+					<AppText variant="note" color={colors.onSelected}>
+						{dotted(...endingCounts(since))}
+					</AppText>
+				</View>
 			)}
-			{stillMissing.length > 0 && !isBusy && (
+			{isAnyMissing && !isBusy && (
 				<Button
 					label="Follow-up round"
 					icon={ScanSearch}

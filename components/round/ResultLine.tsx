@@ -9,11 +9,11 @@ import { ListRow } from "@/components/ui/ListRow";
 import { ledger } from "@/config/ledger";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
-import type { Device } from "@/domain/device/device";
+import { NO_LOCATION } from "@/domain/round/rooms";
 import type { ResultRow, Round } from "@/domain/round/round";
-import { isFoundElsewhere } from "@/domain/round/roundResults";
-import { deviceToMove } from "@/services/ledger/checks";
-import { turnedUpAt } from "@/services/ledger/lastSeen";
+import { remarkOn } from "@/domain/round/roundResults";
+import { SEQUELS, type Sequel } from "@/domain/round/sequel";
+import { deviceOfRow, sequelOf } from "@/services/ledger/roundSequel";
 import { dotted } from "@/utils/text";
 
 type ResultLineProps = {
@@ -26,24 +26,16 @@ type ResultLineProps = {
 const QUIET = { color: colors.onSelected, fill: colors.selected };
 const GOOD = { color: colors.good, fill: colors.goodFill };
 
-/** What has become of the row's device since. It is read from the ledger: the row itself never changes. */
-function sequelOf(round: Round, row: ResultRow, device: Device | undefined) {
-	if (row.deviceId === null)
-		return device && { text: "Registered since", ...GOOD };
-	if (!device)
-		return row.outcome === "Removed"
-			? undefined
-			: { text: "Deleted since", ...QUIET };
-	if (row.outcome === "NotFound" && round.finishedAt) {
-		if (turnedUpAt(ledger, round, device.id))
-			return { text: "Turned up since", ...GOOD };
-		if (device.status === "Discarded")
-			return { text: "Discarded since", ...QUIET };
-	}
-	return isFoundElsewhere(row) && device.location !== row.location
-		? { text: "Moved", ...GOOD }
-		: undefined;
-}
+/** The others go without saying. */
+const BADGES: Partial<Record<Sequel, { color: string; fill: string }>> = {
+	TurnedUp: GOOD,
+	Registered: GOOD,
+	Moved: GOOD,
+	Discarded: QUIET,
+	Deleted: QUIET,
+	Relocated: QUIET,
+	SeenElsewhere: QUIET,
+};
 
 /** One row of a round's results. It opens its device, or registers an unknown code. */
 export function ResultLine({
@@ -53,19 +45,18 @@ export function ResultLine({
 	onRegister,
 }: ResultLineProps) {
 	const isStray = row.deviceId === null;
-	const device =
-		row.deviceId === null
-			? ledger.index.byQrId(row.qrId)
-			: ledger.store.get("devices", row.deviceId);
+	const device = deviceOfRow(ledger, row);
+	const sequel = sequelOf(ledger, round, row);
+	const badge = sequel && BADGES[sequel];
 
 	function action() {
-		if (deviceToMove(ledger, row))
+		if (sequel === "ToMove")
 			return (
 				<Button
 					tone="plain"
 					label="Move"
 					aria-label={`Move ${row.name} to ${row.foundAt}`}
-					onPress={() => moveWithUndo([row])}
+					onPress={() => moveWithUndo(round, [row])}
 				/>
 			);
 		return (
@@ -86,16 +77,14 @@ export function ResultLine({
 			caption={
 				isStray
 					? (device?.name ?? "Tap to register it")
-					: dotted(row.qrId, row.location, row.user)
+					: dotted(
+							row.qrId,
+							row.location ?? (row.finding && NO_LOCATION),
+							row.user,
+						)
 			}
-			detail={dotted(
-				row.foundAt &&
-					(!row.location || isFoundElsewhere(row)) &&
-					`Found in ${row.foundAt}`,
-				row.reason,
-				row.at && formatMoment(row.at),
-			)}
-			badge={sequelOf(round, row, device)}
+			detail={dotted(remarkOn(row), row.at && formatMoment(row.at))}
+			badge={badge && { text: SEQUELS[sequel], ...badge }}
 			icon={
 				row.type ? (
 					<KindIcon kind={row.type} />

@@ -13,21 +13,19 @@ import {
 	type ShownScan,
 	seenDeviceOn,
 } from "@/components/round/useRoundScans";
-import {
-	brief,
-	ScanCard,
-	type ScanCardProps,
-} from "@/components/scan/ScanCard";
+import { ScanCard, type ScanCardProps } from "@/components/scan/ScanCard";
 import { Button } from "@/components/ui/Button";
 import { ledger } from "@/config/ledger";
 import { colors, space } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
-import { isFoundElsewhere } from "@/domain/round/roundResults";
+import { findingOf, UNPLACED } from "@/domain/round/placing";
 import { useDevice, useLedger } from "@/hooks/useLedger";
-import { returnToRound, whereFound } from "@/services/ledger/checks";
+import { returnToRound } from "@/services/ledger/checks";
+import { placingInOpenRound } from "@/services/ledger/lastSeen";
 import { leftIn, openProgress } from "@/services/ledger/rounds";
 import { announce } from "@/services/platform/announce";
 import { isSameValue } from "@/utils/searchKey";
+import { shortened } from "@/utils/shortened";
 import { dotted, groupDigits } from "@/utils/text";
 
 type DeviceScan = Extract<ShownScan, { deviceId: string }>;
@@ -40,8 +38,14 @@ type RoundCardProps = {
 	onListLeft: () => void;
 };
 
+const FLAGGED = {
+	icon: MapPin,
+	color: colors.caution,
+	fill: colors.cautionFill,
+};
+
 const LOOKS: Record<
-	DeviceScan["kind"] | "elsewhere",
+	DeviceScan["kind"] | "elsewhere" | "unlocated",
 	Pick<ScanCardProps, "icon" | "color" | "fill" | "verdict">
 > = {
 	checked: {
@@ -52,9 +56,11 @@ const LOOKS: Record<
 	},
 	elsewhere: {
 		verdict: "Checked, but recorded elsewhere",
-		icon: MapPin,
-		color: colors.caution,
-		fill: colors.cautionFill,
+		...FLAGGED,
+	},
+	unlocated: {
+		verdict: "Checked, but has no location",
+		...FLAGGED,
 	},
 	repeat: { verdict: "Already checked", icon: CheckCheck, color: colors.link },
 	outside: {
@@ -75,103 +81,130 @@ const LOOKS: Record<
 	},
 };
 
+/** The rooms that the card speaks of. */
+function useRooms(shown: DeviceScan, place: string | null) {
+	const device = useDevice(shown.deviceId);
+	const location = device?.location ?? null;
+	const placing = () =>
+		device ? placingInOpenRound(ledger, device) : UNPLACED;
+	const foundAt = useLedger(() => placing().foundAt);
+	const finding = useLedger(() => findingOf(placing(), location));
+	const isSeen = seenDeviceOn(shown) !== undefined;
+	return {
+		location,
+		foundAt,
+		moveTo: isSeen && finding === "Misplaced" ? foundAt : null,
+		/** The user's room, where it was named after the label was read. */
+		newRoom: isSeen && !isSameValue(place, foundAt) ? place : null,
+	};
+}
+
 /** What the last scan of a device did to the round, and what can be done about it. */
 export function RoundCard({ shown, scans, place, onListLeft }: RoundCardProps) {
 	const { deviceId } = shown;
 	const device = useDevice(deviceId);
 	const check = useCheck(deviceId);
-	const foundAt = useLedger(() => whereFound(ledger, deviceId));
 	const left = useLedger(() => (place ? leftIn(ledger, place) : undefined));
-	const location = device?.location ?? null;
-	const isElsewhere = isFoundElsewhere({ location, foundAt });
-	const room = place ?? foundAt;
-	const canMove = seenDeviceOn(shown) && room && !isSameValue(room, location);
-	const look =
-		LOOKS[shown.kind === "checked" && isElsewhere ? "elsewhere" : shown.kind];
+	const { location, foundAt, moveTo, newRoom } = useRooms(shown, place);
+	const named = (text: string) => shortened(text, [location, foundAt, place]);
+	const flag = location === null ? "unlocated" : "elsewhere";
+	const look = LOOKS[shown.kind === "checked" && moveTo ? flag : shown.kind];
 
-	const subject = device?.name;
-	const detail = dotted(
-		shown.kind === "checked" && formatProgress(openProgress(ledger)),
-		shown.kind === "undone" && (check ? "Still checked" : "Not checked"),
-		shown.kind === "repeat" && check && formatMoment(check.checkedAt),
-		shown.kind === "discarded" && "Noted in the results",
-		check?.method === "Scan" && check.reason,
-		brief(device?.user),
-		location && (canMove || isElsewhere)
-			? `Recorded in ${brief(location)}`
-			: brief(location),
-	);
+	const facts = (name: (text: string) => string) =>
+		newRoom
+			? dotted(
+					foundAt ? `Seen in ${name(foundAt)}` : "Seen with no room set",
+					location &&
+						!isSameValue(location, foundAt) &&
+						`Recorded in ${name(location)}`,
+				)
+			: dotted(
+					shown.kind === "checked" && formatProgress(openProgress(ledger)),
+					shown.kind === "undone" && (check ? "Still checked" : "Not checked"),
+					shown.kind === "repeat" && check && formatMoment(check.checkedAt),
+					shown.kind === "discarded" && "Noted in the results",
+					check?.method === "Scan" && check.reason,
+					device?.user && name(device.user),
+					location && `${moveTo ? "Recorded in " : ""}${name(location)}`,
+				);
 	const verdict = shown.kind === "undone" ? shown.verdict : look.verdict;
 	const leftHere =
 		left === undefined
 			? undefined
 			: `${left === 0 ? "None" : groupDigits(left)} left in this room`;
-	const spoken = dotted(verdict, subject, detail, leftHere);
+	const spoken = dotted(
+		verdict,
+		device?.name,
+		facts((whole) => whole),
+		leftHere,
+	);
 	// biome-ignore lint/correctness/useExhaustiveDependencies: each scan is spoken once, even if it reads like the last
 	useEffect(() => announce(spoken), [shown]);
 
 	// Its registering has been undone.
 	if (!device) return null;
 
-	const buttons = [
-		scans.undo && (
-			<Button
-				key="undo"
-				tone="plain"
-				label="Undo"
-				onPress={scans.undo}
-				style={styles.undo}
-			/>
-		),
-		canMove && (
-			<Button
-				key="move"
-				style={styles.wide}
-				tone={isSameValue(room, foundAt) ? "primary" : "plain"}
-				label={`Move to ${brief(room)}`}
-				onPress={() => scans.seeIn(room, true)}
-			/>
-		),
-		shown.kind === "discarded" && (
-			<Button
-				key="return"
-				style={styles.wide}
-				label="Return to operation"
-				onPress={() =>
-					scans.attempt(
-						deviceId,
-						() => returnToRound(ledger, deviceId, scans.sighting),
-						"returned to operation",
-					)
-				}
-			/>
-		),
-		leftHere && left !== 0 && (
-			<Button
-				key="left"
-				style={styles.wide}
-				tone="plain"
-				label={leftHere}
-				onPress={onListLeft}
-			/>
-		),
-	].filter(Boolean);
+	const toRoom = (
+		words: string,
+		room: string,
+		act: (room: string) => void,
+	) => ({
+		label: `${words} ${named(room)}`,
+		"aria-label": `${words} ${room}`,
+		onPress: () => act(room),
+	});
+	const returning = shown.kind === "discarded" && {
+		label: "Return to operation",
+		onPress: () =>
+			scans.attempt(
+				deviceId,
+				() => returnToRound(ledger, deviceId, scans.sighting),
+				"returned to operation",
+			),
+	};
+	const main = moveTo ? toRoom("Move to", moveTo, scans.moveTo) : returning;
+	const correcting = newRoom && toRoom("It is in", newRoom, scans.seeIn);
+	const listing = leftHere &&
+		left !== 0 && { label: leftHere, onPress: onListLeft };
+	// Two rows of buttons are all that a small phone has room for.
+	const [first, second] = [main, correcting, listing].filter((it) => !!it);
+	const [upper, lower] = second ? [first, second] : [undefined, first];
+	const toneOf = (action: typeof first) =>
+		action === main ? "primary" : "plain";
 
 	return (
 		<ScanCard
 			{...look}
 			verdict={verdict}
-			subject={subject}
-			detail={dotted(detail, left === 0 && leftHere)}
+			subject={upper ? shortened(device.name) : device.name}
+			detail={dotted(facts(named), left === 0 && !newRoom && leftHere)}
 		>
-			{buttons.length > 0 && <View style={styles.buttons}>{buttons}</View>}
+			{(scans.undo || lower) && (
+				<View style={styles.buttons}>
+					{upper && <Button tone={toneOf(upper)} {...upper} />}
+					<View style={styles.row}>
+						{scans.undo && (
+							<Button
+								tone="plain"
+								label="Undo"
+								onPress={scans.undo}
+								style={styles.undo}
+							/>
+						)}
+						{lower && (
+							<Button tone={toneOf(lower)} {...lower} style={styles.wide} />
+						)}
+					</View>
+				</View>
+			)}
 		</ScanCard>
 	);
 }
 
 // Unlike in a ButtonRow, Undo may be narrow, so that a small phone fits another button beside it.
 const styles = StyleSheet.create({
-	buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.small },
+	buttons: { gap: space.small },
+	row: { flexDirection: "row", flexWrap: "wrap", gap: space.small },
 	undo: { flexGrow: 1 },
-	wide: { flexGrow: 4 },
+	wide: { flexGrow: 20, flexBasis: "55%" },
 });

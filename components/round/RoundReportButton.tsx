@@ -5,6 +5,7 @@ import { ledger } from "@/config/ledger";
 import type { Round } from "@/domain/round/round";
 import { summariseRound } from "@/domain/round/roundSummary";
 import { useJob } from "@/hooks/useJob";
+import { sinceTheRound } from "@/services/ledger/roundSequel";
 import { resultRows } from "@/services/ledger/rounds";
 import { loadPen } from "@/services/platform/pen";
 import { regionPaper } from "@/services/platform/regionPaper";
@@ -12,8 +13,13 @@ import { roundReport } from "@/services/reports/roundReport";
 
 const shareReport = (round: Round) =>
 	sharePdf(`Round report ${round.name}`, async (onProgress) => {
-		const summary = summariseRound(round, resultRows(ledger, round));
-		const report = roundReport(round, summary, ledger.now().toISOString());
+		const rows = resultRows(ledger, round);
+		const report = roundReport(
+			round,
+			summariseRound(round, rows),
+			ledger.now().toISOString(),
+			sinceTheRound(ledger, round, rows),
+		);
 		await onProgress(0, 1);
 		const { writeReport } = await import("@/services/reports/pdfWriters");
 		return writeReport({ report, paper: regionPaper(), onProgress }, loadPen);

@@ -20,7 +20,8 @@ import type { Device } from "@/domain/device/device";
 import type { Search } from "@/domain/list/search";
 import { NO_LOCATION } from "@/domain/round/rooms";
 import { useTables } from "@/hooks/useLedger";
-import { openRooms, ROUND_TABLES } from "@/services/ledger/rounds";
+import { ROUND_TABLES } from "@/services/ledger/lastSeen";
+import { openRooms } from "@/services/ledger/rounds";
 import { groupDigits } from "@/utils/text";
 
 type Side = "unchecked" | "checked";

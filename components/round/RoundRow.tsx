@@ -9,7 +9,7 @@ import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
 import type { Check } from "@/domain/round/round";
-import { checkedRowOf, isFoundElsewhere } from "@/domain/round/roundResults";
+import { checkedRowOf, remarkOn } from "@/domain/round/roundResults";
 import { dotted } from "@/utils/text";
 
 type RoundRowProps = {
@@ -19,12 +19,12 @@ type RoundRowProps = {
 	onCheck: (device: Device) => void;
 };
 
-function describeCheck(device: Device, check: Check): string {
+function remarkOnCheck(device: Device, check: Check): string {
 	const row = checkedRowOf(device, check);
-	return dotted(
-		isFoundElsewhere(row) && `Found in ${row.foundAt}`,
-		check.method === "Manual" ? `By hand: ${row.reason}` : row.reason,
-		formatMoment(check.checkedAt),
+	return remarkOn(
+		check.method === "Manual"
+			? { ...row, reason: `By hand: ${row.reason}` }
+			: row,
 	);
 }
 
@@ -38,9 +38,12 @@ export const RoundRow = memo(function RoundRow({
 	return (
 		<ListRow
 			title={device.name}
-			caption={
-				check ? describeCheck(device, check) : dotted(device.qrId, device.user)
-			}
+			caption={dotted(
+				device.qrId,
+				device.user,
+				check && formatMoment(check.checkedAt),
+			)}
+			detail={check && remarkOnCheck(device, check)}
 			icon={<KindIcon kind={device.type} />}
 			action={
 				check ? (

@@ -1,13 +1,14 @@
 import { doWithUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
-import type { ResultRow } from "@/domain/round/round";
-import { dismissCode, moveFound } from "@/services/ledger/checks";
+import type { ResultRow, Round } from "@/domain/round/round";
+import { dismissCode } from "@/services/ledger/checks";
+import { moveFound } from "@/services/ledger/roundSequel";
 import { countOf } from "@/utils/text";
 
-export function moveWithUndo(rows: readonly ResultRow[]): void {
+export function moveWithUndo(round: Round, rows: readonly ResultRow[]): void {
 	const [first, second] = rows;
 	doWithUndo(
-		() => moveFound(ledger, rows),
+		() => moveFound(ledger, round, rows),
 		(moved) =>
 			first && !second
 				? `${first.name} moved to ${first.foundAt}`

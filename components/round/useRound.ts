@@ -7,6 +7,7 @@ import type { Progress, Round } from "@/domain/round/round";
 import { useJob } from "@/hooks/useJob";
 import { useLedger } from "@/hooks/useLedger";
 import { openRound } from "@/services/ledger/roundMembership";
+import { sinceTheRound } from "@/services/ledger/roundSequel";
 import { openProgress, resultRows } from "@/services/ledger/rounds";
 import { roundSheets } from "@/services/reports/roundSheet";
 
@@ -44,13 +45,11 @@ export function useRoundExport() {
 		isBusy,
 		share: (round: Round) =>
 			run(() =>
-				shareWorkbook(`Round ${round.name}`, () =>
-					roundSheets(
-						round,
-						resultRows(ledger, round),
-						ledger.fields().inReports,
-					),
-				),
+				shareWorkbook(`Round ${round.name}`, () => {
+					const rows = resultRows(ledger, round);
+					const since = sinceTheRound(ledger, round, rows);
+					return roundSheets(round, rows, ledger.fields().inReports, since);
+				}),
 			),
 	};
 }

@@ -11,17 +11,16 @@ import {
 import {
 	byScan,
 	dismissCode,
-	isPlaceInDoubt,
-	moveToWhereFound,
 	type RoundScan,
 	recordScan,
 	seeDevice,
 	sightingOf,
 } from "@/services/ledger/checks";
+import { editDevice } from "@/services/ledger/devices";
 import { openRound } from "@/services/ledger/roundMembership";
 import { recordAct } from "@/services/ledger/undo";
 import { type Pulse, pulse } from "@/services/platform/haptics";
-import { placeIn, useWhereabouts } from "@/stores/whereabouts";
+import { placeIn } from "@/stores/whereabouts";
 import { describeFailure } from "@/utils/failure";
 
 export type ShownScan =
@@ -134,31 +133,20 @@ export function useRoundScans() {
 
 	const deviceId = seenDeviceOn(shown);
 
-	/** Stores the card's device as seen in `place`, and with `moves` records it there in the same act. */
-	function seeIn(place: string, moves = false): void {
+	/** Does an act to the card's device, which stays on the card. */
+	function amend(write: (deviceId: string) => unknown, deed: string): void {
 		if (!deviceId || !shown || shown.kind === "undone") return;
 		attempt(
 			deviceId,
 			() => {
-				const { kind } = seeDevice(ledger, deviceId, {
-					...sighting,
-					foundAt: place,
-				});
-				if (moves) moveToWhereFound(ledger, deviceId);
-				if (kind !== "outside") return { ...shown };
+				write(deviceId);
 				// A move can bring it into the scope.
-				const isCounted = ledger.store.get("checks", deviceId);
-				return { kind: isCounted ? "checked" : kind, deviceId };
+				const hasJoined =
+					shown.kind === "outside" && ledger.store.get("checks", deviceId);
+				return hasJoined ? { kind: "checked", deviceId } : { ...shown };
 			},
-			`${moves ? "moved to" : "seen in"} ${place}`,
+			deed,
 		);
-	}
-
-	function setPlace(place: string | null): void {
-		useWhereabouts.setState({ roundId: openRound(ledger)?.id, place });
-		if (place === null) return;
-		// A device that was seen where it belongs stays so: the user is walking on to the next room.
-		if (deviceId && isPlaceInDoubt(ledger, deviceId)) seeIn(place);
 	}
 
 	return {
@@ -169,8 +157,17 @@ export function useRoundScans() {
 		record,
 		accept,
 		attempt,
-		seeIn,
-		setPlace,
+		/** For a label that was caught before its room was named. */
+		seeIn: (room: string) =>
+			amend(
+				(id) => seeDevice(ledger, id, { ...sighting, foundAt: room }),
+				`seen in ${room}`,
+			),
+		moveTo: (room: string) =>
+			amend(
+				(id) => editDevice(ledger, id, { location: room }, "round"),
+				`moved to ${room}`,
+			),
 		clearCard: () => setShown(undefined),
 		forgetUnsaved: () => setUnsaved([]),
 		/** Takes back what the card shows, where that changed a device or its check. */

@@ -8,6 +8,16 @@ export type LastSeen = {
 	checkedAt: Moment | null;
 	/** The latest round that covered it, if that did not find it. */
 	missingIn: Round["id"] | null;
+	/** The last room that it was seen in, if that was not its recorded one. */
+	misplacedIn: string | null;
+};
+
+/** A check that the user made outside any round, of a device that a round had missed. Only the latest is kept. */
+export type Find = {
+	deviceId: string;
+	at: Moment;
+	/** The number of the last round that had finished, which places it among them whatever the clock said. */
+	afterRound: number;
 };
 
 /** The summary once one more round has finished. It is `before` where the row adds nothing. */
@@ -18,7 +28,15 @@ export function lastSeenAfter(
 ): LastSeen | undefined {
 	const { deviceId } = row;
 	if (deviceId === null) return before;
-	if (wasChecked(row)) return { deviceId, checkedAt: row.at, missingIn: null };
-	if (row.outcome !== "NotFound") return before;
-	return { deviceId, checkedAt: before?.checkedAt ?? null, missingIn: roundId };
+	let misplacedIn = before?.misplacedIn ?? null;
+	if (row.foundAt !== null) misplacedIn = row.finding && row.foundAt;
+	if (wasChecked(row))
+		return { deviceId, checkedAt: row.at, missingIn: null, misplacedIn };
+	if (row.outcome === "NotFound") {
+		const checkedAt = before?.checkedAt ?? null;
+		return { deviceId, checkedAt, missingIn: roundId, misplacedIn };
+	}
+	return before && before.misplacedIn !== misplacedIn
+		? { ...before, misplacedIn }
+		: before;
 }

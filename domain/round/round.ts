@@ -34,7 +34,7 @@ export type Check = {
 	reason: string | null;
 	/** Where the user said they were. */
 	foundAt: string | null;
-	/** The location recorded at the check, once the device has been given another. */
+	/** The location that `foundAt` was judged against, once the device has been given another. */
 	moved: { from: string | null } | null;
 };
 
@@ -52,6 +52,9 @@ export const OUTCOMES = [
 ] as const;
 
 export type Outcome = (typeof OUTCOMES)[number];
+
+/** That a device was seen away from its recorded location, and whether its record has been given another since. */
+export const FINDINGS = ["Misplaced", "MovedSince"] as const;
 
 /** One line of a round's results. It copies the device's facts, so later edits cannot change it. */
 export type ResultRow = {
@@ -73,6 +76,8 @@ export type ResultRow = {
 	hadCheck: boolean;
 	/** All of them, since a field can be ticked for reports after the finish. */
 	own: OwnValues;
+	/** Blank where it was seen in its place or in no named room, and for what is neither checked nor also seen. */
+	finding: (typeof FINDINGS)[number] | null;
 };
 
 /** "Member" is no result: it keeps a device in the round that no longer fits the scope. */
@@ -108,5 +113,6 @@ export function resultRowOf(
 		serial,
 		hadCheck: false,
 		own: device.own,
+		finding: null,
 	};
 }

@@ -1,6 +1,12 @@
 import type { Device } from "@/domain/device/device";
 import { qrKey } from "@/domain/device/qrId";
 import {
+	findingOf,
+	type Placing,
+	placingIn,
+	recordedAt,
+} from "@/domain/round/placing";
+import {
 	type Check,
 	type Outcome,
 	type ResultRow,
@@ -17,30 +23,52 @@ export const MATCHED_BY = {
 	serial: "Matched by serial",
 	mac: "Matched by MAC",
 };
+export const FOUND_IT = "Found since the last round";
 const MISSING_AGAIN = "Also missing last time";
 
-export function isFoundElsewhere({
-	location,
-	foundAt,
-}: Pick<ResultRow, "location" | "foundAt">): boolean {
-	return (
-		location !== null && foundAt !== null && !isSameValue(location, foundAt)
+export const isFoundElsewhere = ({ finding }: ResultRow) => finding !== null;
+
+/** Where it was seen, if its location does not say that already, and why or how. */
+export const remarkOn = ({ location, foundAt, reason }: ResultRow) =>
+	dotted(
+		foundAt && !isSameValue(location, foundAt) && `Found in ${foundAt}`,
+		reason,
+	);
+
+/** The device as it is now, with the location that its sighting was judged against. */
+export function seenRowOf(
+	device: Device,
+	outcome: Outcome,
+	seen: Placing & Pick<Check, "reason">,
+	at: ResultRow["at"],
+): ResultRow {
+	const { foundAt, reason } = seen;
+	const row = resultRowOf(device, outcome, { foundAt, reason, at });
+	row.location = recordedAt(seen, device.location);
+	row.finding = findingOf(seen, device.location);
+	return row;
+}
+
+function withMoveNoted(row: ResultRow, device: Device): ResultRow {
+	if (!row.finding || isSameValue(row.location, device.location)) return row;
+	const move = row.location
+		? `Moved from ${row.location}`
+		: "Location filled in";
+	return { ...row, reason: dotted(row.reason, move) };
+}
+
+export function checkedRowOf(device: Device, check: Check): ResultRow {
+	const outcome = check.method === "Scan" ? "Scanned" : "Manual";
+	return withMoveNoted(
+		seenRowOf(device, outcome, check, check.checkedAt),
+		device,
 	);
 }
 
-/** A check is judged against the location recorded at the time, so later edits neither make nor erase a finding. */
-export function checkedRowOf(device: Device, check: Check): ResultRow {
-	const { foundAt, moved } = check;
-	const row = resultRowOf(
-		device,
-		check.method === "Scan" ? "Scanned" : "Manual",
-		{ foundAt, reason: check.reason, at: check.checkedAt },
-	);
-	if (!moved || foundAt === null) return row;
-	row.location = moved.from;
-	if (isFoundElsewhere(row) && !isSameValue(moved.from, device.location))
-		row.reason = dotted(check.reason, `Moved from ${moved.from}`);
-	return row;
+/** Like a check's row, it follows its device until the finish. */
+function alsoSeenRowOf(device: Device, row: ResultRow): ResultRow {
+	const seen = { ...placingIn(row, device), reason: row.reason };
+	return withMoveNoted(seenRowOf(device, "AlsoSeen", seen, row.at), device);
 }
 
 export function missingRowOf(device: Device, wasMissing: boolean): ResultRow {
@@ -74,22 +102,37 @@ const NOTED: Outcome[] = [
 	"UnknownSeen",
 ];
 
+/** Adds a later sighting of its label to a row. */
+function addSighting(row: ResultRow, { foundAt }: ResultRow): void {
+	if (row.outcome === "Removed" && !wasChecked(row))
+		row.reason = dotted(row.reason, "Label seen since");
+	if (foundAt === null) return;
+	row.foundAt = foundAt;
+	if (row.outcome === "AlsoSeen")
+		row.finding = findingOf({ foundAt, moved: null }, row.location);
+}
+
 /** The notes' rows, one for each label: a removed device's may have been scanned again. */
-export function noteRowsOf(notes: readonly RoundNote[]): ResultRow[] {
+export function noteRowsOf(
+	notes: readonly RoundNote[],
+	deviceWithId: (id: string) => Device | undefined,
+): ResultRow[] {
 	const rows: ResultRow[] = [];
 	const byDevice = new Map<string | null, ResultRow>();
 	const byLabel = new Map<string, ResultRow>();
 	for (const outcome of NOTED) {
 		for (const note of notes) {
 			if (note.row.outcome !== outcome) continue;
-			const row = { ...note.row, outcome };
+			const noted = { ...note.row, outcome };
+			const device =
+				outcome === "AlsoSeen" && deviceWithId(noted.deviceId ?? "");
+			const row = device ? alsoSeenRowOf(device, noted) : noted;
 			const label = qrKey(row.qrId);
 			const first = row.deviceId
 				? byDevice.get(row.deviceId)
 				: byLabel.get(label);
-			if (!first) rows.push(row);
-			else if (first.outcome === "Removed" && !wasChecked(first))
-				first.reason = dotted(first.reason, "Label seen since");
+			if (first) addSighting(first, row);
+			else rows.push(row);
 			byDevice.set(row.deviceId, first ?? row);
 			byLabel.set(label, first ?? row);
 		}

@@ -29,6 +29,9 @@ export function chosenScope(
 	return { deviceIds, chosen: deviceIds.length, followUpOf };
 }
 
+export const isFollowUp = (scope: Scope | null) =>
+	scope !== null && "deviceIds" in scope && scope.followUpOf !== null;
+
 export function finishedScope(scope: Scope | null): Scope | null {
 	return scope && "deviceIds" in scope ? { ...scope, deviceIds: [] } : scope;
 }

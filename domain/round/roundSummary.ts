@@ -11,11 +11,15 @@ type SectionKind = {
 	title: string;
 	/** The counted sections add up to the round's total. */
 	isCounted: boolean;
-	/** It needs someone's attention. */
+	/** It lists what went other than as planned. */
 	isException: boolean;
 };
 
-export type Section = SectionKind & { rows: ResultRow[] };
+export type Section = SectionKind & {
+	rows: ResultRow[];
+	/** Those of its rows that need an answer. */
+	exceptions: ResultRow[];
+};
 
 /** `checked` includes `elsewhere`, and adds up to `total` with `notFound`. */
 export type LocationCount = Progress & {
@@ -52,6 +56,13 @@ const SECTIONS: SectionKind[] = [
 const sectionKeyOf = (row: ResultRow): SectionKey =>
 	isCheckedRow(row) && isFoundElsewhere(row) ? "Elsewhere" : row.outcome;
 
+/** Seeing a device from outside the scope is no exception, unless it is misplaced. Before format 3 it was, and those reports may be signed. */
+function exceptionsIn({ key, isException, rows }: Section, round: Round) {
+	const isFromBefore = round.number === 0 && round.state === "Finished";
+	if (key === "AlsoSeen" && !isFromBefore) return rows.filter(isFoundElsewhere);
+	return isException ? rows : [];
+}
+
 function countsByLocation(rows: readonly ResultRow[]): LocationCount[] {
 	return roomsOf(
 		rows.filter((row) => isCheckedRow(row) || row.outcome === "NotFound"),
@@ -72,9 +83,13 @@ export function summariseRound(
 	round: Round,
 	rows: readonly ResultRow[],
 ): RoundSummary {
-	const sections = SECTIONS.map((kind): Section => ({ ...kind, rows: [] }));
+	const sections = SECTIONS.map(
+		(kind): Section => ({ ...kind, rows: [], exceptions: [] }),
+	);
 	const byKey = new Map(sections.map((section) => [section.key, section]));
 	for (const row of rows) byKey.get(sectionKeyOf(row))?.rows.push(row);
+	for (const section of sections)
+		section.exceptions = exceptionsIn(section, round);
 
 	const missing = byKey.get("NotFound") as Section;
 	// An open round has not yet failed to find anything.

@@ -4,12 +4,11 @@ import {
 	isActive,
 } from "@/domain/device/device";
 import { qrKey } from "@/domain/device/qrId";
-import type { ResultRow, Sighting } from "@/domain/round/round";
+import type { Sighting } from "@/domain/round/round";
 import {
 	DEFAULT_REASON,
+	FOUND_IT,
 	ID_TYPED,
-	isCheckedRow,
-	isFoundElsewhere,
 	MATCHED_BY,
 } from "@/domain/round/roundResults";
 import type { Scan, ScanSource } from "@/domain/scan/scan";
@@ -18,11 +17,11 @@ import {
 	editDevice,
 	requireDevice,
 } from "@/services/ledger/devices";
+import { lastFinishedNumber } from "@/services/ledger/lastSeen";
 import type { Ledger } from "@/services/ledger/ledger";
 import {
 	isInRound,
 	noteId,
-	noteOn,
 	requireOpenRound,
 } from "@/services/ledger/roundMembership";
 import { claimPrefixedSerial } from "@/services/ledger/roundUpkeep";
@@ -32,7 +31,6 @@ import {
 	type Verdict,
 } from "@/services/ledger/sightings";
 import { Refusal } from "@/utils/failure";
-import { isSameValue } from "@/utils/searchKey";
 
 export const byHand = (
 	reason: string,
@@ -72,7 +70,10 @@ export function seeDevice(
 	const round = requireOpenRound(ledger);
 	const device = requireDevice(ledger, deviceId);
 	const at = ledger.now().toISOString();
-	return { kind: storeSighting(ledger, round, device, sighting, at), deviceId };
+	return {
+		kind: storeSighting(ledger, round, device, { ...sighting, at }),
+		deviceId,
+	};
 }
 
 /** Checks a device of the round, and returns whether the count moved. */
@@ -148,55 +149,14 @@ export function registerInRound(
 	});
 }
 
-const lastSightingOf = (ledger: Ledger, deviceId: string) =>
-	ledger.store.get("checks", deviceId) ??
-	noteOn(ledger, "AlsoSeen", deviceId)?.row;
-
-/** The room where the open round saw the device. */
-export const whereFound = (ledger: Ledger, deviceId: string) =>
-	lastSightingOf(ledger, deviceId)?.foundAt ?? null;
-
-/** Whether the device was seen somewhere other than its record says, or in no named room. */
-export function isPlaceInDoubt(ledger: Ledger, deviceId: string): boolean {
-	const foundAt = whereFound(ledger, deviceId);
-	const device = ledger.store.get("devices", deviceId);
-	const isSeen = lastSightingOf(ledger, deviceId) !== undefined;
-	return (
-		isSeen &&
-		device !== undefined &&
-		(foundAt === null || !isSameValue(foundAt, device.location))
-	);
-}
-
-export function moveToWhereFound(ledger: Ledger, deviceId: string): void {
-	const location = whereFound(ledger, deviceId);
-	if (location !== null) editDevice(ledger, deviceId, { location }, "round");
-}
-
-/** The device of a row that was found elsewhere, if it is still in use and has not been moved since. */
-export function deviceToMove(
-	{ store }: Ledger,
-	row: ResultRow,
-): Device | undefined {
-	if (row.deviceId === null || !isFoundElsewhere(row)) return undefined;
-	if (!isCheckedRow(row) && row.outcome !== "AlsoSeen") return undefined;
-	const device = store.get("devices", row.deviceId);
-	return device &&
-		isActive(device) &&
-		isSameValue(device.location, row.location)
-		? device
-		: undefined;
-}
-
-/** Records each device where its row found it, in an open or a finished round. Returns how many moved. */
-export function moveFound(ledger: Ledger, rows: readonly ResultRow[]): number {
-	return ledger.store.transaction(
-		() =>
-			rows.filter((row) => {
-				const device = deviceToMove(ledger, row);
-				if (device)
-					editDevice(ledger, device.id, { location: row.foundAt }, "round");
-				return device;
-			}).length,
-	);
+/** Checks a device that a finished round missed: in the open round if that counts it, and else on its own. */
+export function markFound(ledger: Ledger, deviceId: string): void {
+	if (isInRound(ledger, requireDevice(ledger, deviceId)))
+		checkDevice(ledger, deviceId, byHand(FOUND_IT));
+	else
+		ledger.store.put("finds", {
+			deviceId,
+			at: ledger.now().toISOString(),
+			afterRound: lastFinishedNumber(ledger),
+		});
 }

@@ -1,10 +1,26 @@
 import isEqual from "lodash/isEqual";
+import max from "lodash/max";
 import type { Moment } from "@/domain/days";
+import type { Device } from "@/domain/device/device";
 import { lastSeenAfter } from "@/domain/round/lastSeen";
+import { type Placing, placingIn, UNPLACED } from "@/domain/round/placing";
 import type { Round, RoundResult } from "@/domain/round/round";
 import type { Ledger } from "@/services/ledger/ledger";
 import { noteOn } from "@/services/ledger/roundMembership";
 import { derivedTables } from "@/services/storage/upgrades";
+
+// The evidence about a device, from the oldest: the finished rounds as `lastSeen` sums them up, with a find among
+// them, and then the open round.
+
+/** What the evidence, and an open round's lists, are read from. */
+export const ROUND_TABLES = [
+	"devices",
+	"rounds",
+	"checks",
+	"roundNotes",
+	"finds",
+	"lastSeen",
+] as const;
 
 /** Adds a round that has just finished to each of its devices' summaries. */
 export function addToLastSeen(
@@ -39,28 +55,66 @@ function seenInOpenRoundAt(ledger: Ledger, deviceId: string) {
 	return check?.checkedAt ?? noteOn(ledger, "AlsoSeen", deviceId)?.row.at;
 }
 
-export function lastCheckedAt(ledger: Ledger, deviceId: string): Moment | null {
+export function placingInOpenRound(ledger: Ledger, device: Device): Placing {
+	const note = noteOn(ledger, "AlsoSeen", device.id);
 	return (
-		seenInOpenRoundAt(ledger, deviceId) ??
-		ledger.store.get("lastSeen", deviceId)?.checkedAt ??
+		ledger.store.get("checks", device.id) ??
+		(note ? placingIn(note.row, device) : UNPLACED)
+	);
+}
+
+/** The room that the open round saw the device in, or else the one where the finished rounds leave it misplaced. */
+export function lastRoomOf(ledger: Ledger, device: Device): string | null {
+	return (
+		placingInOpenRound(ledger, device).foundAt ??
+		ledger.store.get("lastSeen", device.id)?.misplacedIn ??
 		null
 	);
 }
 
-/** When a device that a finished round did not find was last checked, if that was after the round. */
-export function turnedUpAt(
+export function lastCheckedAt(ledger: Ledger, deviceId: string): Moment | null {
+	const { store } = ledger;
+	return (
+		seenInOpenRoundAt(ledger, deviceId) ??
+		max([
+			store.get("lastSeen", deviceId)?.checkedAt,
+			store.get("finds", deviceId)?.at,
+		]) ??
+		null
+	);
+}
+
+/** It never goes back past a find, even when that one's round is deleted. */
+export function lastFinishedNumber({ store }: Ledger): number {
+	const finished = store.list("rounds").filter((it) => it.state === "Finished");
+	return (
+		max([
+			...finished.map(({ number }) => number),
+			...store.list("finds").map(({ afterRound }) => afterRound),
+		]) ?? 0
+	);
+}
+
+/** Whether the device has been checked since a finished round, other than by one that has finished too. */
+function isFoundSince(ledger: Ledger, round: Round, deviceId: string): boolean {
+	const find = ledger.store.get("finds", deviceId);
+	return (
+		(find !== undefined && find.afterRound >= round.number) ||
+		Boolean(seenInOpenRoundAt(ledger, deviceId))
+	);
+}
+
+/** Whether a device that a finished round did not find has been checked since. */
+export function hasTurnedUp(
 	ledger: Ledger,
-	{ finishedAt }: Round,
+	round: Round,
 	deviceId: string,
-): Moment | undefined {
-	const seenNow = seenInOpenRoundAt(ledger, deviceId);
-	if (seenNow) return seenNow;
+): boolean {
+	if (isFoundSince(ledger, round, deviceId)) return true;
 	const seen = ledger.store.get("lastSeen", deviceId);
-	if (!seen?.checkedAt || !finishedAt) return undefined;
+	if (!seen?.checkedAt || !round.finishedAt) return false;
 	// The times decide only where it has gone missing again: the clock may have been wrong.
-	return !seen.missingIn || seen.checkedAt > finishedAt
-		? seen.checkedAt
-		: undefined;
+	return !seen.missingIn || seen.checkedAt > round.finishedAt;
 }
 
 /** The latest finished round that covered the device, if that did not find it and it has not been checked since. */
@@ -69,7 +123,6 @@ export function roundThatMissed(
 	deviceId: string,
 ): Round | undefined {
 	const missingIn = ledger.store.get("lastSeen", deviceId)?.missingIn;
-	return missingIn && !seenInOpenRoundAt(ledger, deviceId)
-		? ledger.store.get("rounds", missingIn)
-		: undefined;
+	const round = missingIn ? ledger.store.get("rounds", missingIn) : undefined;
+	return round && !isFoundSince(ledger, round, deviceId) ? round : undefined;
 }

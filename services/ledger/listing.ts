@@ -11,7 +11,7 @@ import {
 import { facetsIn, type ListFilter } from "@/domain/list/listFilter";
 import { textSortKey } from "@/domain/list/sort";
 import type { ListRow } from "@/services/ledger/deviceList";
-import { roundThatMissed } from "@/services/ledger/lastSeen";
+import { ROUND_TABLES, roundThatMissed } from "@/services/ledger/lastSeen";
 import type { Ledger } from "@/services/ledger/ledger";
 import { valueKey } from "@/utils/searchKey";
 
@@ -59,13 +59,7 @@ export function listingOf(ledger: Ledger, filter: ListFilter): Listing {
 		};
 
 	const found = list.search(query, undefined, byWords);
-	const version = store.versionOf([
-		"devices",
-		"rounds",
-		"checks",
-		"roundNotes",
-		"lastSeen",
-	]);
+	const version = store.versionOf(ROUND_TABLES);
 	const today = localDay(ledger.now());
 	const last = remembered.get(found);
 	if (

@@ -13,12 +13,13 @@ import {
 	byScan,
 	checkDevice,
 	dismissCode,
-	moveFound,
+	markFound,
 	recordScan,
 	uncheckDevice,
 } from "@/services/ledger/checks";
 import { deleteDevice, editDevice } from "@/services/ledger/devices";
 import { openRound, tickOf } from "@/services/ledger/roundMembership";
+import { moveFound } from "@/services/ledger/roundSequel";
 import {
 	countable,
 	finishedRounds,
@@ -56,6 +57,7 @@ const ACTS = {
 		scan(ledger, `EQ-00000${1 + (n % 6)}`, n),
 	dismiss: (ledger, _device, n) => dismissCode(ledger, sticker(n)),
 	hand: (ledger, { id }) => checkDevice(ledger, id, byHand("In repair")),
+	foundIt: (ledger, { id }) => markFound(ledger, id),
 	uncheck: (ledger, { id }) => uncheckDevice(ledger, id),
 	add: (ledger, _device, n) =>
 		add(ledger, "New", {
@@ -68,7 +70,8 @@ const ACTS = {
 	retype: (ledger, { id }, n) => editDevice(ledger, id, { type: kind(n) }),
 	moveAll(ledger, _device, n) {
 		const rounds = ledger.store.list("rounds");
-		moveFound(ledger, resultRows(ledger, rounds[n % rounds.length]));
+		const round = rounds[n % rounds.length];
+		moveFound(ledger, round, resultRows(ledger, round));
 	},
 	discard: (ledger, { id }) => setStatus(ledger, id, "Discarded"),
 	restore: (ledger, { id }) => setStatus(ledger, id, "InOperation"),

@@ -7,18 +7,16 @@ import {
 	byHand,
 	checkDevice,
 	dismissCode,
-	moveFound,
-	moveToWhereFound,
 	recordScan,
 	sightingOf,
 } from "@/services/ledger/checks";
 import { deleteDevice, editDevice } from "@/services/ledger/devices";
 import { lastCheckedAt, roundThatMissed } from "@/services/ledger/lastSeen";
 import { openRound } from "@/services/ledger/roundMembership";
+import { moveFound, sinceTheRound } from "@/services/ledger/roundSequel";
 import {
 	finishRound,
 	leftIn,
-	missingSince,
 	openProgress,
 	resultRows,
 	startFollowUp,
@@ -89,7 +87,7 @@ test("a device that moves out stays in the round, and one seen outside joins che
 	expect(openProgress(ledger)).toEqual({ checked: 0, total: 2 });
 	expect(results(ledger)).toEqual({ NotFound: ["A", "B"], AlsoSeen: ["C"] });
 	expect(() => checkDevice(ledger, c.id, byHand(""))).toThrow("not in this");
-	moveToWhereFound(ledger, c.id);
+	edit(c, { location: "Office" });
 	expect(results(ledger)).toEqual({
 		NotFound: ["A", "B"],
 		Elsewhere: ["C: Moved from Lab"],
@@ -144,7 +142,7 @@ test("an edit after the check neither makes nor erases a finding", () => {
 	scan(a.qrId, "Office");
 	edit(a, { location: "Lab" });
 	scan(b.qrId, "Lab", "typed");
-	moveToWhereFound(ledger, b.id);
+	edit(b, { location: "Lab" });
 	scan(b.qrId, "Lab");
 	scan(c.qrId, "Office");
 	edit(c, { location: "Office" });
@@ -175,7 +173,7 @@ test("Move all, after the finish, leaves alone what has been moved since, and th
 	const round = finishRound(ledger);
 	const before = results(ledger, round);
 	edit(b, { location: "Store" });
-	expect(moveFound(ledger, resultRows(ledger, round))).toBe(2);
+	expect(moveFound(ledger, round, resultRows(ledger, round))).toBe(2);
 	expect(ledger.store.list("devices").map(({ location }) => location)).toEqual([
 		"Hall",
 		"Store",
@@ -191,14 +189,13 @@ test("a follow-up counts what is still missing, and the first round shows what t
 	startFollowUp(ledger, first);
 	scan(a.qrId);
 	expect(results(ledger, finishRound(ledger))).toEqual({
-		NotFound: ["B: Also missing last time"],
+		NotFound: ["B"],
 		Scanned: ["A"],
 	});
 	expect(results(ledger, first)).toEqual({ NotFound: ["A", "B", "C"] });
-	expect(missingSince(ledger, first)).toEqual({
-		turnedUp: 1,
-		stillMissing: [b.id],
-	});
+	expect(sinceTheRound(ledger, first, resultRows(ledger, first)).found).toEqual(
+		{ checked: 1, total: 3 },
+	);
 
 	startRound(ledger, "", { locations: ["Lab"], kinds: [] });
 	scan(b.qrId);

@@ -1,5 +1,6 @@
 import { type Device, isActive } from "@/domain/device/device";
 import { qrKey } from "@/domain/device/qrId";
+import { placingIn } from "@/domain/round/placing";
 import type { Round, RoundNote } from "@/domain/round/round";
 import {
 	ID_TYPED,
@@ -9,6 +10,7 @@ import {
 } from "@/domain/round/roundResults";
 import { fitsScope } from "@/domain/round/roundScope";
 import { serialsIn } from "@/domain/scan/scanReadings";
+import { lastCheckedAt, placingInOpenRound } from "@/services/ledger/lastSeen";
 import type { Ledger } from "@/services/ledger/ledger";
 import {
 	isInRound,
@@ -17,12 +19,20 @@ import {
 	openRound,
 } from "@/services/ledger/roundMembership";
 import { storeSighting } from "@/services/ledger/sightings";
+import { isSameValue } from "@/utils/searchKey";
 
-/** Has the device's check remember the location that it was judged against. */
-function keepFinding({ store }: Ledger, device: Device, from: string | null) {
+/** Has the device's sighting remember that it was judged against an earlier location. */
+function keepFinding(ledger: Ledger, device: Device, from: string | null) {
+	if (isSameValue(from, device.location)) return;
+	const { store } = ledger;
 	const check = store.get("checks", device.id);
-	if (check && !check.moved && from !== device.location)
-		store.put("checks", { ...check, moved: { from } });
+	if (check && !check.moved) store.put("checks", { ...check, moved: { from } });
+	const note = noteOn(ledger, "AlsoSeen", device.id);
+	if (note?.row.finding === "Misplaced")
+		store.put("roundNotes", {
+			...note,
+			row: { ...note.row, finding: "MovedSince" },
+		});
 }
 
 function keepInRound(ledger: Ledger, round: Round, device: Device): void {
@@ -54,19 +64,18 @@ function claim(
 	reason = row.reason,
 ): void {
 	ledger.store.delete("roundNotes", id);
-	const verdict = storeSighting(
-		ledger,
-		round,
-		device,
-		{
-			method: row.reason === ID_TYPED ? "Manual" : "Scan",
-			reason,
-			foundAt: row.foundAt,
-		},
-		row.at ?? round.startedAt,
-	);
-	if (verdict === "checked" && row.deviceId)
-		keepFinding(ledger, device, row.location);
+	const at = row.at ?? round.startedAt;
+	// The device may have been seen in another room since, by another of its codes.
+	const isOutdated =
+		placingInOpenRound(ledger, device).foundAt !== null &&
+		(lastCheckedAt(ledger, device.id) ?? at) > at;
+	storeSighting(ledger, round, device, {
+		method: row.reason === ID_TYPED ? "Manual" : "Scan",
+		reason,
+		foundAt: isOutdated ? null : row.foundAt,
+		at,
+		moved: row.deviceId ? placingIn(row, device).moved : null,
+	});
 }
 
 /** For a device in use that the round did not count until now, and may still not. */
@@ -120,8 +129,8 @@ export function followDeviceInRound(
 ): void {
 	const round = openRound(ledger);
 	if (!round) return;
+	if (before && after) keepFinding(ledger, after, before.location);
 	if (before && isInRound(ledger, before, round)) {
-		if (after) keepFinding(ledger, after, before.location);
 		if (after && isActive(after)) keepInRound(ledger, round, after);
 		else leave(ledger, after ?? before, after ? "Discarded" : "Deleted");
 	} else if (after && isActive(after)) admit(ledger, round, after);

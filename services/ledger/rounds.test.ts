@@ -5,12 +5,12 @@ import {
 	byHand,
 	byScan,
 	checkDevice,
-	moveToWhereFound,
 	recordScan,
 	returnToRound,
 } from "@/services/ledger/checks";
 import { deleteDevice } from "@/services/ledger/devices";
 import { openRound } from "@/services/ledger/roundMembership";
+import { moveFound } from "@/services/ledger/roundSequel";
 import {
 	deleteFinishedRound,
 	finishRound,
@@ -146,7 +146,7 @@ test("a device in the wrong room is flagged, and moves only when asked", () => {
 		false,
 	]);
 	expect(ledger.store.get("devices", first.id).location).toBe("Room 1");
-	moveToWhereFound(ledger, first.id);
+	moveFound(ledger, openRound(ledger), resultRows(ledger, openRound(ledger)));
 	expect(resultRows(ledger, openRound(ledger))[0]).toMatchObject({
 		location: "Room 1",
 		foundAt: "Room 2",

@@ -1,5 +1,3 @@
-import maxBy from "lodash/maxBy";
-import partition from "lodash/partition";
 import { formatDay, localDay } from "@/domain/days";
 import { type Device, isActive } from "@/domain/device/device";
 import type { Search } from "@/domain/list/search";
@@ -19,12 +17,14 @@ import {
 	chosenScope,
 	finishedScope,
 	fitsScope,
+	isFollowUp,
 	type Scope,
 } from "@/domain/round/roundScope";
 import {
 	addToLastSeen,
+	lastFinishedNumber,
 	rebuildLastSeen,
-	turnedUpAt,
+	roundThatMissed,
 } from "@/services/ledger/lastSeen";
 import type { Ledger } from "@/services/ledger/ledger";
 import {
@@ -34,18 +34,11 @@ import {
 	openRound,
 	requireOpenRound,
 } from "@/services/ledger/roundMembership";
+import { sequelOf } from "@/services/ledger/roundSequel";
 import { claimStrayCodes } from "@/services/ledger/roundUpkeep";
 import { endUndos } from "@/services/ledger/undo";
 import { Refusal } from "@/utils/failure";
 import { isSameValue } from "@/utils/searchKey";
-
-/** What an open round's lists, and what has become of a finished one's devices, are read from. */
-export const ROUND_TABLES = [
-	"devices",
-	"rounds",
-	"checks",
-	"roundNotes",
-] as const;
 
 const todayInWords = (ledger: Ledger) => formatDay(localDay(ledger.now()));
 
@@ -64,7 +57,7 @@ export function startRound(
 		state: "Open",
 		progress: null,
 		scope,
-		number: (maxBy(ledger.store.list("rounds"), "number")?.number ?? 0) + 1,
+		number: lastFinishedNumber(ledger) + 1,
 	};
 	ledger.store.put("rounds", round);
 	return round;
@@ -81,22 +74,17 @@ export function devicesInScope({ store }: Ledger, scope: Scope | null) {
 export const countable = ({ store }: Ledger, deviceIds: readonly string[]) =>
 	deviceIds.filter((id) => isActive(store.get("devices", id)));
 
-/** Of the devices that a finished round did not find: how many have turned up, and which are still to be chased. */
-export function missingSince(ledger: Ledger, round: Round) {
-	const [found, lost] = partition(
-		resultRows(ledger, round).flatMap(({ outcome, deviceId }) =>
-			outcome === "NotFound" && deviceId ? deviceId : [],
-		),
-		(id) => turnedUpAt(ledger, round, id),
-	);
-	return { turnedUp: found.length, stillMissing: countable(ledger, lost) };
-}
-
 export function startFollowUp(ledger: Ledger, round: Round): Round {
+	const stillMissing = resultRows(ledger, round).flatMap((row) =>
+		row.outcome === "NotFound" &&
+		sequelOf(ledger, round, row) === "StillMissing"
+			? (row.deviceId ?? [])
+			: [],
+	);
 	return startRound(
 		ledger,
 		`Follow-up ${todayInWords(ledger)}`,
-		chosenScope(missingSince(ledger, round).stillMissing, round.name),
+		chosenScope(stillMissing, round.name),
 	);
 }
 
@@ -148,14 +136,19 @@ export function resultRows(ledger: Ledger, round: Round): readonly ResultRow[] {
 	const { store } = ledger;
 	if (round.state === "Finished")
 		return store.get("roundResults", round.id)?.rows ?? [];
+	// Of a follow-up, its scope says so once for all of them.
+	const wasMissing = ({ id }: Device) =>
+		!isFollowUp(round.scope) && roundThatMissed(ledger, id) !== undefined;
 	return devicesInRound(ledger)
 		.map((device) => {
 			const check = store.get("checks", device.id);
-			if (check) return checkedRowOf(device, check);
-			const missedBefore = store.get("lastSeen", device.id)?.missingIn;
-			return missingRowOf(device, Boolean(missedBefore));
+			return check
+				? checkedRowOf(device, check)
+				: missingRowOf(device, wasMissing(device));
 		})
-		.concat(noteRowsOf(store.list("roundNotes")));
+		.concat(
+			noteRowsOf(store.list("roundNotes"), (id) => store.get("devices", id)),
+		);
 }
 
 export function finishRound(ledger: Ledger): Round {
@@ -167,6 +160,8 @@ export function finishRound(ledger: Ledger): Round {
 		claimStrayCodes(ledger, store.list("roundNotes"));
 		const finished: Round = {
 			...open,
+			// One that format 2 began has none yet.
+			number: open.number || lastFinishedNumber(ledger) + 1,
 			state: "Finished",
 			finishedAt: new Date(end).toISOString(),
 			progress: openProgress(ledger),

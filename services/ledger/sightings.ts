@@ -1,46 +1,73 @@
+import isEqual from "lodash/isEqual";
 import type { Moment } from "@/domain/days";
 import { type Device, isActive } from "@/domain/device/device";
 import { qrKey } from "@/domain/device/qrId";
 import {
-	type Check,
-	type ResultRow,
-	type Round,
-	resultRowOf,
-	type Sighting,
-} from "@/domain/round/round";
-import { isFoundElsewhere } from "@/domain/round/roundResults";
+	type Placing,
+	placingAfter,
+	placingIn,
+	UNPLACED,
+} from "@/domain/round/placing";
+import type { Check, ResultRow, Round, Sighting } from "@/domain/round/round";
+import { seenRowOf } from "@/domain/round/roundResults";
 import type { Ledger } from "@/services/ledger/ledger";
 import { isInRound, noteId, noteOn } from "@/services/ledger/roundMembership";
 import { isSameValue } from "@/utils/searchKey";
 
 export type Verdict = "checked" | "repeat" | "outside" | "discarded";
 
-/** A repeat keeps the first time. A scan upgrades a check by hand, and another room is judged afresh. */
-function checkSeenAgain(earlier: Check, sighting: Sighting): Check {
-	let check = earlier;
-	if (earlier.method === "Manual" && sighting.method === "Scan")
-		check = { ...check, method: "Scan", reason: sighting.reason };
-	const { foundAt } = sighting;
-	if (foundAt === null || isSameValue(foundAt, earlier.foundAt)) return check;
-	const location = earlier.moved?.from ?? null;
-	const isFindingStill =
-		isFoundElsewhere({ location, foundAt: earlier.foundAt }) &&
-		isFoundElsewhere({ location, foundAt });
-	return { ...check, foundAt, moved: isFindingStill ? earlier.moved : null };
+/** A sighting at a time. One that is stored late has `moved`, if the device's record has moved since. */
+type Seen = Sighting & { at: Moment; moved?: Placing["moved"] };
+
+function placingOf(earlier: Placing, { foundAt, moved }: Seen, device: Device) {
+	if (!moved || foundAt === null)
+		return placingAfter(earlier, foundAt, device.location);
+	const placing = placingAfter(earlier, foundAt, moved.from);
+	return { ...placing, moved: placing.moved ?? moved };
 }
 
-/** One note for each subject, which keeps its first time and follows it to another room. */
-function note(ledger: Ledger, subject: string, row: ResultRow): void {
-	const earlier = noteOn(ledger, row.outcome, subject)?.row;
-	const isNews =
-		!earlier ||
-		(row.foundAt !== null && !isSameValue(row.foundAt, earlier.foundAt));
-	if (isNews)
-		ledger.store.put("roundNotes", {
-			id: noteId(row.outcome, subject),
-			row: { ...row, at: earlier?.at ?? row.at },
-			check: null,
-		});
+/** A repeat keeps the first time, and a scan upgrades a check by hand. */
+function checkOf(
+	round: Round,
+	device: Device,
+	earlier: Check | undefined,
+	seen: Seen,
+): Check {
+	const isUpgrade = earlier?.method === "Manual" && seen.method === "Scan";
+	const { method, reason } = earlier && !isUpgrade ? earlier : seen;
+	return {
+		roundId: round.id,
+		deviceId: device.id,
+		checkedAt: earlier?.checkedAt ?? seen.at,
+		method,
+		reason,
+		...placingOf(earlier ?? UNPLACED, seen, device),
+	};
+}
+
+function putNote(ledger: Ledger, subject: string, row: ResultRow): void {
+	const id = noteId(row.outcome, subject);
+	ledger.store.put("roundNotes", { id, row, check: null });
+}
+
+/** One note for each device, which keeps its first time and follows it to another room. */
+function noteDevice(ledger: Ledger, device: Device, seen: Seen): void {
+	const outcome = isActive(device) ? "AlsoSeen" : "DiscardedSeen";
+	const earlier = noteOn(ledger, outcome, device.id)?.row;
+	const before = earlier ? placingIn(earlier, device) : UNPLACED;
+	const placing = placingOf(before, seen, device);
+	if (earlier && isEqual(placing, before)) return;
+	const row = seenRowOf(
+		device,
+		outcome,
+		{ ...placing, reason: seen.reason },
+		earlier?.at ?? seen.at,
+	);
+	putNote(
+		ledger,
+		device.id,
+		isActive(device) ? row : { ...row, finding: null },
+	);
 }
 
 /** Stores that a device was seen: as a check if the round counts it, and else as a note. */
@@ -48,28 +75,15 @@ export function storeSighting(
 	ledger: Ledger,
 	round: Round,
 	device: Device,
-	sighting: Sighting,
-	at: Moment,
+	seen: Seen,
 ): Verdict {
-	const { store } = ledger;
 	if (!isInRound(ledger, device, round)) {
-		const outcome = isActive(device) ? "AlsoSeen" : "DiscardedSeen";
-		note(ledger, device.id, resultRowOf(device, outcome, { ...sighting, at }));
+		noteDevice(ledger, device, seen);
 		return isActive(device) ? "outside" : "discarded";
 	}
-	const earlier = store.get("checks", device.id);
-	store.put(
-		"checks",
-		earlier
-			? checkSeenAgain(earlier, sighting)
-			: {
-					roundId: round.id,
-					deviceId: device.id,
-					checkedAt: at,
-					...sighting,
-					moved: null,
-				},
-	);
+	const earlier = ledger.store.get("checks", device.id);
+	const check = checkOf(round, device, earlier, seen);
+	if (!isEqual(check, earlier)) ledger.store.put("checks", check);
 	return earlier ? "repeat" : "checked";
 }
 
@@ -79,7 +93,10 @@ export function storeStrayCode(
 	{ foundAt, reason }: Sighting,
 	at: Moment,
 ): void {
-	note(ledger, qrKey(code), {
+	const earlier = noteOn(ledger, "UnknownSeen", qrKey(code))?.row;
+	if (earlier && (foundAt === null || isSameValue(foundAt, earlier.foundAt)))
+		return;
+	putNote(ledger, qrKey(code), {
 		deviceId: null,
 		qrId: code,
 		name: null,
@@ -90,8 +107,9 @@ export function storeStrayCode(
 		foundAt,
 		outcome: "UnknownSeen",
 		reason,
-		at,
+		at: earlier?.at ?? at,
 		hadCheck: false,
 		own: null,
+		finding: null,
 	});
 }

@@ -5,7 +5,7 @@ import {
 	byHand,
 	byScan,
 	checkDevice,
-	moveToWhereFound,
+	markFound,
 	recordScan,
 	returnToRound,
 	uncheckDevice,
@@ -13,7 +13,9 @@ import {
 import { deleteDevice, editDevice } from "@/services/ledger/devices";
 import { keepUndo, undoKeptAct } from "@/services/ledger/keptUndo";
 import { addPhoto, deletePhoto } from "@/services/ledger/photos";
-import { finishRound, startRound } from "@/services/ledger/rounds";
+import { requireOpenRound } from "@/services/ledger/roundMembership";
+import { moveFound } from "@/services/ledger/roundSequel";
+import { finishRound, resultRows, startRound } from "@/services/ledger/rounds";
 import { changeDecimals, updateSettings } from "@/services/ledger/settings";
 import { recordAct } from "@/services/ledger/undo";
 import { deleteAllData, tablesOf } from "@/services/ledger/wholeLedger";
@@ -56,7 +58,11 @@ const ACTS = {
 		recordScan(ledger, { kind: "unknown", code: `X-${n % 3}` }, byScan(null)),
 	byHand: (ledger, { id }) => checkDevice(ledger, id, byHand("")),
 	uncheck: (ledger, { id }) => uncheckDevice(ledger, id),
-	move: (ledger, { id }) => moveToWhereFound(ledger, id),
+	move(ledger) {
+		const round = requireOpenRound(ledger);
+		moveFound(ledger, round, resultRows(ledger, round));
+	},
+	foundIt: (ledger, { id }) => markFound(ledger, id),
 	return: (ledger, { id }) => returnToRound(ledger, id, byScan(null)),
 	setting: (ledger, _device, n) =>
 		updateSettings(ledger, { qrPrefix: `P${n % 2}-` }),

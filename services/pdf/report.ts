@@ -7,6 +7,8 @@ export type Column = {
 
 export type Table = {
 	title: string;
+	/** The table's answer in one line, above it. With one, a table is printed even if it has no rows. */
+	lead?: string;
 	/** A line under the table. */
 	note?: string;
 	columns: readonly Column[];
@@ -24,6 +26,8 @@ export type Report = {
 	/** The result in one line. */
 	headline: string;
 	tables: readonly Table[];
+	/** What the signers vouch for. It is kept on one page with their lines. */
+	statement: readonly string[];
 	/** A line to sign on for each. */
 	signers: readonly string[];
 };
@@ -34,16 +38,20 @@ export const textsIn = ({
 	facts,
 	headline,
 	tables,
+	statement,
 	signers,
 }: Report): string[] =>
 	[
 		[kind, title, headline],
+		statement,
 		signers,
 		...facts,
-		...tables.flatMap(({ title, note = "", columns, rows, total = [] }) => [
-			[title, note],
-			columns.map(({ heading }) => heading),
-			total,
-			...rows,
-		]),
+		...tables.flatMap(
+			({ title, lead = "", note = "", columns, rows, total = [] }) => [
+				[title, lead, note],
+				columns.map(({ heading }) => heading),
+				total,
+				...rows,
+			],
+		),
 	].flat();

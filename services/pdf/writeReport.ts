@@ -154,8 +154,8 @@ export async function writeReport(
 	const allRows = sumBy(report.tables, ({ rows }) => rows.length);
 	let rowsDone = 0;
 
-	async function putTable({ title, note, columns, rows, total }: Table) {
-		if (rows.length === 0) return;
+	async function putTable({ title, lead, note, columns, rows, total }: Table) {
+		if (rows.length === 0 && !lead) return;
 		const places = bands.cells(columns);
 		const headings = bands.row(
 			places,
@@ -164,16 +164,19 @@ export async function writeReport(
 			FIRM,
 		);
 		const continued = [bands.text(`${title}, continued`, MUTED), headings];
-		const opening = [bands.text(title, HEADING), gap(1), headings];
+		const opening = [bands.text(title, HEADING), gap(1)];
+		if (lead) opening.push(bands.text(lead, STRONG), gap(1));
+		const closing = note ? [bands.text(note, BODY)] : [];
 		flow.skip(SECTION_GAP);
+		if (rows.length === 0) return flow.put([...opening, ...closing]);
 		for (const [index, cells] of rows.entries()) {
 			await onProgress(rowsDone++, 2 * allRows);
 			const row = bands.row(places, cells, BODY, FAINT);
-			if (index === 0) flow.put([...opening, row]);
+			if (index === 0) flow.put([...opening, headings, row]);
 			else flow.put([row], continued);
 		}
 		if (total) flow.put([bands.row(places, total, STRONG, FIRM)], continued);
-		if (note) flow.put([gap(1), bands.text(note, BODY)]);
+		if (note) flow.put([gap(1), ...closing]);
 	}
 
 	flow.put([
@@ -185,8 +188,13 @@ export async function writeReport(
 		bands.text(report.headline, HEADLINE),
 	]);
 	for (const table of report.tables) await putTable(table);
-	flow.skip(SECTION_GAP / 2);
-	flow.put(report.signers.flatMap(bands.signature));
+	flow.skip(SECTION_GAP);
+	flow.put([
+		...report.statement.map((text, place) =>
+			bands.text(text, place === 0 ? STRONG : BODY),
+		),
+		...report.signers.flatMap(bands.signature),
+	]);
 
 	const { pages } = flow;
 	const resources = pdf.context.nextRef();

@@ -1,4 +1,5 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
+import { sinceTheRound } from "@/services/ledger/roundSequel";
 import "@/tests/support/phoneSkia";
 import { PDFDocument } from "@cantoo/pdf-lib";
 import { A4, LETTER, paperIn } from "@/domain/label/paper";
@@ -16,6 +17,7 @@ const reportOf = (ledger, round) =>
 		round,
 		summariseRound(round, resultRows(ledger, round)),
 		"2027-01-06T12:00:00.000Z",
+		sinceTheRound(ledger, round, resultRows(ledger, round)),
 	);
 
 async function pagesOf(report, load = loadPen) {

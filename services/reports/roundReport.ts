@@ -1,13 +1,21 @@
+import compact from "lodash/compact";
 import partition from "lodash/partition";
 import sumBy from "lodash/sumBy";
 import { formatMoment, type Moment } from "@/domain/days";
-import type { ResultRow, Round } from "@/domain/round/round";
-import { isFoundElsewhere } from "@/domain/round/roundResults";
+import type { Round } from "@/domain/round/round";
+import { remarkOn } from "@/domain/round/roundResults";
 import type {
 	LocationCount,
 	RoundSummary,
 	Section,
 } from "@/domain/round/roundSummary";
+import {
+	endingCounts,
+	foundInTheEnd,
+	hasNews,
+	SINCE_THE_ROUND,
+	type SinceTheRound,
+} from "@/domain/round/sequel";
 import type { Column, Report, Table } from "@/services/pdf/report";
 import { countOf, dotted, groupDigits } from "@/utils/text";
 
@@ -76,15 +84,11 @@ function locationsTable(summary: RoundSummary): Table {
 	};
 }
 
-const remarkOn = (row: ResultRow) =>
-	dotted(
-		row.foundAt &&
-			(!row.location || isFoundElsewhere(row)) &&
-			`Found in ${row.foundAt}`,
-		row.reason,
-	);
-
-function exceptionsTable({ title, rows }: Section): Table {
+function exceptionsTable({
+	title,
+	rows: all,
+	exceptions: rows,
+}: Section): Table {
 	const remarks = rows.map(remarkOn);
 	const columns: Column[] = [
 		{ heading: "ID", share: 4 },
@@ -96,6 +100,10 @@ function exceptionsTable({ title, rows }: Section): Table {
 	if (remarks.some(Boolean)) columns.push({ heading: "Remark", share: 6 });
 	return {
 		title: `${title} (${groupDigits(rows.length)})`,
+		note:
+			all.length > rows.length
+				? `Not listed: ${groupDigits(all.length - rows.length)} more, seen with nothing amiss.`
+				: undefined,
 		columns,
 		rows: rows.map((row, index) =>
 			[
@@ -110,21 +118,51 @@ function exceptionsTable({ title, rows }: Section): Table {
 	};
 }
 
+const asOf = (since: SinceTheRound) =>
+	`${foundInTheEnd(since)}, as of ${formatMoment(since.at)}`;
+
+function sinceTable(since: SinceTheRound): Table {
+	// With no news, the list would only repeat Not found.
+	const groups = hasNews(since) ? since.groups : [];
+	return {
+		title: SINCE_THE_ROUND,
+		lead: asOf(since),
+		columns: [
+			{ heading: "ID", share: 4 },
+			{ heading: "Name", share: 6 },
+			{ heading: "Serial", share: 5 },
+			{ heading: "Now", share: 5 },
+			{ heading: "Last checked", share: 5 },
+		],
+		rows: groups.flatMap(({ title, endings }) =>
+			endings.map(({ row, lastCheckedAt }) => [
+				row.qrId,
+				row.name ?? "",
+				row.serial ?? "",
+				title,
+				lastCheckedAt ? formatMoment(lastCheckedAt) : "",
+			]),
+		),
+		note: dotted(...endingCounts(since)),
+	};
+}
+
 /** What the auditor signs: the counts, and each device that needs an answer. The spreadsheet has the rest. */
 export function roundReport(
 	round: Round,
 	summary: RoundSummary,
 	now: Moment,
+	since?: SinceTheRound,
 ): Report {
 	const { checked, total } = summary.progress;
-	const exceptions = summary.sections.filter(
-		({ isException, rows }) => isException && rows.length > 0,
-	);
-	const exceptionCount = sumBy(exceptions, ({ rows }) => rows.length);
+	const listed = summary.sections.filter((it) => it.exceptions.length > 0);
+	const exceptionCount = sumBy(listed, (it) => it.exceptions.length);
 	const findings =
 		exceptionCount === 0
 			? "no exceptions"
 			: countOf(exceptionCount, "exception");
+	const headline = `${groupDigits(checked)} of ${countOf(total, "device")} checked${round.finishedAt ? `, with ${findings}` : " so far"}`;
+	const counts = countsTable(summary);
 	return {
 		kind: round.finishedAt ? "Round report" : "Interim round report",
 		title: round.name,
@@ -139,12 +177,19 @@ export function roundReport(
 			],
 			["Printed", formatMoment(now)],
 		],
-		headline: `${groupDigits(checked)} of ${countOf(total, "device")} checked${round.finishedAt ? `, with ${findings}` : " so far"}`,
+		headline,
 		tables: [
-			countsTable(summary),
+			counts,
 			locationsTable(summary),
-			...exceptions.map(exceptionsTable),
+			...listed.map(exceptionsTable),
+			...(since ? [sinceTable(since)] : []),
 		],
+		statement: compact([
+			`${round.name}: ${headline}`,
+			dotted(...counts.rows.map((cells) => cells.join(": "))),
+			counts.note,
+			since && `${SINCE_THE_ROUND}: ${asOf(since)}`,
+		]),
 		signers: ["Counted by", "Approved by"],
 	};
 }

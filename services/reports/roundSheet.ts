@@ -1,6 +1,7 @@
 import type { OwnField } from "@/domain/device/ownFields";
 import type { Outcome, ResultRow, Round } from "@/domain/round/round";
 import { type RoundSummary, summariseRound } from "@/domain/round/roundSummary";
+import { SINCE_THE_ROUND, type SinceTheRound } from "@/domain/round/sequel";
 import { ownCells, ownHeadings } from "@/services/reports/ownColumns";
 import type { OutgoingSheet } from "@/services/xlsx/outgoingSheet";
 
@@ -49,7 +50,51 @@ function rowSheet(
 	};
 }
 
-function summarySheet(round: Round, summary: RoundSummary): OutgoingSheet {
+const sinceCounts = ({ at, found, groups }: SinceTheRound) => [
+	[{ heading: SINCE_THE_ROUND }],
+	["As of", { moment: at }],
+	["Found in the end", found.checked],
+	...groups.map(({ title, endings }) => [title, endings.length]),
+	[],
+];
+
+/** A row for each device that the round did not find. */
+function sinceSheet(
+	{ groups }: SinceTheRound,
+	own: readonly OwnField[],
+): OutgoingSheet {
+	return {
+		name: SINCE_THE_ROUND,
+		headings: [
+			"QR ID",
+			"Name",
+			"Serial",
+			"User",
+			"Location",
+			"Now",
+			"Last checked",
+			...ownHeadings(own),
+		],
+		rows: groups.flatMap(({ title, endings }) =>
+			endings.map(({ row, lastCheckedAt }) => [
+				row.qrId,
+				row.name,
+				row.serial,
+				row.user,
+				row.location,
+				title,
+				lastCheckedAt === null ? null : { moment: lastCheckedAt },
+				...ownCells(own, row),
+			]),
+		),
+	};
+}
+
+function summarySheet(
+	round: Round,
+	summary: RoundSummary,
+	since: SinceTheRound | undefined,
+): OutgoingSheet {
 	const counts = (isCounted: boolean) =>
 		summary.sections
 			.filter((section) => section.isCounted === isCounted)
@@ -71,6 +116,7 @@ function summarySheet(round: Round, summary: RoundSummary): OutgoingSheet {
 			headed("Not counted"),
 			...counts(false),
 			[],
+			...(since ? sinceCounts(since) : []),
 			headed(
 				"Location",
 				"Devices",
@@ -95,7 +141,12 @@ export function roundSheets(
 	round: Round,
 	rows: readonly ResultRow[],
 	own: readonly OwnField[] = [],
+	since?: SinceTheRound,
 ): OutgoingSheet[] {
 	const summary = summariseRound(round, rows);
-	return [rowSheet(summary, own), summarySheet(round, summary)];
+	return [
+		rowSheet(summary, own),
+		summarySheet(round, summary, since),
+		...(since ? [sinceSheet(since, own)] : []),
+	];
 }

@@ -1,8 +1,9 @@
 import { z } from "zod";
 import { KINDS } from "@/domain/device/kinds";
-import type { LastSeen } from "@/domain/round/lastSeen";
+import type { Find, LastSeen } from "@/domain/round/lastSeen";
 import {
 	type Check,
+	FINDINGS,
 	OUTCOMES,
 	type ResultRow,
 	type Round,
@@ -66,6 +67,7 @@ const resultRow = z.object({
 	serial: text,
 	hadCheck: z.boolean(),
 	own: ownValues,
+	finding: blank(z.enum(FINDINGS)),
 });
 
 const resultColumns = asColumns<ResultRow>(
@@ -83,6 +85,7 @@ const resultColumns = asColumns<ResultRow>(
 		serial: cells[10],
 		hadCheck: cells[11],
 		own: cells[12],
+		finding: cells[13],
 	}),
 	({ type, outcome }) =>
 		(type === null || KINDS.includes(type)) && OUTCOMES.includes(outcome),
@@ -108,16 +111,24 @@ export const roundResults: TableSpec<RoundResult> = {
 	partOf: (roundId) => roundId,
 };
 
+export const finds: TableSpec<Find> = {
+	schema: z.object({ deviceId: id, at: moment, afterRound: count }),
+	addedIn: 3,
+	goesWithDevice: true,
+};
+
 export const lastSeen: TableSpec<LastSeen> = {
 	schema: z.object({
 		deviceId: id,
 		checkedAt: blank(moment),
 		missingIn: blank(id),
+		misplacedIn: text,
 	}),
 	packing: asColumns<LastSeen>((cells) => ({
 		deviceId: cells[0],
 		checkedAt: cells[1],
 		missingIn: cells[2],
+		misplacedIn: cells[3],
 	})),
 	partOf: shardOfDevice,
 	addedIn: 2,

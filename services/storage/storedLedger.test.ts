@@ -35,6 +35,7 @@ const ROW = {
 	reason: null,
 	at: null,
 	hadCheck: false,
+	finding: null,
 	own: null,
 } as const;
 const withId = (id, name) => ({ ...DEVICES[0], id, qrId: id, name });

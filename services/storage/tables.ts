@@ -9,6 +9,7 @@ import {
 } from "@/services/storage/deviceTables";
 import {
 	checks,
+	finds,
 	lastSeen,
 	roundNotes,
 	roundResults,
@@ -27,6 +28,7 @@ const TABLES = {
 	rounds,
 	checks,
 	roundNotes,
+	finds,
 	roundResults,
 	history,
 	lastSeen,

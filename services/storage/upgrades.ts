@@ -3,6 +3,7 @@ import { createLastSeenTally } from "@/domain/round/tallyLastSeen";
 import { DECEMBER } from "@/domain/settings";
 import type { LedgerStore } from "@/services/storage/store";
 import type { Table, Tables } from "@/services/storage/tables";
+import { isSameValue } from "@/utils/searchKey";
 
 type OlderRow = Record<string, unknown>;
 
@@ -11,11 +12,22 @@ type Upgrade = Partial<
 	Record<Table, { row(row: OlderRow): OlderRow; id?(id: string): string }>
 >;
 
-/** Format 2 said only in words that a removed device had been checked. */
-const withHadCheck = (row: OlderRow): OlderRow => ({
+/** Format 2 stored no finding, and saw none where the location was blank. */
+function wasMisplaced({ outcome, location, foundAt }: OlderRow): boolean {
+	return (
+		typeof location === "string" &&
+		typeof foundAt === "string" &&
+		!isSameValue(location, foundAt) &&
+		["Scanned", "Manual", "AlsoSeen"].includes(outcome as string)
+	);
+}
+
+const withCodes = (row: OlderRow): OlderRow => ({
 	...row,
+	// Format 2 said only in words that a removed device had been checked.
 	hadCheck:
 		row.outcome === "Removed" && /after being checked$/.test(`${row.reason}`),
+	finding: wasMisplaced(row) ? "Misplaced" : null,
 });
 
 /** Format 2 noted a device that stays in the round under the outcome "NotFound". */
@@ -43,13 +55,13 @@ const UPGRADES: Upgrade[] = [
 		roundResults: {
 			row: (row) => ({
 				...row,
-				rows: (row.rows as OlderRow[]).map(withHadCheck),
+				rows: (row.rows as OlderRow[]).map(withCodes),
 			}),
 		},
 		roundNotes: {
 			id: asMember,
 			row(note) {
-				const row = withHadCheck(note.row as OlderRow);
+				const row = withCodes(note.row as OlderRow);
 				return {
 					...note,
 					id: asMember(note.id as string),

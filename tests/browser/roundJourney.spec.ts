@@ -102,7 +102,7 @@ test("one floor is checked, the misplaced are moved, and a follow-up finds one m
 	await app.tap("Scan");
 	await show(3, "1 / 2");
 	await finish();
-	await expect(app.row("PC-4")).toContainText("Also missing last time");
+	await expect(app.row("PC-4")).not.toContainText("Also missing last time");
 
 	await reload();
 	await expect(app.button(/^Follow-up \d/)).toContainText("1 / 2");
@@ -113,7 +113,11 @@ test("one floor is checked, the misplaced are moved, and a follow-up finds one m
 	await expect(app.row("PC-4")).not.toContainText("Turned up since");
 	await app.row("PC-4").click();
 	await expect(app.text(/Not found/)).toBeVisible();
+	await app.tap("Found it");
 	await app.tap("Back");
+	await expect(app.text("8 of 8 found in the end")).toBeVisible();
+	await expect(app.row("PC-4")).toContainText("Turned up since");
+	await expect(app.text("6 / 8")).toBeVisible();
 	await app.tap("Delete round");
 	await confirm("Delete");
 	await expect(app.button("Start round")).toBeVisible();

@@ -3,6 +3,7 @@ import {
 	byHand,
 	byScan,
 	checkDevice,
+	markFound,
 	recordScan,
 } from "@/services/ledger/checks";
 import { deleteDevice } from "@/services/ledger/devices";
@@ -10,7 +11,7 @@ import { finishRound, startRound } from "@/services/ledger/rounds";
 import type { BrowserApp } from "@/tests/support/browserApp";
 import { expect, test } from "@/tests/support/browserTest";
 import { devicesInUse } from "@/tests/support/devicesInUse";
-import { add } from "@/tests/support/ledgers";
+import { add, setStatus } from "@/tests/support/ledgers";
 
 async function openResults(app: BrowserApp) {
 	await app.tab("Inventory").click();
@@ -65,6 +66,8 @@ for (const [locale, paper] of [
 				for (const { id } of devices.slice(24))
 					checkDevice(ledger, id, byScan(null));
 				finishRound(ledger);
+				for (const { id } of missing.slice(0, 3)) markFound(ledger, id);
+				setStatus(ledger, missing[3].id, "Discarded");
 			});
 			await app.goOffline();
 			const report = await sharedReport(app);
@@ -91,10 +94,17 @@ for (const [locale, paper] of [
 				"All locations 399 387 6 12",
 				"Removed during round (1)",
 				"STICKER-8 Found in Store",
+				"Turned up since: 3 · Discarded since: 1 · Still missing: 8",
+			])
+				expect(report.text).toContain(line);
+			for (const line of [
+				"Annual 2027: 387 of 399 devices checked, with 20 exceptions",
+				"Not found: 12 · Found elsewhere: 6",
+				"390 of 399 found in the end",
 				"Counted by (name) Signature Date",
 				"Approved by (name) Signature Date",
 			])
-				expect(report.text).toContain(line);
+				expect(report.pages.at(-1)).toContain(line);
 			for (const { qrId, name, serial, user, location } of [
 				...missing,
 				...moved,

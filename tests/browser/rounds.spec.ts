@@ -178,3 +178,76 @@ test("Detail checks by hand, and shows the last check after the round", async ({
 	await expect(app.text("Last checked")).toBeVisible();
 	await expect(app.text("Never")).toBeHidden();
 });
+
+const setRoom = async (app, room: string) => {
+	await app.tap(/^(Set where you are|In )/);
+	await app.search().fill(room);
+	await app.tap(room);
+};
+
+test("a label that stays in view is not read again when the room changes", async ({
+	app,
+	page,
+}) => {
+	await app.open([], (ledger) => [
+		threeAndOneDiscarded(ledger),
+		startRound(ledger, ""),
+	]);
+	await app.tab("Inventory").click();
+	await app.tap("Scan");
+	await setRoom(app, "Sales office");
+	await app.showCodes(id(1));
+	await expect(app.button("Move to Sales office")).toBeVisible();
+	await app.tap("In Sales office");
+	// Longer than a label may be out of view.
+	await page.waitForTimeout(2000);
+	await app.search().fill("Server room");
+	await app.tap("Server room, New");
+	await app.readFrames(5);
+	await expect(app.button("It is in Server room")).toBeVisible();
+	await app.tap("Back");
+	await app.tap("Finish round");
+	await app.dialog().getByRole("button", { name: "Finish round" }).click();
+	await app.tap("Move all, Found elsewhere");
+	await expect(app.row("First")).toContainText("Moved");
+	const { index } = await app.storedLedger();
+	expect(index.byQrId(id(1)).location).toBe("Sales office");
+});
+
+test("on a small phone, the card tells long rooms apart and shows its last button whole", async ({
+	app,
+	page,
+}) => {
+	const [north, east, west] = ["north", "east", "west"].map(
+		(side) => `Main building, second floor, open-plan office ${side}`,
+	);
+	// 667 points, less the status bar.
+	await page.setViewportSize({ width: 375, height: 667 - 20 });
+	await app.open([], (ledger) => {
+		for (const location of [north, east, west])
+			add(ledger, "Reception desk laptop with the long name", {
+				location,
+				user: "Accounts payable and receivable, second desk",
+			});
+		startRound(ledger, "");
+	});
+	await app.tab("Inventory").click();
+	await app.tap("Scan");
+	await setRoom(app, east);
+	await app.showCodes(id(1));
+	await expect(app.button(`Move to ${east}`)).toHaveText(/east$/);
+	await expect(app.text(/Recorded in .*north$/)).toBeVisible();
+	const expectWhole = async (name: string) => {
+		const hidden = await app.button(name).evaluate((button) => {
+			const { left, bottom, width } = button.getBoundingClientRect();
+			return !button.contains(
+				document.elementFromPoint(left + width / 2, bottom - 1),
+			);
+		});
+		expect(hidden).toBe(false);
+	};
+	await expectWhole("1 left in this room");
+	await setRoom(app, west);
+	await expect(app.button(`It is in ${west}`)).toHaveText(/west$/);
+	await expectWhole(`It is in ${west}`);
+});

@@ -3,7 +3,11 @@ import { impactAsync, notificationAsync } from "expo-haptics";
 import { AccessibilityInfo } from "react-native";
 import { ledger } from "@/config/ledger";
 import { byScan, checkDevice } from "@/services/ledger/checks";
-import { openProgress, startRound } from "@/services/ledger/rounds";
+import {
+	finishRound,
+	openProgress,
+	startRound,
+} from "@/services/ledger/rounds";
 import { add } from "@/tests/support/ledgers";
 import { openApp, scan, tap, type } from "@/tests/support/phoneApp";
 
@@ -90,15 +94,77 @@ async function setRoom(name: string) {
 const foundAt = (qrId: string) =>
 	ledger.store.get("checks", ledger.index.byQrId(qrId).id).foundAt;
 
-test("changing the room re-judges a flagged card, whose button names its room", async () => {
+test("naming the next room leaves a finding where it was made, and Move names that room", async () => {
 	await openRoundScanner();
 	await setRoom("Sales");
 	await scan("EQ-000001");
-	expect(screen.getByText("Move to Sales")).toBeOnTheScreen();
 	await setRoom("Lab");
+	await scan("EQ-000001");
+	expect(foundAt("EQ-000001")).toBe("Sales");
+	expect(
+		screen.getByText("Seen in Sales · Recorded in Room 1"),
+	).toBeOnTheScreen();
+	await tap("Move to Sales");
+	expect(ledger.index.byQrId("EQ-000001").location).toBe("Sales");
+});
+
+test("naming a device's own room does not erase its finding, but the tap on the card does", async () => {
+	await openRoundScanner();
+	await setRoom("Lab");
+	await scan("EQ-000001");
+	await setRoom("Room 1");
 	expect(foundAt("EQ-000001")).toBe("Lab");
+	await tap("It is in Room 1");
+	expect(foundAt("EQ-000001")).toBe("Room 1");
+	expect(screen.queryByText(/^Move to|^It is in/)).toBeNull();
+	await tap("Undo");
+	expect(foundAt("EQ-000001")).toBe("Lab");
+});
+
+test("a label read with no room set gets one only by a tap", async () => {
+	await openRoundScanner();
+	await scan("EQ-000001");
+	await setRoom("Lab");
+	expect(foundAt("EQ-000001")).toBeNull();
+	expect(screen.queryByText(/^Move to/)).toBeNull();
+	await tap("It is in Lab");
 	await tap("Move to Lab");
 	expect(ledger.index.byQrId("EQ-000001").location).toBe("Lab");
+});
+
+test("a device with no location is flagged, and gets the room", async () => {
+	await openRoundScanner();
+	await setRoom("Lab");
+	await scan("EQ-000002");
+	expect(screen.getByText("Checked, but has no location")).toBeOnTheScreen();
+	await tap("Move to Lab");
+	expect(ledger.index.byQrId("EQ-000002").location).toBe("Lab");
+});
+
+test("under Checked, devices with one name show their IDs", async () => {
+	await openApp((target) => {
+		startRound(target, "Spring");
+		for (const user of ["Desk 1", "Desk 2"])
+			checkDevice(target, add(target, "Dock", { user }).id, byScan(null));
+	});
+	await tap("Inventory", "tab");
+	await tap("Checked 2", "tab");
+	expect(screen.getByText(/^EQ-000001 · Desk 1 · /)).toBeOnTheScreen();
+	expect(screen.getByText(/^EQ-000002 · Desk 2 · /)).toBeOnTheScreen();
+});
+
+test("Found it ends a device's alarm, with Undo", async () => {
+	await openApp((target) => {
+		add(target, "A");
+		startRound(target, "Spring");
+		finishRound(target);
+	});
+	await tap(/^A, /);
+	await tap("Found it");
+	expect(screen.queryByText("Not found in Spring")).toBeNull();
+	expect(screen.queryByText("Never")).toBeNull();
+	await tap("Undo");
+	expect(screen.getByText("Not found in Spring")).toBeOnTheScreen();
 });
 
 test("walking on to the next room does not flag the last device of this one", async () => {

@@ -115,6 +115,7 @@ export async function fillEveryTable(
 		],
 	});
 	rebuildLastSeen(ledger);
+	store.put("finds", { deviceId: printer.id, at, afterRound: 1 });
 	store.put("rounds", {
 		id: open,
 		number: 2,

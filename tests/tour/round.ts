@@ -38,6 +38,12 @@ export async function roundLeg({
 		.click();
 	await card(devices[0].qrId, "Checked, but recorded elsewhere");
 	await dialog(/left in this room$/, "Close");
+	await app.tap(/^In Room/);
+	await app
+		.button(/^Room.* left$/)
+		.nth(1)
+		.click();
+	await look("Card from the last room");
 	await card(devices[1].qrId, "Discarded, not counted");
 	const outsider = devices
 		.slice(2)
