@@ -8,6 +8,7 @@ import { DevicePart } from "@/components/device/DevicePart";
 import { DeviceStatus } from "@/components/device/DeviceStatus";
 import { HistoryCard } from "@/components/device/HistoryCard";
 import { NotFoundAlarm } from "@/components/device/NotFoundAlarm";
+import { OverdueAlarm } from "@/components/device/OverdueAlarm";
 import { OwnFieldsCard } from "@/components/device/OwnFieldsCard";
 import { WarrantyFact } from "@/components/device/WarrantyFact";
 import { LabelCard } from "@/components/labels/LabelCard";
@@ -35,7 +36,7 @@ import { useToday } from "@/hooks/useToday";
 const ALL_BUT_STATUS = FIELD_KEYS.filter((key) => key !== "status");
 const IDENTITY = fieldsIn("Identity");
 const VALUED_FROM: FieldKey[] = [...fieldsIn("Purchase"), "discardedOn"];
-const AT_A_GLANCE: FieldKey[] = ["user", "location", ...VALUED_FROM];
+const AT_A_GLANCE: FieldKey[] = ["user", "dueBack", "location", ...VALUED_FROM];
 
 export default function DeviceDetailScreen({
 	navigation,
@@ -81,12 +82,13 @@ export default function DeviceDetailScreen({
 			onBack={navigation.goBack}
 			footer={<Button label="Edit" icon={Pencil} onPress={() => edit()} />}
 		>
-			<LongBody key={deviceId} atFirst={6}>
+			<LongBody key={deviceId} atFirst={7}>
 				{part(IDENTITY, (device) => (
 					<DeviceHeading device={device} />
 				))}
 				<DeviceStatus deviceId={deviceId} />
 				<NotFoundAlarm deviceId={deviceId} />
+				<OverdueAlarm deviceId={deviceId} today={today} />
 				{part(AT_A_GLANCE, (device) => (
 					<Card title="Assignment">
 						<DeviceFacts

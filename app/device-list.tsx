@@ -13,6 +13,7 @@ import { Keyboard, View } from "react-native";
 import { BackupReminder } from "@/components/backup/BackupReminder";
 import { DeviceRows } from "@/components/list/DeviceRows";
 import { ListTools } from "@/components/list/ListTools";
+import { OverdueLine } from "@/components/list/OverdueLine";
 import { ListSelectionActions } from "@/components/selection/ListSelectionActions";
 import { SelectionHeader } from "@/components/selection/SelectionHeader";
 import { ActionRow } from "@/components/ui/ActionRow";
@@ -112,7 +113,7 @@ export default function DeviceListScreen({ navigation }: TabProps<"List">) {
 				<>
 					<ListTools />
 					<DeviceRows onOpen={open} />
-					{!isSelecting && <BackupReminder />}
+					{!isSelecting && <BackupReminder otherwise={<OverdueLine />} />}
 				</>
 			)}
 			{isMenuOpen && (

@@ -1,4 +1,5 @@
 import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SavedQuestion } from "@/components/backup/SavedQuestion";
 import { useBackup } from "@/components/backup/useBackup";
@@ -18,6 +19,8 @@ import { showToast } from "@/stores/toast";
 type BackupReminderProps = {
 	/** Just after a finish: it then shows however recent the last backup is, and leaves the gutter to its parent. */
 	afterRound?: boolean;
+	/** Has the line while no backup is due. */
+	otherwise?: ReactNode;
 };
 
 function putOff(): void {
@@ -25,8 +28,8 @@ function putOff(): void {
 	showToast("Reminder put off for a week");
 }
 
-/** One quiet line while a backup is due, and nothing otherwise. */
-export function BackupReminder({ afterRound }: BackupReminderProps) {
+/** One quiet line while a backup is due. */
+export function BackupReminder({ afterRound, otherwise }: BackupReminderProps) {
 	const habit = useBackupHabit();
 	// Redraws when the app is back in front on another day.
 	useToday();
@@ -39,7 +42,7 @@ export function BackupReminder({ afterRound }: BackupReminderProps) {
 			? `No backup for ${Math.floor(daysSince(lastBackupAt, now()))} days`
 			: "No backup yet";
 	});
-	return line ? <Reminder line={line} afterRound={afterRound} /> : null;
+	return line ? <Reminder line={line} afterRound={afterRound} /> : otherwise;
 }
 
 function Reminder({

@@ -61,7 +61,7 @@ function DeletePanel({
 	return (
 		<ConfirmPanel
 			title={`Delete ${device.name}?`}
-			message="Its record, history and photos are removed. It also leaves past book values, as if it had never been bought."
+			message="Its record, history, notes and photos are removed. It also leaves past book values, as if it had never been bought."
 			confirmLabel="Delete"
 			onConfirm={remove}
 			onClose={onClose}

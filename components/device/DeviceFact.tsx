@@ -24,7 +24,11 @@ export const DeviceFact = memo(function DeviceFact({
 			<FactButton
 				label={field.label}
 				value={value}
-				invitation={`Add ${labelInSentence(field)}`}
+				invitation={
+					fieldKey === "dueBack"
+						? "Lend until…"
+						: `Add ${labelInSentence(field)}`
+				}
 				hidesLabel={field.input === "paragraph"}
 				onPress={edit}
 				onCopy={copy}

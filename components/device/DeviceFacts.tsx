@@ -11,6 +11,7 @@ import {
 	shortLabels,
 	showField,
 } from "@/domain/device/fields";
+import { hasDueBack } from "@/domain/device/loan";
 import type { Currency } from "@/domain/money/money";
 
 type DeviceFactsProps = {
@@ -19,7 +20,7 @@ type DeviceFactsProps = {
 	currency: Currency;
 };
 
-/** Detail shows these above the sections, or not at all. */
+/** Detail gives each of these a place of its own. */
 const SHOWN_APART: FieldKey[] = [
 	"name",
 	"qrId",
@@ -30,10 +31,13 @@ const SHOWN_APART: FieldKey[] = [
 	"salePrice",
 ];
 
-/** A section's facts. Its blanks shrink to one row, but for the user and the location, which are a tap from being filled. */
+/** A section's facts. Its blanks shrink to one row, but for the user, the location and Due back, which are a tap from being filled. */
 export function DeviceFacts({ section, device, currency }: DeviceFactsProps) {
 	const navigation = useNavigation<ScreenProps<"DeviceDetail">["navigation"]>();
-	const keys = fieldsIn(section).filter((key) => !SHOWN_APART.includes(key));
+	const keys = fieldsIn(section).flatMap((key) => {
+		if (key === "user" && hasDueBack(device)) return [key, "dueBack" as const];
+		return SHOWN_APART.includes(key) ? [] : key;
+	});
 	const [blanks, filled] = partition(keys, (key) => device[key] === null);
 	const isShrunk = section !== "Assignment" && blanks.length > 1;
 	// The depreciation card asks for its blanks in the spec's words.

@@ -4,7 +4,7 @@ import { useFactPanels } from "@/components/device/useFactPanels";
 import { AppText } from "@/components/ui/AppText";
 import { TouchArea } from "@/components/ui/Touchable";
 import { colors, space } from "@/constants/theme";
-import type { Device } from "@/domain/device/device";
+import { type Device, makeAndModel } from "@/domain/device/device";
 
 type DeviceHeadingProps = { device: Device };
 
@@ -37,7 +37,7 @@ export function DeviceHeading({ device }: DeviceHeadingProps) {
 				</AppText>
 				{(manufacturer ?? model) !== null && (
 					<AppText variant="note" color={colors.muted} numberOfLines={2}>
-						{[manufacturer, model].join(" ").trim()}
+						{makeAndModel(device)}
 					</AppText>
 				)}
 			</View>

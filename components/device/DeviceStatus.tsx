@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { saveEdit } from "@/actions/saveDevice";
 import { DeviceFact } from "@/components/device/DeviceFact";
 import { StatusControl } from "@/components/device/StatusControl";
+import { StatusNote } from "@/components/note/StatusNote";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { colors, space } from "@/constants/theme";
@@ -13,7 +14,7 @@ import { tryOrReport } from "@/stores/toast";
 
 type DeviceStatusProps = { deviceId: string };
 
-/** The status, which one tap saves, and since when it holds. */
+/** The status, which one tap saves, since when it holds, and why. */
 export function DeviceStatus({ deviceId }: DeviceStatusProps) {
 	const device = useDevice(deviceId);
 	if (!device) return null;
@@ -26,7 +27,7 @@ export function DeviceStatus({ deviceId }: DeviceStatusProps) {
 					tryOrReport(() => saveEdit(deviceId, { status: chosen }))
 				}
 			/>
-			{status === "Discarded" ? (
+			{status === "Discarded" && (
 				<Card style={styles.discard}>
 					<DeviceFact
 						deviceId={deviceId}
@@ -34,6 +35,9 @@ export function DeviceStatus({ deviceId }: DeviceStatusProps) {
 						value={discardedOn && formatDay(discardedOn)}
 					/>
 				</Card>
+			)}
+			{status !== "InOperation" ? (
+				<StatusNote device={device} />
 			) : (
 				statusSince !== null && (
 					<AppText variant="note" color={colors.muted} centered>

@@ -1,6 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Copy from "lucide-react-native/icons/copy";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Handshake from "lucide-react-native/icons/handshake";
 import MapPin from "lucide-react-native/icons/map-pin";
 import SearchX from "lucide-react-native/icons/search-x";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
@@ -34,6 +36,8 @@ const OPENED = [...ASSIGNED, "warranty"] as const;
 
 const ICONS: Record<FlagKey | (typeof OPENED)[number], LucideIcon> = {
 	notFound: SearchX,
+	onLoan: Handshake,
+	overdue: CalendarClock,
 	sharedSerial: Copy,
 	location: MapPin,
 	user: User,

@@ -1,9 +1,11 @@
 import type { LucideIcon } from "lucide-react-native";
+import MessageSquarePlus from "lucide-react-native/icons/message-square-plus";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import type { ComponentType } from "react";
 import { shareDevices } from "@/actions/shareWorkbook";
 import { ROUND_ACTIONS } from "@/components/round/selectionActions";
+import { AddNote } from "@/components/selection/AddNote";
 import { ChangeField } from "@/components/selection/ChangeField";
 import type { Device } from "@/domain/device/device";
 
@@ -24,6 +26,7 @@ export type MoreAction = {
 /** What a selection's More offers, on the list and on the Scanner. */
 export const MORE_ACTIONS: readonly MoreAction[] = [
 	{ label: "Change a field", icon: Pencil, Panel: ChangeField },
+	{ label: "Add note", icon: MessageSquarePlus, Panel: AddNote },
 	{ label: "Export", icon: Share, job: shareDevices },
 	...ROUND_ACTIONS,
 ];

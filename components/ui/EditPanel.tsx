@@ -7,7 +7,7 @@ import type { Parsed } from "@/utils/parsed";
 
 type EditPanelProps<Value> = Pick<
 	TextInputProps,
-	"inputMode" | "autoCapitalize"
+	"inputMode" | "autoCapitalize" | "multiline"
 > & {
 	title: string;
 	message?: string;
@@ -20,7 +20,7 @@ type EditPanelProps<Value> = Pick<
 	onClose: () => void;
 };
 
-/** Edits one short text. */
+/** Edits one text. */
 export function EditPanel<Value>({
 	title,
 	message,
@@ -63,9 +63,11 @@ export function EditPanel<Value>({
 				autoFocus
 				defaultValue={typed}
 				problem={problem}
-				returnKeyType="done"
 				onChangeText={edit}
-				onSubmitEditing={save}
+				{...(!field.multiline && {
+					returnKeyType: "done",
+					onSubmitEditing: save,
+				})}
 			/>
 		</SavePanel>
 	);

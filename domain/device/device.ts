@@ -2,7 +2,7 @@ import type { Day, Moment } from "@/domain/days";
 import type { Kind } from "@/domain/device/kinds";
 import type { OwnKey, OwnValues } from "@/domain/device/ownValues";
 import type { Status } from "@/domain/device/statuses";
-import { groupDigits } from "@/utils/text";
+import { groupDigits, looseKey } from "@/utils/text";
 
 /** With the highest price, this keeps every total an exact integer. */
 export const MAX_DEVICES = 50_000;
@@ -51,6 +51,8 @@ export type Device = DeviceFields & {
 	statusSince: Moment | null;
 	/** How many changes its history holds. */
 	revision: number;
+	/** How often its dated notes were written to, so that an Undo can tell without reading them. Blank if never. */
+	noteRevision: number | null;
 };
 
 /** Checked input. A null `qrId` asks for the next free one. */
@@ -89,6 +91,17 @@ export const BLANK_INPUT: DeviceInput = {
 
 export function isActive(device: Device | undefined): boolean {
 	return device !== undefined && device.status !== "Discarded";
+}
+
+/** As in "Dell Latitude 5440", whether or not the model names the maker. */
+export function makeAndModel({
+	manufacturer,
+	model,
+}: Pick<FieldValues, "manufacturer" | "model">): string {
+	const isMakeInModel =
+		manufacturer &&
+		looseKey(`${model} `).startsWith(`${looseKey(manufacturer)} `);
+	return [!isMakeInModel && manufacturer, model].filter(Boolean).join(" ");
 }
 
 /** The date for a device that is discarded without one: today, but never before its purchase. */

@@ -42,8 +42,16 @@ test.each([
 
 test("a device comes back from its own draft unchanged", () => {
 	for (const device of seededDevices(200)) {
-		const { id, createdAt, updatedAt, statusSince, revision, own, ...fields } =
-			device;
+		const {
+			id,
+			createdAt,
+			updatedAt,
+			statusSince,
+			revision,
+			noteRevision,
+			own,
+			...fields
+		} = device;
 		expect(parseDraft(draftOf(device, DOLLARS), DOLLARS)).toEqual({
 			input: fields,
 			problems: {},

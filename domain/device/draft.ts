@@ -44,6 +44,8 @@ export const oneLine = (text: string) =>
 
 const asLine = (text: string) => ({ value: oneLine(text) });
 
+const asLines = (text: string) => ({ value: text.replace(/\r\n?/g, "\n") });
+
 const kind = z.enum(KINDS);
 const status = z.enum(STATUSES);
 const life = z
@@ -59,7 +61,7 @@ const RULES: Record<
 > = {
 	words: asLine,
 	code: asLine,
-	paragraph: (text) => ({ value: text.replace(/\r\n?/g, "\n") }),
+	paragraph: asLines,
 	qrId: (text) =>
 		wanted(
 			isEquipmentCode(text) ? text : undefined,
@@ -93,6 +95,26 @@ const RULES: Record<
 		),
 };
 
+/** Trims what was typed, and gives it to `rule` unless it is blank or too long. */
+function parseTyped<Value>(
+	typed: string,
+	maxLength: number,
+	rule: (text: string) => Parsed<Value>,
+): Parsed<Value | null> {
+	const text = typed.trim();
+	// An emoji is one character to the user, and two to `length`.
+	if (text.length > maxLength && [...text].length > maxLength) {
+		return { problem: `Use at most ${groupDigits(maxLength)} characters.` };
+	}
+	if (visibleIn(text).trim() === "") return { value: null };
+	const parsed = rule(text);
+	return parsed.value === "" ? { value: null } : parsed;
+}
+
+/** The rule of Notes, for lines that are no field of a device. */
+export const parseParagraph = (typed: string, maxLength: number) =>
+	parseTyped(typed, maxLength, asLines);
+
 /** The one rule for each field, for the form and for imported rows alike. Blank text gives null. */
 export function parseField<Key extends FieldKey>(
 	key: Key,
@@ -100,18 +122,11 @@ export function parseField<Key extends FieldKey>(
 	currency: Currency,
 ): Parsed<ValueOf<Key>> {
 	const { input, maxLength = DEFAULT_MAX_LENGTH } = ruleOf(key);
-	const text = typed.trim();
-	// An emoji is one character to the user, and two to `length`.
-	if (text.length > maxLength && [...text].length > maxLength) {
-		return { problem: `Use at most ${groupDigits(maxLength)} characters.` };
-	}
-	const parsed =
-		visibleIn(text).trim() === ""
-			? { value: "" }
-			: RULES[input](text, currency);
-	if (parsed.value !== "") return parsed as Parsed<ValueOf<Key>>;
-	const problem = REQUIRED[key];
-	return problem ? { problem } : { value: null as ValueOf<Key> };
+	const parsed = parseTyped(typed, maxLength, (text) =>
+		RULES[input](text, currency),
+	) as Parsed<ValueOf<Key>>;
+	const problem = parsed.value === null && REQUIRED[key];
+	return problem ? { problem } : parsed;
 }
 
 /** The fields of a draft that read well, and what is wrong with the others. */

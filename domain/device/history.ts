@@ -35,7 +35,7 @@ export const entryIdOf = ({ id, revision }: Pick<Device, "id" | "revision">) =>
 export const deviceIdOfEntry = ({ id }: Pick<HistoryEntry, "id">) =>
 	id.slice(0, id.indexOf(":"));
 
-export const revisionOfEntry = ({ id }: HistoryEntry) =>
+export const revisionOfEntry = ({ id }: Pick<HistoryEntry, "id">) =>
 	Number(id.slice(id.indexOf(":") + 1));
 
 export function changesBetween(before: Device, after: Device): FieldChange[] {

@@ -7,6 +7,7 @@ import {
 	labelInSentence,
 	readField,
 } from "@/domain/device/fields";
+import { isOnLoan, isOverdue } from "@/domain/device/loan";
 import type { FieldTable } from "@/domain/device/ownFields";
 import { STATUS_LABELS } from "@/domain/device/statuses";
 import { hasWarrantyEnded } from "@/domain/device/warranty";
@@ -65,6 +66,12 @@ const flag = (
 
 const FLAGS = {
 	notFound: flag("Not found", (device, { isMissed }) => isMissed(device)),
+	onLoan: flag("On loan", isOnLoan, "dueBack"),
+	overdue: flag(
+		"Overdue",
+		(device, { today }) => isOverdue(device, today),
+		"dueBack",
+	),
 	sharedSerial: flag(
 		"Shared serial",
 		(device, { sharesSerial }) => sharesSerial(device),

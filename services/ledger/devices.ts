@@ -10,6 +10,7 @@ import {
 } from "@/domain/device/device";
 import { withValues } from "@/domain/device/fields";
 import { changesBetween, entryIdOf, type Way } from "@/domain/device/history";
+import { endsLoan } from "@/domain/device/loan";
 import { ownKeysIn } from "@/domain/device/ownValues";
 import { counterAfter, nextQrId } from "@/domain/device/qrId";
 import { formerDiscard } from "@/services/ledger/formerDiscard";
@@ -118,6 +119,7 @@ export function addDevice(
 			// A spreadsheet does not say since when.
 			statusSince: way === "import" ? null : createdAt,
 			revision: 0,
+			noteRevision: null,
 		});
 	});
 }
@@ -135,6 +137,8 @@ export function editDevice(
 	const after = withValues(before, { ...fields, ...regained });
 	after.discardedOn = discardDateFor(after, isActive(before) && !regained, now);
 	after.salePrice = salePriceFor(after);
+	if (fields.dueBack === undefined && endsLoan(before, fields))
+		after.dueBack = null;
 	const changes = changesBetween(before, after);
 	if (changes.length === 0) return before;
 	after.updatedAt = now.toISOString();

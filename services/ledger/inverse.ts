@@ -32,12 +32,13 @@ export type UndoStep = {
 const ownerOf = ({ table, id, before, after }: Change): string | null =>
 	table === "devices" ? id : deviceIdIn((after ?? before) as Row);
 
-/** Photos have a place of their own in the stamps that are already stored. */
+/** Photos have a place of their own in the stamps that are already stored, and a tap must not read notes. */
 const ALSO_STAMPED = DEVICE_OWNED_TABLES.filter(
-	(table) => table !== "photos" && !specOf(table).isDerived,
+	(table) =>
+		table !== "photos" && table !== "datedNotes" && !specOf(table).isDerived,
 );
 
-/** A device's revision stands for its fields and its history. */
+/** A device's revision stands for its fields and its history, and its `noteRevision` for its notes. */
 function deviceStamp(
 	{ store, index }: Ledger,
 	deviceId: string,
@@ -53,8 +54,9 @@ function deviceStamp(
 			({ row }) =>
 				!(isRoundLater && ["Member", "Removed"].includes(row.outcome)),
 		);
+	const device = store.get("devices", deviceId);
 	return [
-		store.get("devices", deviceId)?.revision,
+		device?.revision,
 		store.get("checks", deviceId),
 		rowsIn("photos"),
 		ifAny(notes),
@@ -62,6 +64,7 @@ function deviceStamp(
 			ALSO_STAMPED.flatMap((table) => rowsIn(table) ?? []),
 			idOf,
 		),
+		...(device?.noteRevision ? [device.noteRevision] : []),
 	];
 }
 

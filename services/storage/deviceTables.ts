@@ -1,9 +1,14 @@
 import mapValues from "lodash/mapValues";
 import { z } from "zod";
 import { isDay } from "@/domain/days";
+import type { DatedNote } from "@/domain/device/datedNote";
 import type { Device } from "@/domain/device/device";
 import { FIELD_KEYS, FIELDS, type Field } from "@/domain/device/fields";
-import { type HistoryEntry, WAYS } from "@/domain/device/history";
+import {
+	deviceIdOfEntry,
+	type HistoryEntry,
+	WAYS,
+} from "@/domain/device/history";
 import { KINDS } from "@/domain/device/kinds";
 import { normaliseIp } from "@/domain/device/network";
 import type { OwnField } from "@/domain/device/ownFields";
@@ -61,6 +66,7 @@ export const devices: TableSpec<Device> = {
 		updatedAt: moment,
 		statusSince: blank(moment),
 		revision: count,
+		noteRevision: blank(count),
 		own: ownValues,
 	}) as z.ZodType<Device>,
 	packing: asColumns<Device>(
@@ -92,6 +98,7 @@ export const devices: TableSpec<Device> = {
 			dueBack: cells[24],
 			salePrice: cells[25],
 			own: cells[26],
+			noteRevision: cells[27],
 		}),
 		({ type, status }) => KINDS.includes(type) && STATUSES.includes(status),
 	),
@@ -110,9 +117,11 @@ export const photos: TableSpec<Photo> = {
 
 const fieldValue = z.union([z.string(), z.number(), z.null()]);
 
+const entryId = z.string().regex(/^[\w-]{1,64}:\d+$/);
+
 export const history: TableSpec<HistoryEntry> = {
 	schema: z.object({
-		id: z.string().regex(/^[\w-]{1,64}:\d+$/),
+		id: entryId,
 		at: moment,
 		way: z.enum(WAYS),
 		changes: z.array(
@@ -130,4 +139,28 @@ export const history: TableSpec<HistoryEntry> = {
 	partOf: shardOfDevice,
 	isAppendOnly: true,
 	addedIn: 2,
+};
+
+export const datedNotes: TableSpec<DatedNote> = {
+	schema: z
+		.object({
+			id: entryId,
+			deviceId: id,
+			at: moment,
+			day: z.string().refine(isDay),
+			way: z.enum(WAYS),
+			text: z.string(),
+		})
+		.refine((note) => deviceIdOfEntry(note) === note.deviceId),
+	packing: asColumns<DatedNote>((cells) => ({
+		id: cells[0],
+		deviceId: cells[1],
+		at: cells[2],
+		day: cells[3],
+		way: cells[4],
+		text: cells[5],
+	})),
+	partOf: shardOfDevice,
+	goesWithDevice: true,
+	addedIn: 3,
 };

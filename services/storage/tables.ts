@@ -2,6 +2,7 @@ import groupBy from "lodash/groupBy";
 import { deviceIdOfEntry } from "@/domain/device/history";
 import type { Settings } from "@/domain/settings";
 import {
+	datedNotes,
 	devices,
 	history,
 	ownFields,
@@ -31,6 +32,7 @@ const TABLES = {
 	finds,
 	roundResults,
 	history,
+	datedNotes,
 	lastSeen,
 	keptUndos,
 };

@@ -115,6 +115,7 @@ function meantAfter(before) {
 		updatedAt: anyMoment,
 		statusSince: anyMoment,
 		revision: 0,
+		noteRevision: null,
 	}));
 	return {
 		...before,

@@ -1,6 +1,7 @@
 import { resultRowOf } from "@/domain/round/round";
 import { checkBackup, restoreBackup } from "@/services/backup/restoreBackup";
 import { writeBackup } from "@/services/backup/writeBackup";
+import { addNote } from "@/services/ledger/datedNotes";
 import { deleteDevice, editDevice } from "@/services/ledger/devices";
 import { rebuildLastSeen } from "@/services/ledger/lastSeen";
 import type { Ledger } from "@/services/ledger/ledger";
@@ -84,6 +85,10 @@ export async function fillEveryTable(
 	editDevice(ledger, printer.id, {
 		user: "Post room",
 		[department.id]: "総務",
+	});
+	addNote(ledger, printer.id, {
+		text: "Paper jam 紙詰まり",
+		day: "2026-03-03",
 	});
 	const lost = add(ledger, "Dock-01", { type: "Peripheral" });
 	add(ledger, "Old switch", { type: "Network", status: "Discarded" });

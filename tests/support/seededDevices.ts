@@ -108,6 +108,7 @@ export function seededDevices(count: number, seed = 1): Device[] {
 			updatedAt,
 			discardedOn: status === "Discarded" ? updatedAt.slice(0, 10) : null,
 			statusSince: null,
+			noteRevision: null,
 			revision: 0,
 		};
 	});
