@@ -12,6 +12,7 @@ const XLSX_TYPE =
 export function fetchSpreadsheetCode(): void {
 	__prefetchImport("@/services/xlsx/writeXlsx");
 	__prefetchImport("@/services/reports/deviceSheet");
+	__prefetchImport("@/services/reports/historySheet");
 	__prefetchImport("@/services/import/importer");
 }
 
@@ -46,4 +47,19 @@ export async function shareDevices(
 	await shareWorkbook(`Equipment ${today} ${part}`, () =>
 		deviceSheet(devices, currencyDecimals, today, ledger.fields().own),
 	);
+}
+
+export async function shareHistory(
+	devices: readonly Device[],
+	filter?: string,
+): Promise<void> {
+	const sheet = await withProgress(
+		"Reading the history",
+		async (onProgress) => {
+			const { historySheet } = await import("@/services/reports/historySheet");
+			return historySheet(ledger, devices, onProgress);
+		},
+	);
+	const part = filter ? `filtered ${filter}` : "";
+	await shareWorkbook(`History ${localDay(ledger.now())} ${part}`, () => sheet);
 }

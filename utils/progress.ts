@@ -21,7 +21,7 @@ export function restIfDue(): Promise<void> | undefined {
 
 /** `forEach` for long lists: the screen draws between turns. */
 export async function eachPaced<Item>(
-	items: readonly Item[],
+	items: Pick<readonly Item[], "length" | "at">,
 	work: (item: Item, index: number) => void,
 	onProgress: OnProgress = restIfDue,
 ): Promise<void> {
@@ -29,6 +29,6 @@ export async function eachPaced<Item>(
 		const rest =
 			index % ITEMS_PER_STEP === 0 && onProgress(index, items.length);
 		if (rest) await rest;
-		work(items[index] as Item, index);
+		work(items.at(index) as Item, index);
 	}
 }

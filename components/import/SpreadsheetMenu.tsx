@@ -1,6 +1,7 @@
 import FileUp from "lucide-react-native/icons/file-up";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import Share from "lucide-react-native/icons/share";
+import { HistoryExport } from "@/components/import/HistoryExport";
 import { UndoImport } from "@/components/import/UndoImport";
 import type { StepProps } from "@/components/import/useSpreadsheets";
 import { AppText } from "@/components/ui/AppText";
@@ -76,6 +77,7 @@ export function SpreadsheetMenu({
 							: "The list has no search or filter now."}
 					</AppText>
 				</Card>
+				<HistoryExport isBusy={isBusy} />
 			</ScrollingBody>
 		</Screen>
 	);

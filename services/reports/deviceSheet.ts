@@ -1,16 +1,10 @@
 import type { Day } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
-import {
-	FIELD_KEYS,
-	type FieldKey,
-	readField,
-	ruleOf,
-} from "@/domain/device/fields";
+import { FIELD_KEYS, type FieldKey, readField } from "@/domain/device/fields";
 import type { OwnField } from "@/domain/device/ownFields";
-import { STATUS_LABELS } from "@/domain/device/statuses";
 import { depreciationOn } from "@/domain/value/depreciation";
+import { fieldCell } from "@/services/reports/fieldCell";
 import { ownCells, ownHeadings } from "@/services/reports/ownColumns";
-import { LAST_DAY_FROM_A_YEAR } from "@/services/xlsx/dateSerials";
 import type {
 	OutgoingCell,
 	OutgoingSheet,
@@ -31,21 +25,8 @@ export async function deviceSheet(
 	const amount = (minorUnits: number | null) =>
 		minorUnits === null ? null : { minorUnits, decimals };
 
-	function cellOf(device: Device, key: FieldKey): OutgoingCell {
-		const value = readField(device, key);
-		if (value === null) return null;
-		switch (ruleOf(key).input) {
-			case "status":
-				return STATUS_LABELS[device.status];
-			case "day":
-				// In a date cell, an import would take so early a day for a mistyped year.
-				return value > LAST_DAY_FROM_A_YEAR ? { day: String(value) } : value;
-			case "amount":
-				return amount(Number(value));
-			default:
-				return value;
-		}
-	}
+	const cellOf = (device: Device, key: FieldKey) =>
+		fieldCell(key, readField(device, key), decimals);
 
 	const rows: OutgoingCell[][] = [];
 	await eachPaced(devices, (device) =>

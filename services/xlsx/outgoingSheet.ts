@@ -21,5 +21,10 @@ export type OutgoingSheet = {
 	rows: readonly (readonly OutgoingCell[])[];
 };
 
+/** A sheet too long to hold: it makes each row as that is written. */
+export type LongSheet = Omit<OutgoingSheet, "rows"> & {
+	rows: Pick<OutgoingSheet["rows"], "length" | "at">;
+};
+
 /** One sheet, or several in the order of their tabs. */
-export type OutgoingBook = OutgoingSheet | readonly OutgoingSheet[];
+export type OutgoingBook = LongSheet | readonly LongSheet[];
