@@ -8,10 +8,7 @@ import {
 	showField,
 } from "@/domain/device/fields";
 import { editDevice, requireDevice } from "@/services/ledger/devices";
-import {
-	describeRegained,
-	formerDiscard,
-} from "@/services/ledger/formerDiscard";
+import { describeRegained } from "@/services/ledger/formerDiscard";
 import { recordAct } from "@/services/ledger/undo";
 import { dotted } from "@/utils/text";
 
@@ -35,7 +32,7 @@ export function saveWithUndo(
 }
 
 export function saveEdit(deviceId: string, fields: FieldValues): Device {
-	const regained = formerDiscard(
+	const regained = describeRegained(
 		ledger,
 		requireDevice(ledger, deviceId),
 		fields,
@@ -43,9 +40,6 @@ export function saveEdit(deviceId: string, fields: FieldValues): Device {
 	return saveWithUndo(
 		() => editDevice(ledger, deviceId, fields),
 		(device) =>
-			dotted(
-				describeEdit(device, Object.keys(fields) as FieldKey[]),
-				regained && describeRegained(regained),
-			),
+			dotted(describeEdit(device, Object.keys(fields) as FieldKey[]), regained),
 	);
 }

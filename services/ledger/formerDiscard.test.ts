@@ -1,4 +1,8 @@
 import { editDevice } from "@/services/ledger/devices";
+import {
+	describeRegained,
+	describeRegaining,
+} from "@/services/ledger/formerDiscard";
 import { changeDecimals } from "@/services/ledger/settings";
 import { add, memoryLedger } from "@/tests/support/ledgers";
 import { importFile } from "@/tests/support/spreadsheets";
@@ -66,4 +70,18 @@ test("a spreadsheet's row with no date counts as a tap", async () => {
 	const { ledger } = afterSlip();
 	await importFile("QR ID,Status\nEQ-000001,Discarded", { ledger });
 	expect(ledger.store.list("devices")).toMatchObject([{ ...DISCARD, ...SOLD }]);
+});
+
+test("a sale price that fewer decimals cannot hold is left out and named, never rounded", () => {
+	const { ledger, edit } = afterSlip({ ...SOLD, salePrice: 4550 });
+	changeDecimals(ledger, 0);
+	const [device] = ledger.store.list("devices");
+	const changes = { status: "Discarded" } as const;
+	expect(describeRegained(ledger, device, changes)).toMatch(
+		/without its sale price: \$45\.50 does not fit/,
+	);
+	expect(describeRegaining(ledger, [{ device, changes }])).toMatch(
+		/1 sale price does not fit/,
+	);
+	expect(edit(2, DISCARD)).toMatchObject({ ...SOLD, salePrice: null });
 });

@@ -7,23 +7,28 @@ import {
 	isActive,
 } from "@/domain/device/device";
 import type { FieldKey } from "@/domain/device/fields";
+import { isStorable, shifted } from "@/domain/money/decimals";
+import { formatAmount } from "@/domain/money/money";
 import { historyOf } from "@/services/ledger/history";
 import type { Ledger } from "@/services/ledger/ledger";
-import { countOf } from "@/utils/text";
+import { countOf, dotted } from "@/utils/text";
 
 const REMEMBERED_DAYS = 7;
 
 type Discard = Pick<Device, "discardedOn" | "salePrice">;
 
+/** `lostPrice` is a sale price, as it was shown, that today's decimals cannot hold. It is left out, never rounded. */
+type Regained = { discard: Discard; lostPrice?: string };
+
 /**
  * What a device gets back if `fields` are written to it: they discard it with no date of their own, and it has
  * lately left Discarded, which was then most likely a slip.
  */
-export function formerDiscard(
+function regainedBy(
 	ledger: Ledger,
 	device: Device,
 	fields: FieldValues,
-): Discard | undefined {
+): Regained | undefined {
 	if (!isActive(device) || fields.status !== "Discarded" || fields.discardedOn)
 		return undefined;
 	const since = subDays(ledger.now(), REMEMBERED_DAYS).toISOString();
@@ -38,18 +43,43 @@ export function formerDiscard(
 		left.changes.find(([key]) => key === field)?.[1] ?? null;
 	const day = former("discardedOn") as Day | null;
 	const price = former("salePrice") as number | null;
-	const scale = 10 ** (ledger.settings().currencyDecimals - left.decimals);
-	return {
-		discardedOn: day && discardDayOf({ ...device, ...fields }, day),
-		salePrice: fields.salePrice ?? (price && Math.round(price * scale)),
-	};
+	const discardedOn = day && discardDayOf({ ...device, ...fields }, day);
+	if (fields.salePrice != null || price === null)
+		return { discard: { discardedOn, salePrice: fields.salePrice ?? null } };
+
+	const settings = ledger.settings();
+	const salePrice = shifted(price, settings.currencyDecimals - left.decimals);
+	return isStorable(salePrice)
+		? { discard: { discardedOn, salePrice } }
+		: {
+				discard: { discardedOn, salePrice: null },
+				lostPrice: formatAmount(price, {
+					...settings,
+					currencyDecimals: left.decimals,
+				}),
+			};
 }
 
-/** For the message of the act that gave it back. */
-export function describeRegained({ discardedOn, salePrice }: Discard): string {
+export const formerDiscard = (
+	ledger: Ledger,
+	device: Device,
+	fields: FieldValues,
+) => regainedBy(ledger, device, fields)?.discard;
+
+/** For the message of the act that is about to write `fields`. */
+export function describeRegained(
+	ledger: Ledger,
+	device: Device,
+	fields: FieldValues,
+): string | undefined {
+	const regained = regainedBy(ledger, device, fields);
+	if (!regained) return undefined;
+	const { discardedOn, salePrice } = regained.discard;
 	const date = discardedOn
 		? `Discard date back to ${formatDay(discardedOn)}`
 		: "No discard date, as before";
+	if (regained.lostPrice)
+		return `${date}, without its sale price: ${regained.lostPrice} does not fit today's decimals`;
 	return salePrice === null ? date : `${date}, with its sale price`;
 }
 
@@ -59,9 +89,14 @@ export function describeRegaining(
 	edits: readonly { device: Device; changes: FieldValues }[],
 ): string | undefined {
 	const regained = edits.flatMap(
-		({ device, changes }) => formerDiscard(ledger, device, changes) ?? [],
+		({ device, changes }) => regainedBy(ledger, device, changes) ?? [],
 	);
 	if (regained.length === 0) return undefined;
-	const isSold = regained.some(({ salePrice }) => salePrice !== null);
-	return `Former discard date${isSold ? " and sale price" : ""} back on ${countOf(regained.length, "device")}`;
+	const isSold = regained.some(({ discard }) => discard.salePrice !== null);
+	const lost = regained.filter(({ lostPrice }) => lostPrice).length;
+	return dotted(
+		`Former discard date${isSold ? " and sale price" : ""} back on ${countOf(regained.length, "device")}`,
+		lost > 0 &&
+			`${countOf(lost, "sale price does", "sale prices do")} not fit today's decimals`,
+	);
 }

@@ -2,6 +2,7 @@ import isEmpty from "lodash/isEmpty";
 import { type Day, localDay } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
 import { AMOUNT_KEYS } from "@/domain/device/fields";
+import { isStorable, shifted } from "@/domain/money/decimals";
 import { formatAmount, MAX_PRICE } from "@/domain/money/money";
 import type { Settings } from "@/domain/settings";
 import { lastFinishedYearEnd } from "@/domain/value/financialYear";
@@ -32,9 +33,9 @@ function rescaled(
 	for (const key of AMOUNT_KEYS) {
 		const amount = device[key];
 		if (!amount) continue;
-		const price = shift >= 0 ? amount * 10 ** shift : amount / 10 ** -shift;
+		const price = shifted(amount, shift);
 		prices[key] = price;
-		if (Number.isInteger(price) && price <= MAX_PRICE) continue;
+		if (isStorable(price)) continue;
 		throw new Refusal(
 			`${device.name} ${PRICE_VERBS[key]} ${formatAmount(amount, settings)}, which ${price > MAX_PRICE ? "is too large" : "cannot be kept"} with ${countOf(decimals, "decimal")}. Change that price first.`,
 		);
