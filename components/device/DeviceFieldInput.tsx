@@ -82,6 +82,8 @@ export const DeviceFieldInput = memo(function DeviceFieldInput({
 	const change = (changed: string) => onChange(fieldKey, changed);
 	// Suggestions outlast the focus: a tap on one, or on the next field, must not land on a shifted form.
 	const [offersValues, setOffersValues] = useState(false);
+	// A field that was opened to be changed offers the other values, until something is typed.
+	const [opening] = useState(typing.autoFocus ? text : undefined);
 	const control = useRef<{ focus(): void }>(null);
 	useEffect(() => {
 		if (focusKey) control.current?.focus();
@@ -107,7 +109,12 @@ export const DeviceFieldInput = memo(function DeviceFieldInput({
 
 	const suggestions =
 		suggests && offersValues
-			? suggestValues(ledger, fieldKey, text, SUGGESTIONS)
+			? suggestValues(
+					ledger,
+					fieldKey,
+					text === opening ? "" : text,
+					SUGGESTIONS,
+				).filter((value) => value !== text)
 			: [];
 	function pick(value: string) {
 		setOffersValues(false);

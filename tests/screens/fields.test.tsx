@@ -1,6 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { ledger } from "@/config/ledger";
 import { readField } from "@/domain/device/fields";
+import { editDevice } from "@/services/ledger/devices";
+import { addOwnField } from "@/services/ledger/ownFields";
 import { add } from "@/tests/support/ledgers";
 import { openApp, tap, type } from "@/tests/support/phoneApp";
 
@@ -43,4 +45,19 @@ test("a form still saves after an Undo has taken away a field that was typed in"
 	await tap("Undo");
 	await tap("Save");
 	expect(stored()).toMatchObject({ user: "Kim", own: null });
+});
+
+test("a tap on a value offers the other devices' values, with nothing to erase first", async () => {
+	await openApp((target) => {
+		const { id } = addOwnField(target, "Dept");
+		editDevice(target, add(target, "Laptop").id, { [id]: "Admin" });
+		editDevice(target, add(target, "Phone").id, { [id]: "Sales" });
+	});
+	await tap(/^Laptop/);
+	await tap("Dept, Admin");
+	fireEvent(screen.getByDisplayValue("Admin"), "focus");
+	expect(screen.queryByRole("button", { name: "Admin" })).toBeNull();
+	await tap("Sales");
+	await tap("Save");
+	await screen.findByRole("button", { name: "Dept, Sales" });
 });
