@@ -1,12 +1,16 @@
 import { doWithUndo, offerUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
 import type { OwnField } from "@/domain/device/ownFields";
+import { MOST_AT_ONCE } from "@/services/ledger/longBatch";
 import {
 	addOwnField,
 	changeOwnField,
+	holdersOf,
+	removeFieldInTurns,
 	removeOwnField,
 } from "@/services/ledger/ownFields";
 import { recordAct } from "@/services/ledger/undo";
+import { runReported, withProgress } from "@/stores/job";
 import { countOf } from "@/utils/text";
 
 /** It throws, so that a panel can show the failure beside the name that it keeps. */
@@ -34,9 +38,20 @@ export const tickForReports = ({ id, name }: OwnField, isInReports: boolean) =>
 		() => `${name} is ${isInReports ? "now" : "no longer"} in reports`,
 	);
 
-export const removeField = ({ id, name }: OwnField) =>
-	doWithUndo(
-		() => removeOwnField(ledger, id),
-		(count) =>
-			`Removed the field ${name}${count > 0 ? ` from ${countOf(count, "device")}` : ""}`,
-	);
+export function removeField({ id, name }: OwnField): void {
+	const count = holdersOf(ledger, id).length;
+	const message = `Removed the field ${name}${count > 0 ? ` from ${countOf(count, "device")}` : ""}`;
+	if (count <= MOST_AT_ONCE) {
+		doWithUndo(
+			() => removeOwnField(ledger, id),
+			() => message,
+		);
+		return;
+	}
+	void runReported(async () => {
+		const { turns } = await withProgress(`Removing ${name}`, (onProgress) =>
+			removeFieldInTurns(ledger, id, onProgress),
+		);
+		offerUndo(message, turns);
+	});
+}

@@ -5,7 +5,7 @@ import {
 	type BatchChange,
 	changeDevices,
 } from "@/services/ledger/batch";
-import { changeInTurns } from "@/services/ledger/longBatch";
+import { changeInTurns, MOST_AT_ONCE } from "@/services/ledger/longBatch";
 import { type Recorded, recordAct } from "@/services/ledger/undo";
 import { runReported, withProgress } from "@/stores/job";
 import { unselectDeleted, unspend } from "@/stores/selection";
@@ -13,14 +13,15 @@ import { showToast, tryOrReport } from "@/stores/toast";
 import { letScreenDraw } from "@/utils/letScreenDraw";
 import { countOf, dotted, groupDigits } from "@/utils/text";
 
-/** More would hold the screen for longer than a tap should. */
-const MOST_AT_ONCE = 300;
-
-/** One act on many devices, with one Undo. `describe` is given those that changed, as "12 devices". */
+/**
+ * One act on many devices, with one Undo. `describe` is given those that changed, as "12 devices".
+ * `refused` counts those that `change` passes over because they cannot take it.
+ */
 export function changeSelection(
 	deviceIds: readonly string[],
 	change: BatchChange,
 	describe: (devices: string) => string,
+	refused = 0,
 ): void {
 	function report(
 		{ changed, unchanged, deleted }: Batch,
@@ -29,7 +30,10 @@ export function changeSelection(
 		const hasUndo = turns.some(({ undo }) => undo);
 		const message = dotted(
 			hasUndo ? describe(countOf(changed, "device")) : "Nothing to change",
-			hasUndo && unchanged > 0 && `${groupDigits(unchanged)} unchanged`,
+			hasUndo &&
+				unchanged > refused &&
+				`${groupDigits(unchanged - refused)} unchanged`,
+			refused > 0 && `${groupDigits(refused)} could not take it`,
 			deleted > 0 && `${groupDigits(deleted)} deleted meanwhile`,
 		);
 		if (hasUndo)

@@ -1,7 +1,10 @@
 import debounce from "lodash/debounce";
 import isEqual from "lodash/isEqual";
+import omit from "lodash/omit";
 import { create } from "zustand";
 import { ledger } from "@/config/ledger";
+import type { FieldKey } from "@/domain/device/fields";
+import { isOwnKey } from "@/domain/device/ownValues";
 import { type ListFilter, NO_FILTER } from "@/domain/list/listFilter";
 import { endSelection, listSelection } from "@/stores/selection";
 
@@ -49,4 +52,15 @@ ledger.store.subscribe((changes) => {
 	if (changes !== "replaced" && ledger.store.count("devices") > 0) return;
 	clearListFilter();
 	endSelection();
+});
+
+// No device has a value in a field that has gone.
+ledger.store.subscribe(() => {
+	const { has } = ledger.fields();
+	const keys = Object.keys(useListFilter.getState().filter) as FieldKey[];
+	const gone = keys.filter((key) => isOwnKey(key) && !has(key));
+	if (gone.length > 0)
+		useListFilter.setState(({ filter }) => ({
+			filter: omit(filter, gone) as ListFilter,
+		}));
 });

@@ -57,6 +57,7 @@ export function ChangeField({ deviceIds, onClose }: ChangeFieldProps) {
 				deviceIds,
 				change,
 				(changed) => `${changed}: ${describeChange(chosen, value)}`,
+				refused.length,
 			);
 		}
 		if (refused.length === 0) apply();

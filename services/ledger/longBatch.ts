@@ -16,6 +16,8 @@ import {
 import { letScreenDraw } from "@/utils/letScreenDraw";
 import type { OnProgress } from "@/utils/progress";
 
+/** More devices would hold the screen for longer than a tap should. */
+export const MOST_AT_ONCE = 300;
 const DEVICES_PER_TURN = 100;
 
 /** One transaction, worked out between redraws. */
@@ -38,17 +40,24 @@ async function inTurns<Item, Result>(
 	return results;
 }
 
-/** `changeDevices` for more than the screen can wait for. */
+/** `changeDevices` for more than the screen can wait for. `finish` is the rest of the act, once they are changed. */
 export async function changeInTurns(
 	ledger: Ledger,
 	deviceIds: readonly string[],
 	change: BatchChange,
 	onProgress: OnProgress,
+	finish?: () => void,
 ): Promise<{ batch: Batch; turns: Recorded[] }> {
+	const shares = chunk(deviceIds, DEVICES_PER_TURN);
 	const turns = await inTurns(
 		ledger,
-		chunk(deviceIds, DEVICES_PER_TURN),
-		(some) => recordAct(ledger, () => changeDevices(ledger, some, change)),
+		shares,
+		(some) =>
+			recordAct(ledger, () => {
+				const batch = changeDevices(ledger, some, change);
+				if (some === shares.at(-1)) finish?.();
+				return batch;
+			}),
 		onProgress,
 	);
 	const total = (key: keyof Batch) => sumBy(turns, ({ result }) => result[key]);
@@ -62,7 +71,7 @@ export async function changeInTurns(
 	};
 }
 
-/** Takes all the turns back, again in one transaction. */
+/** Takes all the turns back, the last one first, again in one transaction. */
 export async function undoInTurns(
 	ledger: Ledger,
 	undos: readonly Undo[],
@@ -70,7 +79,7 @@ export async function undoInTurns(
 ): Promise<Undone> {
 	const turns = await inTurns(
 		ledger,
-		undos,
+		[...undos].reverse(),
 		(undo) => undoAct(ledger, undo),
 		onProgress,
 	);

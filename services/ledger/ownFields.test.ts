@@ -6,9 +6,11 @@ import { valuationDate } from "@/domain/value/valuation";
 import { checkLedger } from "@/services/ledger/checkLedger";
 import { deleteDevice, editDevice } from "@/services/ledger/devices";
 import { historyOf } from "@/services/ledger/history";
+import { undoInTurns } from "@/services/ledger/longBatch";
 import {
 	addOwnField,
 	changeOwnField,
+	removeFieldInTurns,
 	removeOwnField,
 } from "@/services/ledger/ownFields";
 import { finishRound, resultRows, startRound } from "@/services/ledger/rounds";
@@ -76,7 +78,37 @@ test("history follows a rename, and still names a field that was removed", () =>
 	);
 });
 
+test("a removal in turns is stored whole or not at all, and its Undo brings every value back", async () => {
+	const { ledger, dept, names } = withDept();
+	for (let n = 0; n < 250; n++)
+		editDevice(ledger, add(ledger, `PC-${n}`).id, { [dept]: `Team ${n}` });
+	const before = contentsOf(ledger);
+	const cancelAtEnd = (done, total) =>
+		done === total ? Promise.reject(new Error("Cancelled")) : undefined;
+	await expect(removeFieldInTurns(ledger, dept, cancelAtEnd)).rejects.toThrow();
+	expect([names(), contentsOf(ledger)]).toEqual([["Dept"], before]);
+
+	const { batch, turns } = await removeFieldInTurns(ledger, dept, () => {});
+	expect([batch.changed, turns.length, names()]).toEqual([252, 3, []]);
+	await checkLedger(tablesOf(ledger));
+	const undos = turns.map(({ undo }) => undo);
+	await undoInTurns(ledger, undos, () => {});
+	expect([names(), contentsOf(ledger)]).toEqual([["Dept"], before]);
+});
+
 describe("a late Undo", () => {
+	test("of clearing a value waits until its field is back", () => {
+		const { ledger, dept, first, valueOn } = withDept();
+		const undo = undoable(ledger, () =>
+			editDevice(ledger, first, { [dept]: null }),
+		);
+		const undoRemoval = undoable(ledger, () => removeOwnField(ledger, dept));
+		expect(undo()).toEqual({ undone: 0, skipped: 1 });
+		undoRemoval();
+		undo();
+		expect(valueOn(first)).toBe("Sales");
+	});
+
 	test("of adding a field leaves one that has been filled since", () => {
 		const { ledger, first, names } = withDept();
 		const undo = undoable(ledger, () => addOwnField(ledger, "Floor"));

@@ -1,5 +1,4 @@
 import max from "lodash/max";
-import type { Device } from "@/domain/device/device";
 import { readField } from "@/domain/device/fields";
 import {
 	fieldTableOf,
@@ -8,10 +7,12 @@ import {
 	parseNewFieldName,
 } from "@/domain/device/ownFields";
 import { CODE_LENGTH, type OwnKey, ownKeyOf } from "@/domain/device/ownValues";
-import { editDevice } from "@/services/ledger/devices";
+import { changeDevices, editing } from "@/services/ledger/batch";
 import type { Ledger } from "@/services/ledger/ledger";
+import { changeInTurns } from "@/services/ledger/longBatch";
 import { Refusal } from "@/utils/failure";
 import type { Parsed } from "@/utils/parsed";
+import type { OnProgress } from "@/utils/progress";
 
 function requireName({ value, problem }: Parsed<string>): string {
 	if (value === undefined) throw new Refusal(problem);
@@ -80,17 +81,33 @@ export function changeOwnField(
 	return after;
 }
 
-const devicesWithValue = ({ store }: Ledger, id: OwnKey): Device[] =>
-	store.list("devices").filter((device) => readField(device, id) !== null);
+export const holdersOf = ({ store }: Ledger, id: OwnKey): string[] =>
+	store
+		.list("devices")
+		.filter((device) => readField(device, id) !== null)
+		.map((device) => device.id);
 
 /** Clears it on every device, which their history records. Gives how many had a value. */
 export function removeOwnField(ledger: Ledger, id: OwnKey): number {
 	const field = requireOwnField(ledger, id);
-	const holders = devicesWithValue(ledger, id);
+	const holders = holdersOf(ledger, id);
 	ledger.store.transaction(() => {
-		for (const device of holders)
-			editDevice(ledger, device.id, { [id]: null }, "batch");
+		changeDevices(ledger, holders, editing(ledger, { [id]: null }));
 		ledger.store.put("ownFields", { ...field, isRemoved: true });
 	});
 	return holders.length;
 }
+
+/** `removeOwnField` for more devices than the screen can wait for. */
+export const removeFieldInTurns = (
+	ledger: Ledger,
+	id: OwnKey,
+	onProgress: OnProgress,
+) =>
+	changeInTurns(
+		ledger,
+		holdersOf(ledger, id),
+		editing(ledger, { [id]: null }),
+		onProgress,
+		() => removeOwnField(ledger, id),
+	);

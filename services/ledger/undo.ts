@@ -82,11 +82,14 @@ export function endUndos(ledger: Ledger): void {
 }
 
 /** Whether putting a device back would break a rule of the ledger. */
-function isBlocked({ store, index }: Ledger, step: UndoStep): boolean {
+function isBlocked(ledger: Ledger, step: UndoStep): boolean {
+	const { store, index } = ledger;
 	const device = deviceIn(step);
 	if (!device) return false;
 	const present = store.get("devices", device.id);
 	if (!present && store.count("devices") >= MAX_DEVICES) return true;
+	// A value cannot come back before its field does.
+	if (present && withinFields(ledger, device) !== device) return true;
 	const holder =
 		present?.qrId === device.qrId ? undefined : index.byQrId(device.qrId);
 	return (

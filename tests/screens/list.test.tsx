@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { ledger } from "@/config/ledger";
 import { editDevice } from "@/services/ledger/devices";
-import { addOwnField } from "@/services/ledger/ownFields";
+import { addOwnField, removeOwnField } from "@/services/ledger/ownFields";
 import { startRound } from "@/services/ledger/rounds";
 import { add, contentsOf } from "@/tests/support/ledgers";
 import { openApp, tap, type } from "@/tests/support/phoneApp";
@@ -91,6 +91,20 @@ test("Shared serial is offered only while there is one", async () => {
 	await screen.findByText("Serial number: sn1");
 });
 
+test("a filter ends with its field", async () => {
+	await openApp((target) => {
+		upgraded(target);
+		const { id } = addOwnField(target, "Dept");
+		editDevice(target, add(target, "Delta").id, { [id]: "Sales" });
+	});
+	for (const name of ["Filter", "Other fields", "Dept", /^Sales/])
+		await tap(name);
+	expect(row("Alpha")).toBeNull();
+	act(() => void removeOwnField(ledger, ledger.fields().own[0].id));
+	await screen.findByRole("button", { name: /^Alpha,/ });
+	expect(screen.queryByText(/Dept/)).toBeNull();
+});
+
 describe("Change a field", () => {
 	const column = (key) => ledger.store.list("devices").map((it) => it[key]);
 
@@ -159,6 +173,7 @@ describe("Change a field", () => {
 		screen.getByText("It is not Discarded.");
 		expect(column("discardedOn")).toEqual(["2025-03-20", "2025-03-20", null]);
 		await tap("Change the other 1");
+		await screen.findByText(/^1 device: .* · 2 could not take it$/);
 		expect(column("discardedOn")).toEqual(["2025-03-03", "2025-03-20", null]);
 	});
 });
