@@ -1,19 +1,23 @@
 import omitBy from "lodash/omitBy";
+import sortBy from "lodash/sortBy";
 import xor from "lodash/xor";
+import { Fragment } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { TickRow } from "@/components/ui/TickRow";
 import { ValueRow } from "@/components/ui/ValueRow";
 import { colors } from "@/constants/theme";
-import { FIELDS, type FieldKey } from "@/domain/device/fields";
+import { FIELDS, type FieldKey, ruleOf } from "@/domain/device/fields";
 import { NO_ROOM_FOR_FIELD } from "@/domain/device/ownFields";
 import { isOwnKey } from "@/domain/device/ownValues";
-import { type Choices, withField } from "@/services/import/choices";
+import { type Choices, columnsOf, withField } from "@/services/import/choices";
+import { joinedCell } from "@/services/import/columns/joinedColumns";
 import type { MatchedSheet } from "@/services/import/columns/survey";
 import {
 	type Column,
 	columnAt,
+	type HeadedSheet,
 	valuesIn,
 } from "@/services/import/sheet/headedSheet";
 import {
@@ -25,6 +29,7 @@ import {
 } from "@/services/import/sheetFields";
 import { saysMoreThanItsKind } from "@/services/import/words/knownWords";
 import { excerpt } from "@/services/import/words/words";
+import { textOf } from "@/services/xlsx/workbook";
 import { countOf, dotted } from "@/utils/text";
 
 type Choosing = { opened: MatchedSheet; onChoose: (choices: Choices) => void };
@@ -47,9 +52,10 @@ function usesOf(opened: MatchedSheet, column: Column): string[] {
 	const { fields, choices, survey } = opened;
 	const { index, heading } = column;
 	const uses = fields.table.keys
-		.filter((key) => choices.mapping[key] === index)
+		.filter((key) => columnsOf(choices, key).includes(index))
 		.map((key) => {
 			const { label } = fields.table.of(key);
+			if (columnsOf(choices, key).length > 1) return `Part of ${label}`;
 			if (!isFresh(fields, key)) return label;
 			return label === heading ? "New field" : `New field “${label}”`;
 		});
@@ -111,6 +117,12 @@ export function NewColumnsTick({ opened, onChoose }: Choosing) {
 	);
 }
 
+/** The first row's value, as these columns would give it. */
+const exampleOf = (
+	{ deviceRows: [row] }: HeadedSheet,
+	columns: readonly number[],
+) => row && excerpt(textOf(joinedCell(row, columns)));
+
 /** The fields that one column feeds. */
 export function ColumnPanel({
 	column,
@@ -124,36 +136,45 @@ export function ColumnPanel({
 
 	// A column that is given another use needs no new field.
 	const reused =
-		named && isFresh(fields, named)
-			? withField(choices, named, undefined)
-			: choices;
+		named && isFresh(fields, named) ? withField(choices, named, []) : choices;
 
 	function tickFor(key: FieldKey) {
-		const source = columnAt(table, choices.mapping[key]);
-		const isTicked = source?.index === index;
+		const feeding = columnsOf(choices, key);
+		const isTicked = feeding.includes(index);
+		const others = feeding.filter((other) => other !== index);
 		const name = fields.table.of(key).label;
 		const label = isFresh(fields, key) ? `New field “${name}”` : name;
-		return isOwnKey(key) && !hasRoomFor(fields, choices.mapping, key) ? (
-			<AppText key={key} variant="note" color={colors.muted}>
-				{NO_ROOM_FOR_FIELD}
-			</AppText>
-		) : (
-			<TickRow
-				key={key}
-				isTicked={isTicked}
-				label={
-					source && !isTicked
-						? `${label} (now ${excerpt(source.heading)})`
-						: label
-				}
-				onChange={() =>
-					onChoose(
-						isTicked
-							? withField(choices, key, undefined)
-							: withField(reused, key, index),
-					)
-				}
-			/>
+		if (isOwnKey(key) && !hasRoomFor(fields, choices.mapping, key)) {
+			return (
+				<AppText key={key} variant="note" color={colors.muted}>
+					{NO_ROOM_FOR_FIELD}
+				</AppText>
+			);
+		}
+		const rest = others
+			.map((other) => excerpt(columnAt(table, other)?.heading ?? ""))
+			.join(" and ");
+		const joined = isTicked ? feeding : sortBy([...others, index]);
+		const isJoinable = others.length > 0 && ruleOf(key).input === "words";
+		const give = (columns: readonly number[]) =>
+			onChoose(withField(key === named ? choices : reused, key, columns));
+		const remove = () => onChoose(withField(choices, key, others));
+		return (
+			<Fragment key={key}>
+				<TickRow
+					isTicked={isTicked && others.length === 0}
+					label={rest ? `${label} (instead of ${rest})` : label}
+					onChange={(isOn) => (isOn ? give([index]) : remove())}
+				/>
+				{isJoinable && (
+					<TickRow
+						isTicked={isTicked}
+						label={`${label} (joined with ${rest})`}
+						caption={exampleOf(table, joined)}
+						onChange={(isOn) => (isOn ? give(joined) : remove())}
+					/>
+				)}
+			</Fragment>
 		);
 	}
 

@@ -19,15 +19,41 @@ import { RowList } from "@/components/ui/RowList";
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
 import { space } from "@/constants/theme";
-import { answerTo, type Choices, withAnswer } from "@/services/import/choices";
+import {
+	answerTo,
+	type Choices,
+	type Question,
+	withAnswer,
+} from "@/services/import/choices";
 import type { UnknownWord } from "@/services/import/columns/survey";
 import type { OpenImport } from "@/services/import/importer";
 import type { Column } from "@/services/import/sheet/headedSheet";
+import { withOwnColumns } from "@/services/import/sheetFields";
 import { groupDigits } from "@/utils/text";
 
 type Choosing = { opened: OpenImport; onChoose: (choices: Choices) => void };
 
-function Questions({ opened: { survey, choices }, onChoose }: Choosing) {
+function Questions({ opened, onChoose }: Choosing) {
+	const { survey, fields, choices } = opened;
+
+	function answerWith(question: Question, answer: string) {
+		const answered = withAnswer(choices, question, answer);
+		const { qrId = -1 } = choices.mapping;
+		// A column that is not the QR ID after all is a field of its own again.
+		const isFreed =
+			qrId >= 0 &&
+			answered.mapping.qrId === undefined &&
+			!fields.withheld.has(qrId);
+		onChoose(
+			isFreed
+				? {
+						...answered,
+						mapping: withOwnColumns(fields, answered.mapping, [qrId]),
+					}
+				: answered,
+		);
+	}
+
 	return (
 		<>
 			{survey.obstacle ? (
@@ -41,7 +67,7 @@ function Questions({ opened: { survey, choices }, onChoose }: Choosing) {
 					text={question.text}
 					options={question.options}
 					value={answerTo(question, choices.answers)}
-					onChoose={(answer) => onChoose(withAnswer(choices, question, answer))}
+					onChoose={(answer) => answerWith(question, answer)}
 				/>
 			))}
 		</>

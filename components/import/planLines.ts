@@ -53,7 +53,6 @@ export function errorLines(errors: RowError[]): Line[] {
 const ROLES: Record<OtherRow["role"], string> = {
 	above: "Above the headings",
 	headings: "Headings",
-	footer: "A total or a footer",
 };
 
 /** The rows that are skipped, and those that hold no device. */
@@ -152,7 +151,6 @@ export function accountOf({ rows, otherRows }: HeadedSheet): string {
 		countOf(rows.length, "with a device", "with devices"),
 		count("headings", "of headings", "of headings"),
 		count("above", "above them", "above them"),
-		count("footer", "total or footer", "totals or footers"),
 		empty > 0 && countOf(empty, "empty", "empty"),
 	];
 	return `The sheet has ${countOf(last, "row")}: ${parts.filter(Boolean).join(", ")}.`;

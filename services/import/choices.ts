@@ -9,6 +9,8 @@ export type Mapping = Partial<Record<FieldKey, number>>;
 export type Question<Answer extends string = string> = {
 	id: string;
 	text: string;
+	/** The question whose remembered answer this file contradicts. The new answer replaces that one. */
+	revises?: string;
 	options: { value: Answer; label: string; mapping?: Mapping }[];
 };
 
@@ -17,6 +19,8 @@ export type Answers = Readonly<Record<string, string>>;
 /** All that the user decides on the mapping screen. */
 export type Choices = {
 	mapping: Mapping;
+	/** All the columns of a line of text that several feed, in the order in which they are read. */
+	joins: Partial<Record<FieldKey, readonly number[]>>;
 	/** Columns added to the notes, each after its heading. */
 	toNotes: readonly number[];
 	/** A word that says more than its kind, such as Laptop, goes to the own field Subtype. */
@@ -30,6 +34,7 @@ export type Choices = {
 export function choicesFor(mapping: Mapping): Choices {
 	return {
 		mapping,
+		joins: {},
 		toNotes: [],
 		keepsSubtype: true,
 		kinds: new Map(),
@@ -38,25 +43,43 @@ export function choicesFor(mapping: Mapping): Choices {
 	};
 }
 
-/** Gives `field` to a column, or to none. */
-export function withField(
-	choices: Choices,
+type Feeds = Pick<Choices, "mapping" | "joins">;
+
+export function columnsOf(
+	{ mapping, joins }: Feeds,
 	field: FieldKey,
-	column: number | undefined,
-): Choices {
-	return { ...choices, mapping: { ...choices.mapping, [field]: column } };
+): readonly number[] {
+	const index = mapping[field];
+	if (index === undefined) return [];
+	return joins[field]?.includes(index) ? joins[field] : [index];
+}
+
+/** Gives `field` to these columns, or to none. */
+export function withField<Chosen extends Feeds>(
+	choices: Chosen,
+	field: FieldKey,
+	columns: readonly number[],
+): Chosen {
+	return {
+		...choices,
+		mapping: { ...choices.mapping, [field]: columns[columns.length - 1] },
+		joins: {
+			...choices.joins,
+			[field]: columns[1] === undefined ? undefined : columns,
+		},
+	};
 }
 
 export function withAnswer(
 	choices: Choices,
-	{ id, options }: Question,
+	{ id, revises = id, options }: Question,
 	answer: string,
 ): Choices {
 	const change = options.find(({ value }) => value === answer)?.mapping;
 	return {
 		...choices,
 		mapping: change ? { ...choices.mapping, ...change } : choices.mapping,
-		answers: { ...choices.answers, [id]: answer },
+		answers: { ...choices.answers, [revises]: answer, [id]: answer },
 	};
 }
 

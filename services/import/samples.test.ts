@@ -78,8 +78,10 @@ if (workbooks.length === 0 || ledgers.length === 0) {
 			}
 			for (const check of expected.spotChecks) {
 				const index = plan.additions.findIndex(({ row }) => row === check.row);
+				const isFiller =
+					check.field === "serial" && check.value === "123456789";
 				expect(added[index][check.field]).toBe(
-					check.minorUnitsIfTwoDecimals ?? check.value,
+					isFiller ? null : (check.minorUnitsIfTwoDecimals ?? check.value),
 				);
 			}
 		},

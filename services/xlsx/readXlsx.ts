@@ -1,6 +1,7 @@
 import { damaged, MAX_UNPACKED_MB, unreadable } from "@/services/xlsx/limits";
 import { numberFormatsIn } from "@/services/xlsx/numberFormats";
 import { scanCells, scanStrings } from "@/services/xlsx/scanCells";
+import { struckStylesIn } from "@/services/xlsx/struckStyles";
 import type { IncomingSheet } from "@/services/xlsx/workbook";
 import { openXlsxPackage, type XlsxPackage } from "@/services/xlsx/xlsxPackage";
 import { elementsIn, type XmlSink } from "@/services/xlsx/xmlScan";
@@ -86,7 +87,15 @@ async function readTab(
 	};
 	const strings: string[] = [];
 	const parts: [string, XmlSink][] = [
-		[sheet.path, scanCells(found, strings, numberFormatsIn(styles, is1904))],
+		[
+			sheet.path,
+			scanCells(
+				found,
+				strings,
+				numberFormatsIn(styles, is1904),
+				struckStylesIn(styles),
+			),
+		],
 	];
 	const stringsPath = pathOf(links, "sharedStrings");
 	if (stringsPath && xlsx.has(stringsPath))

@@ -30,6 +30,7 @@ const PARTS_PER_TAG = 5;
 const VALUE = new RegExp(`<${PREFIX}v(?:\\s[^<>]*)?>([^<]*)`);
 const FORMULA = new RegExp(`<${PREFIX}f[\\s/>]`);
 const ROW_NUMBER = /\sr\s*=\s*["'](\d+)/;
+const HIDDEN = /\shidden\s*=\s*["'](?:1|true)/;
 const SHEET_END = new RegExp(`</${PREFIX}worksheet\\s*>`);
 const STRING_START = new RegExp(`<${PREFIX}si[\\s/>]`);
 const MAX_STRINGS = 4_000_000;
@@ -42,6 +43,7 @@ type CellKind = {
 	column: number | undefined;
 	type: string;
 	format: NumberFormat | undefined;
+	isStruck: boolean | undefined;
 	isEmpty: boolean;
 };
 
@@ -59,6 +61,7 @@ export function scanCells(
 	{ rows, merges }: IncomingSheet,
 	strings: readonly string[],
 	formats: readonly (NumberFormat | undefined)[],
+	struckStyles: readonly boolean[],
 ): XmlSink {
 	// A sheet repeats a few sets of attributes and column names, so each is read once.
 	const kinds = new Map<string, CellKind>();
@@ -68,7 +71,8 @@ export function scanCells(
 	let textLength = 0;
 	let rowNumber = 0;
 	let column = -1;
-	let cells: SheetRow["cells"] | undefined;
+	let rowAttributes = "";
+	let row: SheetRow | undefined;
 
 	function readKind(attributes: string): CellKind {
 		const { r, s, t = "n" } = attributesIn(attributes);
@@ -77,6 +81,7 @@ export function scanCells(
 			column: letters ? columnIndex(letters) : undefined,
 			type: t,
 			format: formats[Number(s ?? 0)],
+			isStruck: struckStyles[Number(s ?? 0)],
 			isEmpty: attributes.endsWith("/"),
 		};
 		if (!r && kinds.set(attributes, kind).size > MAX_KINDS)
@@ -135,11 +140,12 @@ export function scanCells(
 		for (let at = 1; at < parts.length; at += PARTS_PER_TAG) {
 			const attributes = parts[at + 1];
 			if (attributes === undefined) {
-				const stated = ROW_NUMBER.exec(parts[at + 3] as string)?.[1];
+				rowAttributes = parts[at + 3] as string;
+				const stated = ROW_NUMBER.exec(rowAttributes)?.[1];
 				rowNumber = stated ? +stated : rowNumber + 1;
 				rowCount++;
 				column = -1;
-				cells = undefined;
+				row = undefined;
 				continue;
 			}
 			const kind = kinds.get(attributes) ?? readKind(attributes);
@@ -156,11 +162,16 @@ export function scanCells(
 			if (cell === "") continue;
 
 			if (column >= MAX_COLUMNS) throw tooManyColumns(rowNumber);
-			if (!cells) {
-				cells = [];
-				addRow(rows, { number: rowNumber, cells });
+			if (!row) {
+				row = { number: rowNumber, cells: [] };
+				if (HIDDEN.test(rowAttributes)) row.isHidden = true;
+				addRow(rows, row);
 			}
-			cells[column] = cell;
+			row.cells[column] = cell;
+			if (kind.isStruck) {
+				row.struck ??= [];
+				row.struck.push(column);
+			}
 		}
 		cellCount += (parts.length - 1) / PARTS_PER_TAG;
 	}

@@ -14,7 +14,13 @@ export type Cell =
 	| { error: string };
 
 /** `number` is the sheet's own, from 1. An empty cell is undefined. */
-export type SheetRow = { number: number; cells: (Cell | undefined)[] };
+export type SheetRow = {
+	number: number;
+	cells: (Cell | undefined)[];
+	isHidden?: true;
+	/** The columns whose cells are struck through. */
+	struck?: number[];
+};
 
 /** Rows that share the cell at their top. */
 export type Merge = { column: number; top: number; bottom: number };

@@ -1,5 +1,6 @@
 import { normaliseIp, normaliseMac } from "@/domain/device/network";
 import type { Translated } from "@/services/import/columns/columnStudy";
+import { isFillerMac } from "@/services/import/words/placeholders";
 import { narrow } from "@/utils/text";
 
 const MAX_LENGTH = 500;
@@ -7,7 +8,8 @@ const PREFIX_LENGTH = /\/\s?\d{1,3}(?![\d.:a-f])|%\w+/gi;
 const HOW_ASSIGNED =
 	/\b(?:dhcp|static|dynamic|fixed|reserved|statisch|dynamisch|fest|fixe|statique|dynamique|fija|est[aá]tica|din[aá]mica)\b|固定|自動(?:取得)?/gi;
 const REMARK = /\(([^()]*)\)/g;
-const BETWEEN = /[\s,;|/、]+/;
+/** A management tool writes a list as `{a, b}` or `["a", "b"]`, and cuts a long one short with dots. */
+const BETWEEN = /(?:[\s,;|/、{}[\]"']|\.{3})+/;
 const SIX_GROUPS =
 	/\b[\da-f]{1,2}([:-])[\da-f]{1,2}(?:\1[\da-f]{1,2}){4}\b|\b[\da-f]{2}(?:[ .][\da-f]{2}){5}\b/gi;
 
@@ -25,7 +27,7 @@ function firstAddress(
 			return " ";
 		})
 		.split(BETWEEN)
-		.filter(Boolean);
+		.filter((address) => address && !isFillerMac(address));
 	if (!addresses.every(normalise)) return { text };
 	const [first = "", ...others] = addresses;
 	return { text: first, forNotes: [...others, ...remarks].join(", ") };

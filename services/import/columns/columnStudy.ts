@@ -21,7 +21,22 @@ export type Subject = {
 	table: HeadedSheet;
 	column: Column;
 	onProgress: OnProgress;
+	/** The answers given for the last file with these headings. */
+	remembered?: Answers;
 };
+
+/** Asks again about a column whose values go against the answer that was remembered for it. */
+export function revised<Answer extends string>(
+	question: Question<Answer>,
+	evident: Answer,
+): Question<Answer> {
+	return {
+		...question,
+		id: `${question.id}:${evident}`,
+		revises: question.id,
+		text: `This file differs from the last one like it. ${question.text}`,
+	};
+}
 
 /** No number, date or unit is longer. */
 export const MAX_VALUE_LENGTH = 60;
@@ -43,7 +58,7 @@ export async function eachText(
 		const text = counts(cell) && textOf(cell);
 		if (text) rowsByText.set(text, (rowsByText.get(text) ?? 0) + 1);
 	}
-	await eachPaced(table.rows, tally, onProgress);
+	await eachPaced(table.deviceRows, tally, onProgress);
 	await eachPaced([...rowsByText], (entry) => visit(...entry), onProgress);
 }
 

@@ -1,7 +1,16 @@
 import {
+	type Answers,
+	answerTo,
+	choicesFor,
+	withAnswer,
+} from "@/services/import/choices";
+import { surveySheet } from "@/services/import/importer";
+import { memoryLedger } from "@/tests/support/ledgers";
+import {
 	importColumn,
 	importFile,
 	lines,
+	openFile,
 	rowXml,
 	styled,
 	workbookOf,
@@ -16,6 +25,7 @@ describe("dates", () => {
 		"01-APR-24",
 		"1 de abril de 2024",
 		"20240401",
+		"202404",
 		"45383",
 		"2024-04",
 		"04/2024",
@@ -59,6 +69,79 @@ describe("dates", () => {
 		);
 		expect(survey.questions[0].text).toMatch(/mixed orders/);
 		expect(values).toEqual(["2024-03-27"]);
+	});
+
+	test.each([
+		[["27/03/2024", "28/03/2024", "4/13/24"], []],
+		[["27/03/24", "05/06/24", "4/13/24"], [/^Day first/]],
+	])(
+		"in %j, the date against the order is an error that names it",
+		async (texts, answers) => {
+			expect(
+				(await importColumn("Purchased", texts, { answers })).errors,
+			).toEqual([
+				{
+					row: 4,
+					reason: expect.stringMatching(/“4\/13\/24”.*read day first/),
+				},
+			]);
+		},
+	);
+
+	test.each([
+		[
+			["24-03-15", "23-11-20"],
+			["2024-03-15", "2023-11-20"],
+		],
+		[["210305"], ["2021-03-05"]],
+		[["99-03-15"], ["1999-03-15"]],
+	])(
+		"%j may have the year first, so it is asked about",
+		async (texts, days) => {
+			expect((await importColumn("Purchased", texts)).values).toEqual([]);
+			const answers = [/^Year first/];
+			expect(
+				(await importColumn("Purchased", texts, { answers })).values,
+			).toEqual(days);
+		},
+	);
+
+	test.each([
+		["Purchased", ["24/03/15", "30/03/15"], ["2015-03-24", "2015-03-30"]],
+		["Purchased (yy-mm-dd)", ["24-03-15"], ["2024-03-15"]],
+		["購入日", ["99/03/15"], ["1999-03-15"]],
+		["Purchased", ["201203", "202404"], ["2012-03-01", "2024-04-01"]],
+	])("%s %j leaves no doubt", async (heading, texts, values) => {
+		expect(await importColumn(heading, texts)).toMatchObject({
+			questions: [],
+			values,
+		});
+	});
+
+	test("a remembered order is asked again only where a date contradicts it", async () => {
+		async function ask(date: string, remembered: Answers) {
+			const { table, choices } = await openFile(
+				lines("Name,Bought", `A,${date}`),
+			);
+			const { questions } = await surveySheet(
+				memoryLedger(),
+				table,
+				choices.mapping,
+				undefined,
+				remembered,
+			);
+			return questions.find((question) => !answerTo(question, remembered));
+		}
+		const answered = (question, answer) =>
+			withAnswer(choicesFor({}), question, answer).answers;
+		const dayFirst = answered(await ask("05/06/2024", {}), "DMY");
+		expect(await ask("07/08/2024", dayFirst)).toBeUndefined();
+		expect(await ask("27/08/2024", dayFirst)).toBeUndefined();
+		const again = await ask("08/27/2024", dayFirst);
+		expect(again.text).toMatch(/differs from the last.*08\/27\/2024/);
+		expect(answered(again, "MDY")).toMatchObject({
+			[Object.keys(dayFirst)[0]]: "MDY",
+		});
 	});
 
 	test("under a Japanese heading, a short year may come first", async () => {
@@ -125,17 +208,37 @@ describe("the discard date", () => {
 	const sheet = (...rows: string[]) =>
 		lines("Name,Status,Bought,Disposal Date", ...rows);
 
-	test("has an order of its own", async () => {
-		const text = sheet("Old PC,Disposed,27/03/2020,05/06/2023");
-		const { questions, added } = await importFile(text, {
-			answers: [/^Month first/],
+	test("shares the evidence of a column that is written alike", async () => {
+		expect(
+			await importFile(sheet("A,Disposed,27/03/2020,05/06/2023")),
+		).toMatchObject({
+			questions: [],
+			added: [{ purchaseDate: "2020-03-27", discardedOn: "2023-06-05" }],
 		});
-		expect(questions).toEqual([
-			"Which date is 05/06/2023, in “Disposal Date”?",
-		]);
-		expect(added).toMatchObject([
-			{ purchaseDate: "2020-03-27", discardedOn: "2023-05-06" },
-		]);
+	});
+
+	test("shares its answer", async () => {
+		const text = sheet("A,Disposed,02/03/2020,05/06/2023");
+		expect(await importFile(text, { answers: [/^Month first/] })).toMatchObject(
+			{
+				questions: [
+					"Which date is 02/03/2020, in “Bought” and “Disposal Date”?",
+				],
+				added: [{ purchaseDate: "2020-02-03", discardedOn: "2023-05-06" }],
+			},
+		);
+	});
+
+	test("has its own order where it is written another way, or shows another", async () => {
+		expect(
+			(await importFile(sheet("A,Disposed,27.03.2020,05/06/2023"))).questions,
+		).toEqual(["Which date is 05/06/2023, in “Disposal Date”?"]);
+		expect(
+			await importFile(sheet("A,Disposed,27/03/2020,05/26/2023")),
+		).toMatchObject({
+			questions: [],
+			added: [{ purchaseDate: "2020-03-27", discardedOn: "2023-05-26" }],
+		});
 	});
 
 	test("discards a device that has no status, and is a note beside another status", async () => {

@@ -1,7 +1,15 @@
 import { isDay } from "@/domain/days";
 import { type BuiltInKey, FIELD_KEYS, FIELDS } from "@/domain/device/fields";
 import { isOwnKey } from "@/domain/device/ownValues";
-import type { Mapping, Question } from "@/services/import/choices";
+import { qrKey } from "@/domain/device/qrId";
+import {
+	type Choices,
+	choicesFor,
+	type Mapping,
+	type Question,
+	withField,
+} from "@/services/import/choices";
+import { personIn, placeIn } from "@/services/import/columns/joinedColumns";
 import {
 	type Column,
 	columnAt,
@@ -18,6 +26,7 @@ import {
 import { isPlaceholder } from "@/services/import/words/placeholders";
 import { excerpt } from "@/services/import/words/words";
 import { readWrittenDay } from "@/services/import/words/writtenDays";
+import type { Ledger } from "@/services/ledger/ledger";
 import { narrow } from "@/utils/text";
 
 const GUID = /^\{?[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\}?$/i;
@@ -101,7 +110,7 @@ function byValues(
 	);
 }
 
-export function matchColumns(table: HeadedSheet): Mapping {
+function matchEach(table: HeadedSheet): Mapping {
 	const mapping: Mapping = {};
 	for (const field of FIELD_KEYS) {
 		const column = byHeading(table, field);
@@ -114,6 +123,23 @@ export function matchColumns(table: HeadedSheet): Mapping {
 	return mapping;
 }
 
+/** Matches `columns`. Any of the table's may tell two rooms apart. */
+export function matchColumns(table: HeadedSheet, columns: Column[]): Choices {
+	const person = table.own ? [] : personIn(columns);
+	const others = columns.filter((column) => !person.includes(column));
+	let choices = choicesFor(matchEach({ ...table, columns: others }));
+	const { user, location } = choices.mapping;
+	if (user === undefined && person.length > 0)
+		choices = withField(
+			choices,
+			"user",
+			person.map(({ index }) => index),
+		);
+	return location === undefined || table.own
+		? choices
+		: withField(choices, "location", placeIn(table, location));
+}
+
 /** Further columns for an address that has one, such as a wireless MAC beside the wired. */
 export function spareColumns(table: HeadedSheet, mapping: Mapping) {
 	const taken = Object.values(mapping);
@@ -121,6 +147,40 @@ export function spareColumns(table: HeadedSheet, mapping: Mapping) {
 		.filter((field) => mapping[field] !== undefined)
 		.flatMap((field) => columnsFor(table, field))
 		.filter(({ index }) => !taken.includes(index));
+}
+
+const idOptions = (qrId: number, freed?: Mapping) => [
+	{ value: "no", label: "No, give new IDs", mapping: { qrId: undefined } },
+	{ value: "yes", label: "Yes, use it", mapping: { ...freed, qrId } },
+];
+
+/** Offers a column that holds this ledger's IDs under another heading, such as Sticker. */
+export function askAboutLabels(
+	ledger: Ledger,
+	table: HeadedSheet,
+	mapping: Mapping,
+): Question | undefined {
+	if (byHeading(table, "qrId")) return undefined;
+	const prefix = qrKey(ledger.settings().qrPrefix);
+	const isLabel = (text: string) =>
+		(prefix && qrKey(text).replace(/\d{6,}$/, "#") === `${prefix}#`) ||
+		(!PLAIN_NUMBER.test(text) && ledger.index.byQrId(text));
+	const taken = FIELD_KEYS.map((key) => key !== "qrId" && mapping[key]);
+	const column = table.columns.find((column) => {
+		if (taken.includes(column.index)) return false;
+		const values = meantValues(table, column, "qrId");
+		return values.filter(isLabel).length * 2 > values.length;
+	});
+	if (!column || (mapping.qrId ?? column.index) !== column.index)
+		return undefined;
+	const { index, heading, sample } = column;
+	const own = Object.entries(mapping).filter(([, fed]) => fed === index);
+	const freed = Object.fromEntries(own.map(([key]) => [key, undefined]));
+	return {
+		id: `labels:${index}`,
+		text: `“${excerpt(heading)}” holds codes such as ${excerpt(sample)}. Is it the QR ID on your labels?`,
+		options: idOptions(index, freed),
+	};
 }
 
 /** Offers a row key as the QR ID, in a sheet that has no better. */
@@ -141,9 +201,6 @@ export function askAboutRowKey(
 	return {
 		id: `rowKey:${index}`,
 		text: `“${excerpt(heading)}” looks like another system's row key, as in ${excerpt(sample)}. Is it the QR ID on your labels?`,
-		options: [
-			{ value: "no", label: "No, give new IDs", mapping: { qrId: undefined } },
-			{ value: "yes", label: "Yes, use it", mapping: { qrId: index } },
-		],
+		options: idOptions(index),
 	};
 }

@@ -1,4 +1,5 @@
 import { oneLine } from "@/domain/device/draft";
+import type { FieldKey } from "@/domain/device/fields";
 import {
 	fieldNamed,
 	fieldTableOf,
@@ -11,7 +12,7 @@ import type { OwnKey } from "@/domain/device/ownValues";
 import { isSecret } from "@/domain/device/qrId";
 import {
 	type Choices,
-	choicesFor,
+	columnsOf,
 	type Mapping,
 } from "@/services/import/choices";
 import {
@@ -62,7 +63,7 @@ function namesOf(columns: readonly Column[]): string[] {
 /** Whether most rows are stored devices with no QR ID, as in a management tool's export. */
 function isRefresh(
 	{ store, index }: Ledger,
-	{ rows }: HeadedSheet,
+	{ deviceRows: rows }: HeadedSheet,
 	{ qrId = -1, serial = -1, mac = -1, name = -1 }: Mapping,
 ): boolean {
 	const step = Math.ceil(rows.length / SAMPLE_ROWS);
@@ -80,12 +81,12 @@ function isRefresh(
 }
 
 /** The columns with values that the choices put to no use. */
-export function unusedColumns(
-	table: HeadedSheet,
-	{ mapping, toNotes }: Pick<Choices, "mapping" | "toNotes">,
-): Column[] {
+export function unusedColumns(table: HeadedSheet, choices: Choices): Column[] {
+	const { mapping, toNotes } = choices;
 	const used = new Set([
-		...Object.values(mapping),
+		...(Object.keys(mapping) as FieldKey[]).flatMap((key) =>
+			columnsOf(choices, key),
+		),
 		...toNotes,
 		...spareColumns(table, mapping).map(({ index }) => index),
 		...Object.values(table.own ?? {}),
@@ -137,11 +138,8 @@ export function matchFields(
 		return field !== undefined && field.id === keyOf(column);
 	});
 	const rest = table.columns.filter((column) => !exact.includes(column));
-	const named = withOwnColumns(
-		fields,
-		matchColumns({ ...table, columns: rest }),
-		indexes(exact),
-	);
+	const matched = matchColumns(table, rest);
+	const named = withOwnColumns(fields, matched.mapping, indexes(exact));
 
 	const refreshes = !table.own && isRefresh(ledger, table, named);
 	function whyNot(column: Column): Withheld | undefined {
@@ -151,12 +149,12 @@ export function matchFields(
 		if (isRowKey(table, column)) return "rowKey";
 		return refreshes ? "refresh" : undefined;
 	}
-	const others = unusedColumns(table, { mapping: named, toNotes: [] });
+	const others = unusedColumns(table, { ...matched, mapping: named });
 	const kept = others.filter((column) => !whyNot(column));
 	const mapping = withOwnColumns(fields, named, indexes(kept));
-	for (const column of unusedColumns(table, { mapping, toNotes: [] }))
+	for (const column of unusedColumns(table, { ...matched, mapping }))
 		fields.withheld.set(column.index, whyNot(column) ?? "noRoom");
 
 	const keepsSubtype = !refreshes || stored.has(fields.subtype);
-	return { fields, choices: { ...choicesFor(mapping), keepsSubtype } };
+	return { fields, choices: { ...matched, mapping, keepsSubtype } };
 }

@@ -12,6 +12,7 @@ import {
 	type Translated,
 	unanswered,
 } from "@/services/import/columns/columnStudy";
+import { isInWords } from "@/services/import/words/priceUnits";
 import { type Cell, plainValue, textOf } from "@/services/xlsx/workbook";
 import { narrow } from "@/utils/text";
 
@@ -37,12 +38,21 @@ function numberIn(text: string, cell: Cell): number | undefined {
 	return CALCULATED.test(text) ? Number(text.replace(",", ".")) : undefined;
 }
 
+/** The number and its mark, in an amount that does not show its decimal mark. */
+export function doubtIn(text: string) {
+	const [number, mark] = /\d+([.,])\d+/.exec(narrow(text)) ?? [];
+	return number ? { number, mark: mark as DecimalMark } : undefined;
+}
+
+/** An invoice closes an amount in yen with a dash, so that no digit can be added. Elsewhere it may be a minus. */
+const CLOSED_YEN = /^([¥￥].*[\d０-９]|.*円)\s*[.．]?[-－ー―–—也]$/;
+
 /** A price in minor units. It never asks the phone's region, so that a file reads the same everywhere. */
 export function readPrice(
 	text: string,
 	cell: Cell,
 	currency: Currency,
-	columnMark: DecimalMark | undefined,
+	decimalMarks: Partial<Record<DecimalMark, DecimalMark>>,
 ): Translated {
 	const number = numberIn(text, cell);
 	if (number !== undefined) {
@@ -55,8 +65,13 @@ export function readPrice(
 		return parseAmount(textOf(shown), currency, ".");
 	}
 	if (text.length > MAX_VALUE_LENGTH) return { problem: "This is no amount." };
-	const mark = evidentDecimalMark(text) ?? columnMark;
-	if (!mark && /\d[.,]\d/.test(narrow(text)))
-		return unanswered("Choose whether its mark is for thousands or decimals.");
-	return parseAmount(text, currency, mark ?? ".");
+	if (isInWords(text))
+		return { problem: "This amount is partly in words. Write it in digits." };
+	const amount = text.replace(CLOSED_YEN, "$1");
+	const doubt = doubtIn(amount);
+	const mark =
+		evidentDecimalMark(amount) ?? (doubt ? decimalMarks[doubt.mark] : ".");
+	return mark
+		? parseAmount(amount, currency, mark)
+		: unanswered("Choose whether its mark is for thousands or decimals.");
 }

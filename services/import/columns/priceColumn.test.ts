@@ -57,13 +57,60 @@ test("1.500 alone is asked about", async () => {
 	expect((await read(/^Decimals/)).values).toEqual([150]);
 });
 
-test.each(["1.5 MIO", "12 TSD", "12k€", "50¢", "1200²", "12万", "1.2345"])(
-	"%s is an error",
-	async (text) => {
-		const { counts } = await importColumn("Price", [text, "5.00"]);
-		expect(counts).toMatchObject({ new: 1, error: 1 });
+test.each([[["99,50", "1,200", "2,500"]], [["99.50", "1.200", "2.500"]]])(
+	"one cell does not make decimals of the others in %j",
+	async (texts) => {
+		expect(await importColumn("Price", texts)).toMatchObject({
+			questions: [`Which price is ${texts[1]}?`],
+			values: [9950],
+		});
+		const answers = [/^Thousands/];
+		expect((await importColumn("Price", texts, { answers })).values).toEqual([
+			9950, 120_000, 250_000,
+		]);
 	},
 );
+
+test("an answer about one mark does not make decimals of the other", async () => {
+	const texts = ["99.50", "1.200", "1,300"];
+	const answers = [/^Thousands/];
+	expect((await importColumn("Price", texts, { answers })).values).toEqual([
+		9950, 120_000, 130_000,
+	]);
+});
+
+test("three digits are decimals unasked in a currency that has three", async () => {
+	const answers = [/for the ledger$/];
+	expect(
+		(await importColumn("Price (KWD)", ["99.5", "1.200"], { answers })).values,
+	).toEqual([99_500, 1200]);
+});
+
+test("an invoice's closing dash is no part of an amount in yen, and an amount in words is named so", async () => {
+	const { values, errors } = await importColumn(
+		"Price",
+		["¥120,000-", "￥９８，０００－", "12万円"],
+		{ answers: [/for the ledger$/] },
+	);
+	expect(values).toEqual([120_000, 98_000]);
+	expect(errors).toEqual([
+		{ row: 4, reason: expect.stringMatching(/in words/) },
+	]);
+});
+
+test.each([
+	"120.00-",
+	"1.5 MIO",
+	"12 TSD",
+	"12k€",
+	"50¢",
+	"1200²",
+	"12万",
+	"1.2345",
+])("%s is an error", async (text) => {
+	const { counts } = await importColumn("Price", [text, "5.00"]);
+	expect(counts).toMatchObject({ new: 1, error: 1 });
+});
 
 test("a calculated price is rounded, and a typed one never", async () => {
 	const cells = [
@@ -100,6 +147,31 @@ describe("thousands", () => {
 			minorUnits,
 		]);
 	});
+
+	test.each([
+		["Cost (over $1000)", "1299", 129_900],
+		["Price (min. 1,000)", "1299", 129_900],
+		["Cost (> $5k)", "1299", 129_900],
+		["取得価額(30万円未満)", "129900", 129_900],
+		["取得価額(千円、10万円以上)", "120", 120_000],
+		["Cost (x1000)", "2", 200_000],
+		["Cost (in 1,000s)", "2", 200_000],
+	])("a threshold is no unit: %s", async (heading, text, minorUnits) => {
+		const answers = /円/.test(heading) ? [/for the ledger$/] : [];
+		expect((await importColumn(heading, [text], { answers })).values).toEqual([
+			minorUnits,
+		]);
+	});
+
+	test.each(["Cost ($1000)", "Cost (1,000 club)", "価格(千葉支店)"])(
+		"%s is asked about",
+		async (heading) => {
+			expect(await importColumn(heading, ["12"])).toMatchObject({
+				questions: [expect.stringMatching(/What is a price of 120/)],
+				values: [],
+			});
+		},
+	);
 
 	test("a row of units is part of the headings", async () => {
 		const { added, counts } = await importFile(

@@ -2,12 +2,7 @@ import compact from "lodash/compact";
 import maxBy from "lodash/maxBy";
 import memoize from "lodash/memoize";
 import { isCurrencySign, meansCurrency } from "@/domain/money/currencySigns";
-import {
-	type Currency,
-	currencyNamedIn,
-	type DecimalMark,
-	evidentDecimalMark,
-} from "@/domain/money/money";
+import { type Currency, currencyNamedIn } from "@/domain/money/money";
 import {
 	type Answers,
 	answerTo,
@@ -15,26 +10,21 @@ import {
 } from "@/services/import/choices";
 import {
 	type ColumnStudy,
-	eachText,
-	isText,
 	MAX_VALUE_LENGTH,
 	type Subject,
 	unanswered,
 } from "@/services/import/columns/columnStudy";
-import {
-	CALCULATED,
-	readPrice,
-	signOf,
-} from "@/services/import/columns/priceCell";
+import { studyMarks } from "@/services/import/columns/decimalMarks";
+import { readPrice, signOf } from "@/services/import/columns/priceCell";
 import {
 	currencyOf,
+	scaleIn,
 	signInHeading,
-	zerosIn,
 } from "@/services/import/words/priceUnits";
 import { excerpt, wordsIn } from "@/services/import/words/words";
 import { type SheetRow, textOf } from "@/services/xlsx/workbook";
 import { eachPaced } from "@/utils/progress";
-import { groupDigits, narrow } from "@/utils/text";
+import { groupDigits } from "@/utils/text";
 
 /** The ledger's currency. An empty ledger is free to take another. */
 type LedgerCurrency = Currency & { isFree: boolean };
@@ -54,33 +44,6 @@ const isMoreThanZero = (text: string) => /[1-9１-９]/.test(text);
 
 const isSame = (one: string, other: string) =>
 	meansCurrency(one, other) || meansCurrency(other, one);
-
-async function findMark(
-	subject: Subject,
-): Promise<{ evident?: DecimalMark; question?: Question<DecimalMark> }> {
-	const marks = new Set<DecimalMark>();
-	let doubtful: string | undefined;
-	function weigh(text: string) {
-		if (text.length > MAX_VALUE_LENGTH || CALCULATED.test(text)) return;
-		const mark = evidentDecimalMark(text);
-		if (mark) marks.add(mark);
-		else doubtful ??= narrow(text).match(/\d+[.,]\d+/)?.[0];
-	}
-	await eachText(subject, weigh, isText);
-	if (marks.size === 1) return { evident: [...marks][0] };
-	if (!doubtful) return {};
-
-	const [whole, rest] = doubtful.split(/[.,]/);
-	const [own, other]: [DecimalMark, DecimalMark] = doubtful.includes(".")
-		? [".", ","]
-		: [",", "."];
-	const options = [
-		{ value: other, label: `Thousands: ${whole}${rest}` },
-		{ value: own, label: `Decimals: about ${whole}` },
-	];
-	const text = `Which price is ${doubtful}?`;
-	return { question: { id: `mark:${subject.column.index}`, text, options } };
-}
 
 /** The currency of each row, from its price or from a column of currencies. */
 function signReader({ table, column }: Subject) {
@@ -111,7 +74,7 @@ async function commonestSign(subject: Subject): Promise<string | undefined> {
 		const sign = signIn(row);
 		if (sign) rowsBySign.set(sign, (rowsBySign.get(sign) ?? 0) + 1);
 	}
-	await eachPaced(table.rows, tally, onProgress);
+	await eachPaced(table.deviceRows, tally, onProgress);
 	const [sign, rows = 0] = maxBy([...rowsBySign], ([, rows]) => rows) ?? [];
 	return rows * 3 > prices ? sign : undefined;
 }
@@ -126,7 +89,7 @@ function askAboutCurrency(
 		label: `Use ${currencyOf(sign).currencySymbol} for the ledger`,
 	} as const;
 	return {
-		id: `currency:${column.index}`,
+		id: `currency:${column.index}:${sign}:${currencySymbol}`,
 		text: `The prices in “${excerpt(column.heading)}” are in ${sign}, and the ledger is in ${currencySymbol}. Nothing is converted.`,
 		options: [
 			...(isFree ? [adopt] : []),
@@ -136,17 +99,20 @@ function askAboutCurrency(
 	};
 }
 
-/** A unit above the headings may be about another column, so it is asked about. */
+/** A unit that is not alone in its heading may mean something else, and one above the headings another column. */
 function askAboutScale({ table, column }: Subject): Question | undefined {
-	const title = table.otherRows
+	const titles = table.otherRows
 		.flatMap(({ role, cells }) => (role === "above" ? cells : []))
 		.map((cell) => excerpt(textOf(cell)))
-		.find((text) => NAMES_A_UNIT.test(text) && zerosIn(text) > 0);
-	if (!title) return undefined;
-	const zeros = zerosIn(title);
+		.filter((text) => NAMES_A_UNIT.test(text));
+	const source = [column.heading, ...titles].find(scaleIn);
+	const zeros = source && scaleIn(source)?.zeros;
+	if (!zeros) return undefined;
+	const place =
+		source === column.heading ? "A heading" : "Above the headings it";
 	return {
-		id: `scale:${column.index}`,
-		text: `Above the headings it says “${title}”. What is a price of 120?`,
+		id: `scale:${column.index}:${zeros}`,
+		text: `${place} says “${excerpt(source)}”. What is a price of 120?`,
 		options: [0, zeros].map((count) => ({
 			value: String(count),
 			label: groupDigits(120 * 10 ** count),
@@ -162,7 +128,6 @@ export async function studyPrices(
 ): Promise<PriceStudy> {
 	const { heading } = subject.column;
 	const { currencySymbol, currencyDecimals } = ledger;
-	const mark = await findMark(subject);
 	const lead = first?.foreign;
 	const sign =
 		signInHeading(heading) ?? (await commonestSign(subject)) ?? lead?.sign;
@@ -176,7 +141,15 @@ export async function studyPrices(
 			})
 		: undefined;
 	const foreign = lead && isSame(lead.sign, columnSign) ? lead.question : asked;
-	const scale = zerosIn(heading) === 0 ? askAboutScale(subject) : undefined;
+	const unit = scaleIn(heading);
+	const scale = unit?.isSure ? undefined : askAboutScale(subject);
+	const marks = await studyMarks(
+		subject,
+		// In thousands, the currency says nothing of the decimals.
+		unit || scale
+			? undefined
+			: (foreign ? currencyOf(columnSign) : ledger).currencyDecimals,
+	);
 	const signIn = signReader(subject);
 	const fitsColumn = memoize((own: string) =>
 		foreign ? isSame(own, columnSign) : meansCurrency(own, currencySymbol),
@@ -189,13 +162,13 @@ export async function studyPrices(
 			: { currencySymbol, currencyDecimals });
 
 	return {
-		questions: [foreign, scale, mark.question],
+		questions: [foreign, scale, ...marks.questions],
 		currency,
 		foreign: foreign && { sign: columnSign, question: foreign },
 		translator(answers) {
 			const use = answerTo(foreign, answers);
-			const zeros = scale ? answerTo(scale, answers) : zerosIn(heading);
-			const columnMark = mark.evident ?? answerTo(mark.question, answers);
+			const zeros = scale ? answerTo(scale, answers) : (unit?.zeros ?? 0);
+			const decimalMarks = marks.decimalMarks(answers);
 			// Thousands are read as a currency with three more decimals, so that no float is involved.
 			const decimals = currency(answers).currencyDecimals + Number(zeros);
 			return (text, cell, row) => {
@@ -221,7 +194,7 @@ export async function studyPrices(
 					currencySymbol: own ?? columnSign,
 					currencyDecimals: decimals,
 				};
-				return readPrice(text, cell, read, columnMark);
+				return readPrice(text, cell, read, decimalMarks);
 			};
 		},
 	};

@@ -6,15 +6,26 @@ import {
 	FIELDS,
 	type FieldKey,
 } from "@/domain/device/fields";
-import type { Choices, Mapping, Question } from "@/services/import/choices";
+import type {
+	Answers,
+	Choices,
+	Mapping,
+	Question,
+} from "@/services/import/choices";
 import {
 	type ColumnStudy,
 	eachText,
 	type Subject,
 } from "@/services/import/columns/columnStudy";
 import { studyDays } from "@/services/import/columns/dayColumn";
+import { findOrders } from "@/services/import/columns/dayOrder";
 import { studyLives } from "@/services/import/columns/lifeColumn";
 import {
+	findMarkedRows,
+	type MarkedRows,
+} from "@/services/import/columns/markedRows";
+import {
+	askAboutLabels,
 	askAboutRowKey,
 	spareColumns,
 } from "@/services/import/columns/matchColumns";
@@ -56,6 +67,7 @@ export type Survey = {
 	quantity?: Quantity;
 	/** Columns that fill an address where its own is blank, and otherwise go to the notes. */
 	spares: { field: BuiltInKey; index: number; heading: string }[];
+	markedRows: MarkedRows[];
 	questions: Question[];
 	unknownWords: UnknownWord[];
 	/** Why no row can become a new device, if none can. */
@@ -102,16 +114,23 @@ export async function surveySheet(
 	table: HeadedSheet,
 	mapping: Mapping,
 	onProgress: OnProgress = restIfDue,
+	remembered: Answers = {},
 ): Promise<Survey> {
 	const studies: Survey["studies"] = {};
 	const unknown: Partial<Record<BuiltInKey, UnknownWord[]>> = {};
 	let prices: PriceStudy | undefined;
-	for (const key of FIELD_KEYS) {
-		const column = columnAt(table, mapping[key]);
-		if (!column) continue;
-		const subject = { table, column, onProgress };
+	const subjects = FIELD_KEYS.flatMap((field) => {
+		const column = columnAt(table, mapping[field]);
+		return column ? { field, table, column, onProgress, remembered } : [];
+	});
+	const orders = await findOrders(
+		subjects.filter(({ field }) => FIELDS[field].input === "day"),
+		ledger.now(),
+	);
+	for (const subject of subjects) {
+		const key = subject.field;
 		const { input } = FIELDS[key];
-		if (input === "day") studies[key] = await studyDays(subject);
+		if (input === "day") studies[key] = studyDays(table, orders.get(key));
 		else if (input === "years") studies[key] = await studyLives(subject);
 		else if (input === "amount") {
 			const isFree = ledger.store.count("devices") === 0;
@@ -126,8 +145,10 @@ export async function surveySheet(
 			unknown[key] = await findUnknown(subject, key);
 	}
 	const quantity = await studyQuantity(table, mapping, onProgress);
+	const markedRows = findMarkedRows(table, mapping);
 	const questions = [
-		askAboutRowKey(table, mapping),
+		askAboutLabels(ledger, table, mapping) ?? askAboutRowKey(table, mapping),
+		...markedRows.map(({ question }) => question),
 		quantity?.question,
 		...Object.values(studies).flatMap((study) => study?.questions),
 	];
@@ -136,6 +157,7 @@ export async function surveySheet(
 		studies,
 		prices,
 		quantity,
+		markedRows,
 		spares: spareColumns(table, mapping),
 		questions: uniqBy(compact(questions), "id"),
 		unknownWords: [unknown.status ?? [], unknown.type ?? []].flat(),

@@ -100,7 +100,7 @@ export async function checkRows(
 			row,
 			device,
 			former,
-			hasDefaultName: !device && nameByDefault(reading, sheetRow, currency),
+			hasDefaultName: !device && nameByDefault(reading, currency),
 			isOutdated: Boolean(own && stored && isOutdated(own, sheetRow, stored)),
 			isRepeat: false,
 		};

@@ -5,6 +5,9 @@ import { FIELDS, type FieldKey, readField } from "@/domain/device/fields";
 import { isOwnKey } from "@/domain/device/ownValues";
 import { isSecret } from "@/domain/device/qrId";
 import type { Currency } from "@/domain/money/money";
+import { columnsOf } from "@/services/import/choices";
+import { joinedCell } from "@/services/import/columns/joinedColumns";
+import { fateOf } from "@/services/import/columns/markedRows";
 import type { MatchedSheet } from "@/services/import/columns/survey";
 import { cellReaders } from "@/services/import/rows/readCell";
 import type { HeadedSheet } from "@/services/import/sheet/headedSheet";
@@ -90,7 +93,11 @@ export function createRowReader(
 				: { field, index, heading: fields.table.of(field).label };
 		}),
 		...survey.spares.filter(({ index }) => !choices.toNotes.includes(index)),
-	].map((source) => ({ ...source, read: readerFor(source.field) }));
+	].map((source) => {
+		const columns = columnsOf(choices, source.field);
+		const joined = columns.length > 1 ? columns : undefined;
+		return { ...source, joined, read: readerFor(source.field) };
+	});
 	const noteColumns = table.columns.filter(({ index }) =>
 		choices.toNotes.includes(index),
 	);
@@ -100,11 +107,16 @@ export function createRowReader(
 		const noteLines: string[] = [];
 		const faults: Fault[] = [];
 		if (isShifted(table, row))
-			return { values: {}, noteLines, faults: [SHIFTED] };
+			return {
+				values: {},
+				noteLines,
+				faults: [SHIFTED],
+				leftOut: table.noDevices.get(row.number),
+			};
 		const exported = isExported(table.own, row) ? stored : undefined;
 
-		for (const { field, index, heading, read } of sources) {
-			const cell = row.cells[index];
+		for (const { field, index, joined, heading, read } of sources) {
+			const cell = joined ? joinedCell(row, joined) : row.cells[index];
 			if (cell === undefined || isBlank(cell)) continue;
 			const text = textOf(cell);
 			// Today's rules are for what is entered, and not for what the ledger already holds.
@@ -131,7 +143,16 @@ export function createRowReader(
 			const text = textOf(row.cells[index]);
 			if (text) noteLines.push(`${heading}: ${text}`);
 		}
-		const reading = { values: values as FieldValues, noteLines, faults };
+		const fate = fateOf(survey.markedRows, row, choices.answers);
+		if (fate?.use === "discard") values.status = "Discarded";
+		const leftOut =
+			fate?.use === "leave" ? fate.reason : table.noDevices.get(row.number);
+		const reading = {
+			values: values as FieldValues,
+			noteLines,
+			faults,
+			leftOut,
+		};
 		keepKindWord(row, reading);
 		return reading;
 	};

@@ -5,7 +5,6 @@ import { parseField } from "@/domain/device/draft";
 import { FIELDS, showValue } from "@/domain/device/fields";
 import type { Currency } from "@/domain/money/money";
 import type { RowReading } from "@/services/import/rows/readRow";
-import { isBlank, type SheetRow } from "@/services/xlsx/workbook";
 import { looseKey } from "@/utils/text";
 
 // The rules that tie one field of a row to another.
@@ -13,7 +12,6 @@ import { looseKey } from "@/utils/text";
 /** Names a new device by its make and model or, failing those, its tag. Says whether it did. */
 export function nameByDefault(
 	{ values, faults }: RowReading,
-	{ cells }: SheetRow,
 	currency: Currency,
 ): boolean {
 	if (values.name) return false;
@@ -24,14 +22,10 @@ export function nameByDefault(
 	const makeAndModel = [!isMakeInModel && manufacturer, model]
 		.filter(Boolean)
 		.join(" ");
-	// Words that stand alone in a row head a section, as in "Second floor".
-	const isCaption =
-		/\s/.test(qrId ?? "") &&
-		cells.filter((cell) => !isBlank(cell)).length === 1;
 	const name = [makeAndModel, qrId ?? ""]
 		.map((text) => parseField("name", text, currency).value)
 		.find(Boolean);
-	if (name && !isCaption) {
+	if (name) {
 		values.name = name;
 		return true;
 	}

@@ -1,6 +1,15 @@
 import { matchSheet } from "@/services/import/importer";
 import { memoryLedger } from "@/tests/support/ledgers";
-import { lines, openFile } from "@/tests/support/spreadsheets";
+import {
+	fixture,
+	importColumn,
+	importFile,
+	lines,
+	openFile,
+	rowXml,
+	workbookParts,
+	zipOf,
+} from "@/tests/support/spreadsheets";
 
 describe("the row of headings", () => {
 	const DEVICES = [
@@ -81,6 +90,35 @@ describe("the row of headings", () => {
 			1,
 			["Report,Location,HQ", "Name,Colour,Weight,Who", "Front,Red,3,Kim"],
 		],
+		[
+			"a title block",
+			2,
+			1,
+			[
+				"Department,IT,Location,Leeds,Owner,Finance",
+				"Sticker,Name,What,Who",
+				"K-1,Front,Laptop,Kim",
+			],
+		],
+		[
+			"a title block of three fields",
+			2,
+			1,
+			["Location,Leeds,User,Kim,Status,Draft", "Tag,Name", "K-1,Front"],
+		],
+		[
+			"years in the headings",
+			1,
+			1,
+			["Name,2025 value,2026 value", "Front,900,600"],
+		],
+		[
+			"years for headings, under a title",
+			2,
+			1,
+			["Book values", "Name,2024,2025,FY26", "Front,900,600,300"],
+		],
+		["no headings, and a year in a device", 0, 2, ["Front,2021", "Back,2022"]],
 		["no headings", 0, 3, DEVICES],
 		["no headings, and a later row of words", 0, 2, ["PC-1,Kim", "Front,Lee"]],
 	])("with %s, it is row %i", async (_case, headerRow, devices, rows) => {
@@ -108,6 +146,8 @@ describe("the row of headings", () => {
 test.each([
 	["Total devices: 4", 0],
 	["Total cost,1200.50", 0],
+	["Total (ex VAT),2600", 0],
+	["Total incl. VAT,2600", 0],
 	["Summe: 4 Geräte", 0],
 	["合計 4台", 0],
 	["Total général,12", 0],
@@ -119,5 +159,137 @@ test.each([
 	["Counter 2", 1],
 ])("the row %s gives %i devices", async (row, devices) => {
 	const { table } = await openFile(lines("Name,Price", "A,1", row));
-	expect(table.rows).toHaveLength(1 + devices);
+	expect(table.deviceRows).toHaveLength(1 + devices);
+});
+
+describe("rows that may be no devices", () => {
+	const book = fixture("not-all-devices.xlsx");
+	const statuses = ({ added }) =>
+		added.map(({ name, status }) => `${name} ${status}`);
+
+	test("are listed and left out, and so are hidden and struck ones until the user says", async () => {
+		const result = await importFile(book);
+		expect(result.questions).toEqual([
+			expect.stringMatching(/^Row 4 is hidden .*K-2/),
+			expect.stringMatching(/^Row 5 is struck out .*K-3/),
+		]);
+		expect(
+			result.checked.rows.flatMap(({ row, leftOut }) =>
+				leftOut ? [[row, leftOut]] : [],
+			),
+		).toEqual([
+			[2, "Reads as a heading or a remark"],
+			[4, "Hidden in the workbook"],
+			[5, "Struck out in the workbook"],
+			[6, "Reads as a heading or a remark"],
+			[8, "Reads as a heading or a remark"],
+			[9, "Reads as a total"],
+			[10, "Reads as a heading or a remark"],
+		]);
+		expect(statuses(result)).toEqual([
+			"LT-01 InOperation",
+			"Printer InOperation",
+		]);
+		expect(result.errors).toEqual([]);
+	});
+
+	test("come in as the user says", async () => {
+		const result = await importFile(book, {
+			choose: ({
+				survey: {
+					questions: [hidden, struck],
+				},
+			}) => ({
+				answers: { [hidden.id]: "take", [struck.id]: "discard" },
+			}),
+			ticks: new Map([[8, true]]),
+		});
+		expect(statuses(result)).toEqual([
+			"LT-01 InOperation",
+			"LT-02 InOperation",
+			"LT-03 Discarded",
+			"Printer InOperation",
+			"Spare keyboard InOperation",
+		]);
+	});
+
+	test("a struck row that says Disposed, a struck user and a font that is not struck raise no question", async () => {
+		const cell = (style, text) => ({
+			xml: `<c s="${style}" t="inlineStr"><is><t>${text}</t></is></c>`,
+		});
+		const rows = [
+			rowXml("Name", "User", "Status"),
+			rowXml(cell(1, "A"), "Kim", "Disposed"),
+			rowXml("B", cell(1, "Lee"), "In use"),
+			rowXml(cell(2, "C"), "Kim", "In use"),
+			rowXml(cell(1, "D"), "Kim", "In use"),
+		];
+		const { questions } = await importFile(
+			await zipOf({
+				...workbookParts(rows.join("")),
+				"xl/styles.xml":
+					'<styleSheet><fonts><font/><font><strike/></font><font><strike val="false"/></font></fonts><cellXfs><xf/><xf fontId="1"/><xf fontId="2"/></cellXfs></styleSheet>',
+			}),
+		);
+		expect(questions).toEqual([expect.stringMatching(/^Row 5 is struck out/)]);
+	});
+
+	test.each([
+		["Tag,Name,Cost", "K-9,,", 3],
+		["Tag,Name,Cost", ",Spare keyboard,20", 3],
+		["Tag,Name,Cost", ",Laptops subtotal,20", 2],
+		["Tag,Name,Cost", "Floor 2,,", 2],
+		["Tag,Name", "Second floor,", 2],
+		["Name,User", "Spare keyboard,", 3],
+	])(
+		"under %s, the row %s makes %i devices",
+		async (headings, row, devices) => {
+			const { added } = await importFile(
+				lines(headings, "K-1,A", row, "K-2,B"),
+			);
+			expect(added).toHaveLength(devices);
+		},
+	);
+
+	test("say nothing about their columns", async () => {
+		const { survey } = await openFile(
+			lines("Type,Name,Cost", "Upstairs,,", "PC,A,900", 'Total,,"2,600"'),
+		);
+		expect([survey.questions, survey.unknownWords]).toEqual([[], []]);
+	});
+});
+
+describe("marks in a cell", () => {
+	test.each(["〃", "同上", '""', "”", "ditto"])(
+		"%s is the value above",
+		async (mark) => {
+			const { values } = await importColumn("Room", [
+				"Hall",
+				mark,
+				mark,
+				"Lab",
+				mark,
+			]);
+			expect(values).toEqual(["Hall", "Hall", "Hall", "Lab", "Lab"]);
+		},
+	);
+
+	test.each([
+		['Name,Room\nA,Hall\nB,"\nC,"\n'],
+		['Name,Room,User\nA,Hall,Kim\nB,",Lee\nC,",Max\n'],
+		['Room,Name\nHall,A\n",B\n",C\n'],
+		['Name,Room,User,OS\nA,Hall,Kim,x\nB,",",y\n'],
+		['Name,Room\nA,Hall\nB,"\n'],
+	])("bare ditto marks never merge rows or cells: %j", (text) =>
+		expect(openFile(text)).rejects.toThrow(/row 3/i),
+	);
+
+	test("a guard apostrophe is no part of a code", async () => {
+		expect((await importColumn("Asset Tag", ["'004211"])).values).toEqual([
+			"004211",
+		]);
+		expect((await importColumn("Model", ["'90s iMac", "'=A1"])).values).toEqual(
+			["'90s iMac", "=A1"],
+		);
+	});
 });

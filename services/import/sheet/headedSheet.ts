@@ -1,9 +1,11 @@
 import countBy from "lodash/countBy";
 import maxBy from "lodash/maxBy";
 import { MAX_DEVICES } from "@/domain/device/device";
-import { isFooter } from "@/services/import/sheet/footers";
+import { withoutMarks } from "@/services/import/sheet/cellMarks";
 import { findHeader } from "@/services/import/sheet/headerRow";
+import { findNoDevices } from "@/services/import/sheet/noDevices";
 import {
+	isExported,
 	type OwnColumns,
 	ownColumnsIn,
 } from "@/services/import/sheet/ownExport";
@@ -26,14 +28,18 @@ export type Column = {
 	sample: string;
 };
 
-/** A row that holds something, but no device. */
-export type OtherRow = SheetRow & { role: "above" | "headings" | "footer" };
+/** A row of headings, or one above them. */
+export type OtherRow = SheetRow & { role: "above" | "headings" };
 
 /** A sheet as headings and the rows of devices below them. */
 export type HeadedSheet = IncomingSheet & {
 	/** Its number is 0 in a sheet that has no headings. */
 	header: SheetRow;
 	otherRows: OtherRow[];
+	/** Why a row below the headings seems to be no device, by its number. The user may still take it. */
+	noDevices: ReadonlyMap<number, string>;
+	/** The rest of `rows`. Only these say what a column holds. */
+	deviceRows: SheetRow[];
 	/** Those with a heading or a value. */
 	columns: Column[];
 	/** How many cells most rows have, empty ones included. */
@@ -72,22 +78,35 @@ export async function headedSheetOf(
 		const isHeadings =
 			header !== NO_HEADER &&
 			headings.every((heading, index) => textOf(row.cells[index]) === heading);
-		if (isHeadings || (units && row === next)) return "headings";
-		return isFooter(row) ? "footer" : undefined;
+		return isHeadings || (units && row === next) ? "headings" : undefined;
 	}
 
-	const rows: SheetRow[] = [];
+	const below: SheetRow[] = [];
 	const otherRows: OtherRow[] = [];
-	const samples: (string | undefined)[] = Array(headings.length).fill("");
 	function sort(row: SheetRow) {
 		const role = roleOf(row);
-		if (role) return otherRows.push({ ...row, role });
-		for (let index = 0; index < row.cells.length; index++)
-			samples[index] ||= textOf(row.cells[index]);
-		return rows.push(row);
+		return role ? otherRows.push({ ...row, role }) : below.push(row);
 	}
 	await eachPaced(filled, sort, onProgress);
-	if (rows.length > MAX_DEVICES) throw tooManyRows();
+
+	const own = ownColumnsIn(headings);
+	const noDevices = await findNoDevices(below, headings, onProgress);
+	const rows: SheetRow[] = [];
+	const deviceRows: SheetRow[] = [];
+	const samples: (string | undefined)[] = Array(headings.length).fill("");
+	function take(written: SheetRow) {
+		const above = deviceRows[deviceRows.length - 1];
+		const row = isExported(own, written)
+			? written
+			: withoutMarks(written, above);
+		rows.push(row);
+		if (noDevices.has(row.number)) return;
+		deviceRows.push(row);
+		for (let index = 0; index < row.cells.length; index++)
+			samples[index] ||= textOf(row.cells[index]);
+	}
+	await eachPaced(below, take, onProgress);
+	if (deviceRows.length > MAX_DEVICES) throw tooManyRows();
 
 	const columns = samples.flatMap((sample = "", index) => {
 		const unit = units?.[index];
@@ -98,10 +117,21 @@ export async function headedSheetOf(
 			? { index, heading: heading || `Column ${columnName(index)}`, sample }
 			: [];
 	});
-	const widths = Object.entries(countBy(rows, ({ cells }) => cells.length));
+	const widths = Object.entries(
+		countBy(deviceRows, ({ cells }) => cells.length),
+	);
 	const usualWidth = Number(maxBy(widths, ([, count]) => count)?.[0]);
-	const own = ownColumnsIn(headings);
-	return { ...sheet, rows, header, otherRows, columns, usualWidth, own };
+	return {
+		...sheet,
+		rows,
+		header,
+		otherRows,
+		noDevices,
+		deviceRows,
+		columns,
+		usualWidth,
+		own,
+	};
 }
 
 export const columnAt = ({ columns }: HeadedSheet, index: number | undefined) =>
@@ -110,8 +140,8 @@ export const columnAt = ({ columns }: HeadedSheet, index: number | undefined) =>
 const SAMPLE_ROWS = 200;
 
 /** Enough of a column's values to tell what it holds. */
-export const valuesIn = ({ rows }: HeadedSheet, { index }: Column) =>
-	rows
+export const valuesIn = ({ deviceRows }: HeadedSheet, { index }: Column) =>
+	deviceRows
 		.slice(0, SAMPLE_ROWS)
 		.map(({ cells }) => textOf(cells[index]))
 		.filter(Boolean);

@@ -12,10 +12,26 @@ const ALSO_VALUES =
 /** A number, an amount, a date or an address. */
 const FIGURES = /^\D?\d[\d\s.,:/-]*\D?$/;
 
+/** Headings have them too, as in `2025 value` and `FY26`. */
+const YEAR = /^(?:\D*(?:19|20)\d\d(?:[/-]\d{2,4})?\D*|\D*\bFY ?\d\d\D*)$/i;
+
+/** `Department, IT, Location, Leeds`: a title block has a value after each label. */
+function isLabelled({ cells }: SheetRow): boolean {
+	const texts = cells.map(textOf).filter(Boolean);
+	return (
+		texts.length % 2 === 0 &&
+		texts.every((text, place) => {
+			const match = place % 2 === 1 && matchHeading(text);
+			return !match || ALSO_VALUES.test(match.key);
+		})
+	);
+}
+
 /** Counts a row's cells: all that are filled, the fields that they name, and those that are likelier values. */
 function weigh(row: SheetRow) {
 	const fields = new Set<string>();
 	const count = { filled: 0, figures: 0, knownWords: 0, codes: 0 };
+	let years = 0;
 	for (const cell of row.cells) {
 		if (isBlank(cell)) continue;
 		count.filled++;
@@ -23,25 +39,31 @@ function weigh(row: SheetRow) {
 		const match = matchHeading(text);
 		if (match) {
 			if (!ALSO_VALUES.test(match.key)) fields.add(match.field);
-		} else if (FIGURES.test(text)) count.figures++;
+			continue;
+		}
+		if (FIGURES.test(text)) count.figures++;
 		else if (isKindWord(text) || knownStatus(text)) count.knownWords++;
 		else if (/\d/.test(text)) count.codes++;
+		if (YEAR.test(text)) years++;
 	}
 	const values = count.figures + count.knownWords + count.codes;
-	return { ...count, row, values, named: fields.size };
+	return { ...count, row, values, years, named: fields.size };
 }
 
 type Weight = ReturnType<typeof weigh>;
 
-const couldBeHeadings = ({ filled, named, values, codes }: Weight) =>
+const couldBeHeadings = ({ filled, named, values, years, codes }: Weight) =>
 	named >= 3 ||
-	(named > 0 && named >= values) ||
+	(named > 0 && named >= values - years) ||
 	(values === codes && codes * 4 <= filled);
 
 /** Whether `later` shows that `first` is a title. A device's row may name a field or two by chance. */
 function outranks(later: Weight, first: Weight, widest: number): boolean {
-	const { filled, named, values } = later;
+	const { filled, named } = later;
+	const values = later.values - (named > 1 ? later.years : 0);
 	const isWider = filled > first.filled;
+	const isHeadings = named > 0 && later.values === later.years;
+	if (isHeadings && first.filled > 2 && isLabelled(first.row)) return true;
 	if (named * 0.75 > first.named) {
 		if (named >= 3 && (isWider || named > values)) return true;
 		if (values === 0 && named * 2 > filled) return true;

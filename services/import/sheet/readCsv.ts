@@ -60,6 +60,18 @@ function cellsOf(texts: string[], row: number): SheetRow["cells"] {
 	);
 }
 
+/** Two bare ditto marks read as quotes around all that lies between them: the end of a cell, and the start of another. */
+function swallowsCells(texts: string[], delimiter: string, width: number) {
+	const isEdge = (sign?: string) => sign === delimiter || sign === "\n";
+	return texts.some(
+		(text) =>
+			isEdge(text[0]) &&
+			isEdge(text[text.length - 1]) &&
+			(text[0] === delimiter || text.endsWith(delimiter)) &&
+			(text.includes("\n") || texts.length < width),
+	);
+}
+
 const withLineFeeds = (text: string) => text.replace(/\r\n?/g, "\n");
 
 /** A spreadsheet saves its formatted rows too, which can be a million rows of separators. */
@@ -84,6 +96,7 @@ export async function readCsv(
 	const rows: SheetRow[] = [];
 	let number = 0;
 	let cellCount = 0;
+	let width = 0;
 	let cutRow = "";
 	for (let from = 0; from < text.length; ) {
 		// A long row doubles the batch, so that it is not parsed over and over.
@@ -102,11 +115,18 @@ export async function readCsv(
 				`A quotation mark in row ${number + (fault.row ?? 0) + 1} is not closed at the end of its cell. Remove it, or write it twice inside quotes.`,
 			);
 		}
+		const hasQuotes = batch.includes('"');
 		for (const texts of data) {
 			number++;
 			cellCount += texts.length;
-			if (texts.some(holdsText))
-				addRow(rows, { number, cells: cellsOf(texts, number) });
+			if (!texts.some(holdsText)) continue;
+			if (hasQuotes && swallowsCells(texts, delimiter, width)) {
+				throw unreadable(
+					`Row ${number} has a quotation mark alone in a cell. If it is a ditto mark, write the value itself.`,
+				);
+			}
+			width = texts.length;
+			addRow(rows, { number, cells: cellsOf(texts, number) });
 		}
 		cutRow = batch.slice(meta.cursor);
 		if (cutRow.length > MAX_ROW_LENGTH) {

@@ -106,6 +106,11 @@ test.each([
 		/encoding is not UTF-8/,
 	],
 	["ledger.csv", Buffer.from("Name\nKoln", "utf16le"), /encoding is not UTF-8/],
+	[
+		"ledger.csv",
+		Buffer.from("Name\r\nA\r\nK\0ln"),
+		/Line 3 holds a NUL character/,
+	],
 	["ledger.csv", Buffer.from(""), /It is empty/],
 	[
 		"ledger.xls",
@@ -147,7 +152,7 @@ describe("limits", () => {
 	test("50,000 devices are read, under a title too, and one more is refused", async () => {
 		const csv = (rows: number) =>
 			`Ledger\nName,User\n${"a,b\n\n".repeat(rows)}Total`;
-		expect((await openFile(csv(50_000))).table.rows).toHaveLength(50_000);
+		expect((await openFile(csv(50_000))).table.deviceRows).toHaveLength(50_000);
 		await expect(openFile(csv(50_001))).rejects.toThrow(/limit of 50,000 rows/);
 		await expect(
 			cellsOf(await zipOf(workbookParts(rowXml(1).repeat(56_000)), "STORE")),

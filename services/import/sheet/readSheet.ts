@@ -9,6 +9,7 @@ import {
 import { readXlsx } from "@/services/xlsx/readXlsx";
 import type { IncomingSheet } from "@/services/xlsx/workbook";
 import { type OnProgress, restIfDue } from "@/utils/progress";
+import { groupDigits } from "@/utils/text";
 
 type IncomingFile = Omit<PickedDocument, "release">;
 
@@ -22,17 +23,30 @@ const notASpreadsheet = () =>
 		"It is not an .xlsx workbook or a CSV file. Save it as .xlsx or as CSV UTF-8.",
 	);
 
-function decode(bytes: Uint8Array, name: string): string {
+/** UTF-16 passes for UTF-8 with a zero byte after each letter. */
+const WIDE_TEXT = /^[^\0]?\0[^\0]\0/;
+
+function utf8In(bytes: Uint8Array): string | undefined {
 	try {
-		const text = new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-		if (!text.includes("\0")) return text;
+		return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
 	} catch {
-		// Refused below, with text that is full of zero bytes.
+		return undefined;
 	}
+}
+
+function decode(bytes: Uint8Array, name: string): string {
+	const text = utf8In(bytes);
+	if (text !== undefined && !text.includes("\0")) return text;
 	if (/\.xlsx$/i.test(name)) throw damaged();
 	if (!/\.(csv|tsv|txt)$/i.test(name)) throw notASpreadsheet();
+	if (text === undefined || WIDE_TEXT.test(text)) {
+		throw unreadable(
+			"Its text encoding is not UTF-8, so some characters would be garbled. Save it as CSV UTF-8 or as .xlsx.",
+		);
+	}
+	const line = text.slice(0, text.indexOf("\0")).split(/\r\n?|\n/).length;
 	throw unreadable(
-		"Its text encoding is not UTF-8, so some characters would be garbled. Save it as CSV UTF-8 or as .xlsx.",
+		`Line ${groupDigits(line)} holds a NUL character, which is no text. Remove it, or export the file again.`,
 	);
 }
 

@@ -1,5 +1,5 @@
 import { isCurrencySign } from "@/domain/money/currencySigns";
-import { zerosIn } from "@/services/import/words/priceUnits";
+import { scaleIn } from "@/services/import/words/priceUnits";
 import { type SheetRow, textOf } from "@/services/xlsx/workbook";
 import { looseKey } from "@/utils/text";
 
@@ -7,17 +7,9 @@ const BRACKETS = /^[([（]|[)\]）]$/g;
 const NONE = /^[-–—]*$/;
 const UNIT =
 	/^(?:in |en )?(?:years?|yrs|months?|jahren?|monaten?|ans|annees|mois|anos|meses|年|ヶ?月|台|pcs|[kmgt]b|%|[dmytja]{1,4}(?:[./-][dmytja]{1,4}){2})$/;
-const SCALE =
-	/^(?:in |en )?(?:[kt]?\p{Sc}k?|[kt][a-z]{3}|\p{Sc}?'?000s?|thousands|[千万]円)$/u;
 
-function isUnit(text: string): boolean {
-	const key = looseKey(text);
-	return (
-		isCurrencySign(text) ||
-		UNIT.test(key) ||
-		(SCALE.test(key) && zerosIn(text) > 0)
-	);
-}
+const isUnit = (text: string) =>
+	isCurrencySign(text) || UNIT.test(looseKey(text)) || scaleIn(text)?.isSure;
 
 /** The units of a row that holds nothing else, by column, such as `k€` under `Cost`. */
 export function unitsIn({ cells }: SheetRow): string[] | undefined {

@@ -5,7 +5,7 @@ import type { BuiltInKey } from "@/domain/device/fields";
  * the earlier one wins. Case, accents, spaces and punctuation do not count, and "number", "nr" and "#" read as "no".
  */
 export const HEADINGS: Record<BuiltInKey, string> = {
-	qrId: `qr id, qr code id, asset tag, asset tag id, asset tag no, asset no, inventory no, inventory tag, inventory id,
+	qrId: `qr id, qr code id, annotated asset id, asset tag, asset tag id, asset tag no, asset no, inventory no, inventory tag, inventory id,
 		asset id, asset code, inventory code, property tag, property no, equipment id, equipment no, management no,
 		control no, qr code, qr, tag no, tag id, tag, barcode, barcode no, device id, pc id, pc no, label id,
 		QRコードID, 管理番号, 管理No, 管理ID, 資産番号, 資産管理番号, 資産No, 資産ID, 資産コード, 備品番号, 機器番号, 機器ID, QRコード,
@@ -38,11 +38,11 @@ export const HEADINGS: Record<BuiltInKey, string> = {
 	port: `port, connection port, switch port, network port, port no, 接続ポート, ポート, ポート番号, Anschluss, Puerto`,
 	user: `user, assigned to, assigned user, primary user, current user, checked out to, checked out, assignee, custodian,
 		used by, issued to, employee name, employee, staff name, full name, user name, assigned username,
-		checked out to username, primary user display name, owner, owner name, holder,
+		checked out to username, primary user display name, primary user upn, annotated user, owner, owner name, holder,
 		使用者, 使用者名, 利用者, 利用者名, ユーザー, ユーザー名, 担当者, Benutzer, Benutzername, Nutzer, Mitarbeiter, Anwender,
 		Utilisateur, Travailleur principal, Assigné à, Affecté à, Usuario, Asignado a, Responsable`,
 	location: `location name, location str, location, current location, physical location, asset location, office location,
-		room, room no, site, office, place, building, default location, rack str,
+		annotated location, room, room no, site, office, place, building, default location, rack str,
 		設置場所, 保管場所, 使用場所, 場所, 所在, 拠点, Standort, Raum, Ort, Nom de l'emplacement, Emplacement, Lieu, Localisation,
 		Ubicación, Localización`,
 	status: `status name, status label, status, device status, asset status, operational status, 状態, ステータス, 稼働状況, 使用状況,
@@ -65,7 +65,7 @@ export const HEADINGS: Record<BuiltInKey, string> = {
 	usefulLifeYears: `useful life years, useful life, useful life in years, life years, service life, expected life, lifespan,
 		life, depreciation years, depreciation months, 耐用年数, 法定耐用年数, 耐用月数, 耐用期間, 償却期間, depreciation period, Abschreibungsdauer,
 		Nutzungsdauer, Durée de vie, Durée d'amortissement, Vida útil`,
-	notes: `asset notes, notes, note, remarks, remark, comments, comment, memo, 備考, メモ, Bemerkungen, Bemerkung, Notizen,
+	notes: `asset notes, notes, annotated notes, note, remarks, remark, comments, comment, memo, 備考, メモ, Bemerkungen, Bemerkung, Notizen,
 		Anmerkungen, Kommentar, Commentaires, Commentaire, Remarques, Notas, Observaciones, Comentarios,
 		description, Beschreibung, Descripción`,
 	warrantyEnds: `warranty ends, warranty end, warranty end date, warranty expires, warranty expiry, warranty expiry date,

@@ -4,6 +4,7 @@ import {
 	type Field,
 	type FieldKey,
 } from "@/domain/device/fields";
+import { normaliseMac } from "@/domain/device/network";
 import { isOwnKey } from "@/domain/device/ownValues";
 import { listed } from "@/services/import/words/words";
 import { looseKey } from "@/utils/text";
@@ -29,7 +30,7 @@ const BY_FIELD: Partial<Record<BuiltInKey, Set<string>>> = {
 		`${NO_CODE}, no tag, no asset tag, no asset information, untagged, not tagged, no label, unassigned, ${UNSET}`,
 	),
 	serial: setOf(
-		`${NO_CODE}, no serial, system serial number, chassis serial number, serial number, ${UNSET}`,
+		`${NO_CODE}, no serial, system serial number, systemserialnumb, chassis serial number, serial number, ${UNSET}`,
 	),
 	manufacturer: setOf(`system manufacturer, ${UNSET}`),
 	model: setOf(`system product name, ${UNSET}`),
@@ -37,12 +38,29 @@ const BY_FIELD: Partial<Record<BuiltInKey, Set<string>>> = {
 		"unassigned, not assigned, nobody, 未割当, niemand, non attribué, sin asignar",
 	),
 	ip: setOf(`${NO_CODE}, auto, automatic`),
-	mac: setOf(`${NO_CODE}, 00:00:00:00:00:00, 00-00-00-00-00-00`),
+	mac: setOf(NO_CODE),
 };
 
 /** A field that is no free text has no use for these words. */
 const NO_VALUE = setOf(NO_CODE);
 const NOT_TEXT: Field["input"][] = ["day", "amount", "years"];
+
+/** What firmware reports, with digits in it. */
+const FILLERS: Partial<Record<FieldKey, RegExp>> = {
+	qrId: /^asset-1234567890$/i,
+	serial: /^0?1234567890?$/,
+};
+/** A VPN's or a dial-up adapter's MAC is the same on every PC, and Android hides its own. */
+const FILLER_MACS = new Set(
+	listed(`00:00:00:00:00:00, FF:FF:FF:FF:FF:FF, 02:00:00:00:00:00, 20:41:53:59:4E:FF, 50:50:54:50:30:30,
+		33:50:6F:45:30:30, 00:05:9A:3C:7A:00, 00:09:0F:FE:00:01`),
+);
+
+export const isFillerMac = (text: string) =>
+	FILLER_MACS.has(normaliseMac(text) ?? "");
+
+/** What PowerShell writes for a list: its type, or empty braces. */
+const NO_LIST = /^(?:System\.(?:\w+\[\]|Collections\.\S+)|\{\}|\[\])$/;
 
 const MAX_LENGTH = 30;
 const DASHES = /^[-‐–—―−ー_/]*$/;
@@ -52,8 +70,10 @@ export function isPlaceholder(
 	field: FieldKey | undefined,
 	text: string,
 ): boolean {
-	if (field === "notes" || text.length > MAX_LENGTH) return false;
-	if (/[1-9]/.test(text)) return field === "serial" && text === "0123456789";
+	if (field === "notes") return false;
+	if (NO_LIST.test(text)) return true;
+	if (text.length > MAX_LENGTH) return false;
+	if (/[1-9]/.test(text)) return Boolean(field && FILLERS[field]?.test(text));
 	const key = keyOf(text);
 	if (
 		DASHES.test(key) ||

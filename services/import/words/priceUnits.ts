@@ -1,6 +1,7 @@
 import { isCurrencySign } from "@/domain/money/currencySigns";
 import type { Currency } from "@/domain/money/money";
-import { narrow } from "@/utils/text";
+import { matchHeading } from "@/services/import/words/headings";
+import { looseKey, narrow } from "@/utils/text";
 
 const SIGN_OR_WORD =
 	/(?:US|CA|AU|NZ|HK|SG|NT|MX|\b[CASR])\$|\p{Sc}|円|[A-Za-zŁłČč]+/gu;
@@ -25,15 +26,44 @@ const SCALES: [zeros: number, words: RegExp][] = [
 	[4, /万/],
 	[
 		3,
-		/千|thousand|tausend|\btsd\b|milliers|\bmiles\b|\b[kt]\s?(?:\p{Sc}|eur|usd|gbp|chf|jpy)|\p{Sc}\s?k\b|\(k\)|\b1?[.,]?000s?\b/iu,
+		/千|thousands?|tausend|\btsd\b|milliers|\bmiles\b|\b[kt]\s?(?:\p{Sc}|eur(?:os?)?|usd|gbp|chf|jpy)|\p{Sc}\s?k\b|^k$|\b1?[.,]?000s?\b/iu,
 	],
 ];
 
-/** How many zeros a heading such as `取得価額(千円)` leaves off its amounts. */
-export function zerosIn(heading: string): number {
-	const text = narrow(heading).replaceAll("_", " ");
-	return SCALES.find(([, words]) => words.test(text))?.[0] ?? 0;
+/** `over $1000` and `30万円未満` say which devices are listed, and not how their prices are written. */
+const THRESHOLD =
+	/[<>≤≥+]|以上|以下|未満|超|まで|\b(?:over|above|under|below|min(?:imum)?|max(?:imum)?|from|up to|than|least|more|less|limit|threshold|ab|uber|bis|unter|mind|plus de|moins de|partir|mas de|menos de|desde|hasta)\b/;
+/** Brackets and commas part a heading, but not the comma of 1,000. */
+const PARTS = /[()[\]【】、・;]|,(?!\d)/;
+const AROUND_A_UNIT = /単位|\b(?:in|en|of|de|d|x|dollars)\b|[:'’.×]/g;
+/** A bare `1000` may be a sum of money. These are not. */
+const TIMES_1000 =
+	/(?:\b(?:in|en) \p{Sc}?|[x×] ?\p{Sc}?)1(?=[.,]?000)|1(?=[.,]?000s)/u;
+
+/** The zeros that a heading such as `取得価額(千円)` may leave off its amounts. Only a unit that stands alone is sure. */
+export function scaleIn(heading: string) {
+	const parts = looseKey(heading).replaceAll("_", " ").split(PARTS);
+	for (const part of parts.filter((one) => !THRESHOLD.test(one))) {
+		const text = part.replace(TIMES_1000, " ");
+		const [zeros, unit] = SCALES.find(([, words]) => words.test(text)) ?? [];
+		if (!zeros || !unit) continue;
+		const rest = text
+			.replace(unit, " ")
+			.replace(AROUND_A_UNIT, " ")
+			.split(" ")
+			.filter((word) => word && !isCurrencySign(word))
+			.join(" ");
+		const isAlone = rest === "" || matchHeading(rest) !== undefined;
+		return { zeros, isSure: isAlone && !/[1-9]/.test(text) };
+	}
+	return undefined;
 }
+
+/** As in `12万円` and `1.5 Mio`. */
+export const isInWords = (amount: string) =>
+	/\d\s*(?:[十百千万億]|(?:k|m|mio|tsd|mil|thousand|million)(?!\p{L}))/u.test(
+		looseKey(amount),
+	);
 
 const USUAL_SIGNS: Record<string, string> = {
 	USD: "$",

@@ -1,11 +1,15 @@
+import pickBy from "lodash/pickBy";
 import { type Day, isDay } from "@/domain/days";
 import { dayOfSerial } from "@/services/xlsx/dateSerials";
 import { looseKey } from "@/utils/text";
 
-export type DayOrder = "DMY" | "MDY" | "YMD";
+/** `YM` is a year and a month in six digits, which may also be a day with a short year. */
+export type DayOrder = "DMY" | "MDY" | "YMD" | "YM";
+
+export type Readings = Partial<Record<DayOrder, Day>>;
 
 /** A day, or what a date such as `05/06/24` would be in each order. A day here may not exist. */
-type WrittenDay = Day | Partial<Record<DayOrder, Day>>;
+type WrittenDay = Day | Readings;
 
 /** In English, German, French and Spanish, without accents. */
 const MONTH_NAMES = [
@@ -48,13 +52,27 @@ function dayFrom(year: string, month: string | number, day: string): Day {
 	return `${century}${year}-${String(month).padStart(2, "0")}-${day.padStart(2, "0")}`;
 }
 
-/** `20240401`, `202404`, or a date serial that lost its format. Four digits are a bare year, and no day. */
-function dayOfDigits(digits: string, is1904: boolean): Day | undefined {
+function readingsOf(first: string, second: string, third: string): Readings {
+	const days = {
+		DMY: dayFrom(third, second, first),
+		MDY: dayFrom(third, first, second),
+		YMD: dayFrom(first, second, third),
+	};
+	return pickBy(days, isDay);
+}
+
+/** `20240401`, `202404`, `240401`, or a date serial that lost its format. Four digits are a bare year, and no day. */
+function dayOfDigits(digits: string, is1904: boolean): WrittenDay | undefined {
 	if (/^[2-6]\d{4}(?:\.\d+)?$/.test(digits))
 		return dayOfSerial(Number(digits), is1904);
-	const [, year, month = "", day = "1"] =
-		/^(\d{4})(\d\d)(\d\d)?$/.exec(digits) ?? [];
-	return year && dayFrom(year, month, day);
+	const [, first, second = "", third = "", day] =
+		/^(\d\d)(\d\d)(\d\d)(\d\d)?$/.exec(digits) ?? [];
+	if (!first) return undefined;
+	if (day) return dayFrom(first + second, third, day);
+	const YM = dayFrom(first + second, third, "1");
+	const readings = readingsOf(first, second, third);
+	// No ledger means the year 2103.
+	return isDay(YM) && YM < "2069" ? { ...readings, YM } : readings;
 }
 
 function dayWithMonthName(parts: string[]): Day | undefined {
@@ -91,10 +109,5 @@ export function readWrittenDay(
 	if (third === undefined)
 		return isYear(second) ? dayFrom(second, first, "1") : undefined;
 
-	const readings = Object.entries({
-		DMY: dayFrom(third, second, first),
-		MDY: dayFrom(third, first, second),
-		YMD: dayFrom(first, second, third),
-	});
-	return Object.fromEntries(readings.filter(([, day]) => isDay(day)));
+	return readingsOf(first, second, third);
 }
