@@ -38,7 +38,7 @@ const PARTS = /[()[\]【】、・;]|,(?!\d)/;
 const AROUND_A_UNIT = /単位|\b(?:in|en|of|de|d|x|dollars)\b|[:'’.×]/g;
 /** A bare `1000` may be a sum of money. These are not. */
 const TIMES_1000 =
-	/(?:\b(?:in|en) \p{Sc}?|[x×] ?\p{Sc}?)1(?=[.,]?000)|1(?=[.,]?000s)/u;
+	/(?:\b(?:in|en) \p{Sc}?|[x×] ?\p{Sc}?)1[.,]?(?=000)|1[.,]?(?=000s)/u;
 
 /** The zeros that a heading such as `取得価額(千円)` may leave off its amounts. Only a unit that stands alone is sure. */
 export function scaleIn(heading: string) {
