@@ -1,13 +1,13 @@
 import omitBy from "lodash/omitBy";
 import sortBy from "lodash/sortBy";
 import xor from "lodash/xor";
-import { Fragment } from "react";
-import { View } from "react-native";
+import { Fragment, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { TickRow } from "@/components/ui/TickRow";
 import { ValueRow } from "@/components/ui/ValueRow";
-import { colors } from "@/constants/theme";
+import { colors, space } from "@/constants/theme";
 import { FIELDS, type FieldKey, ruleOf } from "@/domain/device/fields";
 import { NO_ROOM_FOR_FIELD } from "@/domain/device/ownFields";
 import { isOwnKey } from "@/domain/device/ownValues";
@@ -133,6 +133,8 @@ export function ColumnPanel({
 	const { table, fields, choices } = opened;
 	const { index, heading } = column;
 	const named = fields.ofColumn.get(index);
+	// A column that this one displaces can be joined to it, or have its field back.
+	const [before] = useState(choices);
 
 	// A column that is given another use needs no new field.
 	const reused =
@@ -141,7 +143,7 @@ export function ColumnPanel({
 	function tickFor(key: FieldKey) {
 		const feeding = columnsOf(choices, key);
 		const isTicked = feeding.includes(index);
-		const others = feeding.filter((other) => other !== index);
+		const others = columnsOf(before, key).filter((other) => other !== index);
 		const name = fields.table.of(key).label;
 		const label = isFresh(fields, key) ? `New field “${name}”` : name;
 		if (isOwnKey(key) && !hasRoomFor(fields, choices.mapping, key)) {
@@ -154,25 +156,28 @@ export function ColumnPanel({
 		const rest = others
 			.map((other) => excerpt(columnAt(table, other)?.heading ?? ""))
 			.join(" and ");
-		const joined = isTicked ? feeding : sortBy([...others, index]);
-		const isJoinable = others.length > 0 && ruleOf(key).input === "words";
+		const isJoined = isTicked && feeding.length > 1;
+		const joined = isJoined ? feeding : sortBy([...others, index]);
 		const give = (columns: readonly number[]) =>
 			onChoose(withField(key === named ? choices : reused, key, columns));
-		const remove = () => onChoose(withField(choices, key, others));
 		return (
 			<Fragment key={key}>
 				<TickRow
-					isTicked={isTicked && others.length === 0}
-					label={rest ? `${label} (instead of ${rest})` : label}
-					onChange={(isOn) => (isOn ? give([index]) : remove())}
+					isTicked={isTicked}
+					label={rest && !isTicked ? `${label} (now ${rest})` : label}
+					onChange={(isOn) =>
+						isOn ? give([index]) : onChoose(withField(choices, key, others))
+					}
 				/>
-				{isJoinable && (
-					<TickRow
-						isTicked={isTicked}
-						label={`${label} (joined with ${rest})`}
-						caption={exampleOf(table, joined)}
-						onChange={(isOn) => (isOn ? give(joined) : remove())}
-					/>
+				{isTicked && others.length > 0 && ruleOf(key).input === "words" && (
+					<View style={styles.join}>
+						<TickRow
+							isTicked={isJoined}
+							label={`Join with ${rest}`}
+							caption={exampleOf(table, joined)}
+							onChange={(isOn) => give(isOn ? joined : [index])}
+						/>
+					</View>
 				)}
 			</Fragment>
 		);
@@ -208,3 +213,5 @@ export function ColumnPanel({
 		</Panel>
 	);
 }
+
+const styles = StyleSheet.create({ join: { paddingLeft: space.large } });

@@ -19,7 +19,7 @@ export type Answers = Readonly<Record<string, string>>;
 /** All that the user decides on the mapping screen. */
 export type Choices = {
 	mapping: Mapping;
-	/** All the columns of a line of text that several feed, in the order in which they are read. */
+	/** All the columns of a field, in reading order, where several feed it or the user chose them. `mapping` has the last. */
 	joins: Partial<Record<FieldKey, readonly number[]>>;
 	/** Columns added to the notes, each after its heading. */
 	toNotes: readonly number[];
@@ -65,7 +65,7 @@ export function withField<Chosen extends Feeds>(
 		mapping: { ...choices.mapping, [field]: columns[columns.length - 1] },
 		joins: {
 			...choices.joins,
-			[field]: columns[1] === undefined ? undefined : columns,
+			[field]: columns,
 		},
 	};
 }

@@ -43,7 +43,7 @@ test("another sheet is picked, and its new devices are offered labels", async ()
 	await screen.findByText("Sheet “In use”");
 	await tap("Preview");
 	await screen.findByText(
-		"The sheet has 6 rows: 4 with devices, 1 of headings, 1 total or footer.",
+		"The sheet has 6 rows: 5 with devices, 1 of headings.",
 	);
 	await tap(/^Import 1 row with a bad cell anyway/, "checkbox");
 	await tap("Confirm");

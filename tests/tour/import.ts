@@ -26,6 +26,10 @@ export async function importLeg({ app, look, confirm, reach }: Guide) {
 	await confirm("Cancel");
 	await app.tap("Back");
 
+	await pick("tests/fixtures/not-all-devices.xlsx");
+	await look("Hidden and struck rows");
+	await app.tap("Back");
+
 	await pick({
 		name: "office.csv",
 		mimeType: "text/csv",

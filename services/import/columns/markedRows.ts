@@ -57,7 +57,7 @@ export function findMarkedRows(
 			numbers: new Set(rows.map(({ number }) => number)),
 			question: {
 				// Next month a filter may hide other rows, so the answer holds for these alone.
-				id: `${mark}:${first.number}:${rows.length}`,
+				id: `${mark}:${rows.length}:${rowExcerpt(first)}`,
 				text: `${which}: ${rowExcerpt(first)}. Import ${them}?`,
 				options: [
 					{ value: "leave", label: `No, leave ${them} out` },

@@ -135,9 +135,9 @@ export function matchColumns(table: HeadedSheet, columns: Column[]): Choices {
 			"user",
 			person.map(({ index }) => index),
 		);
-	return location === undefined || table.own
-		? choices
-		: withField(choices, "location", placeIn(table, location));
+	const place =
+		location === undefined || table.own ? [] : placeIn(table, location);
+	return place.length > 1 ? withField(choices, "location", place) : choices;
 }
 
 /** Further columns for an address that has one, such as a wireless MAC beside the wired. */

@@ -51,7 +51,13 @@ describe("against the ledger", () => {
 	test("untagged rows get new IDs that none of the file's rows has", async () => {
 		const ledger = memoryLedger();
 		const { added } = await importFile(
-			lines("qrId,name,ip", ",PC-1,", ",PC-2,", "EQ-000002,C,", "EQ-000003,D,bad"),
+			lines(
+				"qrId,name,ip",
+				",PC-1,",
+				",PC-2,",
+				"EQ-000002,C,",
+				"EQ-000003,D,bad",
+			),
 			{ ledger },
 		);
 		expect(added.map(({ qrId }) => qrId)).toEqual([
