@@ -42,7 +42,6 @@ test("columns are joined, and a slip in an answer is put right", async ({
 
 test("hidden and struck rows are asked about before the preview", async ({
 	app,
-	page,
 }) => {
 	await app.open();
 	await app.tap("Import");
