@@ -163,15 +163,17 @@ describe("thousands", () => {
 		]);
 	});
 
-	test.each(["Cost ($1000)", "Cost (1,000 club)", "価格(千葉支店)"])(
-		"%s is asked about",
-		async (heading) => {
-			expect(await importColumn(heading, ["12"])).toMatchObject({
-				questions: [expect.stringMatching(/What is a price of 120/)],
-				values: [],
-			});
-		},
-	);
+	test.each([
+		"Cost ($1000)",
+		"Cost (1,000 club)",
+		"Cost (in thousands from invoice)",
+		"価格(千葉支店)",
+	])("%s is asked about", async (heading) => {
+		expect(await importColumn(heading, ["12"])).toMatchObject({
+			questions: [expect.stringMatching(/What is a price of 120/)],
+			values: [],
+		});
+	});
 
 	test("a row of units is part of the headings", async () => {
 		const { added, counts } = await importFile(

@@ -119,6 +119,16 @@ describe("the row of headings", () => {
 			["Book values", "Name,2024,2025,FY26", "Front,900,600,300"],
 		],
 		["no headings, and a year in a device", 0, 2, ["Front,2021", "Back,2022"]],
+		[
+			"a device that says Mac",
+			1,
+			2,
+			[
+				"Name,Colour,Location,Family",
+				"Front,Red,Hall,Mac",
+				"Back,Blue,Lab,Unix",
+			],
+		],
 		["no headings", 0, 3, DEVICES],
 		["no headings, and a later row of words", 0, 2, ["PC-1,Kim", "Front,Lee"]],
 	])("with %s, it is row %i", async (_case, headerRow, devices, rows) => {

@@ -19,6 +19,7 @@ const YEAR = /^(?:\D*(?:19|20)\d\d(?:[/-]\d{2,4})?\D*|\D*\bFY ?\d\d\D*)$/i;
 function isLabelled({ cells }: SheetRow): boolean {
 	const texts = cells.map(textOf).filter(Boolean);
 	return (
+		texts.length > 2 &&
 		texts.length % 2 === 0 &&
 		texts.every((text, place) => {
 			const match = place % 2 === 1 && matchHeading(text);
@@ -62,14 +63,23 @@ function outranks(later: Weight, first: Weight, widest: number): boolean {
 	const { filled, named } = later;
 	const values = later.values - (named > 1 ? later.years : 0);
 	const isWider = filled > first.filled;
-	const isHeadings = named > 0 && later.values === later.years;
-	if (isHeadings && first.filled > 2 && isLabelled(first.row)) return true;
 	if (named * 0.75 > first.named) {
 		if (named >= 3 && (isWider || named > values)) return true;
 		if (values === 0 && named * 2 > filled) return true;
 	}
 	if (!isWider || first.named > 1) return false;
 	return first.filled * 2 <= widest || (values === 0 && named > 0);
+}
+
+/** Whether `first` is a title block over `later`, which names two fields, or one and spans all that is below it. */
+function isBlockOver(later: Weight, first: Weight, top: Weight[]): boolean {
+	const { filled, named, values, years } = later;
+	if (named === 0 || values > years || !isLabelled(first.row)) return false;
+	const below = top.slice(top.indexOf(first) + 1);
+	return (
+		named > 1 ||
+		(filled < first.filled && below.every((row) => row.filled <= filled))
+	);
 }
 
 /** It is narrower than the headings, or has only a date to tell it from them. */
@@ -84,7 +94,10 @@ export function findHeader(rows: readonly SheetRow[]): SheetRow | undefined {
 	const [first, ...others] = top.filter(couldBeHeadings);
 	if (!first) return undefined;
 	const best = others.reduce(
-		(best, later) => (outranks(later, best, widest) ? later : best),
+		(best, later) =>
+			outranks(later, best, widest) || isBlockOver(later, best, top)
+				? later
+				: best,
 		first,
 	);
 	const isHeader =

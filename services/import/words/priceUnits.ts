@@ -32,7 +32,7 @@ const SCALES: [zeros: number, words: RegExp][] = [
 
 /** `over $1000` and `30万円未満` say which devices are listed, and not how their prices are written. */
 const THRESHOLD =
-	/[<>≤≥+]|以上|以下|未満|超|まで|\b(?:over|above|under|below|min(?:imum)?|max(?:imum)?|from|up to|than|least|more|less|limit|threshold|ab|uber|bis|unter|mind|plus de|moins de|partir|mas de|menos de|desde|hasta)\b/;
+	/以上|以下|未満|超|まで|\d.{0,4}\+|(?:[<>≤≥]|\b(?:over|above|under|below|min(?:imum)?|max(?:imum)?|from|up to|than|least|ab|uber|bis|unter|mind|plus de|moins de|partir|mas de|menos de|desde|hasta)\b)\D{0,8}\d/;
 /** Brackets and commas part a heading, but not the comma of 1,000. */
 const PARTS = /[()[\]【】、・;]|,(?!\d)/;
 const AROUND_A_UNIT = /単位|\b(?:in|en|of|de|d|x|dollars)\b|[:'’.×]/g;

@@ -1,3 +1,4 @@
+import pick from "lodash/pick";
 import pickBy from "lodash/pickBy";
 import { type Day, isDay } from "@/domain/days";
 import { dayOfSerial } from "@/services/xlsx/dateSerials";
@@ -109,5 +110,6 @@ export function readWrittenDay(
 	if (third === undefined)
 		return isYear(second) ? dayFrom(second, first, "1") : undefined;
 
-	return readingsOf(first, second, third);
+	const readings = readingsOf(first, second, third);
+	return text.includes("年") ? pick(readings, "YMD") : readings;
 }
