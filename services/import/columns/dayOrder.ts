@@ -36,7 +36,7 @@ const ORDER_PATTERNS: Record<DayOrder, RegExp> = {
 	YM: /\byyyymm\b/i,
 };
 
-export type DayColumn = Subject & { field: BuiltInKey };
+type DayColumn = Subject & { field: BuiltInKey };
 
 /** Neither is there for a column whose dates all read one way. */
 export type Order = { evident?: DayOrder; question?: Question<DayOrder> };
