@@ -42,7 +42,7 @@ export default function ImportExportScreen({
 			return (
 				<ImportPreview
 					{...shared}
-					table={step.opened.table}
+					opened={step.opened}
 					checked={step.checked}
 					options={sheets.options}
 					onChoose={sheets.chooseOptions}

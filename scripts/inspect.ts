@@ -15,11 +15,8 @@ import {
 	openImport,
 } from "@/services/import/importer";
 import { offersOf } from "@/services/import/rows/offers";
-import {
-	countsOf,
-	planImport,
-	reasonOf,
-} from "@/services/import/rows/planImport";
+import { countsOf, reasonOf } from "@/services/import/rows/plan";
+import { planImport } from "@/services/import/rows/planImport";
 import { columnAt } from "@/services/import/sheet/headedSheet";
 import { type LoadedFile, readSheet } from "@/services/import/sheet/readSheet";
 import { createLedger } from "@/services/ledger/ledger";
@@ -98,6 +95,7 @@ async function importOf(file: LoadedFile, tab?: string) {
 				),
 			}),
 		),
+		leftOut: plan.skips.map(({ row, why }) => ({ row, reason: why })),
 		errors: plan.errors.map((error) => ({
 			row: error.row,
 			reason: reasonOf(error),

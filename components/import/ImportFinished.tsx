@@ -8,7 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { colors } from "@/constants/theme";
 import type { Device } from "@/domain/device/device";
-import type { ImportPlan } from "@/services/import/rows/planImport";
+import type { ImportPlan } from "@/services/import/rows/plan";
 import type { HeadedSheet } from "@/services/import/sheet/headedSheet";
 import { countOf } from "@/utils/text";
 

@@ -1,20 +1,22 @@
 import { useMemo } from "react";
 import { ImportRows } from "@/components/import/ImportRows";
 import { PlanChoices } from "@/components/import/PlanChoices";
+import { RememberedNote } from "@/components/import/RememberedNote";
 import type { StepProps } from "@/components/import/useSpreadsheets";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
+import type { OpenImport } from "@/services/import/importer";
 import type { CheckedSheet } from "@/services/import/rows/checkRows";
 import {
-	countsOf,
+	changesNothing,
 	type ImportPlan,
 	type PlanOptions,
-	planImport,
-} from "@/services/import/rows/planImport";
-import type { HeadedSheet } from "@/services/import/sheet/headedSheet";
+	repeatsIn,
+} from "@/services/import/rows/plan";
+import { planImport } from "@/services/import/rows/planImport";
 
 type ImportPreviewProps = StepProps & {
-	table: HeadedSheet;
+	opened: OpenImport;
 	checked: CheckedSheet;
 	options: PlanOptions;
 	onChoose: (changes: PlanOptions) => void;
@@ -23,7 +25,7 @@ type ImportPreviewProps = StepProps & {
 
 /** What an import will do. */
 export function ImportPreview({
-	table,
+	opened: { table, remembered },
 	checked,
 	options,
 	isBusy,
@@ -32,11 +34,10 @@ export function ImportPreview({
 	...step
 }: ImportPreviewProps) {
 	const plan = useMemo(() => planImport(checked, options), [checked, options]);
-	const counts = countsOf(plan);
 	const obstacle =
-		plan.tally.repeats > 0 && !options.repeats
+		repeatsIn(plan.tally) > 0 && !plan.options.repeats
 			? "Answer above to confirm"
-			: counts.new + counts.update === 0 && "Nothing to import";
+			: changesNothing(plan) && "Nothing to import";
 	const tick = (row: number, isTaken: boolean) =>
 		onChoose({ ticks: new Map(options.ticks).set(row, isTaken) });
 
@@ -54,12 +55,8 @@ export function ImportPreview({
 			}
 		>
 			<ImportRows plan={plan} table={table} onTick={tick}>
-				<PlanChoices
-					checked={checked}
-					plan={plan}
-					options={options}
-					onChoose={onChoose}
-				/>
+				<RememberedNote what="Answered and ticked" remembered={remembered} />
+				<PlanChoices checked={checked} plan={plan} onChoose={onChoose} />
 			</ImportRows>
 		</Screen>
 	);

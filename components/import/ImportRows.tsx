@@ -1,33 +1,56 @@
+import sortBy from "lodash/sortBy";
 import upperFirst from "lodash/upperFirst";
 import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
 	accountOf,
-	additionLine,
+	type Entry,
+	entryLine,
 	errorLines,
 	type Line,
-	skipLines,
-	updateLine,
 } from "@/components/import/planLines";
 import { AppText } from "@/components/ui/AppText";
 import { RowList } from "@/components/ui/RowList";
 import { Segments } from "@/components/ui/Segments";
 import { TickRow } from "@/components/ui/TickRow";
 import { colors, RADIUS, space } from "@/constants/theme";
-import {
-	type Addition,
-	countsOf,
-	type ImportPlan,
-	type Update,
-} from "@/services/import/rows/planImport";
+import { countsOf, type ImportPlan } from "@/services/import/rows/plan";
 import type { HeadedSheet } from "@/services/import/sheet/headedSheet";
 import { groupDigits } from "@/utils/text";
 
-type Item = Line | Update | Addition;
-
 /** In the order that they need looking at. */
-const LISTS = ["Errors", "Updates", "New", "Skipped"] as const;
-type ListName = (typeof LISTS)[number];
+const LISTS = {
+	Errors: "errors",
+	Updates: "updates",
+	New: "additions",
+	Skipped: "skips",
+} as const;
+type ListName = keyof typeof LISTS;
+const NAMES = Object.keys(LISTS) as ListName[];
+
+/** The list in view, and the rows that were ticked or unticked in it. Those stay in view, wherever they now belong. */
+type Viewed = { name: ListName; touched: ReadonlySet<number> };
+
+function firstList(plan: ImportPlan): ListName | undefined {
+	const replaces = plan.groups.some(
+		({ example, isTicked }) => isTicked && example.from !== null,
+	);
+	return replaces && plan.updates.length > 0
+		? "Updates"
+		: NAMES.find((name) => plan[LISTS[name]].length > 0);
+}
+
+function itemsIn(
+	plan: ImportPlan,
+	{ name, touched }: Viewed,
+): (Line | Entry)[] {
+	if (name === "Errors") return errorLines(plan.errors);
+	if (touched.size === 0) return plan[LISTS[name]];
+	const entries = NAMES.flatMap((list): Entry[] =>
+		plan[LISTS[list]].filter(({ row }) => list === name || touched.has(row)),
+	);
+	return sortBy(entries, "row");
+}
 
 function Counts({ plan }: { plan: ImportPlan }) {
 	return (
@@ -66,53 +89,45 @@ function LineRow({ title, detail, isError }: Line) {
 type ImportRowsProps = {
 	plan: ImportPlan;
 	table: HeadedSheet;
-	/** Given while updates can still be left out. */
+	/** Given while rows can still be left out. */
 	onTick?: (row: number, isTaken: boolean) => void;
 	children: ReactNode;
 };
 
 /** The counts of an import, then `children`, then its rows. */
 export function ImportRows({ plan, table, onTick, children }: ImportRowsProps) {
-	const [wanted, setWanted] = useState<ListName>();
-	const { errors, updates, additions, skips } = plan;
-	const sizes = {
-		Errors: errors.length,
-		Updates: updates.length,
-		New: additions.length,
-		// The headings alone are not worth a list.
-		Skipped:
-			skips.length + table.otherRows.length - Math.sign(table.header.number),
-	};
-	const lists = LISTS.filter((name) => sizes[name] > 0);
-	const shown = lists.find((name) => name === wanted) ?? lists[0];
-	const items = useMemo((): Item[] => {
-		if (shown === "Errors") return errorLines(plan.errors);
-		if (shown === "Skipped") return skipLines(plan, table);
-		return shown === "Updates" ? plan.updates : plan.additions;
-	}, [shown, plan, table]);
+	const [viewed, setViewed] = useState<Viewed>();
+	const shown = viewed?.name ?? firstList(plan) ?? "New";
+	const touched = viewed?.touched;
+	const lists = NAMES.filter(
+		(name) => name === shown || plan[LISTS[name]].length > 0,
+	);
+	const items = useMemo(
+		() => itemsIn(plan, { name: shown, touched: touched ?? new Set() }),
+		[plan, shown, touched],
+	);
 
-	function renderItem({ item }: { item: Item }) {
+	function renderItem({ item }: { item: Line | Entry }) {
 		if ("detail" in item) return <LineRow {...item} />;
-		if ("input" in item) return <LineRow {...additionLine(item, plan)} />;
-		const { title, detail } = updateLine(item, plan);
-		if (!onTick)
-			return (
-				<LineRow title={title} detail={item.isTaken ? detail : "Left out"} />
-			);
+		const { isTaken, ...line } = entryLine(item, plan);
+		if (!onTick || isTaken === undefined) return <LineRow {...line} />;
 		return (
 			<View style={styles.row}>
 				<TickRow
-					label={title}
-					caption={detail}
-					isTicked={item.isTaken}
-					onChange={(isTaken) => onTick(item.row, isTaken)}
+					label={line.title}
+					caption={line.detail}
+					isTicked={isTaken}
+					onChange={(isTicked) => {
+						setViewed({ name: shown, touched: new Set(touched).add(item.row) });
+						onTick(item.row, isTicked);
+					}}
 				/>
 			</View>
 		);
 	}
 
 	return (
-		<RowList<Item>
+		<RowList<Line | Entry>
 			data={items}
 			// Most of its rows cannot take focus, so the keyboard needs the list itself to scroll.
 			tabIndex={0}
@@ -131,7 +146,7 @@ export function ImportRows({ plan, table, onTick, children }: ImportRowsProps) {
 							role="tab"
 							options={lists.map((name) => ({ value: name, label: name }))}
 							value={shown}
-							onChoose={setWanted}
+							onChoose={(name) => setViewed({ name, touched: new Set() })}
 						/>
 					)}
 				</View>

@@ -1,26 +1,28 @@
 import chunk from "lodash/chunk";
 import difference from "lodash/difference";
 import groupBy from "lodash/groupBy";
-import sortBy from "lodash/sortBy";
 import {
 	type BuiltInKey,
 	FIELD_KEYS,
 	FIELDS,
 	type FieldKey,
 	showField,
-	withValues,
+	showValue,
 } from "@/domain/device/fields";
-import type {
-	Addition,
-	ImportPlan,
-	RowError,
-	Update,
-} from "@/services/import/rows/planImport";
+import {
+	type Addition,
+	type ImportPlan,
+	type RowError,
+	reasonOf,
+	type Skip,
+	type Update,
+} from "@/services/import/rows/plan";
+import type { Change } from "@/services/import/rows/rowChanges";
 import type {
 	HeadedSheet,
 	OtherRow,
 } from "@/services/import/sheet/headedSheet";
-import { excerpt, rowExcerpt } from "@/services/import/words/words";
+import { excerpt } from "@/services/import/words/words";
 import { countOf, dotted } from "@/utils/text";
 
 // A plan in the user's words.
@@ -50,49 +52,44 @@ export function errorLines(errors: RowError[]): Line[] {
 	);
 }
 
-const ROLES: Record<OtherRow["role"], string> = {
-	above: "Above the headings",
-	headings: "Headings",
-};
-
-/** The rows that are skipped, and those that hold no device. */
-export function skipLines(
-	{ skips }: ImportPlan,
-	{ otherRows }: HeadedSheet,
-): Line[] {
-	const lines = [
-		...otherRows.map((row) => ({
-			row: row.number,
-			name: rowExcerpt(row),
-			why: ROLES[row.role],
-		})),
-		...skips.map(({ row, name, isRepeat, why }) => ({
-			row,
-			name,
-			why: why ?? (isRepeat ? "Repeats a stored device" : "Changes nothing"),
-		})),
-	];
-	return sortBy(lines, "row").map(({ row, name, why }) => ({
-		title: dotted(`Row ${row}`, name),
-		detail: why,
-	}));
+/** Such as `Windows 10 → Windows 11`. Of notes that grow, only what they gain. */
+export function describeChange(
+	{ kind, key, from, to }: Change,
+	{ currency }: ImportPlan,
+	isBrief = false,
+): string {
+	const [before = "", after = ""] = [from, to].map(
+		(value) => showValue(key, value, currency) ?? "blank",
+	);
+	const gained = kind === "add" ? after.slice(before.length + 1) : after;
+	// Notes often differ only at their end, so a row shows the new ones whole.
+	const shown = isBrief ? excerpt(gained) : gained;
+	return kind === "add" ? `+ ${shown}` : `${excerpt(before)} → ${shown}`;
 }
 
-export function updateLine(
-	{ row, device, changes, isOutdated }: Update,
-	{ fields, currency }: ImportPlan,
+const changeLines = (changes: Change[], plan: ImportPlan) =>
+	changes.map(
+		(change) =>
+			`${plan.fields.of(change.key).label}: ${describeChange(change, plan)}`,
+	);
+
+function updateLine(
+	{ row, device, taken, unticked }: Update,
+	plan: ImportPlan,
 ): Line {
-	const after = withValues(device, changes);
-	const lines = (Object.keys(changes) as FieldKey[]).map((key) => {
-		const [from, to] = [device, after].map(
-			(side) => showField(side, key, currency) ?? "blank",
-		) as [string, string];
-		// Notes often differ only at their end, so the new ones are shown whole.
-		return `${fields.of(key).label}: ${excerpt(from)} → ${to}`;
-	});
-	if (isOutdated) lines.unshift("Older than the device's last change");
+	const labels = unticked.map(({ key }) => plan.fields.of(key).label);
+	const lines = changeLines(taken, plan);
+	if (labels.length > 0) lines.push(`Not ticked: ${labels.join(", ")}`);
 	return { title: dotted(`Row ${row}`, device.name), detail: lines.join("\n") };
 }
+
+const skipLine = (
+	{ row, name, why, unticked }: Skip,
+	plan: ImportPlan,
+): Line => ({
+	title: dotted(`Row ${row}`, name),
+	detail: [why, ...changeLines(unticked, plan)].join("\n"),
+});
 
 /** Their values alone would not say what they are. */
 const LABELLED = ["warrantyEnds", "dueBack", "salePrice"] as const;
@@ -111,7 +108,7 @@ const FACTS = Object.values(
 );
 
 /** Every value of a new device, as it will be stored. */
-export function additionLine(
+function additionLine(
 	{ row, input, isRepeat }: Addition,
 	{ fields, currency }: ImportPlan,
 ): Line {
@@ -135,6 +132,20 @@ export function additionLine(
 		title: dotted(`Row ${row}`, input.name),
 		detail: lines.filter(Boolean).join("\n"),
 	};
+}
+
+export type Entry = Addition | Update | Skip | RowError;
+
+/** One row's line, and its tick if it has one. */
+export function entryLine(
+	entry: Entry,
+	plan: ImportPlan,
+): Line & { isTaken?: boolean } {
+	if ("why" in entry)
+		return { ...skipLine(entry, plan), isTaken: entry.isTaken };
+	if ("input" in entry) return { ...additionLine(entry, plan), isTaken: true };
+	if ("device" in entry) return { ...updateLine(entry, plan), isTaken: true };
+	return { title: `Row ${entry.row}`, detail: reasonOf(entry), isTaken: true };
 }
 
 /** Adds up to the sheet's last row. */

@@ -6,10 +6,7 @@ import { useJob } from "@/hooks/useJob";
 import type { Choices } from "@/services/import/choices";
 import type { OpenImport } from "@/services/import/importer";
 import type { CheckedSheet } from "@/services/import/rows/checkRows";
-import type {
-	ImportPlan,
-	PlanOptions,
-} from "@/services/import/rows/planImport";
+import type { ImportPlan, PlanOptions } from "@/services/import/rows/plan";
 import type { HeadedSheet } from "@/services/import/sheet/headedSheet";
 import { announce } from "@/services/platform/announce";
 import { pickDocument } from "@/services/platform/pickDocument";
@@ -114,7 +111,11 @@ export function useSpreadsheets() {
 			run(async () => {
 				const checked = await cancellable(
 					"Checking the rows",
-					({ checkRows }, onProgress) => checkRows(ledger, opened, onProgress),
+					async ({ checkRows, keepIdsFree }, onProgress) => {
+						const sheet = await checkRows(ledger, opened, onProgress);
+						await keepIdsFree(ledger, sheet);
+						return sheet;
+					},
 				);
 				setStep({ name: "preview", opened, checked });
 			}),

@@ -1,19 +1,25 @@
 import chunk from "lodash/chunk";
 import isMatch from "lodash/isMatch";
+import pick from "lodash/pick";
 import sortBy from "lodash/sortBy";
 import type { Device, DeviceInput } from "@/domain/device/device";
 import { counterAfter, nextQrId, qrKey } from "@/domain/device/qrId";
 import type { Currency } from "@/domain/money/money";
 import { IMPORT_UNDO } from "@/services/import/importUndo";
-import type {
-	Addition,
-	ImportPlan,
-	Update,
-} from "@/services/import/rows/planImport";
+import { remember } from "@/services/import/rememberedFiles";
+import type { CheckedSheet } from "@/services/import/rows/checkRows";
+import {
+	type Addition,
+	changesNothing,
+	type ImportPlan,
+} from "@/services/import/rows/plan";
+import { planImport } from "@/services/import/rows/planImport";
 import { addDevice, editDevice } from "@/services/ledger/devices";
+import { describeRegaining } from "@/services/ledger/formerDiscard";
 import { keepUndo } from "@/services/ledger/keptUndo";
 import type { Ledger } from "@/services/ledger/ledger";
 import { addOwnFields } from "@/services/ledger/ownFields";
+import { updateSettings } from "@/services/ledger/settings";
 import { endUndos, recordAct, type Undo } from "@/services/ledger/undo";
 import { Refusal } from "@/utils/failure";
 import { letScreenDraw } from "@/utils/letScreenDraw";
@@ -22,29 +28,42 @@ import { dotted, groupDigits, naturalKey } from "@/utils/text";
 
 const DEVICES_PER_TURN = 100;
 
+type Counter = Parameters<typeof counterAfter>[0];
+
+/** The counter past the file's own IDs, those of its refused rows included: their labels exist all the same. */
+async function counterPast(
+	counter: Counter,
+	{ reserved }: ImportPlan,
+	onProgress: OnProgress,
+) {
+	const raised = pick(counter, "qrPrefix", "lastQrSeq");
+	// In order, so that a long run of IDs carries the counter along however the file is sorted.
+	const ids = sortBy([...reserved], naturalKey);
+	const raise = (qrId: string) => {
+		raised.lastQrSeq = counterAfter(raised, qrId);
+	};
+	await eachPaced(ids, raise, onProgress);
+	return raised;
+}
+
+/** For a file that has errors and nothing to confirm, so that its IDs are still free once it is mended. */
+export async function keepIdsFree(ledger: Ledger, checked: CheckedSheet) {
+	if (checked.rows.every(({ faults }) => faults.length === 0)) return;
+	const plan = planImport(checked);
+	if (!changesNothing(plan)) return;
+	const { lastQrSeq } = await counterPast(ledger.settings(), plan, restIfDue);
+	if (lastQrSeq > ledger.settings().lastQrSeq)
+		updateSettings(ledger, { lastQrSeq });
+}
+
 /** The inputs with their QR IDs, and the counter after them. */
 async function withQrIds(
 	ledger: Ledger,
-	{ additions, reserved }: ImportPlan,
-	updates: Update[],
+	plan: ImportPlan,
 	onProgress: OnProgress,
 ) {
-	const { qrPrefix, lastQrSeq } = ledger.settings();
-	const counter = { qrPrefix, lastQrSeq };
-	const given = [
-		...additions.map(({ input }) => input),
-		...updates.map(({ changes }) => changes),
-	];
-	// In order, so that a long run of IDs carries the counter along however the file is sorted.
-	const ownIds = sortBy(
-		given.flatMap(({ qrId }) => qrId ?? []),
-		naturalKey,
-	);
-	const raise = (qrId: string) => {
-		counter.lastQrSeq = counterAfter(counter, qrId);
-	};
-	await eachPaced(ownIds, raise, onProgress);
-
+	const { additions, reserved } = plan;
+	const counter = await counterPast(ledger.settings(), plan, onProgress);
 	const isTaken = (qrId: string) =>
 		reserved.has(qrKey(qrId)) || ledger.index.byQrId(qrId) !== undefined;
 	const inputs: DeviceInput[] = [];
@@ -56,8 +75,8 @@ async function withQrIds(
 	}
 	await eachPaced(additions, number, onProgress);
 	// The new IDs may have brought the counter within reach of more of the file's own.
-	if (ownIds.length < inputs.length) await eachPaced(ownIds, raise, onProgress);
-	return { inputs, lastQrSeq: counter.lastQrSeq };
+	const { lastQrSeq } = await counterPast(counter, plan, onProgress);
+	return { inputs, lastQrSeq };
 }
 
 function makeWayFor(ledger: Ledger, currency: Currency): void {
@@ -80,15 +99,10 @@ export async function applyImport(
 	fileName: string,
 	onProgress: OnProgress = restIfDue,
 ): Promise<Device[]> {
-	const updates = plan.updates.filter(({ isTaken }) => isTaken);
-	if (updates.length + plan.additions.length === 0) return [];
+	if (changesNothing(plan)) return [];
+	const { updates } = plan;
 	const transaction = ledger.store.beginLong();
-	const { inputs, lastQrSeq } = await withQrIds(
-		ledger,
-		plan,
-		updates,
-		onProgress,
-	);
+	const { inputs, lastQrSeq } = await withQrIds(ledger, plan, onProgress);
 	const settings = { ...ledger.settings(), ...plan.currency, lastQrSeq };
 	// A turn does not see what earlier ones wrote, so each is shown the settings and fields that they end with.
 	const settled = {
@@ -115,6 +129,7 @@ export async function applyImport(
 	transaction.add(() => makeWayFor(ledger, plan.currency));
 	record(() => ledger.store.put("settings", settings));
 	record(() => addOwnFields(ledger, plan.newFields));
+	record(() => remember(ledger, plan, fileName));
 	const turns = chunk(writes, DEVICES_PER_TURN);
 	for (const [index, turn] of turns.entries()) {
 		record(() => turn.map((write) => write()));
@@ -125,6 +140,7 @@ export async function applyImport(
 		fileName,
 		inputs.length > 0 && `${groupDigits(inputs.length)} new`,
 		updates.length > 0 && `${groupDigits(updates.length)} updated`,
+		describeRegaining(ledger, updates),
 	);
 	await letScreenDraw();
 	const steps = undos.reverse().flatMap((undo) => undo?.steps ?? []);

@@ -4,6 +4,12 @@ import {
 	type MatchedSheet,
 	surveySheet,
 } from "@/services/import/columns/survey";
+import {
+	type Remembered,
+	recall,
+	rememberedHeader,
+	rememberedTab,
+} from "@/services/import/rememberedFiles";
 import { headedSheetOf } from "@/services/import/sheet/headedSheet";
 import { type LoadedFile, readSheet } from "@/services/import/sheet/readSheet";
 import type { Ledger } from "@/services/ledger/ledger";
@@ -13,7 +19,7 @@ import type { IncomingSheet } from "@/services/xlsx/workbook";
 import { type OnProgress, restIfDue } from "@/utils/progress";
 
 // The app loads this file on demand, and reaches the other steps through it.
-export { applyImport } from "@/services/import/applyImport";
+export { applyImport, keepIdsFree } from "@/services/import/applyImport";
 export { checkRows } from "@/services/import/rows/checkRows";
 export { loadFile } from "@/services/import/sheet/readSheet";
 export { surveySheet };
@@ -22,29 +28,46 @@ export { surveySheet };
 export type OpenImport = MatchedSheet & {
 	file: LoadedFile;
 	sheet: IncomingSheet;
+	remembered?: Remembered;
 };
 
-/** Matches a sheet's columns afresh, under the row of headings that is given or else found. */
+/** Matches a sheet's columns, as last time if it is remembered, under the row of headings that is given or else found. */
 export async function matchSheet(
 	ledger: Ledger,
 	{ file, sheet }: Pick<OpenImport, "file" | "sheet">,
 	headerRow: number | undefined,
 	onProgress: OnProgress = restIfDue,
 ): Promise<OpenImport> {
-	const table = await headedSheetOf(sheet, headerRow, onProgress);
-	const { fields, choices } = matchFields(ledger, table);
+	const header = headerRow ?? rememberedHeader(ledger, sheet.rows);
+	const table = await headedSheetOf(sheet, header, onProgress);
+	const { fields, choices: found } = matchFields(ledger, table);
+	const remembered = recall(ledger, table.header);
+	const choices = remembered?.choices ?? found;
 	const survey = await surveySheet(ledger, table, choices.mapping, onProgress);
-	return { file, sheet, table, fields, choices, survey };
+	return { file, sheet, table, fields, choices, survey, remembered };
 }
 
-/** Opens the sheet called `tab`, or else the first. */
+/** The sheet called `tab`, or else the one with remembered headings, or else the first. */
+async function chooseSheet(
+	ledger: Ledger,
+	file: LoadedFile,
+	tab: string | undefined,
+	onProgress: OnProgress,
+) {
+	const first = await readSheet(file, tab, onProgress);
+	const last = tab ?? rememberedTab(ledger, first.tabs) ?? first.name;
+	if (last === first.name) return first;
+	const other = await readSheet(file, last, onProgress);
+	return rememberedHeader(ledger, other.rows) ? other : first;
+}
+
 export async function openImport(
 	ledger: Ledger,
 	file: LoadedFile,
 	tab?: string,
 	onProgress: OnProgress = restIfDue,
 ): Promise<OpenImport> {
-	const sheet = await readSheet(file, tab, onProgress);
+	const sheet = await chooseSheet(ledger, file, tab, onProgress);
 	await fillMerges(sheet, onProgress);
 	const opened = await matchSheet(
 		ledger,

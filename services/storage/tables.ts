@@ -8,6 +8,7 @@ import {
 	ownFields,
 	photos,
 } from "@/services/storage/deviceTables";
+import { importedFiles } from "@/services/storage/importTable";
 import {
 	checks,
 	finds,
@@ -35,6 +36,7 @@ const TABLES = {
 	datedNotes,
 	lastSeen,
 	keptUndos,
+	importedFiles,
 };
 
 export type Table = keyof typeof TABLES;

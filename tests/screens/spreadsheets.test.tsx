@@ -82,6 +82,44 @@ test("one update is left out with a tap", async () => {
 	]);
 });
 
+test("the counts agree with the tabs, and a row that is unticked stays in view", async () => {
+	await openApp((target) => add(target, "A", { user: "Lee" }));
+	await tap("More");
+	await tap("Import / Export");
+	await choose(
+		"A title\nqrId,Name,User,Price\nEQ-000001,,Kim,90\n,B,,1200\n,C,,soon",
+	);
+	await tap("Preview");
+	await screen.findByText("Purchase price: $90 to $1,200");
+	const tabs = () =>
+		screen.getAllByRole("tab").map(({ props }) => props.accessibilityLabel);
+	expect(tabs()).toEqual(["Errors", "Updates", "New"]);
+	screen.getByRole("tab", { name: "Updates", selected: true });
+
+	await tap("New", "tab");
+	await tap(/^Row 4 · B/, "checkbox");
+	screen.getByRole("checkbox", {
+		name: /^Row 4 · B, Left out/,
+		checked: false,
+	});
+	expect(tabs()).toEqual(["Errors", "Updates", "New", "Skipped"]);
+	await tap(/^Fill blanks only/, "checkbox");
+	await tap("Confirm");
+	await heading("Import finished");
+	expect(ledger.store.list("devices")).toMatchObject([
+		{ user: "Lee", purchasePrice: 9000 },
+	]);
+});
+
+test("a file with nothing to confirm still keeps its refused row's ID free", async () => {
+	await openApp();
+	await tap("Import");
+	await choose("qrId,Name,IP\nEQ-000001,A,bad");
+	await tap("Preview");
+	await screen.findByText("Nothing to import");
+	expect(ledger.settings().lastQrSeq).toBe(1);
+});
+
 test("a file in another encoding is refused with the cause", async () => {
 	await openApp();
 	await tap("Import");

@@ -47,7 +47,9 @@ export async function restore(
 
 /** What a backup must carry over: every table, with each photo's bytes in place of its path. */
 export function keptBy(ledger: Ledger, files: ReturnType<typeof mapFiles>) {
-	const { settings, photos, keptUndos, ...others } = contentsOf(ledger) as any;
+	const { settings, photos, keptUndos, importedFiles, ...others } = contentsOf(
+		ledger,
+	) as any;
 	return {
 		...others,
 		settings: { ...settings[0], lastBackupAt: null },

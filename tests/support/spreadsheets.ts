@@ -14,9 +14,9 @@ import {
 import {
 	countsOf,
 	type PlanOptions,
-	planImport,
 	reasonOf,
-} from "@/services/import/rows/planImport";
+} from "@/services/import/rows/plan";
+import { planImport } from "@/services/import/rows/planImport";
 import { readSheet } from "@/services/import/sheet/readSheet";
 import type { Ledger } from "@/services/ledger/ledger";
 import { columnName } from "@/services/xlsx/cellNames";

@@ -1,27 +1,29 @@
+import compact from "lodash/compact";
 import { localDay } from "@/domain/days";
-import {
-	type Device,
-	LEDGER_IS_FULL,
-	MAX_DEVICES,
-} from "@/domain/device/device";
-import { FIELD_KEYS } from "@/domain/device/fields";
-import type { Currency } from "@/domain/money/money";
+import { LEDGER_IS_FULL, MAX_DEVICES } from "@/domain/device/device";
 import type { Settings } from "@/domain/settings";
 import { answerTo } from "@/services/import/choices";
 import { unusedColumns } from "@/services/import/columns/ownColumns";
 import { copiesOf, countIn } from "@/services/import/columns/quantity";
 import type { MatchedSheet } from "@/services/import/columns/survey";
+import { headingsOf, type Remembered } from "@/services/import/rememberedFiles";
+import { type Match, matchRows } from "@/services/import/rows/matchRows";
+import type { ImportPlan, PlanOptions } from "@/services/import/rows/plan";
+import { type Range, rangesIn } from "@/services/import/rows/ranges";
 import {
 	createRowReader,
 	type RowReading,
 } from "@/services/import/rows/readRow";
-import { markRepeats } from "@/services/import/rows/repeats";
 import {
 	type Identity,
 	identifyRows,
-	sharedIdFault,
+	refuseSharedIds,
 } from "@/services/import/rows/rowIdentity";
-import { nameByDefault, settleDisposal } from "@/services/import/rows/rowRules";
+import {
+	defaultNameFor,
+	settleDisposal,
+} from "@/services/import/rows/rowRules";
+import { type TakenOut, takenOutOf } from "@/services/import/rows/usersWork";
 import type { Column } from "@/services/import/sheet/headedSheet";
 import { isExported, isOutdated } from "@/services/import/sheet/ownExport";
 import type { SheetFields } from "@/services/import/sheetFields";
@@ -32,39 +34,79 @@ import { eachPaced, type OnProgress, restIfDue } from "@/utils/progress";
 
 /** One device as the sheet gives it. A row with a quantity may give several. */
 export type CheckedRow = RowReading &
-	Pick<Identity, "device" | "former"> & {
+	Omit<Identity, "fault"> & {
 		row: number;
-		hasDefaultName: boolean;
+		sheetRow: SheetRow;
+		/** For a new device whose name is blank. */
+		defaultName?: string;
+		isExported: boolean;
 		/** From an export that is older than the device. */
 		isOutdated: boolean;
-		isRepeat: boolean;
+		match?: Match;
 	};
 
 /** Every row read and compared with the ledger. What the preview asks is still open. */
-export type CheckedSheet = {
+export type CheckedSheet = Pick<
+	ImportPlan,
+	"source" | "reserved" | "currency"
+> & {
 	rows: CheckedRow[];
 	fields: SheetFields;
 	/** Those with values that are not imported. */
 	unused: Column[];
-	/** It is the app's own export. */
-	isExport: boolean;
-	reserved: ReadonlySet<string>;
-	/** The ledger's, once the file is in. */
-	currency: Currency;
+	ranges: Range[];
+	/** By the ID of each row's device. */
+	takenOut: ReadonlyMap<string, TakenOut[]>;
+	firstOptions: PlanOptions;
 	defaultLife: Settings["defaultLife"];
 	/** How many more devices the ledger can hold. */
 	room: number;
 };
 
+/** Adds a row's devices to `rows`: one, or as many as its quantity. */
+function addCopies(
+	rows: CheckedRow[],
+	checked: CheckedRow,
+	{ survey: { quantity }, choices }: MatchedSheet,
+): void {
+	rows.push(checked);
+	if (!quantity) return;
+	const { index, heading } = quantity.column;
+	const text = textOf(checked.sheetRow.cells[index]);
+	const copies = answerTo(quantity.question, choices.answers) ?? "one";
+	const count = copies === "one" ? 1 : countIn(text);
+	if (count === 1) {
+		if (text !== "1" && !isPlaceholder(undefined, text))
+			checked.noteLines.push(`${heading}: ${text}`);
+	} else if (rows.length + count > MAX_DEVICES + 1) {
+		checked.faults.push({ label: heading, text, problem: LEDGER_IS_FULL });
+	} else {
+		const [first = {}, ...others] = copiesOf(
+			checked.values,
+			count,
+			copies === "shared",
+		);
+		checked.values = first;
+		const copy = {
+			...checked,
+			defaultName: checked.device?.name ?? checked.defaultName,
+			key: undefined,
+			device: undefined,
+			former: undefined,
+			isIdentified: false,
+		};
+		for (const values of others) rows.push({ ...copy, values });
+	}
+}
+
 /** Reads each row, and finds its device. Nothing is written. */
 export async function checkRows(
 	ledger: Ledger,
-	matched: MatchedSheet,
+	matched: MatchedSheet & { remembered?: Remembered },
 	onProgress: OnProgress = restIfDue,
 ): Promise<CheckedSheet> {
-	const { table, fields, choices, survey } = matched;
+	const { table, fields, choices, survey, remembered } = matched;
 	const { mapping, answers } = choices;
-	const { quantity } = survey;
 	const { currencySymbol, currencyDecimals, defaultLife } = ledger.settings();
 	const currency = survey.prices?.currency(answers) ?? {
 		currencySymbol,
@@ -72,81 +114,63 @@ export async function checkRows(
 	};
 	const today = localDay(ledger.now());
 	const readRow = createRowReader(matched, currency);
-	const copies = answerTo(quantity?.question, answers) ?? "one";
-	const { byRow, reserved } = await identifyRows(
-		ledger,
-		table,
-		mapping,
-		onProgress,
-	);
+	const identities = await identifyRows(ledger, table, mapping, onProgress);
 
-	function check(sheetRow: SheetRow, identity: Identity): CheckedRow {
-		const { device, former, sharers = [] } = identity;
-		const row = sheetRow.number;
+	const rows: CheckedRow[] = [];
+	function check(sheetRow: SheetRow, index: number) {
+		const { device, former, key, isIdentified, fault } = identities[
+			index
+		] as Identity;
 		const own = isExported(table.own, sheetRow) ? table.own : undefined;
-		const stored: Device | undefined = device ?? former;
+		const stored = device ?? former;
 		const reading = readRow(sheetRow, device);
-		if (sharers.length > 1) reading.faults.push(sharedIdFault(row, sharers));
-		settleDisposal(reading, device, {
-			currency,
-			today,
-			isTrusted: Boolean(own && !device),
-		});
-		return {
+		if (fault) reading.faults.push(fault);
+		const isTrusted = Boolean(own && !device);
+		settleDisposal(reading, device, { currency, today, isTrusted });
+		const checked: CheckedRow = {
 			values: reading.values,
 			noteLines: reading.noteLines,
 			faults: reading.faults,
 			leftOut: reading.leftOut,
-			row,
+			row: sheetRow.number,
+			sheetRow,
+			key,
 			device,
 			former,
-			hasDefaultName: !device && nameByDefault(reading, currency),
+			isIdentified,
+			defaultName: device
+				? undefined
+				: defaultNameFor(reading.values, currency),
+			isExported: own !== undefined,
 			isOutdated: Boolean(own && stored && isOutdated(own, sheetRow, stored)),
-			isRepeat: false,
+			match: undefined,
 		};
+		addCopies(rows, checked, matched);
 	}
+	await eachPaced(table.rows, check, onProgress);
+	refuseSharedIds(rows);
 
-	const rows: CheckedRow[] = [];
-	function add(sheetRow: SheetRow, index: number) {
-		const checked = check(sheetRow, byRow[index] as Identity);
-		rows.push(checked);
-		const text = quantity ? textOf(sheetRow.cells[quantity.column.index]) : "";
-		if (!quantity || text === "1") return;
-		const count = copies === "one" ? 1 : countIn(text);
-		if (count === 1) {
-			if (!isPlaceholder(undefined, text))
-				checked.noteLines.push(`${quantity.column.heading}: ${text}`);
-		} else if (rows.length + count > MAX_DEVICES + 1) {
-			checked.faults.push({
-				label: quantity.column.heading,
-				text,
-				problem: LEDGER_IS_FULL,
-			});
-		} else {
-			const name = checked.values.name ?? checked.device?.name;
-			const [first = {}, ...others] = copiesOf(
-				{ ...checked.values, name },
-				count,
-				copies === "shared",
-			);
-			checked.values = first;
-			for (const values of others)
-				rows.push({ ...checked, values, device: undefined, former: undefined });
-		}
-	}
-	await eachPaced(table.rows, add, onProgress);
-
-	const mapped = FIELD_KEYS.filter((key) => mapping[key] !== undefined);
-	await markRepeats(rows, ledger.store.list("devices"), mapped, onProgress);
-	const room = MAX_DEVICES - ledger.store.count("devices");
+	const mapped = fields.table.keys.filter((key) => mapping[key] !== undefined);
+	await matchRows(ledger, rows, mapped, onProgress);
+	const stored = compact(
+		rows.map((row) => row.device ?? row.former ?? row.match?.device),
+	);
+	// An export is matched by its own headings, and each is edited in another way.
+	const isRemembered = !table.own && table.header.number > 0;
 	return {
 		rows,
 		fields,
 		unused: unusedColumns(table, choices),
-		isExport: table.own !== undefined,
-		reserved,
+		ranges: rangesIn(rows, mapped),
+		takenOut: await takenOutOf(ledger, stored, onProgress),
+		// An export says what the ledger held, a blank life included.
+		firstOptions: { withDefaultLives: !table.own, ...remembered?.options },
+		source: isRemembered
+			? { tab: table.name, headings: headingsOf(table.header), choices }
+			: undefined,
+		reserved: new Set(compact(identities.map(({ key }) => key))),
 		currency,
 		defaultLife,
-		room,
+		room: MAX_DEVICES - ledger.store.count("devices"),
 	};
 }

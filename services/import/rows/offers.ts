@@ -1,41 +1,48 @@
-import uniq from "lodash/uniq";
+import compact from "lodash/compact";
 import { KINDS } from "@/domain/device/kinds";
 import type { CheckedSheet } from "@/services/import/rows/checkRows";
-import type { ImportPlan } from "@/services/import/rows/planImport";
+import type { ImportPlan } from "@/services/import/rows/plan";
 import { countOf } from "@/utils/text";
 
 type Offer = {
-	option: "withBadCells" | "withDefaultLives";
-	isTicked: boolean;
+	option:
+		| "withBlanksOnly"
+		| "withoutNewRows"
+		| "withBadCells"
+		| "withDefaultLives";
 	label: string;
-	caption: string;
+	caption?: string;
 };
 
-/** What one tap in the preview can add to this import. */
+/** What one tap in the preview can change about this import. */
 export function offersOf(
 	{ defaultLife }: CheckedSheet,
 	{ tally, additions, options }: ImportPlan,
 ): Offer[] {
-	const offers: Offer[] = [];
-	if (tally.badCells > 0) {
-		offers.push({
+	const kinds = new Set(additions.map(({ input }) => input.type));
+	const lives = KINDS.filter((kind) => kinds.has(kind)).map(
+		(kind) => `${kind} ${defaultLife[kind]}`,
+	);
+	return compact<Offer>([
+		tally.notBlank > 0 && {
+			option: "withBlanksOnly",
+			label: "Fill blanks only",
+			caption: "No stored value changes, and what you cleared stays blank.",
+		},
+		tally.newDevices > 0 &&
+			(tally.storedRows > 0 || options.withoutNewRows) && {
+				option: "withoutNewRows",
+				label: `Leave out ${countOf(tally.newDevices, "new device")}`,
+			},
+		tally.badCells > 0 && {
 			option: "withBadCells",
-			isTicked: Boolean(options.withBadCells),
 			label: `Import ${countOf(tally.badCells, "row")} with a bad cell anyway`,
 			caption: "The bad cell goes into the notes.",
-		});
-	}
-	if (tally.noLife > 0) {
-		const kinds = uniq(additions.map(({ input }) => input.type));
-		const lives = KINDS.filter((kind) => kinds.includes(kind)).map(
-			(kind) => `${kind} ${defaultLife[kind]}`,
-		);
-		offers.push({
+		},
+		tally.noLife > 0 && {
 			option: "withDefaultLives",
-			isTicked: Boolean(options.withDefaultLives),
 			label: `Give the default life to ${countOf(tally.noLife, "device")}`,
 			caption: `A book value needs one. In years: ${lives.join(", ")}.`,
-		});
-	}
-	return offers;
+		},
+	]);
 }

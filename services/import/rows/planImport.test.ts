@@ -1,7 +1,14 @@
-import { applyImport, checkRows } from "@/services/import/importer";
+import {
+	applyImport,
+	checkRows,
+	keepIdsFree,
+} from "@/services/import/importer";
 import { lastImport, undoImport } from "@/services/import/importUndo";
-import { planImport, reasonOf } from "@/services/import/rows/planImport";
+import { reasonOf } from "@/services/import/rows/plan";
+import { planImport } from "@/services/import/rows/planImport";
 import { editDevice } from "@/services/ledger/devices";
+import { deviceSheet } from "@/services/reports/deviceSheet";
+import { writeXlsx } from "@/services/xlsx/writeXlsx";
 import {
 	add,
 	contentsOf,
@@ -85,30 +92,135 @@ describe("against the ledger", () => {
 		]);
 	});
 
-	test("untagged rows that repeat stored devices are marked", async () => {
+	test.each([
+		["beside a good row", "EQ-000779,A,"],
+		["alone", ""],
+	])(
+		"a refused row's ID, %s, goes to no other device",
+		async (_case, other) => {
+			const ledger = memoryLedger();
+			const text = lines("qrId,name,ip", other, "EQ-000780,B,bad");
+			add(ledger, "Last", { qrId: "EQ-000778" });
+			await keepIdsFree(
+				ledger,
+				await checkRows(ledger, await openFile(text, { ledger })),
+			);
+			await importFile(text, { ledger });
+			const byHand = add(ledger, "By hand");
+			await importFile(text.replace("bad", ""), { ledger });
+			expect(ledger.index.byQrId("EQ-000781")).toEqual(byHand);
+			expect(ledger.index.byQrId("EQ-000780").name).toBe("B");
+		},
+	);
+
+	describe("in an edited export", () => {
+		async function importEdited(changes: object) {
+			const ledger = memoryLedger();
+			const devices = [
+				add(ledger, "A", { notes: "Dented" }),
+				add(ledger, "B", { serial: "S2" }),
+			];
+			const file = await writeXlsx(
+				await deviceSheet([{ ...devices[0], ...changes }], 2, "2027-01-06"),
+			);
+			const { errors } = await importFile(file, { ledger, repeats: "update" });
+			return { errors, devices, now: ledger.store.list("devices") };
+		}
+
+		test("another device's QR ID is an error that names it", async () => {
+			const { errors, devices, now } = await importEdited({
+				qrId: "EQ-000002",
+			});
+			expect(errors).toEqual([
+				{
+					row: 2,
+					reason: "This row was exported from A, and its QR ID belongs to B.",
+				},
+			]);
+			expect(now).toEqual(devices);
+		});
+
+		test("a row with no QR ID is still its own device, and replaces its notes", async () => {
+			const { devices, now } = await importEdited({
+				qrId: null,
+				serial: "S2",
+				notes: "Mended",
+			});
+			expect(now).toMatchObject([
+				{ qrId: "EQ-000001", serial: "S2", notes: "Mended" },
+				devices[1],
+			]);
+		});
+	});
+
+	test("a notes column adds only the lines that the notes lack", async () => {
 		const ledger = memoryLedger();
-		add(ledger, "A", { serial: "S1", user: "Lee" });
-		add(ledger, "B", { mac: "AA:BB:CC:DD:EE:FF" });
-		add(ledger, "Mouse", { user: "Kim", location: "Room 2" });
-		const plan = await planOf(
-			ledger,
+		add(ledger, "A", { notes: "Mine\nDented" });
+		const text = 'qrId,Notes\nEQ-000001,"Dented\nOn loan"';
+		await importFile(text, { ledger });
+		expect((await importFile(text, { ledger })).counts.skip).toBe(1);
+		expect(ledger.index.byQrId("EQ-000001").notes).toBe(
+			"Mine\nDented\nOn loan",
+		);
+	});
+
+	test("Discarded with no date counts as a tap, and a former date comes back", async () => {
+		const ledger = memoryLedger();
+		add(ledger, "A", { purchaseDate: "2024-01-01" });
+		const { id } = add(ledger, "B", {
+			status: "Discarded",
+			discardedOn: "2025-03-01",
+		});
+		editDevice(ledger, id, { status: "InOperation" });
+		await importFile(
+			lines("qrId,Status", "EQ-000001,Retired", "EQ-000002,Retired"),
+			{ ledger },
+		);
+		expect(
+			ledger.store.list("devices").map(({ discardedOn }) => discardedOn),
+		).toEqual(["2027-01-06", "2025-03-01"]);
+		expect(lastImport(ledger).summary).toMatch(
+			/Former discard date back on 1 device$/,
+		);
+	});
+
+	test("a new row can be left out, or all of them", async () => {
+		const text = lines("qrId,Name", "EQ-000001,Renamed", ",B", ",C");
+		for (const [options, names] of [
+			[{ ticks: new Map([[3, false]]) }, ["Renamed", "C"]],
+			[{ withoutNewRows: true }, ["Renamed"]],
+			[{ withoutNewRows: true, ticks: new Map([[3, true]]) }, ["Renamed", "B"]],
+		] as const) {
+			const ledger = memoryLedger();
+			add(ledger, "A");
+			const { counts } = await importFile(text, { ledger, ...options });
+			expect(ledger.store.list("devices").map(({ name }) => name)).toEqual(
+				names,
+			);
+			expect(counts.skip).toBe(3 - names.length);
+		}
+	});
+
+	test("a bad row with a quantity is one error, and one row to import anyway", async () => {
+		const { counts, plan } = await importFile("Name,Qty,Price\nDock,3,soon", {
+			answers: [/each at/],
+		});
+		expect([counts.error, plan.tally.badCells]).toEqual([1, 1]);
+	});
+
+	test("the range of each date and price column is as it was read", async () => {
+		const { checked } = await importFile(
 			lines(
-				"name,serial,mac,user",
-				"A,s1,,Kim",
-				"B,,aabbccddeeff,Kim",
-				"Mouse,,,Kim",
-				"Mouse,,,Lee",
-				"Z,S1,,",
+				"Name,Bought,Price",
+				"A,2024-03-01,90",
+				"B,2019-12-24,1200",
+				"C,,0",
 			),
 		);
-		expect(plan.additions.map(({ isRepeat }) => isRepeat)).toEqual([
-			true,
-			true,
-			true,
-			false,
-			false,
+		expect(checked.ranges).toEqual([
+			{ key: "purchaseDate", least: "2019-12-24", most: "2024-03-01" },
+			{ key: "purchasePrice", least: 0, most: 120_000 },
 		]);
-		expect(plan.tally.repeats).toBe(3);
 	});
 
 	test("an import that fails midway leaves nothing behind", async () => {
@@ -164,15 +276,7 @@ describe("against the ledger", () => {
 			",Mouse,Store",
 			...[1, 2, 3].map((n) => `EQ-00000${n},,`),
 		);
-		expect((await planOf(ledger, tagged)).tally.repeats).toBe(0);
-	});
-
-	test("a row that says less than a stored device is not that device", async () => {
-		const ledger = memoryLedger();
-		add(ledger, "Monitor", { serial: "S1", location: "Hall" });
-		expect(
-			(await planOf(ledger, "Name,Serial,Room\nMonitor,,")).tally.repeats,
-		).toBe(0);
+		expect((await planOf(ledger, tagged)).additions).toHaveLength(1);
 	});
 
 	test("a file imported twice repeats in every row, whatever was added to its notes", async () => {
@@ -192,19 +296,18 @@ describe("against the ledger", () => {
 		const ledger = memoryLedger();
 		add(ledger, "Monitor", { qrId: "N/A", serial: "N/A", location: "Hall" });
 		await importFile("Asset Tag,Name\nN/A,Front printer", { ledger });
-		const { added, plan } = await importFile(
+		const { added } = await importFile(
 			lines(
 				"Asset Tag,Name,Serial,Room",
 				"N/A,Core switch,,",
 				"-,Monitor,N/A,Lab",
 			),
-			{ ledger },
+			{ ledger, namesakes: "add" },
 		);
 		expect(added).toMatchObject([
 			{ qrId: "EQ-000002" },
 			{ qrId: "EQ-000003", serial: null },
 		]);
-		expect(plan.tally.repeats).toBe(0);
 		expect(ledger.store.count("devices")).toBe(4);
 	});
 

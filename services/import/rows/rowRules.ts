@@ -1,5 +1,5 @@
 import type { Day } from "@/domain/days";
-import type { Device } from "@/domain/device/device";
+import type { Device, FieldValues } from "@/domain/device/device";
 import { datesOutOfOrder } from "@/domain/device/discardDate";
 import { parseField } from "@/domain/device/draft";
 import { FIELDS, showValue } from "@/domain/device/fields";
@@ -9,32 +9,21 @@ import { looseKey } from "@/utils/text";
 
 // The rules that tie one field of a row to another.
 
-/** Names a new device by its make and model or, failing those, its tag. Says whether it did. */
-export function nameByDefault(
-	{ values, faults }: RowReading,
+/** What names a new device whose name is blank: its make and model or, failing those, its tag. */
+export function defaultNameFor(
+	{ name, manufacturer, model, qrId }: FieldValues,
 	currency: Currency,
-): boolean {
-	if (values.name) return false;
-	const { manufacturer, model, qrId } = values;
+): string | undefined {
+	if (name) return undefined;
 	const isMakeInModel =
 		manufacturer &&
 		looseKey(`${model} `).startsWith(`${looseKey(manufacturer)} `);
 	const makeAndModel = [!isMakeInModel && manufacturer, model]
 		.filter(Boolean)
 		.join(" ");
-	const name = [makeAndModel, qrId ?? ""]
+	return [makeAndModel, qrId ?? ""]
 		.map((text) => parseField("name", text, currency).value)
 		.find(Boolean);
-	if (name) {
-		values.name = name;
-		return true;
-	}
-	const { label } = FIELDS.name;
-	const own = faults.find((fault) => fault.label === label);
-	if (own) own.isBadCell = false;
-	else if (faults.every((fault) => fault.label))
-		faults.unshift({ label, problem: "A new device needs a name." });
-	return false;
 }
 
 /** A discard date and a sale price belong to a Discarded device, and the date not before its purchase. */
