@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { RememberedNote } from "@/components/import/RememberedNote";
 import { AppText } from "@/components/ui/AppText";
 import { ChoicePanel } from "@/components/ui/ChoicePanel";
 import { ValueRow } from "@/components/ui/ValueRow";
@@ -18,7 +19,7 @@ const OFFERED_ROWS = 40;
 
 /** Where the columns come from: the file, its sheet and its row of headings. */
 export function ImportSource({
-	opened: { file, sheet, table },
+	opened: { file, sheet, table, remembered },
 	onPickTab,
 	onPickHeader,
 }: SourceActions & { opened: OpenImport }) {
@@ -31,6 +32,7 @@ export function ImportSource({
 	return (
 		<View>
 			<AppText variant="strong">{file.name}</AppText>
+			<RememberedNote what="Matched" remembered={remembered} />
 			{otherTabs.length > 0 && (
 				<ValueRow
 					{...change}

@@ -149,7 +149,12 @@ export function entryLine(
 }
 
 /** Adds up to the sheet's last row. */
-export function accountOf({ rows, otherRows }: HeadedSheet): string {
+export function accountOf({
+	rows,
+	deviceRows,
+	noDevices,
+	otherRows,
+}: HeadedSheet): string {
 	const last = Math.max(
 		...[rows, otherRows].map((list) => list[list.length - 1]?.number ?? 0),
 	);
@@ -159,7 +164,13 @@ export function accountOf({ rows, otherRows }: HeadedSheet): string {
 		return length > 0 && countOf(length, one, many);
 	};
 	const parts = [
-		countOf(rows.length, "with a device", "with devices"),
+		countOf(deviceRows.length, "with a device", "with devices"),
+		noDevices.size > 0 &&
+			countOf(
+				noDevices.size,
+				"that reads as no device",
+				"that read as no device",
+			),
 		count("headings", "of headings", "of headings"),
 		count("above", "above them", "above them"),
 		empty > 0 && countOf(empty, "empty", "empty"),

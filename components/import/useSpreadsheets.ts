@@ -51,11 +51,16 @@ export function useSpreadsheets() {
 	}
 
 	/** The questions follow the mapping. A survey that a newer mapping has overtaken is dropped. */
-	async function resurvey({ table }: OpenImport, { mapping }: Choices) {
+	async function resurvey(
+		{ table, remembered }: OpenImport,
+		{ mapping }: Choices,
+	) {
 		const survey = await (await loadImporter()).surveySheet(
 			ledger,
 			table,
 			mapping,
+			undefined,
+			remembered?.choices.answers,
 		);
 		setStep((now) =>
 			now.name === "mapping" && now.opened.choices.mapping === mapping

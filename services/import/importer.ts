@@ -42,8 +42,20 @@ export async function matchSheet(
 	const table = await headedSheetOf(sheet, header, onProgress);
 	const { fields, choices: found } = matchFields(ledger, table);
 	const remembered = recall(ledger, table.header);
-	const choices = remembered?.choices ?? found;
-	const survey = await surveySheet(ledger, table, choices.mapping, onProgress);
+	// Rooms that first clash in this file are told apart all the same.
+	const choices = remembered
+		? {
+				...remembered.choices,
+				joins: { ...found.joins, ...remembered.choices.joins },
+			}
+		: found;
+	const survey = await surveySheet(
+		ledger,
+		table,
+		choices.mapping,
+		onProgress,
+		remembered?.choices.answers,
+	);
 	return { file, sheet, table, fields, choices, survey, remembered };
 }
 

@@ -1,4 +1,4 @@
-import { withField } from "@/services/import/choices";
+import { answerTo, withField } from "@/services/import/choices";
 import { applyImport, checkRows, matchSheet } from "@/services/import/importer";
 import { planImport } from "@/services/import/rows/planImport";
 import { changeOwnField, removeOwnField } from "@/services/ledger/ownFields";
@@ -16,9 +16,9 @@ const FIRST = {
 	answers: [/^Day first/],
 	choose: ({ choices, fields }) => ({
 		mapping: withField(
-			withField(choices, fields.ofColumn.get(1), undefined),
+			withField(choices, fields.ofColumn.get(1), []),
 			"location",
-			1,
+			[1],
 		).mapping,
 		kinds: new Map([["slate", "PC"]]),
 	}),
@@ -49,6 +49,20 @@ test("the next file with the same headings needs no matching, after a restart to
 	expect(
 		(await openFile("Name,Desk\nA,D1", { ledger })).remembered,
 	).toBeUndefined();
+});
+
+test("a value that contradicts a remembered answer is asked about", async () => {
+	const { ledger } = await importFile(
+		`${HEADINGS}A,D1,PC,05/06/2024,Ops`,
+		FIRST,
+	);
+	const { survey, choices } = await openFile(
+		`${HEADINGS}B,D1,PC,4/13/2024,\nC,D1,PC,05/06/2024,`,
+		{ ledger },
+	);
+	expect(
+		survey.questions.map((question) => answerTo(question, choices.answers)),
+	).toEqual([undefined]);
 });
 
 test("a column follows its field's new name, and stays out once the field is removed", async () => {

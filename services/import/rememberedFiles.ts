@@ -1,4 +1,5 @@
 import isEqual from "lodash/isEqual";
+import mapValues from "lodash/mapValues";
 import omitBy from "lodash/omitBy";
 import pick from "lodash/pick";
 import pickBy from "lodash/pickBy";
@@ -107,6 +108,8 @@ export function remember(
 		headings,
 		choices: asStored({
 			...choices,
+			// That columns were taken apart must outlast JSON.
+			joins: mapValues(choices.joins, (columns) => columns ?? []),
 			kinds: [...choices.kinds],
 			statuses: [...choices.statuses],
 		}),

@@ -41,6 +41,7 @@ test("a management tool's export refreshes the ledger, and next month's takes si
 		mimeType: "text/csv",
 		buffer: Buffer.from(later),
 	});
+	await expect(app.text(/^Matched as for management-export/)).toBeVisible();
 	await app.tap("Preview");
 	await expect(
 		app.text(/^Answered and ticked as for management-export/),

@@ -201,6 +201,20 @@ describe("against the ledger", () => {
 		}
 	});
 
+	test("a row that is left out at first spoils no other, and no range", async () => {
+		const text = lines(
+			"Tag,Name,Room,Price",
+			"Total,A,Hall,5",
+			"B,B,Hall,6",
+			"Total,,,11",
+		);
+		const { counts, checked } = await importFile(text);
+		expect(counts).toEqual({ new: 2, update: 0, skip: 1, error: 0 });
+		expect(checked.ranges).toMatchObject([{ most: 600 }]);
+		const { errors } = await importFile(text, { ticks: new Map([[4, true]]) });
+		expect(errors).toEqual([{ row: 4, reason: "The same QR ID is in row 2." }]);
+	});
+
 	test("a bad row with a quantity is one error, and one row to import anyway", async () => {
 		const { counts, plan } = await importFile("Name,Qty,Price\nDock,3,soon", {
 			answers: [/each at/],

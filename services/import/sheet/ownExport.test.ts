@@ -94,8 +94,8 @@ describe("a row that is older than its device", () => {
 			}
 		});
 		changeLater(ledger, changed.id, HOUR);
-		const { plan } = await importFile(file, { ledger });
-		expect(plan.updates.map(({ isOutdated }) => isOutdated)).toEqual([
+		const { checked } = await importFile(file, { ledger });
+		expect(checked.rows.map(({ isOutdated }) => isOutdated)).toEqual([
 			true,
 			false,
 		]);
@@ -116,10 +116,13 @@ describe("a row that is older than its device", () => {
 			ledger.store.put("devices", device);
 			return `${device.qrId},Kim,${time}`;
 		});
-		const { plan } = await importFile(lines("qrId,user,updatedAt", ...rows), {
-			ledger,
-		});
-		expect(plan.updates.map(({ isOutdated }) => isOutdated)).toEqual([
+		const { checked } = await importFile(
+			lines("qrId,user,updatedAt", ...rows),
+			{
+				ledger,
+			},
+		);
+		expect(checked.rows.map(({ isOutdated }) => isOutdated)).toEqual([
 			false,
 			false,
 			false,
