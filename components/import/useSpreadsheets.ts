@@ -1,12 +1,17 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { loadImporter, shareDevices } from "@/actions/shareWorkbook";
 import { ledger } from "@/config/ledger";
 import type { Device } from "@/domain/device/device";
 import { useJob } from "@/hooks/useJob";
+import { useLedger } from "@/hooks/useLedger";
 import type { Choices } from "@/services/import/choices";
 import type { OpenImport } from "@/services/import/importer";
 import type { CheckedSheet } from "@/services/import/rows/checkRows";
-import type { ImportPlan, PlanOptions } from "@/services/import/rows/plan";
+import {
+	type ImportPlan,
+	type PlanOptions,
+	stillHolds,
+} from "@/services/import/rows/plan";
 import type { HeadedSheet } from "@/services/import/sheet/headedSheet";
 import { announce } from "@/services/platform/announce";
 import { pickDocument } from "@/services/platform/pickDocument";
@@ -69,6 +74,26 @@ export function useSpreadsheets() {
 		);
 	}
 
+	const pickHeader = (opened: OpenImport, row: number) =>
+		run(() =>
+			open(({ matchSheet }, onProgress) =>
+				matchSheet(ledger, opened, row, onProgress),
+			),
+		);
+
+	// After an Undo, the file is matched against the ledger as it is now.
+	const isOvertaken = useLedger(
+		(now) =>
+			!isBusy &&
+			step.name === "preview" &&
+			!stillHolds(now, step.checked.basis),
+	);
+	useEffect(() => {
+		if (!isOvertaken || step.name !== "preview") return;
+		setStep({ name: "mapping", opened: step.opened });
+		pickHeader(step.opened, step.opened.table.header.number);
+	});
+
 	return {
 		step,
 		options,
@@ -99,12 +124,7 @@ export function useSpreadsheets() {
 				),
 			),
 
-		pickHeader: (opened: OpenImport, row: number) =>
-			run(() =>
-				open(({ matchSheet }, onProgress) =>
-					matchSheet(ledger, opened, row, onProgress),
-				),
-			),
+		pickHeader,
 
 		choose(opened: OpenImport, choices: Choices) {
 			setStep({ name: "mapping", opened: { ...opened, choices } });

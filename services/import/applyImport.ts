@@ -12,6 +12,7 @@ import {
 	type Addition,
 	changesNothing,
 	type ImportPlan,
+	stillHolds,
 } from "@/services/import/rows/plan";
 import { planImport } from "@/services/import/rows/planImport";
 import { addDevice, editDevice } from "@/services/ledger/devices";
@@ -27,6 +28,8 @@ import { eachPaced, type OnProgress, restIfDue } from "@/utils/progress";
 import { dotted, groupDigits, naturalKey } from "@/utils/text";
 
 const DEVICES_PER_TURN = 100;
+const OUTDATED =
+	"The ledger has changed since the preview. Choose the file again.";
 
 type Counter = Parameters<typeof counterAfter>[0];
 
@@ -81,10 +84,7 @@ async function withQrIds(
 
 function makeWayFor(ledger: Ledger, currency: Currency): void {
 	if (isMatch(ledger.settings(), currency)) return;
-	if (ledger.store.count("devices") > 0)
-		throw new Refusal(
-			"The ledger has changed since the preview. Choose the file again.",
-		);
+	if (ledger.store.count("devices") > 0) throw new Refusal(OUTDATED);
 	// An earlier Undo would bring back a price in the old currency.
 	endUndos(ledger);
 }
@@ -100,6 +100,7 @@ export async function applyImport(
 	onProgress: OnProgress = restIfDue,
 ): Promise<Device[]> {
 	if (changesNothing(plan)) return [];
+	if (!stillHolds(ledger, plan.basis)) throw new Refusal(OUTDATED);
 	const { updates } = plan;
 	const transaction = ledger.store.beginLong();
 	const { inputs, lastQrSeq } = await withQrIds(ledger, plan, onProgress);

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { ledger } from "@/config/ledger";
+import { deleteDevice, editDevice } from "@/services/ledger/devices";
 import { pickDocument } from "@/services/platform/pickDocument";
 import { shareFile } from "@/services/platform/share";
-import { add } from "@/tests/support/ledgers";
+import { add, undoable } from "@/tests/support/ledgers";
 import { openApp, tap, untilStill } from "@/tests/support/phoneApp";
 import { cellsOf, fileOf, fixture } from "@/tests/support/spreadsheets";
 
@@ -43,7 +44,7 @@ test("another sheet is picked, and its new devices are offered labels", async ()
 	await screen.findByText("Sheet “In use”");
 	await tap("Preview");
 	await screen.findByText(
-		"The sheet has 6 rows: 5 with devices, 1 of headings.",
+		"The sheet has 6 rows: 4 with devices, 1 that reads as no device, 1 of headings.",
 	);
 	await tap(/^Import 1 row with a bad cell anyway/, "checkbox");
 	await tap("Confirm");
@@ -109,6 +110,41 @@ test("the counts agree with the tabs, and a row that is unticked stays in view",
 	expect(ledger.store.list("devices")).toMatchObject([
 		{ user: "Lee", purchasePrice: 9000 },
 	]);
+});
+
+test("an Undo under the preview has the file matched anew", async () => {
+	let undo: () => unknown;
+	await openApp((target) => {
+		const { id } = add(target, "A", { serial: "S1" });
+		undo = undoable(target, () => deleteDevice(target, id));
+	});
+	await tap("Import");
+	await choose("Name,Serial\nA,S1");
+	await tap("Preview");
+	await heading("Preview");
+	await act(async () => void undo());
+	await untilStill();
+	await heading("Match columns");
+	await tap("Preview");
+	await screen.findByText(/^1 row with no QR ID is already in the ledger/);
+});
+
+test("the preview says which discard dates a file without any gives", async () => {
+	await openApp((target) => {
+		add(target, "A");
+		const { id } = add(target, "B", {
+			status: "Discarded",
+			discardedOn: "2025-03-01",
+		});
+		editDevice(target, id, { status: "InOperation" });
+	});
+	await tap("More");
+	await tap("Import / Export");
+	await choose("qrId,Status\nEQ-000001,Retired\nEQ-000002,Retired");
+	await tap("Preview");
+	await screen.findByText(
+		/discards 2 devices with no date, .* Former discard date back on 1 device/,
+	);
 });
 
 test("a file with nothing to confirm still keeps its refused row's ID free", async () => {

@@ -1,6 +1,6 @@
 import { type Guide, LONG_NAME } from "@/tests/tour/guide";
 
-export async function importLeg({ app, look, confirm, reach }: Guide) {
+export async function importLeg({ app, look, confirm, reach, devices }: Guide) {
 	const CSV = [
 		LONG_NAME,
 		"Asset Tag;Name;Category;Status;Purchased;Cost (£);RAM",
@@ -8,6 +8,7 @@ export async function importLeg({ app, look, confirm, reach }: Guide) {
 		"N-2;Tablet;Slate;In use;soon;;",
 		`;${LONG_NAME};Monitor;Spare;05/06/2024;189;`,
 		"EQ-000002;Renamed;;;;;",
+		"Total;;;;;189;",
 	].join("\n");
 	const pick = async (file) => {
 		await app.pickFile("Choose a file", file);
@@ -46,7 +47,7 @@ export async function importLeg({ app, look, confirm, reach }: Guide) {
 	await app.tap("Preview");
 	await app.heading("Preview").waitFor();
 	await look("Preview");
-	for (const list of ["Updates", "New", "Skipped"]) {
+	for (const list of ["Errors", "New", "Skipped"]) {
 		await app.tab(list).click();
 		await look(`Preview of ${list}`);
 	}
@@ -57,5 +58,22 @@ export async function importLeg({ app, look, confirm, reach }: Guide) {
 	await look("Undo import dialog");
 	await confirm("Undo import");
 	await app.heading("Import / Export").waitFor();
-	await app.tap("Back");
+
+	const { serial } = devices.find(
+		(device) => device.serial && device.status !== "Discarded",
+	);
+	await pick({
+		name: "tool.csv",
+		mimeType: "text/csv",
+		buffer: Buffer.from(
+			`Name,Serial,Health\n${LONG_NAME.toLowerCase().slice(1)},${serial},ok`,
+		),
+	});
+	await look("Columns of a refresh");
+	await app.tap("Preview");
+	await app.radio("Update them").click();
+	await app.page.getByRole("checkbox", { name: /^Replace Name/ }).click();
+	await look("Preview of a refresh");
+	await app.tap("Confirm");
+	await app.tap("Done");
 }

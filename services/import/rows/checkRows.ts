@@ -1,4 +1,5 @@
 import compact from "lodash/compact";
+import difference from "lodash/difference";
 import { localDay } from "@/domain/days";
 import { LEDGER_IS_FULL, MAX_DEVICES } from "@/domain/device/device";
 import type { Settings } from "@/domain/settings";
@@ -48,7 +49,7 @@ export type CheckedRow = RowReading &
 /** Every row read and compared with the ledger. What the preview asks is still open. */
 export type CheckedSheet = Pick<
 	ImportPlan,
-	"source" | "reserved" | "currency"
+	"source" | "basis" | "reserved" | "currency"
 > & {
 	rows: CheckedRow[];
 	fields: SheetFields;
@@ -112,6 +113,10 @@ export async function checkRows(
 		currencySymbol,
 		currencyDecimals,
 	};
+	const basis = {
+		devices: ledger.store.list("devices"),
+		fields: difference(fields.table.own, fields.fresh),
+	};
 	const today = localDay(ledger.now());
 	const readRow = createRowReader(matched, currency);
 	const identities = await identifyRows(ledger, table, mapping, onProgress);
@@ -159,6 +164,7 @@ export async function checkRows(
 	const isRemembered = !table.own && table.header.number > 0;
 	return {
 		rows,
+		basis,
 		fields,
 		unused: unusedColumns(table, choices),
 		ranges: rangesIn(rows, mapped),

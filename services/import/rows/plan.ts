@@ -6,6 +6,7 @@ import type { Match } from "@/services/import/rows/matchRows";
 import type { Fault } from "@/services/import/rows/readRow";
 import type { Change } from "@/services/import/rows/rowChanges";
 import { excerpt } from "@/services/import/words/words";
+import type { Ledger } from "@/services/ledger/ledger";
 
 export type Treatment = "update" | "skip" | "add";
 
@@ -72,10 +73,21 @@ export type Tally = Record<
 /** A file as the next one with its headings would be matched. */
 export type Source = { tab: string; headings: string[]; choices: Choices };
 
+/** The stored rows that a plan was made against. */
+export type Basis = { devices: readonly Device[]; fields: readonly OwnField[] };
+
+/** An Undo that is tapped under the preview changes them. */
+export const stillHolds = ({ store, fields }: Ledger, basis: Basis) =>
+	store.count("devices") === basis.devices.length &&
+	fields().own.length === basis.fields.length &&
+	basis.devices.every((device) => store.get("devices", device.id) === device) &&
+	basis.fields.every((field) => store.get("ownFields", field.id) === field);
+
 export type ImportPlan = {
 	/** As they were chosen, or else stand at first. */
 	options: PlanOptions;
 	source?: Source;
+	basis: Basis;
 	/** The comparison keys of the file's QR IDs, those of its bad rows included. */
 	reserved: ReadonlySet<string>;
 	/** The ledger's, once the file is in. */

@@ -237,7 +237,7 @@ describe("against the ledger", () => {
 		]);
 	});
 
-	test("an import that fails midway leaves nothing behind", async () => {
+	test("a plan that was made against other rows is refused", async () => {
 		const ledger = memoryLedger();
 		add(ledger, "A");
 		const plan = await planOf(
@@ -247,7 +247,7 @@ describe("against the ledger", () => {
 		add(ledger, "Took X", { qrId: "X" });
 		const before = contentsOf(ledger);
 		await expect(applyImport(ledger, plan, "a.csv")).rejects.toThrow(
-			/already has this QR ID/,
+			/has changed since the preview/,
 		);
 		expect(contentsOf(ledger)).toEqual(before);
 	});

@@ -24,10 +24,11 @@ const NO_NAME: Fault = {
 };
 
 function emptyPlan(checked: CheckedSheet, chosen: PlanOptions): ImportPlan {
-	const { source, reserved, currency, fields, firstOptions } = checked;
+	const { source, basis, reserved, currency, fields, firstOptions } = checked;
 	return {
 		options: { ...firstOptions, ...chosen },
 		source,
+		basis,
 		reserved,
 		currency,
 		fields: fields.table,
