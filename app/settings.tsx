@@ -3,6 +3,7 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 import { BackupSettings } from "@/components/backup/BackupSettings";
 import { FieldSettings } from "@/components/settings/FieldSettings";
+import { HandOverSettings } from "@/components/settings/HandOverSettings";
 import {
 	CurrencySettings,
 	LifeSettings,
@@ -49,6 +50,7 @@ export default function SettingsScreen({
 				<CurrencySettings />
 				<QrSettings />
 				<LifeSettings />
+				<HandOverSettings />
 				<ActionRow
 					label="Delete all data"
 					icon={Trash2}

@@ -1,5 +1,9 @@
 import type { Moment } from "@/domain/days";
-import { MAX_LIFE_YEARS, parseField } from "@/domain/device/draft";
+import {
+	MAX_LIFE_YEARS,
+	parseField,
+	parseParagraph,
+} from "@/domain/device/draft";
 import type { Kind } from "@/domain/device/kinds";
 import type { SortKey } from "@/domain/list/sort";
 import type { Currency } from "@/domain/money/money";
@@ -18,6 +22,8 @@ export type Settings = Currency & {
 	lastBackupAt: Moment | null;
 	/** The month with which the financial year ends, from 1 to 12. */
 	yearEndMonth: number;
+	/** The company's name and terms, which a hand-over sheet prints. */
+	handOverTerms: string | null;
 };
 
 export function initialSettings(currency: Currency): Settings {
@@ -37,6 +43,7 @@ export function initialSettings(currency: Currency): Settings {
 		sortKey: "nameAsc",
 		lastBackupAt: null,
 		yearEndMonth: DECEMBER,
+		handOverTerms: null,
 	};
 }
 
@@ -44,6 +51,7 @@ export const DECIMAL_CHOICES = [0, 1, 2, 3];
 
 const MAX_SYMBOL_LENGTH = 8;
 const MAX_PREFIX_LENGTH = 20;
+const MAX_TERMS_LENGTH = 5000;
 const NOT_PLAIN_TEXT = /[\p{Cc}\p{Cs}\ufffd]/u;
 
 function parseShortText(typed: string, maxLength: number): Parsed<string> {
@@ -66,6 +74,9 @@ export function parseCurrencySymbol(typed: string): Parsed<string> {
 export function parseQrPrefix(typed: string): Parsed<string> {
 	return parseShortText(typed, MAX_PREFIX_LENGTH);
 }
+
+export const parseHandOverTerms = (typed: string) =>
+	parseParagraph(typed, MAX_TERMS_LENGTH);
 
 /** The form's rule for a life, except that a default cannot be blank. */
 export function parseDefaultLife(

@@ -1,5 +1,5 @@
 import FileSignature from "lucide-react-native/icons/file-pen-line";
-import { sharePdf } from "@/actions/sharePdf";
+import { shareReports } from "@/actions/shareReports";
 import { Button } from "@/components/ui/Button";
 import { ledger } from "@/config/ledger";
 import type { Round } from "@/domain/round/round";
@@ -7,12 +7,10 @@ import { summariseRound } from "@/domain/round/roundSummary";
 import { useJob } from "@/hooks/useJob";
 import { sinceTheRound } from "@/services/ledger/roundSequel";
 import { resultRows } from "@/services/ledger/rounds";
-import { loadPen } from "@/services/platform/pen";
-import { regionPaper } from "@/services/platform/regionPaper";
 import { roundReport } from "@/services/reports/roundReport";
 
 const shareReport = (round: Round) =>
-	sharePdf(`Round report ${round.name}`, async (onProgress) => {
+	shareReports(`Round report ${round.name}`, () => {
 		const rows = resultRows(ledger, round);
 		const report = roundReport(
 			round,
@@ -20,9 +18,7 @@ const shareReport = (round: Round) =>
 			ledger.now().toISOString(),
 			sinceTheRound(ledger, round, rows),
 		);
-		await onProgress(0, 1);
-		const { writeReport } = await import("@/services/reports/pdfWriters");
-		return writeReport({ report, paper: regionPaper(), onProgress }, loadPen);
+		return [report];
 	});
 
 /** Shares a round's results as a PDF for signing. */

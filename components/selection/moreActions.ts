@@ -1,8 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
+import FileSignature from "lucide-react-native/icons/file-pen-line";
 import MessageSquarePlus from "lucide-react-native/icons/message-square-plus";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import type { ComponentType } from "react";
+import { shareHandOverSheets } from "@/actions/shareReports";
 import { shareDevices } from "@/actions/shareWorkbook";
 import { ROUND_ACTIONS } from "@/components/round/selectionActions";
 import { AddNote } from "@/components/selection/AddNote";
@@ -27,6 +29,7 @@ export type MoreAction = {
 export const MORE_ACTIONS: readonly MoreAction[] = [
 	{ label: "Change a field", icon: Pencil, Panel: ChangeField },
 	{ label: "Add note", icon: MessageSquarePlus, Panel: AddNote },
+	{ label: "Hand-over sheet", icon: FileSignature, job: shareHandOverSheets },
 	{ label: "Export", icon: Share, job: shareDevices },
 	...ROUND_ACTIONS,
 ];

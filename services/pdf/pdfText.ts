@@ -11,6 +11,7 @@ export type TextStyle = { size: number; isBold?: boolean; isMuted?: boolean };
 
 /** Text broken into lines, and ready to be put on a page. */
 type SetText = {
+	lines: string[];
 	height: number;
 	/** The operators that paint it below `top`. */
 	paint(left: number, top: number, align?: "right"): string;
@@ -75,6 +76,7 @@ export async function createPdfText(
 			lines.splice(maxLines - 1, lines.length, `${last}…`);
 		}
 		return {
+			lines,
 			height: Math.max(1, lines.length) * size * LINE_HEIGHT,
 			paint(left, top, align) {
 				if (lines.length === 0) return "";

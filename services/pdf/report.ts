@@ -24,19 +24,25 @@ export type Report = {
 	title: string;
 	facts: readonly (readonly [label: string, value: string])[];
 	/** The result in one line. */
-	headline: string;
+	headline?: string;
 	tables: readonly Table[];
-	/** What the signers vouch for. It is kept on one page with their lines. */
+	/** What the signers vouch for. Its first paragraph is bold, and its end is kept on one page with their lines. */
 	statement: readonly string[];
-	/** A line to sign on for each. */
-	signers: readonly string[];
+	/** A line to sign on for each, by its three captions. */
+	signers: readonly (readonly string[])[];
 };
+
+export const signedBy = (signer: string, date = "Date") => [
+	`${signer} (name)`,
+	"Signature",
+	date,
+];
 
 export const textsIn = ({
 	kind,
 	title,
 	facts,
-	headline,
+	headline = "",
 	tables,
 	statement,
 	signers,
@@ -44,7 +50,7 @@ export const textsIn = ({
 	[
 		[kind, title, headline],
 		statement,
-		signers,
+		...signers,
 		...facts,
 		...tables.flatMap(
 			({ title, lead = "", note = "", columns, rows, total = [] }) => [

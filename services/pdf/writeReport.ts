@@ -1,3 +1,4 @@
+import memoize from "lodash/memoize";
 import sumBy from "lodash/sumBy";
 import type { Size } from "@/domain/label/paper";
 import type { Pen } from "@/services/pdf/drawnTypeface";
@@ -15,7 +16,11 @@ import {
 } from "@/services/pdf/report";
 import type { OnProgress } from "@/utils/progress";
 
-type ReportJob = { report: Report; paper: Size; onProgress: OnProgress };
+type ReportJob = {
+	reports: readonly Report[];
+	paper: Size;
+	onProgress: OnProgress;
+};
 
 const MARGIN = 16;
 const FOOTER_ROOM = 6;
@@ -24,6 +29,8 @@ const SECTION_GAP = 7;
 const ROOM_TO_SIGN = 16;
 /** Enough for the longest ID, and few enough that any row fits a page. */
 const MAX_LINES = 30;
+/** So much of a statement stays with its signatures, which never stand alone. */
+const LINES_WITH_SIGNERS = 12;
 
 const KIND: TextStyle = { size: 3.5, isMuted: true };
 const TITLE: TextStyle = { size: 7, isBold: true };
@@ -89,6 +96,16 @@ function bandsOf({ set }: PdfText, width: number) {
 		};
 	}
 
+	/** A paragraph as a band for each line, so that it can run on over pages. */
+	const linesIn = (style: TextStyle) =>
+		memoize((paragraph: string): Band[] => {
+			const { lines } = set(paragraph, style, width, Number.POSITIVE_INFINITY);
+			return (lines.length > 0 ? lines : [""]).map((text) => {
+				const { height, paint } = set(text, style, width, MAX_LINES);
+				return { height, paint: (top) => paint(MARGIN, top) };
+			});
+		});
+
 	const across = cells([{ share: 1 }]);
 	const labelled = cells([{ share: 1 }, { share: 8 }]);
 	const forFooter = cells([{ share: 5 }, { share: 1, align: "right" }]);
@@ -97,9 +114,11 @@ function bandsOf({ set }: PdfText, width: number) {
 		cells,
 		row,
 		text: (text: string, style: TextStyle) => row(across, [text], style),
+		strongLines: linesIn(STRONG),
+		lines: linesIn(BODY),
 		fact: (fact: readonly string[]) => row(labelled, fact, [MUTED, BODY]),
 		footer: (texts: string[]) => row(forFooter, texts, MUTED, undefined, 1),
-		signature: (signer: string): Band[] => [
+		signature: (captions: readonly string[]): Band[] => [
 			gap(ROOM_TO_SIGN),
 			{
 				height: 0.6,
@@ -108,7 +127,7 @@ function bandsOf({ set }: PdfText, width: number) {
 						.map(({ left, width }) => line(FIRM, left, top, width - COLUMN_GAP))
 						.join("\n"),
 			},
-			row(forSigning, [`${signer} (name)`, "Signature", "Date"], MUTED),
+			row(forSigning, captions, MUTED),
 		],
 	};
 }
@@ -139,20 +158,14 @@ function createFlow(bottom: number) {
 	};
 }
 
-/** A report as a PDF with numbered pages. A table that runs on repeats its headings. */
-export async function writeReport(
-	{ report, paper, onProgress }: ReportJob,
-	loadPen: () => Promise<Pen>,
-): Promise<Uint8Array> {
-	const name = `${report.kind} · ${report.title}`;
-	const pdf = createPdf({ title: name, paper });
-	const text = await createPdfText(pdf, textsIn(report), loadPen);
-	const bands = bandsOf(text, paper.width - 2 * MARGIN);
-	const bottom = paper.height - MARGIN - FOOTER_ROOM;
+/** A report's pages, without their footers. A table that runs on repeats its headings. */
+async function pagesOf(
+	report: Report,
+	bands: ReturnType<typeof bandsOf>,
+	bottom: number,
+	onRow: () => unknown,
+): Promise<string[][]> {
 	const flow = createFlow(bottom);
-	// Setting the rows is the first half of the work, and packing the pages the second.
-	const allRows = sumBy(report.tables, ({ rows }) => rows.length);
-	let rowsDone = 0;
 
 	async function putTable({ title, lead, note, columns, rows, total }: Table) {
 		if (rows.length === 0 && !lead) return;
@@ -170,7 +183,7 @@ export async function writeReport(
 		flow.skip(SECTION_GAP);
 		if (rows.length === 0) return flow.put([...opening, ...closing]);
 		for (const [index, cells] of rows.entries()) {
-			await onProgress(rowsDone++, 2 * allRows);
+			await onRow();
 			const row = bands.row(places, cells, BODY, FAINT);
 			if (index === 0) flow.put([...opening, headings, row]);
 			else flow.put([row], continued);
@@ -179,29 +192,60 @@ export async function writeReport(
 		if (note) flow.put([gap(1), ...closing]);
 	}
 
+	const { kind, title, facts, headline, tables, statement, signers } = report;
 	flow.put([
-		bands.text(report.kind, KIND),
-		bands.text(report.title, TITLE),
+		bands.text(kind, KIND),
+		bands.text(title, TITLE),
 		gap(2),
-		...report.facts.map(bands.fact),
-		gap(SECTION_GAP - 2),
-		bands.text(report.headline, HEADLINE),
+		...facts.map(bands.fact),
+		...(headline ? [gap(SECTION_GAP - 2), bands.text(headline, HEADLINE)] : []),
 	]);
-	for (const table of report.tables) await putTable(table);
+	for (const table of tables) await putTable(table);
 	flow.skip(SECTION_GAP);
-	flow.put([
-		...report.statement.map((text, place) =>
-			bands.text(text, place === 0 ? STRONG : BODY),
-		),
-		...report.signers.flatMap(bands.signature),
-	]);
+	const lines = statement.flatMap((paragraph, place) =>
+		place === 0 ? bands.strongLines(paragraph) : bands.lines(paragraph),
+	);
+	const last = lines.splice(-LINES_WITH_SIGNERS);
+	for (const band of lines) flow.put([band]);
+	flow.put([...last, ...signers.flatMap(bands.signature)]);
+	return flow.pages;
+}
 
-	const { pages } = flow;
+const nameOf = ({ kind, title }: Report) => `${kind} · ${title}`;
+
+/** Reports as one PDF. Each starts a page, and numbers its own. */
+export async function writeReports(
+	{ reports, paper, onProgress }: ReportJob,
+	loadPen: () => Promise<Pen>,
+): Promise<Uint8Array> {
+	const [first, second] = reports as [Report, Report?];
+	const pdf = createPdf({ title: second ? first.kind : nameOf(first), paper });
+	const text = await createPdfText(pdf, reports.flatMap(textsIn), loadPen);
+	const bands = bandsOf(text, paper.width - 2 * MARGIN);
+	const bottom = paper.height - MARGIN - FOOTER_ROOM;
+	// Setting the rows is the first half of the work, and packing the pages the second.
+	const allRows = sumBy(
+		reports.flatMap(({ tables }) => tables),
+		({ rows }) => rows.length,
+	);
+	let rowsDone = 0;
+	const onRow = () => onProgress(rowsDone++, 2 * allRows);
+
+	const pages: { page: string[]; footer: string[] }[] = [];
+	for (const report of reports) {
+		const own = await pagesOf(report, bands, bottom, onRow);
+		for (const [index, page] of own.entries())
+			pages.push({
+				page,
+				footer: [nameOf(report), `Page ${index + 1} of ${own.length}`],
+			});
+	}
+
 	const resources = pdf.context.nextRef();
-	for (const [index, page] of pages.entries()) {
+	for (const [index, { page, footer }] of pages.entries()) {
 		await onProgress(pages.length + index, 2 * pages.length);
-		const footer = bands.footer([name, `Page ${index + 1} of ${pages.length}`]);
-		pdf.addPage([...page, footer.paint(bottom + FOOTER_ROOM)], resources);
+		const foot = bands.footer(footer).paint(bottom + FOOTER_ROOM);
+		pdf.addPage([...page, foot], resources);
 	}
 	pdf.context.assign(resources, pdf.context.obj({ Font: text.fonts() }));
 	return pdf.save();

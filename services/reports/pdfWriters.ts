@@ -1,3 +1,3 @@
 // One entry for `import()`: were there two, the browser build would load the library that they share at launch.
 export { writeLabelPages } from "@/services/labels/labelPages";
-export { writeReport } from "@/services/pdf/writeReport";
+export { writeReports } from "@/services/pdf/writeReport";

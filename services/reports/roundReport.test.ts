@@ -6,7 +6,7 @@ import { A4, LETTER, paperIn } from "@/domain/label/paper";
 import { summariseRound } from "@/domain/round/roundSummary";
 import { byScan, checkDevice } from "@/services/ledger/checks";
 import { finishRound, resultRows, startRound } from "@/services/ledger/rounds";
-import { writeReport } from "@/services/pdf/writeReport";
+import { writeReports } from "@/services/pdf/writeReport";
 import { loadPen } from "@/services/platform/pen";
 import { roundReport } from "@/services/reports/roundReport";
 import { devicesInUse } from "@/tests/support/devicesInUse";
@@ -21,8 +21,8 @@ const reportOf = (ledger, round) =>
 	);
 
 async function pagesOf(report, load = loadPen) {
-	const bytes = await writeReport(
-		{ report, paper: LETTER, onProgress: () => {} },
+	const bytes = await writeReports(
+		{ reports: [report], paper: LETTER, onProgress: () => {} },
 		load,
 	);
 	return (await PDFDocument.load(new Uint8Array(bytes))).getPageCount();

@@ -16,7 +16,12 @@ import {
 	SINCE_THE_ROUND,
 	type SinceTheRound,
 } from "@/domain/round/sequel";
-import type { Column, Report, Table } from "@/services/pdf/report";
+import {
+	type Column,
+	type Report,
+	signedBy,
+	type Table,
+} from "@/services/pdf/report";
 import { countOf, dotted, groupDigits } from "@/utils/text";
 
 /** About a page of them. Past that, those where all was in order share a row. */
@@ -190,6 +195,6 @@ export function roundReport(
 			counts.note,
 			since && `${SINCE_THE_ROUND}: ${asOf(since)}`,
 		]),
-		signers: ["Counted by", "Approved by"],
+		signers: [signedBy("Counted by"), signedBy("Approved by")],
 	};
 }

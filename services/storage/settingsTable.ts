@@ -8,6 +8,7 @@ import {
 	life,
 	moment,
 	type TableSpec,
+	text,
 } from "@/services/storage/tableSpec";
 
 /** Far enough below 2^53 that counting on always ends. */
@@ -24,5 +25,6 @@ export const settings: TableSpec<Settings> = {
 		sortKey: z.enum(SORT_KEYS),
 		lastBackupAt: blank(moment),
 		yearEndMonth: z.int().min(1).max(12),
+		handOverTerms: text,
 	}),
 };

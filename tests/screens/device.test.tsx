@@ -165,7 +165,7 @@ test("a status from before history has no since until it changes", async () => {
 	);
 	expect(screen.queryByText(/ since /)).toBeNull();
 	await tap("Under Maintenance", "radio");
-	shows(/^Under Maintenance since \d+ \w+ 20\d\d$/);
+	shows(/^Since \d+ \w+ 20\d\d$/);
 	shows("Status: In Operation → Under Maintenance");
 });
 

@@ -4,6 +4,7 @@ import { deviceLeg } from "@/tests/tour/device";
 import { importLeg } from "@/tests/tour/import";
 import { labelsLeg } from "@/tests/tour/labels";
 import { listLeg } from "@/tests/tour/list";
+import { notesLeg } from "@/tests/tour/notes";
 import { photoLeg } from "@/tests/tour/photo";
 import { roundLeg } from "@/tests/tour/round";
 import { scanLeg } from "@/tests/tour/scan";
@@ -15,6 +16,7 @@ import { valueLeg } from "@/tests/tour/value";
 export const LEGS = Object.entries({
 	list: listLeg,
 	device: deviceLeg,
+	notes: notesLeg,
 	photo: photoLeg,
 	scan: scanLeg,
 	delivery: deliveryLeg,
