@@ -8,6 +8,7 @@ export async function importLeg({ app, look, confirm, reach, devices }: Guide) {
 		"N-2;Tablet;Slate;In use;soon;;",
 		`;${LONG_NAME};Monitor;Spare;05/06/2024;189;`,
 		"EQ-000002;Renamed;;;;;",
+		"N-3;Dock;Dock;;05/06/2024;165;",
 		"Total;;;;;189;",
 	].join("\n");
 	const pick = async (file) => {
