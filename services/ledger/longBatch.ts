@@ -13,6 +13,7 @@ import {
 	type Undone,
 	undoAct,
 } from "@/services/ledger/undo";
+import { isOfOwnField } from "@/services/ledger/undoOwnFields";
 import { letScreenDraw } from "@/utils/letScreenDraw";
 import type { OnProgress } from "@/utils/progress";
 
@@ -40,13 +41,13 @@ async function inTurns<Item, Result>(
 	return results;
 }
 
-/** `changeDevices` for more than the screen can wait for. `finish` is the rest of the act, once they are changed. */
+/** `changeDevices` for more than the screen can wait for. `also` is the rest of the act, and must write no device. */
 export async function changeInTurns(
 	ledger: Ledger,
 	deviceIds: readonly string[],
 	change: BatchChange,
 	onProgress: OnProgress,
-	finish?: () => void,
+	also?: () => void,
 ): Promise<{ batch: Batch; turns: Recorded[] }> {
 	const shares = chunk(deviceIds, DEVICES_PER_TURN);
 	const turns = await inTurns(
@@ -55,7 +56,7 @@ export async function changeInTurns(
 		(some) =>
 			recordAct(ledger, () => {
 				const batch = changeDevices(ledger, some, change);
-				if (some === shares.at(-1)) finish?.();
+				if (some === shares[0]) also?.();
 				return batch;
 			}),
 		onProgress,
@@ -71,17 +72,22 @@ export async function changeInTurns(
 	};
 }
 
-/** Takes all the turns back, the last one first, again in one transaction. */
+/** Takes all the turns back, again in one transaction. */
 export async function undoInTurns(
 	ledger: Ledger,
 	undos: readonly Undo[],
 	onProgress: OnProgress,
 ): Promise<Undone> {
-	const turns = await inTurns(
-		ledger,
-		[...undos].reverse(),
-		(undo) => undoAct(ledger, undo),
-		onProgress,
-	);
+	// A turn does not see what earlier ones wrote, so it is shown a field that they brought back.
+	let shown = ledger;
+	function undoTurn(undo: Undo): Undone {
+		const undone = undoAct(shown, undo);
+		if (undo.steps.some(isOfOwnField)) {
+			const fields = ledger.fields();
+			shown = { ...ledger, fields: () => fields };
+		}
+		return undone;
+	}
+	const turns = await inTurns(ledger, undos, undoTurn, onProgress);
 	return { undone: sumBy(turns, "undone"), skipped: sumBy(turns, "skipped") };
 }

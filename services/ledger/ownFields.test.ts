@@ -92,7 +92,11 @@ test("a removal in turns is stored whole or not at all, and its Undo brings ever
 	expect([batch.changed, turns.length, names()]).toEqual([252, 3, []]);
 	await checkLedger(tablesOf(ledger));
 	const undos = turns.map(({ undo }) => undo);
-	await undoInTurns(ledger, undos, () => {});
+	expect(undos.map(({ steps }) => steps.length)).toEqual([101, 100, 52]);
+	expect(await undoInTurns(ledger, undos, () => {})).toEqual({
+		undone: 252,
+		skipped: 0,
+	});
 	expect([names(), contentsOf(ledger)]).toEqual([["Dept"], before]);
 });
 

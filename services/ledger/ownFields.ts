@@ -87,13 +87,18 @@ export const holdersOf = ({ store }: Ledger, id: OwnKey): string[] =>
 		.filter((device) => readField(device, id) !== null)
 		.map((device) => device.id);
 
+const markRemoved = (ledger: Ledger, id: OwnKey) =>
+	ledger.store.put("ownFields", {
+		...requireOwnField(ledger, id),
+		isRemoved: true,
+	});
+
 /** Clears it on every device, which their history records. Gives how many had a value. */
 export function removeOwnField(ledger: Ledger, id: OwnKey): number {
-	const field = requireOwnField(ledger, id);
 	const holders = holdersOf(ledger, id);
 	ledger.store.transaction(() => {
 		changeDevices(ledger, holders, editing(ledger, { [id]: null }));
-		ledger.store.put("ownFields", { ...field, isRemoved: true });
+		markRemoved(ledger, id);
 	});
 	return holders.length;
 }
@@ -109,5 +114,5 @@ export const removeFieldInTurns = (
 		holdersOf(ledger, id),
 		editing(ledger, { [id]: null }),
 		onProgress,
-		() => removeOwnField(ledger, id),
+		() => markRemoved(ledger, id),
 	);
