@@ -51,11 +51,11 @@ function rowSheet(
 }
 
 const sinceCounts = ({ at, found, groups }: SinceTheRound) => [
+	[],
 	[{ heading: SINCE_THE_ROUND }],
 	["As of", { moment: at }],
 	["Found in the end", found.checked],
 	...groups.map(({ title, endings }) => [title, endings.length]),
-	[],
 ];
 
 /** A row for each device that the round did not find. */
@@ -116,7 +116,6 @@ function summarySheet(
 			headed("Not counted"),
 			...counts(false),
 			[],
-			...(since ? sinceCounts(since) : []),
 			headed(
 				"Location",
 				"Devices",
@@ -133,6 +132,7 @@ function summarySheet(
 					it.elsewhere,
 					it.notFound,
 				]),
+			...(since ? sinceCounts(since) : []),
 		],
 	};
 }
