@@ -38,12 +38,11 @@ export const RoundRow = memo(function RoundRow({
 	return (
 		<ListRow
 			title={device.name}
-			caption={dotted(
-				device.qrId,
-				device.user,
-				check && formatMoment(check.checkedAt),
-			)}
-			detail={check && remarkOnCheck(device, check)}
+			caption={dotted(device.qrId, device.user)}
+			detail={
+				check &&
+				dotted(remarkOnCheck(device, check), formatMoment(check.checkedAt))
+			}
 			icon={<KindIcon kind={device.type} />}
 			action={
 				check ? (

@@ -149,8 +149,8 @@ test("under Checked, devices with one name show their IDs", async () => {
 	});
 	await tap("Inventory", "tab");
 	await tap("Checked 2", "tab");
-	expect(screen.getByText(/^EQ-000001 · Desk 1 · /)).toBeOnTheScreen();
-	expect(screen.getByText(/^EQ-000002 · Desk 2 · /)).toBeOnTheScreen();
+	expect(screen.getByText("EQ-000001 · Desk 1")).toBeOnTheScreen();
+	expect(screen.getByText("EQ-000002 · Desk 2")).toBeOnTheScreen();
 });
 
 test("Found it ends a device's alarm, with Undo", async () => {
