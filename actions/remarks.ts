@@ -1,6 +1,5 @@
-import { endsLoan } from "@/domain/device/loan";
+import { describeLoansEnded, endsLoan } from "@/domain/device/loan";
 import type { Change } from "@/services/storage/store";
-import { countOf } from "@/utils/text";
 
 /** Says what else an act did that the user should know, if anything. It runs once `changes` are stored, in their order. */
 type Remark = (changes: readonly Change[]) => string | undefined;
@@ -13,8 +12,7 @@ const loansEnded: Remark = (changes) => {
 			after?.dueBack === null &&
 			endsLoan(before, after),
 	);
-	if (length === 0) return undefined;
-	return `Due back cleared${length > 1 ? ` on ${countOf(length, "device")}` : ""}`;
+	return describeLoansEnded(length);
 };
 
 /** Each follows the message of every act that has an Undo, in this order. */

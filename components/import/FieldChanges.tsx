@@ -17,6 +17,7 @@ const VERBS: Record<ChangeKind, string> = {
 	bringBack: "Bring back",
 	add: "Add to",
 	fill: "Fill",
+	note: "Note the word under",
 };
 
 /** The updates by field, each with a count, an example and a tick. */

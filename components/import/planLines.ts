@@ -58,6 +58,7 @@ export function describeChange(
 	{ currency }: ImportPlan,
 	isBrief = false,
 ): string {
+	if (kind === "note") return `Dated note “${excerpt(String(to))}”`;
 	const [before = "", after = ""] = [from, to].map(
 		(value) => showValue(key, value, currency) ?? "blank",
 	);
@@ -109,7 +110,7 @@ const FACTS = Object.values(
 
 /** Every value of a new device, as it will be stored. */
 function additionLine(
-	{ row, input, isRepeat }: Addition,
+	{ row, input, statusNote, isRepeat }: Addition,
 	{ fields, currency }: ImportPlan,
 ): Line {
 	const show = (key: FieldKey) => showField(input, key, currency);
@@ -127,6 +128,7 @@ function additionLine(
 		...FACTS.map((keys) => dotted(...keys.map(show))),
 		dotted(...labelled),
 		input.notes && `Notes: ${input.notes.replaceAll("\n", "; ")}`,
+		statusNote && `Dated note “${statusNote}”`,
 	];
 	return {
 		title: dotted(`Row ${row}`, input.name),

@@ -1,6 +1,7 @@
 import { endOfDay } from "date-fns/endOfDay";
 import { parseISO } from "date-fns/parseISO";
 import sortBy from "lodash/sortBy";
+import truncate from "lodash/truncate";
 import { type Day, formatDay, localDay, type Moment } from "@/domain/days";
 import { parseParagraph } from "@/domain/device/draft";
 import {
@@ -25,7 +26,14 @@ export type DatedNote = {
 
 export type NoteInput = Pick<DatedNote, "day" | "text">;
 
-export const MAX_NOTE_LENGTH = 2000;
+const MAX_NOTE_LENGTH = 2000;
+
+/** Text from elsewhere as a note. What passes the limit is cut, so that it costs no row. */
+export const noteFrom = (text: string) =>
+	truncate(text.replace(/\r\n?/g, "\n"), {
+		length: MAX_NOTE_LENGTH,
+		omission: "…",
+	});
 
 export function parseNoteText(typed: string): Parsed<string> {
 	const parsed = parseParagraph(typed, MAX_NOTE_LENGTH);

@@ -6,6 +6,7 @@ import {
 	isActive,
 } from "@/domain/device/device";
 import { isSameValue } from "@/utils/searchKey";
+import { countOf } from "@/utils/text";
 
 type Lent = Pick<DeviceFields, "user" | "status" | "dueBack">;
 
@@ -30,4 +31,10 @@ export function endsLoan(
 		((fields.user !== undefined && !isSameValue(user, fields.user)) ||
 			(fields.status === "Discarded" && status !== "Discarded"))
 	);
+}
+
+/** For the message of the act that ended them. */
+export function describeLoansEnded(count: number): string | undefined {
+	if (count === 0) return undefined;
+	return `Due back cleared${count > 1 ? ` on ${countOf(count, "device")}` : ""}`;
 }

@@ -3,6 +3,7 @@ import isMatch from "lodash/isMatch";
 import pick from "lodash/pick";
 import sortBy from "lodash/sortBy";
 import type { Device, DeviceInput } from "@/domain/device/device";
+import { describeLoansEnded } from "@/domain/device/loan";
 import { counterAfter, nextQrId, qrKey } from "@/domain/device/qrId";
 import type { Currency } from "@/domain/money/money";
 import { IMPORT_UNDO } from "@/services/import/importUndo";
@@ -15,7 +16,12 @@ import {
 	stillHolds,
 } from "@/services/import/rows/plan";
 import { planImport } from "@/services/import/rows/planImport";
-import { addDevice, editDevice } from "@/services/ledger/devices";
+import { addNote } from "@/services/ledger/datedNotes";
+import {
+	addDevice,
+	editDevice,
+	requireDevice,
+} from "@/services/ledger/devices";
 import { describeRegaining } from "@/services/ledger/formerDiscard";
 import { keepUndo } from "@/services/ledger/keptUndo";
 import type { Ledger } from "@/services/ledger/ledger";
@@ -113,15 +119,21 @@ export async function applyImport(
 	};
 
 	const added: Device[] = [];
+	function noted(device: Device, text: string | undefined): Device {
+		if (text) addNote(settled, device.id, { text }, "import");
+		return device;
+	}
 	const writes = [
 		...updates.map(
-			({ device, changes }) =>
+			({ device, changes, statusNote }) =>
 				() =>
-					editDevice(settled, device.id, changes, "import"),
+					noted(editDevice(settled, device.id, changes, "import"), statusNote),
 		),
-		...inputs.map(
-			(input) => () => added.push(addDevice(settled, input, "import")),
-		),
+		...inputs.map((input, index) => () => {
+			const { statusNote } = plan.additions[index] as Addition;
+			const { id } = noted(addDevice(settled, input, "import"), statusNote);
+			added.push(requireDevice(settled, id));
+		}),
 	];
 	const undos: (Undo | undefined)[] = [];
 	const record = (act: () => unknown) =>
@@ -142,6 +154,9 @@ export async function applyImport(
 		inputs.length > 0 && `${groupDigits(inputs.length)} new`,
 		updates.length > 0 && `${groupDigits(updates.length)} updated`,
 		describeRegaining(ledger, updates),
+		describeLoansEnded(
+			updates.filter(({ changes }) => changes.dueBack === null).length,
+		),
 	);
 	await letScreenDraw();
 	const steps = undos.reverse().flatMap((undo) => undo?.steps ?? []);

@@ -98,7 +98,8 @@ test("a messy file is matched, asked about, previewed and applied", async ({
 		type: "Other",
 		status: "Discarded",
 		name: "Galaxy Tab",
-		notes: "Status: Lost",
+		notes: null,
+		noteRevision: 1,
 		own: expect.stringContaining("Tablet"),
 	});
 });

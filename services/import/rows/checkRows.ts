@@ -1,5 +1,6 @@
 import compact from "lodash/compact";
 import difference from "lodash/difference";
+import sortBy from "lodash/sortBy";
 import { localDay } from "@/domain/days";
 import { LEDGER_IS_FULL, MAX_DEVICES } from "@/domain/device/device";
 import type { Settings } from "@/domain/settings";
@@ -29,7 +30,9 @@ import type { Column } from "@/services/import/sheet/headedSheet";
 import { isExported, isOutdated } from "@/services/import/sheet/ownExport";
 import type { SheetFields } from "@/services/import/sheetFields";
 import { isPlaceholder } from "@/services/import/words/placeholders";
+import { notesOf } from "@/services/ledger/datedNotes";
 import type { Ledger } from "@/services/ledger/ledger";
+import { partOf } from "@/services/storage/tables";
 import { type SheetRow, textOf } from "@/services/xlsx/workbook";
 import { eachPaced, type OnProgress, restIfDue } from "@/utils/progress";
 
@@ -44,6 +47,8 @@ export type CheckedRow = RowReading &
 		/** From an export that is older than the device. */
 		isOutdated: boolean;
 		match?: Match;
+		/** Its device already holds its `statusNote`. */
+		isNoted?: boolean;
 	};
 
 /** Every row read and compared with the ledger. What the preview asks is still open. */
@@ -100,6 +105,27 @@ function addCopies(
 	}
 }
 
+const storedDeviceOf = (row: CheckedRow) =>
+	row.device ?? row.former ?? row.match?.device;
+
+/** Version 1.1.0 put a status word in Notes. The rows go by stored part, so that each is read once. */
+function markNoted(ledger: Ledger, rows: CheckedRow[], onProgress: OnProgress) {
+	const noting = rows.flatMap((row) => {
+		const device = row.statusNote && storedDeviceOf(row);
+		return device ? { row, device, part: partOf("datedNotes", device.id) } : [];
+	});
+	return eachPaced(
+		sortBy(noting, "part"),
+		({ row, device }) => {
+			row.isNoted = [
+				...(device.notes?.split("\n") ?? []),
+				...notesOf(ledger, device.id).map(({ text }) => text),
+			].includes(row.statusNote as string);
+		},
+		onProgress,
+	);
+}
+
 /** Reads each row, and finds its device. Nothing is written. */
 export async function checkRows(
 	ledger: Ledger,
@@ -135,6 +161,7 @@ export async function checkRows(
 		const checked: CheckedRow = {
 			values: reading.values,
 			noteLines: reading.noteLines,
+			statusNote: reading.statusNote,
 			faults: reading.faults,
 			leftOut: reading.leftOut,
 			row: sheetRow.number,
@@ -157,9 +184,8 @@ export async function checkRows(
 
 	const mapped = fields.table.keys.filter((key) => mapping[key] !== undefined);
 	await matchRows(ledger, rows, mapped, onProgress);
-	const stored = compact(
-		rows.map((row) => row.device ?? row.former ?? row.match?.device),
-	);
+	await markNoted(ledger, rows, onProgress);
+	const stored = compact(rows.map(storedDeviceOf));
 	// An export is matched by its own headings, and each is edited in another way.
 	const isRemembered = !table.own && table.header.number > 0;
 	return {

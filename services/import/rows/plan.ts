@@ -30,13 +30,19 @@ export type PlanOptions = {
 	ticks?: ReadonlyMap<number, boolean>;
 };
 
-export type Addition = { row: number; input: DeviceInput; isRepeat: boolean };
+export type Addition = {
+	row: number;
+	input: DeviceInput;
+	statusNote?: string;
+	isRepeat: boolean;
+};
 
 export type Update = {
 	row: number;
 	device: Device;
 	changes: FieldValues;
-	/** The same as `changes`, and those whose field is not ticked. */
+	statusNote?: string;
+	/** The same as those two, and those whose field is not ticked. */
 	taken: Change[];
 	unticked: Change[];
 };

@@ -100,7 +100,7 @@ export function planImport(
 	}
 
 	function add(checked: CheckedRow, name: string, lines: string[]) {
-		const { row, values, match } = checked;
+		const { row, values, match, statusNote } = checked;
 		if (plan.additions.length >= sheet.room) return fail(checked, [NO_ROOM]);
 		const input = withValues<DeviceInput>(BLANK_INPUT, {
 			type: "Other",
@@ -118,7 +118,12 @@ export function planImport(
 			if (options.withDefaultLives)
 				input.usefulLifeYears = sheet.defaultLife[input.type];
 		}
-		plan.additions.push({ row, input, isRepeat: match !== undefined });
+		plan.additions.push({
+			row,
+			input,
+			statusNote,
+			isRepeat: match !== undefined,
+		});
 	}
 
 	function place(checked: CheckedRow) {

@@ -2,12 +2,14 @@ import partition from "lodash/partition";
 import type { Device, FieldValues } from "@/domain/device/device";
 import { datesOutOfOrder } from "@/domain/device/discardDate";
 import { FIELDS, hasField } from "@/domain/device/fields";
+import { endsLoan } from "@/domain/device/loan";
 import type { Status } from "@/domain/device/statuses";
 import type { CheckedRow } from "@/services/import/rows/checkRows";
 import type {
 	ChangeGroup,
 	ImportPlan,
 	PlanOptions,
+	Update,
 } from "@/services/import/rows/plan";
 import {
 	type Change,
@@ -30,6 +32,28 @@ function valuesFor(checked: CheckedRow, device: Device, lines: string[]) {
 			? notesWith(notes ?? device.notes, lines)
 			: notesWith(device.notes, notes ? [notes, ...lines] : lines);
 	return all === device.notes ? values : { ...values, notes: all };
+}
+
+/** A status word is noted once, and again only when it changes the status. */
+function noteChange(
+	{ statusNote, isNoted, values }: CheckedRow,
+	device: Device,
+): Change[] {
+	return statusNote && (!isNoted || values.status !== device.status)
+		? [{ kind: "note", key: "status", from: null, to: statusNote }]
+		: [];
+}
+
+/** Where `changes` end a loan, the preview shows that, unless the row itself holds the date. */
+function settleLoan(
+	{ values }: CheckedRow,
+	{ device, changes, taken }: Pick<Update, "device" | "changes" | "taken">,
+): void {
+	if ("dueBack" in changes || !endsLoan(device, changes)) return;
+	const from = device.dueBack;
+	changes.dueBack = values.dueBack === from ? from : null;
+	if (changes.dueBack === null)
+		taken.push({ kind: "replace", key: "dueBack", from, to: null });
 }
 
 /** Why an update is left out until it is ticked, if it is. */
@@ -77,6 +101,7 @@ export function updatePlanner(
 			isRefresh: match !== undefined,
 			takenOut,
 		});
+		all.push(...noteChange(checked, device));
 		if (all.length === 0) return skip("Changes nothing", []);
 		if (checked.isOutdated) tally.outdated++;
 
@@ -90,19 +115,26 @@ export function updatePlanner(
 		if (!(tick ?? !doubt)) return skip(doubt ?? "Left out", wanted, false);
 
 		const [ticked, unticked] = partition(wanted, isTicked);
-		const status = ticked.find(({ key }) => key === "status")?.to as Status;
-		const taken = ticked.filter(({ key }) =>
-			hasField(status ?? device.status, key),
+		const status = (ticked.find(
+			({ kind, key }) => key === "status" && kind !== "note",
+		)?.to ?? device.status) as Status;
+		const taken = ticked.filter(({ kind, key }) =>
+			kind === "note"
+				? status === checked.values.status
+				: hasField(status, key),
 		);
 		if (taken.length === 0)
 			return skip("None of its fields is ticked", wanted, tick);
+		const [[note], ofFields] = partition(taken, { kind: "note" });
 		const changes = Object.fromEntries(
-			taken.map(({ key, to }) => [key, to]),
+			ofFields.map(({ key, to }) => [key, to]),
 		) as FieldValues;
+		const statusNote = note && checked.statusNote;
+		const update = { row, device, changes, statusNote, taken, unticked };
+		settleLoan(checked, update);
 		// Only now is it known which of the row's dates meet which stored ones.
 		const late = datesOutOfOrder(changes, device);
-		if (!late)
-			return plan.updates.push({ row, device, changes, taken, unticked });
+		if (!late) return plan.updates.push(update);
 		const fault = { label: FIELDS[late.key].label, problem: late.problem };
 		return plan.errors.push({ row, faults: [fault] });
 	};

@@ -274,7 +274,7 @@ test("left alone, an unknown kind is Other with its word kept, and an unknown st
 			status: "Discarded",
 			own: expect.stringContaining("Laptop bag"),
 		},
-		{ type: "Other", status: "InOperation", notes: "Status: Spare" },
+		{ type: "Other", status: "InOperation", notes: null },
 	]);
 	const { added } = await importFile(text, {
 		choose: () => ({
@@ -284,7 +284,7 @@ test("left alone, an unknown kind is Other with its word kept, and an unknown st
 	});
 	expect(added.slice(0, 2)).toMatchObject([
 		{ type: "Peripheral", notes: null },
-		{ type: "Network", status: "Discarded", notes: "Status: Lost" },
+		{ type: "Network", status: "Discarded", notes: null },
 	]);
 });
 

@@ -1,4 +1,5 @@
 import memoize from "lodash/memoize";
+import { noteFrom } from "@/domain/device/datedNote";
 import type { Device, FieldValues } from "@/domain/device/device";
 import { parseField } from "@/domain/device/draft";
 import { FIELDS, type FieldKey, readField } from "@/domain/device/fields";
@@ -33,6 +34,8 @@ export type RowReading = {
 	values: FieldValues;
 	/** Lines for the notes, which are added to whatever the notes hold. */
 	noteLines: string[];
+	/** A status word that says more than its status. It was true on that day, so it becomes a dated note. */
+	statusNote?: string;
 	faults: Fault[];
 	/** Why the row is left out until the user takes it, if it is. */
 	leftOut?: string;
@@ -106,6 +109,7 @@ export function createRowReader(
 		const values: Partial<Record<FieldKey, unknown>> = {};
 		const noteLines: string[] = [];
 		const faults: Fault[] = [];
+		let statusNote: string | undefined;
 		if (isShifted(table, row))
 			return {
 				values: {},
@@ -120,7 +124,13 @@ export function createRowReader(
 			if (cell === undefined || isBlank(cell)) continue;
 			const text = textOf(cell);
 			// Today's rules are for what is entered, and not for what the ledger already holds.
-			if (exported && text === readField(exported, field)) continue;
+			// Due back is read all the same: beside a new user, it keeps the loan.
+			if (
+				exported &&
+				field !== "dueBack" &&
+				text === readField(exported, field)
+			)
+				continue;
 			const { value, forNotes, problem, isUnanswered } = read(text, cell, row);
 			if (value === null && !forNotes) continue;
 			// An own field never costs a row.
@@ -136,7 +146,10 @@ export function createRowReader(
 				});
 			} else {
 				if (value !== null) values[field] = value;
-				if (forNotes) noteLines.push(`${heading}: ${forNotes}`);
+				if (!forNotes) continue;
+				const line = `${heading}: ${forNotes}`;
+				if (field === "status") statusNote = noteFrom(line);
+				else noteLines.push(line);
 			}
 		}
 		for (const { index, heading } of noteColumns) {
@@ -150,6 +163,7 @@ export function createRowReader(
 		const reading = {
 			values: values as FieldValues,
 			noteLines,
+			statusNote,
 			faults,
 			leftOut,
 		};

@@ -11,7 +11,7 @@ import { isSameValue } from "@/utils/searchKey";
 
 /**
  * `replace` is by a row with the device's QR ID, and `refresh` by one without. `bringBack` would undo the user's own
- * work. In the order that they need looking at.
+ * work. `note` changes no field, and adds its `to` as a dated note. In the order that they need looking at.
  */
 export const CHANGE_KINDS = [
 	"replace",
@@ -19,6 +19,7 @@ export const CHANGE_KINDS = [
 	"bringBack",
 	"add",
 	"fill",
+	"note",
 ] as const;
 export type ChangeKind = (typeof CHANGE_KINDS)[number];
 

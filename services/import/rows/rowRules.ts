@@ -1,27 +1,24 @@
 import type { Day } from "@/domain/days";
-import type { Device, FieldValues } from "@/domain/device/device";
+import {
+	type Device,
+	type FieldValues,
+	makeAndModel,
+} from "@/domain/device/device";
 import { datesOutOfOrder } from "@/domain/device/discardDate";
 import { parseField } from "@/domain/device/draft";
 import { FIELDS, showValue } from "@/domain/device/fields";
 import type { Currency } from "@/domain/money/money";
 import type { RowReading } from "@/services/import/rows/readRow";
-import { looseKey } from "@/utils/text";
 
 // The rules that tie one field of a row to another.
 
 /** What names a new device whose name is blank: its make and model or, failing those, its tag. */
 export function defaultNameFor(
-	{ name, manufacturer, model, qrId }: FieldValues,
+	values: FieldValues,
 	currency: Currency,
 ): string | undefined {
-	if (name) return undefined;
-	const isMakeInModel =
-		manufacturer &&
-		looseKey(`${model} `).startsWith(`${looseKey(manufacturer)} `);
-	const makeAndModel = [!isMakeInModel && manufacturer, model]
-		.filter(Boolean)
-		.join(" ");
-	return [makeAndModel, qrId ?? ""]
+	if (values.name) return undefined;
+	return [makeAndModel(values), values.qrId ?? ""]
 		.map((text) => parseField("name", text, currency).value)
 		.find(Boolean);
 }
