@@ -1,7 +1,7 @@
 import { AppText } from "@/components/ui/AppText";
 import { colors } from "@/constants/theme";
 import { formatMoment } from "@/domain/days";
-import type { Remembered } from "@/services/import/rememberedFiles";
+import type { Remembered } from "@/services/import/rows/rememberedFiles";
 
 type RememberedNoteProps = { what: string; remembered: Remembered | undefined };
 

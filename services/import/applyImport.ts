@@ -7,7 +7,6 @@ import { describeLoansEnded } from "@/domain/device/loan";
 import { counterAfter, nextQrId, qrKey } from "@/domain/device/qrId";
 import type { Currency } from "@/domain/money/money";
 import { IMPORT_UNDO } from "@/services/import/importUndo";
-import { remember } from "@/services/import/rememberedFiles";
 import type { CheckedSheet } from "@/services/import/rows/checkRows";
 import {
 	type Addition,
@@ -16,6 +15,7 @@ import {
 	stillHolds,
 } from "@/services/import/rows/plan";
 import { planImport } from "@/services/import/rows/planImport";
+import { remember } from "@/services/import/rows/rememberedFiles";
 import { addNote } from "@/services/ledger/datedNotes";
 import {
 	addDevice,

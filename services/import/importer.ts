@@ -9,7 +9,7 @@ import {
 	recall,
 	rememberedHeader,
 	rememberedTab,
-} from "@/services/import/rememberedFiles";
+} from "@/services/import/rows/rememberedFiles";
 import { headedSheetOf } from "@/services/import/sheet/headedSheet";
 import { type LoadedFile, readSheet } from "@/services/import/sheet/readSheet";
 import type { Ledger } from "@/services/ledger/ledger";

@@ -8,7 +8,6 @@ import { answerTo } from "@/services/import/choices";
 import { unusedColumns } from "@/services/import/columns/ownColumns";
 import { copiesOf, countIn } from "@/services/import/columns/quantity";
 import type { MatchedSheet } from "@/services/import/columns/survey";
-import { headingsOf, type Remembered } from "@/services/import/rememberedFiles";
 import { type Match, matchRows } from "@/services/import/rows/matchRows";
 import type { ImportPlan, PlanOptions } from "@/services/import/rows/plan";
 import { type Range, rangesIn } from "@/services/import/rows/ranges";
@@ -16,6 +15,10 @@ import {
 	createRowReader,
 	type RowReading,
 } from "@/services/import/rows/readRow";
+import {
+	headingsOf,
+	type Remembered,
+} from "@/services/import/rows/rememberedFiles";
 import {
 	type Identity,
 	identifyRows,
