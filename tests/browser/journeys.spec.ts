@@ -206,7 +206,8 @@ test("a week's work: import, label, scan, edit, count, value, back up and move",
 		const ledgers = [await app.storedLedger(), await second.storedLedger()];
 		const [{ settings: _old, ...before }, { settings, ...after }] =
 			ledgers.map(contentsOf);
-		expect(after).toEqual(before);
+		// How files were imported stays on the phone.
+		expect(after).toEqual({ ...before, importedFiles: [] });
 		expect(settings).toMatchObject([{ lastQrSeq: 400, sortKey: "location" }]);
 		expect(faults).toEqual([]);
 	});
