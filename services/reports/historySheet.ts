@@ -4,7 +4,7 @@ import { deviceIdOfEntry, type Way } from "@/domain/device/history";
 import { WAY_LABELS } from "@/domain/device/historyText";
 import type { Ledger } from "@/services/ledger/ledger";
 import { fieldCell } from "@/services/reports/fieldCell";
-import { partOf } from "@/services/storage/tables";
+import { partOf, type Table } from "@/services/storage/tables";
 import { MAX_ROWS } from "@/services/xlsx/limits";
 import type { LongSheet, OutgoingCell } from "@/services/xlsx/outgoingSheet";
 import { Refusal } from "@/utils/failure";
@@ -48,8 +48,14 @@ export async function historySheet(
 	const lines: Line[] = [];
 	let isDamaged = false;
 
+	function rowsIn<Name extends Table>(table: Name, part: string) {
+		const { rows, hasLostRows } = store.passOverPart(table, part);
+		isDamaged ||= hasLostRows;
+		return rows;
+	}
+
 	function readChanges(part: string) {
-		for (const entry of store.listPart("history", part)) {
+		for (const entry of rowsIn("history", part)) {
 			const device = byId.get(deviceIdOfEntry(entry));
 			if (!device) continue;
 			for (const [key, from, to] of entry.changes)
@@ -66,7 +72,7 @@ export async function historySheet(
 	}
 
 	function readNotes(part: string) {
-		for (const note of store.listPart("datedNotes", part)) {
+		for (const note of rowsIn("datedNotes", part)) {
 			const device = byId.get(note.deviceId);
 			if (!device) continue;
 			lines.push({
@@ -88,15 +94,13 @@ export async function historySheet(
 		] as const
 	).flatMap(([table, read]) =>
 		Array.from(new Set(devices.map(({ id }) => partOf(table, id))), (part) => ({
-			table,
 			part,
 			read,
 		})),
 	);
-	for (const [done, { table, part, read }] of steps.entries()) {
+	for (const [done, { part, read }] of steps.entries()) {
 		await onProgress(done, steps.length);
 		read(part);
-		isDamaged ||= store.hasLostRows(table, part);
 		if (lines.length >= MAX_ROWS - 1)
 			throw new Refusal(
 				`The history has more than the ${groupDigits(MAX_ROWS)} rows that a spreadsheet holds. Filter the list, and export it in parts.`,

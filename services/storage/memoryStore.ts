@@ -222,6 +222,10 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 		listPart: <Name extends Table>(table: Name, part: string) =>
 			(maps[table] as PartedRows).rowsIn(part) as readonly Rows[Name][],
 		hasLostRows: (table, part) => (maps[table] as PartedRows).hasLostRows(part),
+		passOverPart<Name extends Table>(table: Name, part: string) {
+			const { rows, hasLostRows } = (maps[table] as PartedRows).passOver(part);
+			return { rows: rows as Rows[Name][], hasLostRows };
+		},
 		put: (table, row) => replace(table, idOf(row), row),
 		add: (table, row) => write(table, idOf(row), undefined, row),
 		delete: (table, id) => replace(table, id, undefined),

@@ -21,16 +21,24 @@ export function createPartedRows(table: Table, source: PartSource) {
 	const opened = new Map<string, Opened>();
 	let openCharacters = 0;
 
-	function open(part: string): Opened {
-		let found = opened.get(part);
-		if (found) return found;
+	function read(part: string): Opened {
 		const { rows, characters } = source.read(part);
-		found = { rows: new Map(rows.map((row) => [idOf(row), row])), characters };
+		const found = {
+			rows: new Map(rows.map((row) => [idOf(row), row])),
+			characters,
+		};
 		for (const [id, row] of unstored.get(part) ?? []) {
 			if (row) found.rows.set(id, row);
 			else found.rows.delete(id);
 		}
-		openCharacters += characters;
+		return found;
+	}
+
+	function open(part: string): Opened {
+		let found = opened.get(part);
+		if (found) return found;
+		found = read(part);
+		openCharacters += found.characters;
 		for (const [oldest, old] of opened) {
 			if (openCharacters <= CHARACTERS_KEPT_OPEN) break;
 			opened.delete(oldest);
@@ -78,6 +86,10 @@ export function createPartedRows(table: Table, source: PartSource) {
 			open(part);
 			return source.hasLostRows(part);
 		},
+		passOver: (part: string) => ({
+			rows: Array.from((opened.get(part) ?? read(part)).rows.values()),
+			hasLostRows: source.hasLostRows(part),
+		}),
 		unstoredIn: (part: string) =>
 			Array.from(unstored.get(part)?.values() ?? []),
 		/** Call it once the part has been stored with all its writes. */

@@ -45,6 +45,11 @@ export interface LedgerStore {
 	): readonly Rows[Name][];
 	/** Whether a part was damaged in every copy. It then reads as empty, so that the rest of the ledger stays usable. */
 	hasLostRows(table: Table, part: string): boolean;
+	/** Both of those for a job that reads each part once. It keeps none of them in memory. */
+	passOverPart<Name extends Table>(
+		table: Name,
+		part: string,
+	): { rows: readonly Rows[Name][]; hasLostRows: boolean };
 	get<Name extends Table>(table: Name, id: string): Rows[Name] | undefined;
 	count(table: Table): number;
 	/** A number that grows whenever one of these tables changes. */
