@@ -16,10 +16,10 @@ type NoteRowProps = {
 
 /** A dated note among the changes. A tap corrects it. */
 export function NoteRow({ note, lines, style, onCorrect }: NoteRowProps) {
-	const day = formatDay(note.day);
+	const caption = dotted(formatDay(note.day), "Note");
 	return (
 		<Touchable
-			label={`Note of ${day}, ${note.text}`}
+			label={`${note.text}, ${caption}`}
 			onPress={() => onCorrect(note)}
 			style={[styles.row, style]}
 		>
@@ -27,7 +27,7 @@ export function NoteRow({ note, lines, style, onCorrect }: NoteRowProps) {
 				{note.text}
 			</AppText>
 			<AppText variant="caption" color={colors.link}>
-				{dotted(day, "Note")}
+				{caption}
 			</AppText>
 		</Touchable>
 	);

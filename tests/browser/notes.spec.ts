@@ -59,13 +59,13 @@ test("after a scan, a repair and its reason take three taps, and outlive a resta
 	await expect(app.button(/^In warranty/)).toBeInViewport({ ratio: 1 });
 
 	await app.tap("Show all history");
-	await app.tap("Note of 6 Jan 2027");
+	await app.tap(/, 6 Jan 2027 · Note$/);
 	await app.tap("Date");
 	await app.tap("7 Jan 2027");
 	await expect(app.text("Choose today or an earlier day.")).toBeVisible();
 	await app.tap("4 Jan 2027");
 	await app.tap("Save");
-	await expect(app.button("Note of 4 Jan 2027")).toBeVisible();
+	await expect(app.button(/, 4 Jan 2027 · Note$/)).toBeVisible();
 });
 
 test("after a scan, a loan takes four taps, and is overdue once its day has ended", async ({

@@ -2,6 +2,8 @@ import { type Guide, LONG_NAME } from "@/tests/tour/guide";
 
 export async function notesLeg({ app, look, dialog, confirm }: Guide) {
 	await app.row(LONG_NAME).click();
+	// The last section to be mounted.
+	await app.button("Delete").waitFor();
 	await app.radio("Under Maintenance").click();
 	await app.tap("Add note");
 	await confirm("Save");
