@@ -56,7 +56,7 @@ export const isOfItsDay = ({ at, day }: DatedNote) =>
 export const momentOfNote = (note: DatedNote): Moment =>
 	isOfItsDay(note) ? note.at : endOfDay(parseISO(note.day)).toISOString();
 
-export type Happening = HistoryEntry | DatedNote;
+type Happening = HistoryEntry | DatedNote;
 
 export const isNote = (happening: Happening): happening is DatedNote =>
 	"text" in happening;
