@@ -22,7 +22,9 @@ describe("dates", () => {
 		"2024-04-01T23:30:00Z",
 		"1 April 2024",
 		"Monday, April 1st, 2024",
-		"01-APR-24",
+		"1-APR-24",
+		"01-Apr-2024",
+		"Apr 01, 24",
 		"1 de abril de 2024",
 		"20240401",
 		"202404",
@@ -95,6 +97,8 @@ describe("dates", () => {
 		],
 		[["210305"], ["2021-03-05"]],
 		[["99-03-15"], ["1999-03-15"]],
+		[["24-Mar-15"], ["2024-03-15"]],
+		[["99 Mar 15"], ["1999-03-15"]],
 	])(
 		"%j may have the year first, so it is asked about",
 		async (texts, days) => {
@@ -108,6 +112,8 @@ describe("dates", () => {
 
 	test.each([
 		["Purchased", ["24/03/15", "30/03/15"], ["2015-03-24", "2015-03-30"]],
+		["Purchased", ["24-Mar-15", "30-Mar-15"], ["2015-03-24", "2015-03-30"]],
+		["Purchased", ["03/27/2024", "05-Apr-24"], ["2024-03-27", "2024-04-05"]],
 		["Purchased (yy-mm-dd)", ["24-03-15"], ["2024-03-15"]],
 		["購入日", ["24年3月15日"], ["2024-03-15"]],
 		["購入日", ["99/03/15"], ["1999-03-15"]],
@@ -117,6 +123,14 @@ describe("dates", () => {
 			questions: [],
 			values,
 		});
+	});
+
+	test("a named month leaves two choices, in any date column", async () => {
+		const { survey } = await importColumn("Warranty", ["24-Mar-15"]);
+		expect(survey.questions[0].options.map(({ label }) => label)).toEqual([
+			"Day first: 24 Mar 2015",
+			"Year first: 15 Mar 2024",
+		]);
 	});
 
 	test("a remembered order is asked again only where a date contradicts it", async () => {

@@ -1,9 +1,11 @@
 import { addYears } from "date-fns/addYears";
 import compact from "lodash/compact";
 import groupBy from "lodash/groupBy";
+import maxBy from "lodash/maxBy";
 import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
 import uniq from "lodash/uniq";
+import uniqWith from "lodash/uniqWith";
 import { type Day, formatDay, localDay } from "@/domain/days";
 import type { BuiltInKey } from "@/domain/device/fields";
 import type { Question } from "@/services/import/choices";
@@ -89,9 +91,16 @@ function orderOf(columns: Evidence[]): Order {
 	);
 	const fitting = fittingAll(columns);
 	const isMixed = fitting.length === 0;
-	const orders = ranked.filter((order) => isMixed || fitting.includes(order));
-	const doubtful = dates.find(
-		({ days }) => uniq(compact(orders.map((order) => days[order]))).length > 1,
+	// Where months are named, day first and month first are one choice.
+	const orders = uniqWith(
+		ranked.filter((order) => isMixed || fitting.includes(order)),
+		(one, other) => dates.every(({ days }) => days[one] === days[other]),
+	);
+	const readingsIn = ({ days }: Evidence["dates"][number]) =>
+		uniq(compact(orders.map((order) => days[order]))).length;
+	const doubtful = maxBy(
+		dates.filter((date) => readingsIn(date) > 1),
+		readingsIn,
 	);
 
 	const [best, next] = orders as [DayOrder, DayOrder?];

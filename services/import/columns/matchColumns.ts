@@ -64,10 +64,9 @@ export function isRowKey(table: HeadedSheet, column: Column): boolean {
 function holdsDays(table: HeadedSheet, column: Column, field: BuiltInKey) {
 	const values = meantValues(table, column, field);
 	const days = values.filter((text) => {
-		const day = readWrittenDay(text, false);
-		return (
-			DATE_SHAPE.test(narrow(text)) || (typeof day === "string" && isDay(day))
-		);
+		const day = readWrittenDay(text, false) ?? {};
+		const readings = typeof day === "string" ? [day] : Object.values(day);
+		return DATE_SHAPE.test(narrow(text)) || readings.some(isDay);
 	});
 	return days.length * 2 >= values.length;
 }

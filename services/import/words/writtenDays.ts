@@ -76,15 +76,18 @@ function dayOfDigits(digits: string, is1904: boolean): WrittenDay | undefined {
 	return isDay(YM) && YM < "2069" ? { ...readings, YM } : readings;
 }
 
-function dayWithMonthName(parts: string[]): Day | undefined {
+function dayWithMonthName(parts: string[]): WrittenDay | undefined {
 	const name = parts.find((part) => /\D/.test(part)) ?? "";
 	const month = MONTH_NAMES.findIndex((names) => names.includes(name)) + 1;
 	const [first = "", second] = parts.filter((part) => part !== name);
 	if (second === undefined)
 		return isYear(first) ? dayFrom(first, month, "1") : undefined;
-	return isYear(first)
-		? dayFrom(first, month, second)
-		: dayFrom(second, month, first);
+	if (isYear(first)) return dayFrom(first, month, second);
+	const yearLast = dayFrom(second, month, first);
+	if (isYear(second) || parts[1] !== name) return yearLast;
+	// `24-Mar-15` leaves only the year's place open.
+	const YMD = dayFrom(first, month, second);
+	return pickBy({ DMY: yearLast, MDY: yearLast, YMD }, isDay);
 }
 
 /** Reads a date as people write it. A year and a month mean the 1st. */
