@@ -55,6 +55,8 @@ function upgraded({ devices, settings, ...rest }) {
 				checkedAt: "2027-01-06T09:00:07.000Z",
 				missingIn: null,
 			},
+			// The round missed a device that has since been deleted.
+			{ checkedAt: null },
 		],
 	};
 }
@@ -68,9 +70,15 @@ const withMembers = ({ roundNotes, ...rest }) => ({
 	),
 });
 
+/** Format 2 summed up no rounds for the fixture's deleted device. */
+const withDeletedSeen = ({ lastSeen, ...rest }) => ({
+	...rest,
+	lastSeen: [...lastSeen, { deviceId: "00000000-0000-4000-8000-000000000006" }],
+});
+
 const RELEASED: [number, object][] = [
 	[1, upgraded(json(1, "contents.json"))],
-	[2, withMembers(json(2, "contents.json"))],
+	[2, withMembers(withDeletedSeen(json(2, "contents.json")))],
 ];
 
 test("every released format has fixtures, with rows in each of its tables", () => {

@@ -1,4 +1,4 @@
-import type { Device } from "@/domain/device/device";
+import compact from "lodash/compact";
 import { type LastSeen, lastSeenAfter } from "@/domain/round/lastSeen";
 import {
 	inStartingOrder,
@@ -32,9 +32,9 @@ export function createLastSeenTally(rounds: readonly Round[]) {
 			waiting.set(id, rows);
 			catchUp();
 		},
-		of(devices: readonly Device[]): LastSeen[] {
+		all(): LastSeen[] {
 			catchUp();
-			return devices.flatMap(({ id }) => seen.get(id) ?? []);
+			return compact(Array.from(seen.values()));
 		},
 	};
 }

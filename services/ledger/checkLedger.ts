@@ -188,7 +188,7 @@ export function createLedgerCheck() {
 			checkOwnFields(tables);
 			checkOpenRound(tables);
 			checkFinishedRounds(tables, ids.roundResults);
-			return { ...tables, lastSeen: lastSeen.of(tables.devices) };
+			return { ...tables, lastSeen: lastSeen.all() };
 		},
 	};
 }

@@ -3,6 +3,7 @@ import pick from "lodash/pick";
 import pickBy from "lodash/pickBy";
 import sortBy from "lodash/sortBy";
 import uniqBy from "lodash/uniqBy";
+import without from "lodash/without";
 import type { Device } from "@/domain/device/device";
 import type { Ledger } from "@/services/ledger/ledger";
 import { openRound } from "@/services/ledger/roundMembership";
@@ -14,7 +15,6 @@ import {
 	idOf,
 	type Row,
 	type Rows,
-	specOf,
 	type Table,
 } from "@/services/storage/tables";
 
@@ -33,10 +33,10 @@ const ownerOf = ({ table, id, before, after }: Change): string | null =>
 	table === "devices" ? id : deviceIdIn((after ?? before) as Row);
 
 /** Photos have a place of their own in the stamps that are already stored, and a tap must not read notes. */
-const ALSO_STAMPED = DEVICE_OWNED_TABLES.filter(
-	(table) =>
-		table !== "photos" && table !== "datedNotes" && !specOf(table).isDerived,
-);
+const ALSO_STAMPED: Table[] = [
+	"finds",
+	...without(DEVICE_OWNED_TABLES, "photos", "datedNotes"),
+];
 
 /** A device's revision stands for its fields and its history, and its `noteRevision` for its notes. */
 function deviceStamp(

@@ -28,7 +28,7 @@ export function addToLastSeen(
 	{ id, rows }: RoundResult,
 ): void {
 	for (const row of rows) {
-		if (!row.deviceId || !store.get("devices", row.deviceId)) continue;
+		if (!row.deviceId) continue;
 		const seen = lastSeenAfter(store.get("lastSeen", row.deviceId), id, row);
 		if (seen) store.put("lastSeen", seen);
 	}

@@ -310,6 +310,25 @@ test("the report and the export say how the round ended, and keep its counts", (
 	expect(foundInTheEnd(since)).toBe("3 of 6 found in the end");
 });
 
+test("a device that turned up stays found once it is deleted, also after a restore", async () => {
+	const { ledger, a, b, c, d, see } = office();
+	const round = finishRound(ledger);
+	const answer = (from) =>
+		foundInTheEnd(sinceTheRound(from, round, resultRows(from, round)));
+	markFound(ledger, a.id);
+	startFollowUp(ledger, round);
+	see(b);
+	see(c);
+	deleteDevice(ledger, c.id);
+	expect(answer(ledger)).toBe("3 of 4 found in the end");
+	finishRound(ledger);
+	for (const { id } of [a, b, d]) deleteDevice(ledger, id);
+	expect(answer(ledger)).toBe("3 of 4 found in the end");
+	const restored = memoryLedger();
+	await restore(restored, mapFiles(), await backupOf(ledger));
+	expect(answer(restored)).toBe("3 of 4 found in the end");
+});
+
 test("a follow-up's exceptions are its missing and the misplaced, and its rows do not repeat its scope", () => {
 	const { ledger, a, b, c, d, see, rowOf } = office();
 	see(a);

@@ -65,10 +65,11 @@ export function sequelOf(
 ): Sequel | undefined {
 	const device = deviceOfRow(ledger, row);
 	if (row.deviceId === null) return device && "Registered";
+	const wasMissed = row.outcome === "NotFound" && round.finishedAt !== null;
+	if (wasMissed && hasTurnedUp(ledger, round, row.deviceId)) return "TurnedUp";
 	if (!device) return row.outcome === "Removed" ? undefined : "Deleted";
 	if (row.finding) return sequelOfFinding(ledger, round, row, device);
-	if (row.outcome !== "NotFound" || !round.finishedAt) return undefined;
-	if (hasTurnedUp(ledger, round, device.id)) return "TurnedUp";
+	if (!wasMissed) return undefined;
 	return isActive(device) ? "StillMissing" : "Discarded";
 }
 

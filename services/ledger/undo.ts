@@ -12,7 +12,6 @@ import {
 	stampOf,
 	type UndoStep,
 } from "@/services/ledger/inverse";
-import { rebuildLastSeen } from "@/services/ledger/lastSeen";
 import type { Ledger } from "@/services/ledger/ledger";
 import { noteOn, openRound } from "@/services/ledger/roundMembership";
 import {
@@ -35,17 +34,12 @@ export type Undo = {
 	era: number;
 	/** The round that was open after the act. */
 	roundId: string | null;
-	/** How many rounds had finished, if the act deleted what they say of a device. */
-	pastRounds?: number;
 	steps: readonly UndoStep[];
 };
 
 export const NO_LONGER_UNDOABLE = "This can no longer be undone.";
 
 export const openRoundId = (ledger: Ledger) => openRound(ledger)?.id ?? null;
-
-const countPastRounds = ({ store }: Ledger) =>
-	store.list("rounds").filter(({ state }) => state === "Finished").length;
 
 /** In devices. An act that touched none counts as one. */
 export type Undone = { undone: number; skipped: number };
@@ -66,8 +60,6 @@ export function recordAct<Result>(
 		roundId: openRoundId(ledger),
 		steps,
 	};
-	if (changes.some(({ table }) => table === "lastSeen"))
-		undo.pastRounds = countPastRounds(ledger);
 	return { result, changes, undo };
 }
 
@@ -155,9 +147,6 @@ export function undoAct(ledger: Ledger, undo: Undo): Undone {
 		const dropped = fields.filter((step) => dropAddedField(ledger, step));
 		const others = skipped === 0 ? rest.filter(take) : [];
 		const isRestUndone = [...restored, ...dropped, ...others].length > 0;
-		const { pastRounds } = undo;
-		if (pastRounds !== undefined && pastRounds !== countPastRounds(ledger))
-			rebuildLastSeen(ledger);
 		// An ID that comes back may have been scanned meanwhile, as an unknown code.
 		claimStrayCodes(
 			ledger,

@@ -111,10 +111,10 @@ export const roundResults: TableSpec<RoundResult> = {
 	partOf: (roundId) => roundId,
 };
 
+/** Like the rounds that they follow, finds and `lastSeen` outlive their device. */
 export const finds: TableSpec<Find> = {
 	schema: z.object({ deviceId: id, at: moment, afterRound: count }),
 	addedIn: 3,
-	goesWithDevice: true,
 };
 
 export const lastSeen: TableSpec<LastSeen> = {
@@ -132,7 +132,6 @@ export const lastSeen: TableSpec<LastSeen> = {
 	})),
 	partOf: shardOfDevice,
 	addedIn: 2,
-	goesWithDevice: true,
 	isDerived: true,
 	staysOnPhone: true,
 };

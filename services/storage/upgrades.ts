@@ -102,5 +102,5 @@ export function derivedTables(
 		if (state === "Finished")
 			tally.add({ id, rows: store.get("roundResults", id)?.rows ?? [] });
 	}
-	return { lastSeen: tally.of(store.list("devices")) };
+	return { lastSeen: tally.all() };
 }
