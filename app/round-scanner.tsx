@@ -28,7 +28,9 @@ export default function RoundScannerScreen({
 	const [panel, setPanel] = useState<"place" | "left">();
 	const scans = useRoundScans();
 	const { shown } = scans;
-	const controls = useScanControls(scans.record);
+	const controls = useScanControls(scans.record, {
+		onPictured: scans.recordAll,
+	});
 	const closePanel = () => setPanel(undefined);
 
 	return (

@@ -1,10 +1,13 @@
+import countBy from "lodash/countBy";
 import { useState } from "react";
 import { offerUndo, undoAtOnce } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
 import type { Device } from "@/domain/device/device";
+import { findingOf } from "@/domain/round/placing";
 import type { Sighting } from "@/domain/round/round";
 import {
 	acceptedSuggestion,
+	type DeviceScan,
 	type Scan,
 	type ScanSource,
 } from "@/domain/scan/scan";
@@ -17,11 +20,14 @@ import {
 	sightingOf,
 } from "@/services/ledger/checks";
 import { editDevice } from "@/services/ledger/devices";
+import { placingInOpenRound } from "@/services/ledger/lastSeen";
 import { openRound } from "@/services/ledger/roundMembership";
 import { recordAct } from "@/services/ledger/undo";
 import { type Pulse, pulse } from "@/services/platform/haptics";
+import { showToast, tryOrReport } from "@/stores/toast";
 import { placeIn } from "@/stores/whereabouts";
 import { describeFailure } from "@/utils/failure";
+import { countOf, dotted } from "@/utils/text";
 
 export type ShownScan =
 	RoundScan | { kind: "undone"; deviceId: string; verdict: string };
@@ -74,6 +80,26 @@ export const seenDeviceOn = (shown: ShownScan | undefined) =>
 		? shown.deviceId
 		: undefined;
 
+const isMisplaced = ({ device }: DeviceScan) =>
+	findingOf(placingInOpenRound(ledger, device), device.location) ===
+	"Misplaced";
+
+/** Stores a picture's labels as one act, and says what they came to. */
+function recordPicture(sure: DeviceScan[], skipped: number): string {
+	const place = placeIn(openRound(ledger)?.id);
+	const kinds = sure.map(
+		(scan) => recordScan(ledger, scan, sightingOf(scan, "photo", place)).kind,
+	);
+	const misplaced = sure.filter(isMisplaced).length;
+	return dotted(
+		...Object.entries(countBy(kinds, (kind) => DEEDS[kind])).map(
+			([deed, count]) => `${countOf(count, "device")} ${deed}`,
+		),
+		misplaced > 0 && `${misplaced} found elsewhere`,
+		skipped > 0 && `${countOf(skipped, "code")} skipped`,
+	);
+}
+
 /** Stores each scan of a round, then pulses and shows it: feedback follows the write. */
 export function useRoundScans() {
 	const [shown, setShown] = useState<ShownScan>();
@@ -120,6 +146,16 @@ export function useRoundScans() {
 		});
 	}
 
+	function recordAll(sure: DeviceScan[], skipped: number): void {
+		setShown(undefined);
+		const done = tryOrReport(() =>
+			recordAct(ledger, () => recordPicture(sure, skipped)),
+		);
+		pulse(done ? "success" : "error");
+		// Labels that were all seen before change nothing, and still get an answer.
+		if (done && !offerUndo(done.result, [done])) showToast(done.result);
+	}
+
 	/** Takes an unknown code for the serial of the device that it suggested. */
 	function accept(code: string, device: Device): void {
 		const scan = acceptedSuggestion(device);
@@ -155,6 +191,7 @@ export function useRoundScans() {
 		sighting,
 		unsaved,
 		record,
+		recordAll,
 		accept,
 		attempt,
 		/** For a label that was caught before its room was named. */

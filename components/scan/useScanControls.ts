@@ -7,10 +7,10 @@ import {
 import type { DevicePickerProps } from "@/components/scan/DevicePicker";
 import type { ScanChoicesProps } from "@/components/scan/ScanChoices";
 import { ledger } from "@/config/ledger";
-import type { Device } from "@/domain/device/device";
 import {
 	choicesAmong,
 	type Decoded,
+	type DeviceScan,
 	isStickerBeside,
 	labelsAmong,
 	lookUpCode,
@@ -50,7 +50,7 @@ type Gatherers = {
 	 */
 	onSight?: (scans: Scan[]) => void;
 	/** Given, a picture of several labels gives all their devices at once, and how many labels named none for sure. */
-	onPictured?: (devices: Device[], skipped: number) => void;
+	onPictured?: (sure: DeviceScan[], skipped: number) => void;
 };
 
 /**
@@ -86,11 +86,9 @@ export function useScanControls(
 	}
 
 	function onPicture(codes: Decoded[]) {
-		const { devices, skipped } = labelsAmong(
-			codes.map((code) => lookUp([code])),
-		);
-		if (onPictured && devices.length > 0 && devices.length + skipped > 1)
-			onPictured(devices, skipped);
+		const { sure, skipped } = labelsAmong(codes.map((code) => lookUp([code])));
+		if (onPictured && sure.length > 0 && sure.length + skipped > 1)
+			onPictured(sure, skipped);
 		else offer(choicesAmong(lookUp(codes)), "photo");
 		if (PICTURE_LIMIT && codes.length === 0) showToast(PICTURE_LIMIT);
 	}

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { type Device, isActive } from "@/domain/device/device";
-import type { Scan } from "@/domain/scan/scan";
+import type { DeviceScan, Scan } from "@/domain/scan/scan";
 import { announce } from "@/services/platform/announce";
 import { type Pulse, pulse } from "@/services/platform/haptics";
 import { scanSelection } from "@/stores/selection";
@@ -73,7 +73,8 @@ export function useScanSeveral() {
 				tell({ outcome: "suggested", ...about(scan.suggestion) });
 			else tell({ outcome: "unknown", subject: scan.code });
 		},
-		onPictured(devices: Device[], skipped: number) {
+		onPictured(sure: DeviceScan[], skipped: number) {
+			const devices = sure.map(({ device }) => device);
 			tell({
 				outcome: gather(devices) ? "added" : "repeat",
 				subject: dotted(

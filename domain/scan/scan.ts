@@ -29,6 +29,8 @@ export type Scan =
 	  }
 	| { kind: "unusable" };
 
+export type DeviceScan = Extract<Scan, { kind: "device" }>;
+
 export type CodeIndex = {
 	byQrId(qrId: string): Device | undefined;
 	bySerial(serial: string): readonly Device[];
@@ -172,7 +174,7 @@ export function labelsAmong(lookedUp: Scan[][]) {
 		keys.has(scanKey(scan)) || isStickerBeside(scan, sure);
 	const others = lookedUp.filter((scans) => !scans.some(isAccountedFor));
 	return {
-		devices: sure.map(({ device }) => device),
+		sure,
 		skipped: new Set(others.map((scans) => scans.map(scanKey).join())).size,
 	};
 }

@@ -8,6 +8,8 @@ import {
 	openProgress,
 	startRound,
 } from "@/services/ledger/rounds";
+import { pickImage } from "@/services/platform/pickImage";
+import { readCodesIn } from "@/services/platform/readImage";
 import { add } from "@/tests/support/ledgers";
 import { openApp, scan, tap, type } from "@/tests/support/phoneApp";
 
@@ -17,6 +19,9 @@ jest.mock("expo-haptics", () => ({
 	// A phone with no motor refuses.
 	impactAsync: jest.fn(async () => Promise.reject(new Error("unavailable"))),
 }));
+
+jest.mock("@/services/platform/pickImage");
+jest.mock("@/services/platform/readImage");
 
 async function openRoundScanner() {
 	await openApp((target) => {
@@ -41,6 +46,29 @@ test("five events of one label give one check, one pulse and one announcement", 
 	await tap("Undo");
 	await scan("EQ-000001");
 	expect(openProgress(ledger).checked).toBe(0);
+});
+
+test("a picture of several labels checks them all, with one Undo", async () => {
+	await openRoundScanner();
+	jest.mocked(pickImage).mockResolvedValue({ uri: "shelf.jpg" } as any);
+	jest
+		.mocked(readCodesIn)
+		.mockResolvedValue(
+			["EQ-000001", "PF3K9Q2A", "EQ-000003", "X-1"].map((data) => ({ data })),
+		);
+	await tap("Set where you are");
+	await tap(/^Room 1/);
+	await tap("From photo");
+	await screen.findByText(
+		"2 devices checked · 1 device seen, though Discarded · 1 found elsewhere · 1 code skipped",
+	);
+	expect(ledger.store.list("checks")).toMatchObject([
+		{ method: "Scan", foundAt: "Room 1", reason: null },
+		{ method: "Scan", foundAt: "Room 1", reason: "Matched by serial" },
+	]);
+	await tap("Undo");
+	expect(openProgress(ledger).checked).toBe(0);
+	expect(ledger.store.count("roundNotes")).toBe(0);
 });
 
 test("a check that cannot be stored names its device, and stays in view past the next label", async () => {
