@@ -161,6 +161,24 @@ describe("a late Undo", () => {
 		undo();
 		expect(ledger.store.get("devices", first).own).toBeNull();
 	});
+
+	test("of a removal gives its value to a device that came back meanwhile, or counts it", () => {
+		const { ledger, dept, first, second, valueOn } = withDept();
+		const floor = addOwnField(ledger, "Floor").id;
+		const before = editDevice(ledger, first, { [floor]: "3" });
+		const undoDeletes = undoable(ledger, () =>
+			[first, second].map((id) => deleteDevice(ledger, id)),
+		);
+		const [undoDept, undoFloor] = [dept, floor].map((key) =>
+			undoable(ledger, () => removeOwnField(ledger, key)),
+		);
+		undoDeletes();
+		editDevice(ledger, second, { user: "Kim" });
+		expect(undoDept()).toEqual({ undone: 1, skipped: 1 });
+		expect([valueOn(first), valueOn(first, floor)]).toEqual(["Sales", null]);
+		undoFloor();
+		expect(ledger.store.get("devices", first)).toEqual(before);
+	});
 });
 
 test.each([

@@ -17,7 +17,7 @@ import { requireOpenRound } from "@/services/ledger/roundMembership";
 import { moveFound } from "@/services/ledger/roundSequel";
 import { finishRound, resultRows, startRound } from "@/services/ledger/rounds";
 import { changeDecimals, updateSettings } from "@/services/ledger/settings";
-import { recordAct } from "@/services/ledger/undo";
+import { endUndos, recordAct } from "@/services/ledger/undo";
 import { deleteAllData, tablesOf } from "@/services/ledger/wholeLedger";
 import { mapFiles } from "@/tests/support/backups";
 import {
@@ -180,6 +180,28 @@ test.each([
 	act(ledger);
 	expect(undo).toThrow("no longer be undone");
 	expect(() => undoKeptAct(ledger, "import")).toThrow("no longer be undone");
+});
+
+test("an act that would end the Undos leaves them if it fails or is dropped", async () => {
+	const ledger = memoryLedger();
+	startRound(ledger, "");
+	const [first, second] = ["A", "B"].map((name) =>
+		undoable(ledger, () => add(ledger, name)),
+	);
+	expect(() =>
+		ledger.store.transaction(() => {
+			finishRound(ledger);
+			throw new Error("No room");
+		}),
+	).toThrow("No room");
+	const long = ledger.store.beginLong();
+	long.add(() => endUndos(ledger));
+	expect(second()).toEqual({ undone: 1, skipped: 0 });
+
+	const stored = ledger.store.beginLong();
+	stored.add(() => endUndos(ledger));
+	await stored.commit(async () => {});
+	expect(first).toThrow("no longer be undone");
 });
 
 test("a kept Undo outlives a restart, and the counter stays up", async () => {

@@ -21,7 +21,10 @@ import {
 import {
 	dropAddedField,
 	isOfOwnField,
+	putBack,
 	restoreField,
+	restoreValue,
+	valuesWaitingFor,
 	withinFields,
 } from "@/services/ledger/undoOwnFields";
 import type { Write } from "@/services/storage/format";
@@ -68,7 +71,7 @@ export const canUndo = (ledger: Ledger, { era }: Pick<Undo, "era">) =>
 
 /** For an act that has no Undo, and after which the earlier ones would be wrong. */
 export function endUndos(ledger: Ledger): void {
-	ledger.undoEra++;
+	ledger.store.whenStored(() => ledger.undoEra++);
 	for (const { id } of ledger.store.list("keptUndos"))
 		ledger.store.delete("keptUndos", id);
 }
@@ -108,8 +111,7 @@ function restoreSettings(ledger: Ledger, earlier: Partial<Settings>): void {
 function apply(ledger: Ledger, { table, id, row }: Write): void {
 	if (!row) ledger.store.delete(table, id);
 	else if (table === "settings") restoreSettings(ledger, row as Settings);
-	else if (table === "devices")
-		ledger.store.put(table, withinFields(ledger, row as Device));
+	else if (table === "devices") putBack(ledger, row as Device);
 	else ledger.store.put<Table>(table, row);
 }
 
@@ -129,6 +131,7 @@ export function undoAct(ledger: Ledger, undo: Undo): Undone {
 		isOfOwnField,
 	);
 	const fields = ofFields.filter((step) => unchanged.has(step));
+	const values = valuesWaitingFor(ledger, fields);
 
 	return ledger.store.transaction(() => {
 		function take(step: UndoStep): boolean {
@@ -142,8 +145,10 @@ export function undoAct(ledger: Ledger, undo: Undo): Undone {
 			return true;
 		}
 		const restored = fields.filter((step) => restoreField(ledger, step));
-		const undone = devices.filter(take).length;
-		const skipped = devices.length - undone;
+		const undone =
+			devices.filter(take).length +
+			values.filter((value) => restoreValue(ledger, value)).length;
+		const skipped = devices.length + values.length - undone;
 		const dropped = fields.filter((step) => dropAddedField(ledger, step));
 		const others = skipped === 0 ? rest.filter(take) : [];
 		const isRestUndone = [...restored, ...dropped, ...others].length > 0;
@@ -155,7 +160,7 @@ export function undoAct(ledger: Ledger, undo: Undo): Undone {
 				return device && noteOn(ledger, "UnknownSeen", qrKey(device.qrId));
 			}),
 		);
-		return devices.length > 0
+		return undone + skipped > 0
 			? { undone, skipped }
 			: { undone: Number(isRestUndone), skipped: Number(!isRestUndone) };
 	});

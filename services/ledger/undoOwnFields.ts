@@ -1,3 +1,4 @@
+import isEqual from "lodash/isEqual";
 import type { Device } from "@/domain/device/device";
 import { type OwnField, parseNewFieldName } from "@/domain/device/ownFields";
 import {
@@ -48,4 +49,48 @@ export function withinFields(ledger: Ledger, device: Device): Device {
 	if (ownKeysIn(device.own).every(has)) return device;
 	const kept = ownEntriesIn(device.own).filter(([key]) => has(key));
 	return { ...device, own: packOwnValues(kept) };
+}
+
+/** By the row of a removed field: the devices that came back without their value in it, as they were with it. */
+const shortOf = new WeakMap<OwnField, Map<string, Device>>();
+
+/** Stores a device as it was before an act. Its values in removed fields wait for the Undo of those removals. */
+export function putBack(ledger: Ledger, device: Device): void {
+	const { store } = ledger;
+	store.put("devices", withinFields(ledger, device));
+	for (const key of ownKeysIn(device.own)) {
+		const field = store.get("ownFields", key);
+		if (!field?.isRemoved) continue;
+		store.whenStored(() => {
+			const waiting = shortOf.get(field) ?? new Map<string, Device>();
+			shortOf.set(field, waiting.set(device.id, device));
+		});
+	}
+}
+
+/** Of the fields that these steps are about to bring back. A removal's own steps know only the devices that it cleared. */
+export function valuesWaitingFor({ store }: Ledger, steps: UndoStep[]) {
+	return steps.flatMap(({ writes }) => {
+		const field = store.get("ownFields", writes[0]?.id ?? "");
+		const waiting = field && shortOf.get(field);
+		return waiting
+			? Array.from(waiting.values(), (device) => ({ key: field.id, device }))
+			: [];
+	});
+}
+
+/** False where the device has changed since it came back. */
+export function restoreValue(
+	{ store }: Ledger,
+	{ key, device }: { key: OwnKey; device: Device },
+): boolean {
+	const present = store.get("devices", device.id);
+	if (!present || !isEqual({ ...present, own: device.own }, device))
+		return false;
+	const own = packOwnValues([
+		...ownEntriesIn(present.own),
+		[key, ownValueIn(device.own, key)],
+	]);
+	store.put("devices", { ...present, own });
+	return true;
 }

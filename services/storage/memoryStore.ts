@@ -91,6 +91,7 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 	let maps = initial;
 	let lists: Partial<Record<Table, readonly Row[]>> = {};
 	let pending: Change[] | undefined;
+	const effects: (() => void)[] = [];
 	let commits = 0;
 	const versions = perTable(() => 0);
 	const subscribers = new Set<Listener>();
@@ -128,6 +129,7 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 		const outer = pending;
 		const changes = outer ?? [];
 		const start = changes.length;
+		const effectsBefore = effects.length;
 		let result: Result;
 		pending = changes;
 		try {
@@ -139,10 +141,12 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 			}
 		} catch (error) {
 			takeBack(changes.splice(start));
+			effects.splice(effectsBefore);
 			throw error;
 		} finally {
 			pending = outer;
 		}
+		if (!outer) for (const effect of effects.splice(0)) effect();
 		if (!outer && changes.length > 0) {
 			commits++;
 			onStored(changes);
@@ -166,6 +170,7 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 	function beginLong(): LongTransaction {
 		const commitsBefore = commits;
 		const planned: Change[] = [];
+		const plannedEffects: typeof effects = [];
 		const entry = keeper.begin();
 		return {
 			add(work) {
@@ -175,9 +180,11 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 					const result = work();
 					if (changes.length > 0) entry.add(changes);
 					for (const change of changes) planned.push(change);
+					plannedEffects.push(...effects);
 					return result;
 				} finally {
 					pending = undefined;
+					effects.length = 0;
 					takeBack(changes);
 				}
 			},
@@ -190,6 +197,7 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 					() => {
 						for (const { table, id, before, after } of planned)
 							write(table, id, before, after);
+						effects.push(...plannedEffects);
 					},
 					entry,
 					noop,
@@ -230,6 +238,7 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 		add: (table, row) => write(table, idOf(row), undefined, row),
 		delete: (table, id) => replace(table, id, undefined),
 		transaction,
+		whenStored: (effect) => void transaction(() => effects.push(effect)),
 		beginLong,
 		record: (work) =>
 			transaction(() => {

@@ -67,6 +67,8 @@ export interface LedgerStore {
 		result: Result;
 		changes: readonly Change[];
 	};
+	/** For what is kept outside the tables: runs `effect` once the present transaction is stored, ahead of the subscribers. */
+	whenStored(effect: () => void): void;
 	beginLong(): LongTransaction;
 	/** Swaps the whole ledger in one write. Only this and `stage` may replace data that cannot be read. */
 	replaceAll(tables: Tables): void;
