@@ -6,9 +6,11 @@ import { AppState } from "react-native";
 import { fetchOnDemandCode } from "@/app/onDemand";
 import { startPhotoCare } from "@/components/photo/photoCare";
 import { ledger, storedLedger } from "@/config/ledger";
+import { dropExpiredImportUndo } from "@/services/import/importUndo";
 import { clearInbox } from "@/services/platform/pickDocument";
 import { clearOutbox } from "@/services/platform/share";
 import { watchForChanges } from "@/stores/backupHabit";
+import { useRunningJob } from "@/stores/job";
 import { afterPaint } from "@/utils/afterPaint";
 import { restIfDue } from "@/utils/progress";
 
@@ -31,6 +33,8 @@ export function startHousekeeping(): () => void {
 
 	const tendOnce = once(tend);
 	const tidyWhenQuiet = debounce(() => {
+		// A write would make a long job fail.
+		if (!useRunningJob.getState().job) attempt(dropExpiredImportUndo, ledger);
 		if (storedLedger.journalIsLong()) compact();
 		void tendOnce();
 	}, QUIET_MS);

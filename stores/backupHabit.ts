@@ -30,14 +30,15 @@ export function updateBackupHabit(changes: Partial<Habit>): void {
 	);
 }
 
-const isSortOnly = ({ table, before, after }: Change) =>
-	table === "settings" && before?.sortKey !== after?.sortKey;
+const needsNoBackup = ({ table, before, after }: Change) =>
+	table === "keptUndos" ||
+	(table === "settings" && before?.sortKey !== after?.sortKey);
 
 /** Notes the first change after a backup. Returns how to stop. */
 export function watchForChanges(): () => void {
 	return ledger.store.subscribe((changes) => {
 		if (useBackupHabit.getState().hasChanged) return;
-		if (changes === "replaced" || !changes.every(isSortOnly))
+		if (changes === "replaced" || !changes.every(needsNoBackup))
 			updateBackupHabit({ hasChanged: true });
 	});
 }

@@ -1,5 +1,5 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { undoKeptAct } from "@/services/ledger/keptUndo";
+import { dropKeptUndo, undoKeptAct } from "@/services/ledger/keptUndo";
 import type { Ledger } from "@/services/ledger/ledger";
 import { NO_LONGER_UNDOABLE } from "@/services/ledger/undo";
 import { Refusal } from "@/utils/failure";
@@ -14,6 +14,11 @@ export function lastImport(ledger: Ledger) {
 	return kept && differenceInCalendarDays(ledger.now(), kept.at) <= OFFERED_DAYS
 		? kept
 		: undefined;
+}
+
+/** It holds the values that the import replaced, which nothing can use once it is no longer offered. */
+export function dropExpiredImportUndo(ledger: Ledger): void {
+	if (!lastImport(ledger)) dropKeptUndo(ledger, IMPORT_UNDO);
 }
 
 export function undoImport(ledger: Ledger) {

@@ -37,6 +37,13 @@ function keptRows({ store }: Ledger, name: string) {
 	}
 }
 
+export function dropKeptUndo(ledger: Ledger, name: string): void {
+	const { store } = ledger;
+	store.transaction(() => {
+		for (const { id } of keptRows(ledger, name)) store.delete("keptUndos", id);
+	});
+}
+
 /** Stores an act's Undo under `name`, in place of the last. It goes in the act's transaction, which must delete no photo. */
 export function keepUndo(
 	ledger: Ledger,
@@ -46,7 +53,7 @@ export function keepUndo(
 ): void {
 	const { store } = ledger;
 	const at = ledger.now().toISOString();
-	for (const { id } of keptRows(ledger, name)) store.delete("keptUndos", id);
+	dropKeptUndo(ledger, name);
 	for (const [place, some] of chunk(steps, STEPS_PER_ROW).entries()) {
 		store.add("keptUndos", {
 			id: keptId(name, place),

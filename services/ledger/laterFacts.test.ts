@@ -1,6 +1,10 @@
 import fc from "fast-check";
 import { areaScope } from "@/domain/round/roundScope";
-import { lastImport, undoImport } from "@/services/import/importUndo";
+import {
+	dropExpiredImportUndo,
+	lastImport,
+	undoImport,
+} from "@/services/import/importUndo";
 import { checkLedger } from "@/services/ledger/checkLedger";
 import { byScan, checkDevice } from "@/services/ledger/checks";
 import { deleteDevice, editDevice } from "@/services/ledger/devices";
@@ -64,6 +68,17 @@ describe("Undo import", () => {
 		expect(() => undoImport(ledger)).toThrow("no longer be undone");
 		ledger.now = later(30);
 		expect(undoImport(ledger).undone).toBe(2);
+	});
+
+	test("is no longer stored once it has expired", async () => {
+		const { ledger } = await importFile(FILE);
+		const start = ledger.now().getTime();
+		const keptAfter = (days) => {
+			ledger.now = () => new Date(start + days * 86_400_000);
+			dropExpiredImportUndo(ledger);
+			return ledger.store.count("keptUndos");
+		};
+		expect([keptAfter(30), keptAfter(31)]).toEqual([1, 0]);
 	});
 
 	test("stays on offer when it took nothing back", async () => {
