@@ -18,7 +18,7 @@ export default function ScannerScreen({ navigation }: ScreenProps<"Scanner">) {
 	const controls = useScanControls(
 		several.isOn ? several.onScan : lookUp.onScan,
 		several.isOn
-			? { onPictured: several.onPictured }
+			? { onBeside: several.onBeside, onPictured: several.onPictured }
 			: { onSight: lookUp.onSight },
 	);
 

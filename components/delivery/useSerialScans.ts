@@ -1,5 +1,5 @@
 import uniqBy from "lodash/uniqBy";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useCodeReader } from "@/components/camera/useCodeReader";
 import { readingsFor, useSettled } from "@/components/camera/useReadingChoice";
 import type { DeliveryState } from "@/components/delivery/useDelivery";
@@ -19,7 +19,8 @@ import { pulse } from "@/services/platform/haptics";
 import { PICTURE_LIMIT } from "@/services/platform/readImage";
 import { groupDigits } from "@/utils/text";
 
-type Notice = { text: string; isRefusal?: boolean };
+/** `code` is the one that it is about. */
+type Notice = { text: string; code?: string; isRefusal?: boolean };
 
 export type SerialScans = ReturnType<typeof useSerialScans>;
 
@@ -30,12 +31,13 @@ export function useSerialScans(state: DeliveryState, isPaused: boolean) {
 	const { boxes } = state;
 	const [notice, setNotice] = useState<Notice>();
 	const [standing, setStanding] = useState(boxes.standing);
+	const inView = useRef<(string | undefined)[]>([]);
 	const serialReadings = (code: Decoded) =>
 		readingsFor(code, "serial", state.label);
 
-	function refuse(text: string) {
+	function refuse(text: string, code?: string) {
 		pulse("warning");
-		setNotice({ text, isRefusal: true });
+		setNotice({ text, code, isRefusal: true });
 	}
 
 	const holderOf = (code: string) =>
@@ -50,28 +52,39 @@ export function useSerialScans(state: DeliveryState, isPaused: boolean) {
 		const next = holder ? undefined : withSerial(state.latest(), text);
 		if (!next) {
 			boxes.takeOut(text);
-			return refuse(`Not added: ${holder ?? FULL}`);
+			return refuse(`Not added: ${holder ?? FULL}`, code);
 		}
 		state.change(next);
 		pulse("success");
-		setNotice({ text: `Added ${text}` });
+		setNotice({ text: `Added ${text}`, code });
 	}
 
 	function apply({ added, dropped }: Moves) {
+		// A question about this box must not stand under the last one's answer.
+		if (boxes.standing().asked.length > 0)
+			setNotice((last) =>
+				inView.current.includes(last?.code ?? "") ? last : undefined,
+			);
 		for (const reading of added) add(reading);
-		for (const { text } of dropped) {
+		for (const { code, text } of dropped) {
 			state.change(withoutSerial(state.latest(), text));
-			refuse(`Took out ${text}: it is on several boxes, so it is no serial.`);
+			refuse(
+				`Took out ${text}: it is on several boxes, so it is no serial.`,
+				code,
+			);
 		}
 		setStanding(boxes.standing());
 	}
 
 	function see({ codes, earlier }: CodesInView) {
 		const before = earlier.flatMap(codesIn);
-		const view = codes.map(serialReadings).filter(([whole]) => {
+		const readings = codes.map(serialReadings);
+		inView.current = readings.map(([whole]) => whole?.code);
+		const view = readings.filter(([whole]) => {
 			const holder = whole && holderOf(whole.code);
 			if (!holder) return true;
-			if (!before.includes(whole.code)) refuse(`Not added: ${holder}`);
+			if (!before.includes(whole.code))
+				refuse(`Not added: ${holder}`, whole.code);
 			return boxes.isSerial(whole.code);
 		});
 		apply(boxes.see(view, before));

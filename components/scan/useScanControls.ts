@@ -11,6 +11,7 @@ import {
 	choicesAmong,
 	type Decoded,
 	type DeviceScan,
+	isOtherCodeBeside,
 	isStickerBeside,
 	labelsAmong,
 	lookUpCode,
@@ -49,6 +50,8 @@ type Gatherers = {
 	 * `onScan`. Whatever else it sees comes here, whenever that changes, as do a picture's several codes.
 	 */
 	onSight?: (scans: Scan[]) => void;
+	/** Given, a code that names no device is told here, and not to `onScan`, while a device's label is in view. */
+	onBeside?: () => void;
 	/** Given, a picture of several labels gives all their devices at once, and how many labels named none for sure. */
 	onPictured?: (sure: DeviceScan[], skipped: number) => void;
 };
@@ -59,7 +62,7 @@ type Gatherers = {
  */
 export function useScanControls(
 	onScan: (scan: Scan, source: ScanSource) => void,
-	{ onSight, onPictured }: Gatherers = {},
+	{ onSight, onBeside, onPictured }: Gatherers = {},
 ): ScanControls {
 	const [readsBarcodes, setBarcodes] = useRemembered(
 		"camera.barcodes",
@@ -82,7 +85,15 @@ export function useScanControls(
 		// A device's label, its serial and its maker's stickers, side by side, are one showing of it.
 		const isOld = (scan: Scan) =>
 			isAmong(scan, earlier) || isStickerBeside(scan, others);
-		if (!scans.every(isOld)) offer(scans, "camera");
+		if (scans.every(isOld)) return;
+		const [scan] = scans;
+		if (
+			onBeside &&
+			scan &&
+			isOtherCodeBeside(scan, others, ledger.settings().qrPrefix)
+		)
+			onBeside();
+		else offer(scans, "camera");
 	}
 
 	function onPicture(codes: Decoded[]) {

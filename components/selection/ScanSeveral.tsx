@@ -98,7 +98,10 @@ export function ScannedCard({ several }: SeveralProps) {
 						color={news ? TINTS[news.outcome] : colors.onSelected}
 					>
 						{news
-							? OUTCOMES[news.outcome].words
+							? dotted(
+									OUTCOMES[news.outcome].words,
+									news.hasSkipped && "other code skipped",
+								)
 							: "Point at each label in turn, then choose what to do with them."}
 					</AppText>
 					{news?.subject ? (

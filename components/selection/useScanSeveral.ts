@@ -12,6 +12,8 @@ export type News = {
 	subject?: string;
 	/** The one device that it is about, which a tap takes out or, if it is only suggested, adds. */
 	device?: Device;
+	/** Another code was in view with its label. */
+	hasSkipped?: boolean;
 };
 
 export const OUTCOMES = {
@@ -73,6 +75,9 @@ export function useScanSeveral() {
 				tell({ outcome: "suggested", ...about(scan.suggestion) });
 			else tell({ outcome: "unknown", subject: scan.code });
 		},
+		/** The card stays with the device, whose scan did count. */
+		onBeside: () =>
+			setNews((last) => (last?.device ? { ...last, hasSkipped: true } : last)),
 		onPictured(sure: DeviceScan[], skipped: number) {
 			const devices = sure.map(({ device }) => device);
 			tell({

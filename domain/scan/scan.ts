@@ -161,6 +161,20 @@ export function isStickerBeside(scan: Scan, others: Scan[]): boolean {
 	);
 }
 
+/** Whether a code that is in view with a device may be its maker's, since nothing marks it as a label of this ledger. */
+export function isOtherCodeBeside(
+	scan: Scan,
+	others: Scan[],
+	qrPrefix: string,
+): boolean {
+	const isLabel = ({ code, suggestion }: Extract<Scan, { kind: "unknown" }>) =>
+		suggestion || (qrPrefix !== "" && qrKey(code).startsWith(qrKey(qrPrefix)));
+	return (
+		others.some(({ kind }) => kind === "device") &&
+		(scan.kind === "unusable" || (scan.kind === "unknown" && !isLabel(scan)))
+	);
+}
+
 /** The devices that a picture's codes, each looked up, name for sure, and how many other labels it shows. */
 export function labelsAmong(lookedUp: Scan[][]) {
 	const sure = uniqBy(

@@ -76,6 +76,15 @@ test("one choice serves every box, repeats are said, and Undo gives the list bac
 	expect(stored()).toHaveLength(5);
 });
 
+test("the last box's refusal goes when the next box raises a question", async () => {
+	await openList();
+	await show("PF000001");
+	screen.getByText(/^Not added/);
+	await show("1P20W0004PUS", "SPF3K9Z2A");
+	await screen.findByText("No serial here");
+	expect(screen.queryByText(/^Not added/)).toBeNull();
+});
+
 test("each kind of code unlike the first is asked about once, and the list can be corrected", async () => {
 	await openList();
 	await show("FGGQ6D1");

@@ -102,7 +102,7 @@ test("Scan several gathers each label once with a pulse, skips the unknown, and 
 	await scan("EQ-000001", "EQ-000002", "EQ-000001", "EQ-000003");
 	await screen.findByText("3 scanned");
 	expect(pulses.mock.calls).toEqual(NAMES.map(() => ["success"]));
-	await scan("STICKER-1");
+	await scan("EQ-000777");
 	await screen.findByText("Unknown code, skipped");
 
 	await tap("Show list");

@@ -166,7 +166,8 @@ describe("in Scan several", () => {
 		[[bar("1P20XW"), A], "Added"],
 		[[A, "https://maker.example/1"], "Added"],
 		[[A, bar("SPF3K9Z2A")], "Added"],
-		[[A, "STICKER-1"], "Unknown code, skipped"],
+		[[A, "MT:20XW SN:77"], "Added · other code skipped"],
+		[[A, "EQ-000777"], "Unknown code, skipped"],
 	])("%j, a code a frame, reads %s", async (frames, words) => {
 		await scanSeveral();
 		for (const frame of frames) await scan(frame);

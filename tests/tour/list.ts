@@ -78,7 +78,7 @@ async function scanSeveral({ app, page, look, dialog, card, devices }: Guide) {
 	await app.showCodes();
 	await dialog("Show list", "Close");
 	await dialog("Scan options", "Close");
-	await card("STICKER-7", "Unknown code, skipped");
+	await card("EQ-999999", "Unknown code, skipped");
 	await app.showCodes();
 	await dialog("Back", "Keep scanning");
 	await app.tap("Status");
