@@ -36,7 +36,7 @@ export function OwnFieldsCard({ deviceId }: OwnFieldsCardProps) {
 	const stopChoosing = () => setChoosing(false);
 	const fill = (name: string) =>
 		tryOrReport(() =>
-			setFilling((fieldNamed(blanks, name) ?? addField(name)).id),
+			setFilling((fieldNamed(fields, name) ?? addField(name)).id),
 		);
 
 	return (
@@ -58,7 +58,11 @@ export function OwnFieldsCard({ deviceId }: OwnFieldsCardProps) {
 				(blanks.length > 0 ? (
 					<PickPanel
 						title="Which field?"
-						options={blanks.map(({ name }) => ({ value: name, label: name }))}
+						options={[...blanks, ...filled].map(({ id, name }) => ({
+							value: name,
+							label: name,
+							count: ownValueIn(values, id) === null ? undefined : "Filled",
+						}))}
 						parseNew={(typed) => parseNewFieldName(typed, fields)}
 						onPick={(name) => name && fill(name)}
 						onClose={stopChoosing}

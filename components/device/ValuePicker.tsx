@@ -1,8 +1,10 @@
+import sortBy from "lodash/sortBy";
 import { useState } from "react";
 import { PickPanel } from "@/components/ui/PickPanel";
 import { ledger } from "@/config/ledger";
 import { parseField } from "@/domain/device/draft";
 import { FIELDS } from "@/domain/device/fields";
+import { textSortKey } from "@/domain/list/sort";
 import { knownValues } from "@/services/ledger/knownValues";
 import { groupDigits } from "@/utils/text";
 
@@ -20,7 +22,9 @@ type ValuePickerProps = {
 export function ValuePicker({ field, ...panel }: ValuePickerProps) {
 	const [options] = useState(() => [
 		{ value: null, label: NONE[field] },
-		...knownValues(ledger, field).map(({ value, uses }) => ({
+		...sortBy(knownValues(ledger, field), ({ value }) =>
+			textSortKey(value),
+		).map(({ value, uses }) => ({
 			value,
 			label: value,
 			count: groupDigits(uses),

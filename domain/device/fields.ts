@@ -29,6 +29,8 @@ export type Field = {
 	label: string;
 	/** Its name in a row of names, such as "Add IP, MAC, port". */
 	short?: string;
+	/** Its name in a sentence, where the label is no noun. */
+	noun?: string;
 	section: Section;
 	/** Decides the keyboard and the rule that reads what was typed. */
 	input:
@@ -161,11 +163,17 @@ export const FIELDS: Record<BuiltInKey, Field> = {
 	warrantyEnds: {
 		label: "Warranty ends",
 		short: "warranty",
+		noun: "warranty end",
 		section: "Purchase",
 		input: "day",
 		isCopied: true,
 	},
-	dueBack: { label: "Due back", section: "Assignment", input: "day" },
+	dueBack: {
+		label: "Due back",
+		noun: "due date",
+		section: "Assignment",
+		input: "day",
+	},
 	salePrice: {
 		label: "Sale price",
 		section: "Assignment",
@@ -228,10 +236,10 @@ export function missingPurchaseFields(
 }
 
 /** A label inside a sentence: "serial number", but "IP address". The user's own spelling is kept. */
-export const labelInSentence = ({ label, section }: Field) =>
+export const labelInSentence = ({ label, noun, section }: Field) =>
 	section === "Own"
 		? label
-		: label.replace(/^[A-Z][a-z]/, (start) => start.toLowerCase());
+		: (noun ?? label.replace(/^[A-Z][a-z]/, (start) => start.toLowerCase()));
 
 export const shortLabels = (keys: readonly BuiltInKey[]) =>
 	keys

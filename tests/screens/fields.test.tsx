@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { saveEdit } from "@/actions/saveDevice";
 import { ledger } from "@/config/ledger";
 import { readField } from "@/domain/device/fields";
 import { editDevice } from "@/services/ledger/devices";
@@ -60,4 +61,23 @@ test("a tap on a value offers the other devices' values, with nothing to erase f
 	await tap("Sales");
 	await tap("Save");
 	await screen.findByRole("button", { name: "Dept, Sales" });
+});
+
+test("Which field? opens a field that is filled already", async () => {
+	await openApp((target) => {
+		const [{ id }] = ["Dept", "Floor"].map((name) => addOwnField(target, name));
+		editDevice(target, add(target, "Laptop").id, { [id]: "Admin" });
+	});
+	await tap(/^Laptop/);
+	await tap("Fill or add a field");
+	await type("Search", "dept");
+	await tap("Dept, Filled");
+	expect(screen.getByDisplayValue("Admin")).toBeOnTheScreen();
+	expect(ledger.fields().own).toHaveLength(2);
+});
+
+test("a message names a date field with a noun", async () => {
+	await openApp((target) => add(target, "Laptop"));
+	await act(async () => saveEdit(stored().id, { warrantyEnds: "2028-03-01" }));
+	await screen.findByText("Laptop: warranty end is now 1 Mar 2028");
 });

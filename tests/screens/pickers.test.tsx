@@ -82,3 +82,17 @@ test("a slip off Discarded is put right by hand, alone or in a batch, and the me
 	screen.getByText(/Former discard date and sale price back on 1 device/);
 	expect(alpha()).toMatchObject(sold);
 });
+
+test("rooms are listed in natural order, however many devices each has", async () => {
+	await openApp((target) => {
+		for (const room of [10, 10, 9])
+			add(target, `In ${room}`, { location: `Room ${room}` });
+	});
+	await tap(/^In 9/);
+	await tap(/^Location/);
+	expect(screen.getAllByRole("button", { name: /^Room \d/ })).toEqual(
+		["Room 9, 1", "Room 10, 2"].map((name) =>
+			screen.getByRole("button", { name }),
+		),
+	);
+});
