@@ -93,6 +93,8 @@ function useRooms(shown: DeviceScan, place: string | null) {
 	return {
 		location,
 		foundAt,
+		/** An Undo can bring a finding back, and the card then has no Move to say so. */
+		isMisplacedAgain: shown.kind === "undone" && finding === "Misplaced",
 		moveTo: isSeen && finding === "Misplaced" ? foundAt : null,
 		/** The user's room, where it was named after the label was read. */
 		newRoom: isSeen && !isSameValue(place, foundAt) ? place : null,
@@ -105,14 +107,18 @@ export function RoundCard({ shown, scans, place, onListLeft }: RoundCardProps) {
 	const device = useDevice(deviceId);
 	const check = useCheck(deviceId);
 	const left = useLedger(() => (place ? leftIn(ledger, place) : undefined));
-	const { location, foundAt, moveTo, newRoom } = useRooms(shown, place);
+	const { location, foundAt, moveTo, newRoom, isMisplacedAgain } = useRooms(
+		shown,
+		place,
+	);
 	const named = (text: string) => shortened(text, [location, foundAt, place]);
 	const flag = location === null ? "unlocated" : "elsewhere";
 	const look = LOOKS[shown.kind === "checked" && moveTo ? flag : shown.kind];
 
 	const facts = (name: (text: string) => string) =>
-		newRoom
+		newRoom || isMisplacedAgain
 			? dotted(
+					isMisplacedAgain && check && "Still checked",
 					foundAt ? `Seen in ${name(foundAt)}` : "Seen with no room set",
 					location &&
 						!isSameValue(location, foundAt) &&

@@ -147,6 +147,7 @@ test("naming a device's own room does not erase its finding, but the tap on the 
 	expect(screen.queryByText(/^Move to|^It is in/)).toBeNull();
 	await tap("Undo");
 	expect(foundAt("EQ-000001")).toBe("Lab");
+	screen.getByText(/^Still checked · Seen in Lab · Recorded in Room 1/);
 });
 
 test("a label read with no room set gets one only by a tap", async () => {
