@@ -14,9 +14,10 @@ import { showValue } from "@/domain/device/fields";
 import type { CheckedSheet } from "@/services/import/rows/checkRows";
 import { offersOf } from "@/services/import/rows/offers";
 import type { ImportPlan } from "@/services/import/rows/plan";
+import { MAX_NOTES_LENGTH } from "@/services/import/rows/rowChanges";
 import { excerpt } from "@/services/import/words/words";
 import { describeRegaining } from "@/services/ledger/formerDiscard";
-import { countOf } from "@/utils/text";
+import { countOf, groupDigits } from "@/utils/text";
 
 type PlanChoicesProps = PlanProps & { checked: CheckedSheet };
 
@@ -62,6 +63,19 @@ const naming = (what: string, names: string[]) =>
 	names.length > 0 &&
 	`${what}: ${names.slice(0, NAMED).map(excerpt).join(", ")}${names.length > NAMED ? ` and ${names.length - NAMED} more` : ""}.`;
 
+function CutNotes({ plan: { cutRows } }: PlanChoicesProps) {
+	const warning = naming(
+		`Notes hold ${groupDigits(MAX_NOTES_LENGTH)} characters, so the rest is not imported from ${cutRows.size > 1 ? "rows" : "row"}`,
+		Array.from(cutRows, String),
+	);
+	if (!warning) return null;
+	return (
+		<AppText variant="note" color={colors.caution}>
+			{warning}
+		</AppText>
+	);
+}
+
 function describeUndated({ updates }: ImportPlan) {
 	const { length } = updates.filter(
 		({ changes }) => changes.status === "Discarded" && !changes.discardedOn,
@@ -106,6 +120,7 @@ export function PlanChoices(props: PlanChoicesProps) {
 			<Offers {...props} />
 			<FieldChanges {...props} />
 			<Ranges {...props} />
+			<CutNotes {...props} />
 			<Remarks {...props} />
 		</>
 	);

@@ -83,6 +83,21 @@ test("one update is left out with a tap", async () => {
 	]);
 });
 
+test("the preview names the rows whose text the notes cannot hold, and stored notes are never cut", async () => {
+	const notes = "x".repeat(10_000);
+	await openApp((target) => add(target, "A", { notes }));
+	await tap("More");
+	await tap("Import / Export");
+	await choose(
+		`qrId,Name,Notes,Story\nEQ-000001,A2,More,\n,B,,Short\n,C,,${"y".repeat(10_000)}`,
+	);
+	await tap("Preview");
+	await screen.findByText(/the rest is not imported from rows: 2, 4\.$/);
+	await tap("Confirm");
+	await heading("Import finished");
+	expect(ledger.index.byQrId("EQ-000001")).toMatchObject({ name: "A2", notes });
+});
+
 test("the counts agree with the tabs, and a row that is unticked stays in view", async () => {
 	await openApp((target) => add(target, "A", { user: "Lee" }));
 	await tap("More");

@@ -106,6 +106,8 @@ export type ImportPlan = {
 	skips: Skip[];
 	errors: RowError[];
 	groups: ChangeGroup[];
+	/** Those with more text than their device's notes have room for. */
+	cutRows: Set<number>;
 	tally: Tally;
 };
 

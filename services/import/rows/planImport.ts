@@ -38,6 +38,7 @@ function emptyPlan(checked: CheckedSheet, chosen: PlanOptions): ImportPlan {
 		skips: [],
 		errors: [],
 		groups: [],
+		cutRows: new Set(),
 		tally: {
 			serial: 0,
 			mac: 0,
@@ -106,7 +107,9 @@ export function planImport(
 			type: "Other",
 			...values,
 			name,
-			notes: notesWith(values.notes ?? null, lines),
+			notes: notesWith(values.notes ?? null, lines, () =>
+				plan.cutRows.add(row),
+			),
 		});
 		for (const key in values) filled.add(key);
 		if (!values.name) tally.defaultNames++;

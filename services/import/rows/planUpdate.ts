@@ -22,15 +22,20 @@ import {
 import type { TakenOut } from "@/services/import/rows/usersWork";
 
 /** What a row says about its stored device. `lines` are for the notes. */
-function valuesFor(checked: CheckedRow, device: Device, lines: string[]) {
+function valuesFor(
+	checked: CheckedRow,
+	device: Device,
+	lines: string[],
+	onCut: () => void,
+) {
 	const { notes, ...values }: FieldValues = checked.values;
 	// The stored spelling of an ID is the one on the label.
 	if (!checked.former) delete values.qrId;
 	// Only the app's own export holds a device's whole notes.
 	const all =
 		checked.isExported || device.notes === null
-			? notesWith(notes ?? device.notes, lines)
-			: notesWith(device.notes, notes ? [notes, ...lines] : lines);
+			? notesWith(notes ?? device.notes, lines, onCut)
+			: notesWith(device.notes, notes ? [notes, ...lines] : lines, onCut);
 	return all === device.notes ? values : { ...values, notes: all };
 }
 
@@ -97,7 +102,8 @@ export function updatePlanner(
 		const skip = (why: string, unticked: Change[], isTaken?: boolean) =>
 			plan.skips.push({ row, name: device.name, why, unticked, isTaken });
 		const takenOut = takenOutById.get(device.id) ?? [];
-		const all = changesTo(device, valuesFor(checked, device, lines), {
+		const onCut = () => plan.cutRows.add(row);
+		const all = changesTo(device, valuesFor(checked, device, lines, onCut), {
 			isRefresh: match !== undefined,
 			takenOut,
 		});

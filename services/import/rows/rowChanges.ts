@@ -43,19 +43,24 @@ const linesIn = (text: FieldValue) =>
 		.map((line) => line.trim())
 		.filter(Boolean);
 
-/** Adds the lines that the notes lack. What passes their limit is cut, so that it costs no row. */
+export const MAX_NOTES_LENGTH = FIELDS.notes.maxLength as number;
+
+/** Adds the lines that the notes lack. Where they pass the limit they are cut, so that they cost no row. */
 export function notesWith(
 	notes: string | null,
 	added: string[],
+	onCut: () => void,
 ): string | null {
 	if (added.length === 0) return notes;
 	const held = new Set(linesIn(notes));
 	const lines = added.flatMap(linesIn).filter((line) => !held.has(line));
 	if (lines.length === 0) return notes;
-	return truncate([notes, ...lines].filter(Boolean).join("\n"), {
-		length: FIELDS.notes.maxLength,
-		omission: "…",
-	});
+	const start = notes ? `${notes}\n` : "";
+	const [text, room] = [lines.join("\n"), MAX_NOTES_LENGTH - start.length];
+	if (text.length > room) onCut();
+	return room > 0
+		? start + truncate(text, { length: room, omission: "…" })
+		: notes;
 }
 
 const isSame = (one: FieldValue, other: FieldValue) =>
