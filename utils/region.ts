@@ -3,12 +3,15 @@ export type Region = {
 	decimalMark: "." | ",";
 	groupMark: string;
 	currencyCode: string | null;
+	/** As in `1.299,99 €`. */
+	isSymbolAfter: boolean;
 };
 
 export const PLAIN_REGION: Region = {
 	decimalMark: ".",
 	groupMark: ",",
 	currencyCode: null,
+	isSymbolAfter: false,
 };
 
 let current = PLAIN_REGION;

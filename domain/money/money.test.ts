@@ -7,6 +7,7 @@ import {
 	MAX_PRICE,
 	moneyAmong,
 	parseAmount,
+	signed,
 } from "@/domain/money/money";
 import { parseCurrencySymbol } from "@/domain/settings";
 import { DOLLARS } from "@/tests/support/ledgers";
@@ -14,7 +15,12 @@ import { PLAIN_REGION, setRegion } from "@/utils/region";
 
 const REGIONS = {
 	plain: PLAIN_REGION,
-	German: { decimalMark: ",", groupMark: ".", currencyCode: "EUR" },
+	German: {
+		decimalMark: ",",
+		groupMark: ".",
+		currencyCode: "EUR",
+		isSymbolAfter: true,
+	},
 	French: { decimalMark: ",", groupMark: "\u00a0", currencyCode: "EUR" },
 	Swiss: { decimalMark: ".", groupMark: "’", currencyCode: "CHF" },
 };
@@ -121,7 +127,9 @@ test("1.299 is thousands only where a point groups", () => {
 		["1.299", "120.000", "1.299,00", "1.299,5 €"].map((text) =>
 			formatAmount(parseAmount(text, EUROS).value, EUROS),
 		),
-	).toEqual(["€1.299", "€120.000", "€1.299", "€1.299,50"]);
+	).toEqual(
+		["1.299", "120.000", "1.299", "1.299,50"].map((it) => `${it}\u00a0€`),
+	);
 	expect(parseAmount("120.00", YEN).problem).toMatch(/whole amount/);
 });
 
@@ -148,6 +156,15 @@ test("whole amounts show no cents, unless one beside them has some", () => {
 	]);
 	expect(moneyAmong(amounts, DOLLARS)(12_000_000)).toBe("$120,000.00");
 	expect(moneyAmong([100, 200], DOLLARS)(100)).toBe("$1");
+});
+
+test("a change has its sign before the symbol", () => {
+	const money = moneyAmong([50], DOLLARS);
+	expect([-129_950, 0, 50].map((it) => signed(money, it))).toEqual([
+		"−$1,299.50",
+		"$0.00",
+		"+$0.50",
+	]);
 });
 
 test("a symbol has a letter or a currency sign, and nothing that reads as a number", () => {

@@ -33,18 +33,21 @@ export function plainAmount(
 /** A currency, and whether a whole amount shows its `.00`. */
 type ShownCurrency = Currency & { showsFraction?: true };
 
-/** With the separators of the phone's region. */
+/** With the separators of the phone's region, and the symbol where that puts it. */
 export function formatAmount(
 	minorUnits: number,
 	{ currencySymbol, currencyDecimals, showsFraction }: ShownCurrency,
 ): string {
 	const amount = plainAmount(
-		minorUnits,
+		Math.abs(minorUnits),
 		currencyDecimals,
 		showsFraction,
 	).replace(/^\d+/, groupDigits);
+	const sign = minorUnits < 0 ? "−" : "";
+	if (region().isSymbolAfter && currencySymbol)
+		return `${sign}${amount}\u00a0${currencySymbol}`;
 	const gap = /\p{L}\.?$/u.test(currencySymbol) ? "\u00a0" : "";
-	return `${currencySymbol}${gap}${amount}`;
+	return `${sign}${currencySymbol}${gap}${amount}`;
 }
 
 /** For the amounts of one card or column: if any of them has a fraction, they all show one. */
@@ -58,7 +61,7 @@ export function currencyAmong(
 	return { currencySymbol, currencyDecimals, showsFraction };
 }
 
-type Money = (minorUnits: number) => string;
+export type Money = (minorUnits: number) => string;
 
 export function moneyAmong(
 	amounts: readonly number[],
@@ -67,6 +70,10 @@ export function moneyAmong(
 	const shown = currencyAmong(amounts, currency);
 	return (amount) => formatAmount(amount, shown);
 }
+
+/** A change: `+$12` or `−$12`. */
+export const signed = (money: Money, amount: number) =>
+	`${amount > 0 ? "+" : ""}${money(amount)}`;
 
 // The point of "Fr.12" ends a word, and that of "$.50" starts the number.
 const AMOUNT =

@@ -29,3 +29,14 @@ test.each([
 		expect(phoneRegion()).toMatchObject({ decimalMark, groupMark });
 	},
 );
+
+test.each([
+	["de-DE", true],
+	["fr-FR", true],
+	["nl-NL", false],
+	["en-GB", false],
+	["en-US@posix", false],
+])("in %s the symbol follows the amount: %s", (languageTag, isSymbolAfter) => {
+	getLocales.mockReturnValueOnce([{ languageTag, decimalSeparator: "," }]);
+	expect(phoneRegion()).toMatchObject({ isSymbolAfter });
+});
