@@ -5,6 +5,7 @@ import {
 	parseParagraph,
 } from "@/domain/device/draft";
 import type { Kind } from "@/domain/device/kinds";
+import { isSecret } from "@/domain/device/qrId";
 import type { SortKey } from "@/domain/list/sort";
 import type { Currency } from "@/domain/money/money";
 import type { Parsed } from "@/utils/parsed";
@@ -70,9 +71,14 @@ export function parseCurrencySymbol(typed: string): Parsed<string> {
 		: parseShortText(typed, MAX_SYMBOL_LENGTH);
 }
 
-/** A blank prefix gives IDs of digits alone. */
+/** A blank prefix gives IDs of digits alone. One that a scan would refuse is refused. */
 export function parseQrPrefix(typed: string): Parsed<string> {
-	return parseShortText(typed, MAX_PREFIX_LENGTH);
+	return isSecret(typed)
+		? {
+				problem:
+					"A scan would take these IDs for Wi-Fi or password codes. Choose another prefix.",
+			}
+		: parseShortText(typed, MAX_PREFIX_LENGTH);
 }
 
 export const parseHandOverTerms = (typed: string) =>
