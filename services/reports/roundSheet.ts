@@ -3,6 +3,7 @@ import type { Outcome, ResultRow, Round } from "@/domain/round/round";
 import { type RoundSummary, summariseRound } from "@/domain/round/roundSummary";
 import { SINCE_THE_ROUND, type SinceTheRound } from "@/domain/round/sequel";
 import { ownCells, ownHeadings } from "@/services/reports/ownColumns";
+import { tableHeadings } from "@/services/reports/summaryRows";
 import type { OutgoingSheet } from "@/services/xlsx/outgoingSheet";
 
 const METHODS: Partial<Record<Outcome, string>> = {
@@ -99,11 +100,10 @@ function summarySheet(
 		summary.sections
 			.filter((section) => section.isCounted === isCounted)
 			.map(({ title, rows }) => [title, rows.length]);
-	const headed = (...headings: string[]) =>
-		headings.map((heading) => ({ heading }));
 	return {
 		name: "Summary",
 		headings: ["Round"],
+		isSummary: true,
 		rows: [
 			["Name", { remark: round.name }],
 			["Scope", { remark: summary.scope }],
@@ -113,10 +113,10 @@ function summarySheet(
 			[{ heading: "In the round" }, summary.progress.total],
 			...counts(true),
 			[],
-			headed("Not counted"),
+			tableHeadings("Not counted"),
 			...counts(false),
 			[],
-			headed(
+			tableHeadings(
 				"Location",
 				"Devices",
 				"Checked",

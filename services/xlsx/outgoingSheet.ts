@@ -10,7 +10,9 @@ export type OutgoingCell =
 	| { moment: Moment }
 	| { minorUnits: number; decimals: number }
 	/** Bold, for a table that starts further down a sheet. */
-	| { heading: string }
+	| { heading: string; isOverNumbers?: boolean }
+	/** Text in a column of numbers. */
+	| { atRight: string }
 	/** A sentence that runs on over the empty cells beside it, and widens no column. */
 	| { remark: string };
 
@@ -18,6 +20,8 @@ export type OutgoingSheet = {
 	name: string;
 	/** The first row. The others may be longer. */
 	headings: readonly string[];
+	/** It prints on one page across, and its first row is a title that widens no column. */
+	isSummary?: boolean;
 	rows: readonly (readonly OutgoingCell[])[];
 };
 

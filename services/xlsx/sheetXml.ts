@@ -14,11 +14,34 @@ import {
 import { escapeText } from "@/services/xlsx/xmlText";
 
 const MAX_COLUMN_WIDTH = 60;
+const LINE_POINTS = 15;
+const SHORT_HEADING = 13;
 const WIDE_CHARACTERS = /[\u2e80-\uff60]/g;
 const MOMENT_WIDTH = "2000-01-01 00:00".length;
 
+const FITS_PAGE = '<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>';
+const ONE_PAGE_ACROSS =
+	'<pageSetup orientation="landscape" fitToWidth="1" fitToHeight="0"/>';
+
 const widthOf = (text: string) =>
 	text.length + (text.match(WIDE_CHARACTERS)?.length ?? 0);
+
+/** A long heading over numbers takes several lines, so that its table stays narrow. */
+function wrappedWidthOf(heading: string): number {
+	const width = widthOf(heading);
+	return Math.min(width, Math.max(SHORT_HEADING, width / 3));
+}
+
+/** LibreOffice gives a row no more height by itself. */
+function heightOf(cells: readonly OutgoingCell[]): string {
+	const lines = cells.map((cell) =>
+		typeof cell === "object" && cell && "isOverNumbers" in cell
+			? Math.ceil(widthOf(cell.heading) / wrappedWidthOf(cell.heading))
+			: 1,
+	);
+	const most = Math.max(...lines);
+	return most > 1 ? ` ht="${most * LINE_POINTS}" customHeight="1"` : "";
+}
 
 /** The texts of all sheets, each once. A cell holds the number of its text. */
 export function createSharedTexts() {
@@ -52,7 +75,10 @@ type Column = {
 };
 
 /** Writes rows of cells, and learns on the way how wide each column must be. */
-export function createSheetWriter(idOf: (text: string) => number) {
+export function createSheetWriter(
+	idOf: (text: string) => number,
+	isSummary = false,
+) {
 	const rows = createByteWriter();
 	const columns: Column[] = [];
 	let rowCount = 0;
@@ -91,8 +117,18 @@ export function createSheetWriter(idOf: (text: string) => number) {
 			return `" s="${STYLE.day}"><v>${serialOfDay(cell.day)}</v></c>`;
 		}
 		if ("remark" in cell) return `" t="s"><v>${idOf(cell.remark)}</v></c>`;
-		widen(column, widthOf(cell.heading));
-		return `" s="${STYLE.heading}" t="s"><v>${idOf(cell.heading)}</v></c>`;
+		const styled = (style: number, text: string) =>
+			`" s="${style}" t="s"><v>${idOf(text)}</v></c>`;
+		if ("atRight" in cell) {
+			widen(column, widthOf(cell.atRight));
+			return styled(STYLE.atRight, cell.atRight);
+		}
+		if (cell.isOverNumbers) {
+			widen(column, wrappedWidthOf(cell.heading));
+			return styled(STYLE.overNumbers, cell.heading);
+		}
+		if (!isSummary || rowCount > 1) widen(column, widthOf(cell.heading));
+		return styled(STYLE.heading, cell.heading);
 	}
 
 	function addRow(cells: readonly OutgoingCell[]): void {
@@ -101,7 +137,7 @@ export function createSheetWriter(idOf: (text: string) => number) {
 			columns.push({ start, width: 0, textEnds: new Map() });
 		}
 		const number = String(++rowCount);
-		let xml = `<row r="${number}">`;
+		let xml = `<row r="${number}"${isSummary ? heightOf(cells) : ""}>`;
 		for (let index = 0; index < cells.length; index++) {
 			const cell = cells[index] ?? "";
 			if (cell === "") continue;
@@ -122,8 +158,8 @@ export function createSheetWriter(idOf: (text: string) => number) {
 				`<col min="${index + 1}" max="${index + 1}" width="${Math.min(Math.ceil(width * 1.15) + 2, MAX_COLUMN_WIDTH)}" customWidth="1"/>`,
 		);
 		return rows.wrap(
-			`${XML_START}<worksheet ${MAIN_NAMESPACE}><dimension ref="A1:${columnName(columns.length - 1)}${rowCount}"/><sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews><cols>${widths.join("")}</cols><sheetData>`,
-			"</sheetData></worksheet>",
+			`${XML_START}<worksheet ${MAIN_NAMESPACE}>${isSummary ? FITS_PAGE : ""}<dimension ref="A1:${columnName(columns.length - 1)}${rowCount}"/><sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews><cols>${widths.join("")}</cols><sheetData>`,
+			`</sheetData>${isSummary ? ONE_PAGE_ACROSS : ""}</worksheet>`,
 		);
 	}
 

@@ -11,7 +11,14 @@ export const sheetPath = (index: number) => `xl/${sheetFile(index)}`;
 export const STRINGS_PATH = "xl/sharedStrings.xml";
 
 /** Positions in the list of cell formats. An amount's is `amount` plus its decimals. */
-export const STYLE = { heading: 1, day: 2, moment: 3, amount: 4 };
+export const STYLE = {
+	heading: 1,
+	overNumbers: 2,
+	atRight: 3,
+	day: 4,
+	moment: 5,
+	amount: 6,
+};
 
 const FIRST_OWN_FORMAT = 164;
 const OWN_FORMATS = [
@@ -30,8 +37,9 @@ const font = (weight: string) =>
 	`<font>${weight}<sz val="11"/><name val="Calibri"/></font>`;
 const fill = (pattern: string) =>
 	`<fill><patternFill patternType="${pattern}"/></fill>`;
-const cellFormat = (numberFormat: number, fontId = 0) =>
-	`<xf numFmtId="${numberFormat}" fontId="${fontId}" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1"/>`;
+const AT_RIGHT = '<alignment horizontal="right" wrapText="1"/>';
+const cellFormat = (numberFormat: number, fontId = 0, alignment = "") =>
+	`<xf numFmtId="${numberFormat}" fontId="${fontId}" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1" applyAlignment="1">${alignment}</xf>`;
 
 const STYLES = [
 	list(
@@ -52,6 +60,8 @@ const STYLES = [
 	list("cellXfs", [
 		cellFormat(0),
 		cellFormat(0, 1),
+		cellFormat(0, 1, AT_RIGHT),
+		cellFormat(0, 0, AT_RIGHT),
 		...OWN_FORMATS.map((_code, index) => cellFormat(FIRST_OWN_FORMAT + index)),
 	]),
 	list("cellStyles", ['<cellStyle name="Normal" xfId="0" builtinId="0"/>']),

@@ -31,8 +31,8 @@ async function partsOf(
 	const texts = createSharedTexts();
 	const total = sumBy(sheets, ({ rows }) => rows.length);
 	let written = 0;
-	for (const [index, { headings, rows }] of sheets.entries()) {
-		const writer = createSheetWriter(texts.idOf);
+	for (const [index, { headings, rows, isSummary }] of sheets.entries()) {
+		const writer = createSheetWriter(texts.idOf, isSummary);
 		writer.addRow(headings.map((heading) => ({ heading })));
 		await eachPaced(rows, writer.addRow, (done) =>
 			onProgress(written + done, total),
