@@ -20,10 +20,13 @@ import { dismissToast, showToast, tryOrReport, useToast } from "@/stores/toast";
 import { Refusal } from "@/utils/failure";
 import { countOf, dotted } from "@/utils/text";
 
-export function describeUndone({ undone, skipped }: Undone): string {
-	if (skipped === 0) return "Undone";
+export function describeUndone({ undone, skipped, remark }: Undone): string {
+	if (skipped === 0) return dotted("Undone", remark);
 	if (undone === 0) return "Not undone: it has changed since";
-	return `Undone, but for ${countOf(skipped, "device that has", "devices that have")} changed since`;
+	return dotted(
+		`Undone, but for ${countOf(skipped, "device that has", "devices that have")} changed since`,
+		remark,
+	);
 }
 
 /** An Undo that took nothing back stays on offer: it may work once a later act is undone. */

@@ -4,7 +4,8 @@ import { Button } from "@/components/ui/Button";
 import { Screen, ScrollingBody } from "@/components/ui/Screen";
 import { DateValue } from "@/components/value/DateValue";
 import { PeriodPicker } from "@/components/value/PeriodPicker";
-import { shareShownPeriod } from "@/components/value/shareReport";
+import { shareShownDate } from "@/components/value/shareReport";
+import { YearActions } from "@/components/value/YearActions";
 import { YearValue } from "@/components/value/YearValue";
 import type { ScreenProps } from "@/constants/routes";
 import { useJob } from "@/hooks/useJob";
@@ -24,12 +25,16 @@ export default function BookValueScreen({
 			title="Book value"
 			onBack={navigation.goBack}
 			footer={
-				<Button
-					label="Export"
-					icon={FileSpreadsheet}
-					isBusy={isBusy}
-					onPress={() => run(shareShownPeriod)}
-				/>
+				isYear ? (
+					<YearActions today={today} />
+				) : (
+					<Button
+						label="Export"
+						icon={FileSpreadsheet}
+						isBusy={isBusy}
+						onPress={() => run(shareShownDate)}
+					/>
+				)
 			}
 		>
 			<ScrollingBody>

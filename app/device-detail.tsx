@@ -35,7 +35,11 @@ import { useToday } from "@/hooks/useToday";
 
 const ALL_BUT_STATUS = FIELD_KEYS.filter((key) => key !== "status");
 const IDENTITY = fieldsIn("Identity");
-const VALUED_FROM: FieldKey[] = [...fieldsIn("Purchase"), "discardedOn"];
+const VALUED_FROM: FieldKey[] = [
+	...fieldsIn("Purchase"),
+	"discardedOn",
+	"salePrice",
+];
 const AT_A_GLANCE: FieldKey[] = ["user", "dueBack", "location", ...VALUED_FROM];
 
 export default function DeviceDetailScreen({

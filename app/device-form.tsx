@@ -27,6 +27,7 @@ import { type FieldKey, missingPurchaseFields } from "@/domain/device/fields";
 import { formOrder } from "@/domain/device/formOrder";
 import { moneyAmong } from "@/domain/money/money";
 import { depreciationOn } from "@/domain/value/depreciation";
+import { writeOffOf } from "@/domain/value/disposal";
 import { useFields } from "@/hooks/useFields";
 import { useLeaveOnceGone } from "@/hooks/useLeaveOnceGone";
 import { useDevice } from "@/hooks/useLedger";
@@ -182,14 +183,20 @@ function DeviceForm({
 }
 
 function DepreciationPreview({ device }: { device: DeviceInput }) {
-	const depreciation = depreciationOn(device, useToday());
+	const today = useToday();
+	const depreciation = depreciationOn(device, today);
 	if (!depreciation) return null;
 	const { monthly, bookValue } = depreciation;
-	const money = moneyAmong([monthly, bookValue], ledger.settings());
+	const writeOff = device.status === "Discarded" && writeOffOf(device);
+	const [label, amount] =
+		writeOff && writeOff.day <= today
+			? ["Written off", writeOff.amount]
+			: ["Book value today", bookValue];
+	const money = moneyAmong([monthly, amount], ledger.settings());
 	return (
 		<Card>
 			<Fact label="Monthly depreciation" value={money(monthly)} />
-			<Fact label="Book value today" value={money(bookValue)} />
+			<Fact label={label} value={money(amount)} />
 		</Card>
 	);
 }

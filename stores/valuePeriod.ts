@@ -5,7 +5,7 @@ import { lastFinishedYearEnd, yearEndOf } from "@/domain/value/financialYear";
 /** What Book value shows. Each segment keeps its month while another is open. */
 type ValuePeriod = {
 	segment: "today" | "monthEnd" | "year";
-	/** Until the user steps, the last that has closed. */
+	/** Until the user steps, the last that has ended. */
 	monthEnd?: Month;
 	yearEnd?: Month;
 };
@@ -28,7 +28,7 @@ export function yearEndIn(
 	today: Day,
 	yearEndMonth: number,
 ): Month {
-	// A year that was stepped to keeps the calendar year of its end when the closing month changes.
+	// A year that was stepped to keeps the calendar year of its end when the year's last month changes.
 	return yearEnd === undefined
 		? lastFinishedYearEnd(today, yearEndMonth)
 		: yearEndOf(yearEnd - (yearEnd % 12), yearEndMonth);

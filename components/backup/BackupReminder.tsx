@@ -17,7 +17,7 @@ import { updateBackupHabit, useBackupHabit } from "@/stores/backupHabit";
 import { showToast } from "@/stores/toast";
 
 type BackupReminderProps = {
-	/** Just after a finish: it then shows however recent the last backup is, and leaves the gutter to its parent. */
+	/** Just after a finish: it then shows however recent the last backup is. */
 	afterRound?: boolean;
 	/** Has the line while no backup is due. */
 	otherwise?: ReactNode;
@@ -42,17 +42,20 @@ export function BackupReminder({ afterRound, otherwise }: BackupReminderProps) {
 			? `No backup for ${Math.floor(daysSince(lastBackupAt, now()))} days`
 			: "No backup yet";
 	});
-	return line ? <Reminder line={line} afterRound={afterRound} /> : otherwise;
+	return line ? <BackupOffer line={line} isInline={afterRound} /> : otherwise;
 }
 
-function Reminder({
-	line,
-	afterRound,
-}: BackupReminderProps & { line: string }) {
+type BackupOfferProps = {
+	line: string;
+	/** It is part of a screen: it cannot be put off, and leaves the gutter to its parent. */
+	isInline?: boolean;
+};
+
+export function BackupOffer({ line, isInline }: BackupOfferProps) {
 	const job = useJob();
 	const backup = useBackup(job);
 	return (
-		<View style={[styles.line, !afterRound && styles.inGutter]}>
+		<View style={[styles.line, !isInline && styles.inGutter]}>
 			<AppText variant="note" color={colors.muted} style={styles.text}>
 				{line}
 			</AppText>
@@ -61,7 +64,7 @@ function Reminder({
 				disabled={job.isBusy}
 				onPress={backup.backUpAsLastTime}
 			/>
-			{!afterRound && (
+			{!isInline && (
 				<Touchable
 					label="Remind me in a week"
 					disabled={job.isBusy}

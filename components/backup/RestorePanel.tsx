@@ -8,14 +8,16 @@ import { ledger, storedLedger } from "@/config/ledger";
 import { colors } from "@/constants/theme";
 import { counterPastLostIds, IDS_SKIPPED } from "@/domain/backup/lostIds";
 import { formatMoment } from "@/domain/days";
+import { nameYears } from "@/domain/value/closedYear";
 import type { CheckedBackup } from "@/services/backup/restoreBackup";
+import { closedYearsOf } from "@/services/ledger/closedYears";
 import { describeContents } from "@/services/ledger/wholeLedger";
 import { countOf, groupDigits } from "@/utils/text";
 
 function whatIsHere(): string {
 	const { count } = ledger.store;
 	if (storedLedger.problem()) return "the data that could not be opened";
-	return count("devices") + count("rounds") > 0
+	return count("devices") + count("rounds") + count("closedYears") > 0
 		? `your settings, ${describeContents(count)}`
 		: "your settings";
 }
@@ -33,7 +35,10 @@ function Question({
 	decline,
 }: Pick<RestorePanelProps, "confirm" | "decline"> & { backup: CheckedBackup }) {
 	const [skipsIds, setSkipsIds] = useState(true);
-	const { createdAt, tables, settings, photoEntries } = backup;
+	const { createdAt, tables, settings, photoEntries, closedYearIds } = backup;
+	const lostYears = closedYearsOf(ledger).filter(
+		({ id }) => !closedYearIds.has(id),
+	);
 	const missing = tables.photos.length - photoEntries.size;
 	const safeCounter = counterPastLostIds(
 		{ createdAt, lastQrSeq: settings.lastQrSeq },
@@ -56,6 +61,11 @@ function Question({
 			{missing > 0 && (
 				<AppText color={colors.caution}>
 					{`${countOf(missing, "photo is", "photos are")} missing from the archive, and will show as missing.`}
+				</AppText>
+			)}
+			{lostYears.length > 0 && (
+				<AppText color={colors.caution}>
+					{`You lose the figures with which you closed ${nameYears(lostYears)}: this backup does not have them.`}
 				</AppText>
 			)}
 			<AppText>It replaces {whatIsHere()}. This cannot be undone.</AppText>

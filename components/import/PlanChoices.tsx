@@ -1,4 +1,5 @@
 import compact from "lodash/compact";
+import { useMemo } from "react";
 import { View } from "react-native";
 import { FieldChanges } from "@/components/import/FieldChanges";
 import {
@@ -12,6 +13,7 @@ import { ledger } from "@/config/ledger";
 import { colors } from "@/constants/theme";
 import { showValue } from "@/domain/device/fields";
 import type { CheckedSheet } from "@/services/import/rows/checkRows";
+import { rowsMovingClosedYears } from "@/services/import/rows/closedYearRows";
 import { offersOf } from "@/services/import/rows/offers";
 import type { ImportPlan } from "@/services/import/rows/plan";
 import { MAX_NOTES_LENGTH } from "@/services/import/rows/rowChanges";
@@ -87,6 +89,16 @@ function describeUndated({ updates }: ImportPlan) {
 	);
 }
 
+function ClosedYears({ plan }: PlanChoicesProps) {
+	const count = useMemo(() => rowsMovingClosedYears(ledger, plan), [plan]);
+	if (count === 0) return null;
+	return (
+		<AppText variant="note" color={colors.caution}>
+			{`${countOf(count, "row changes", "rows change")} the figures of a closed year. That year stays as it was closed, and any difference goes into the first open one.`}
+		</AppText>
+	);
+}
+
 function Remarks({ checked, plan }: PlanChoicesProps) {
 	const { tally, newFields } = plan;
 	const remarks = compact([
@@ -121,6 +133,7 @@ export function PlanChoices(props: PlanChoicesProps) {
 			<FieldChanges {...props} />
 			<Ranges {...props} />
 			<CutNotes {...props} />
+			<ClosedYears {...props} />
 			<Remarks {...props} />
 		</>
 	);

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { LockedPanel } from "@/components/settings/LockedPanel";
 import { SettingRow } from "@/components/settings/SettingRow";
 import { ChoicePanel } from "@/components/ui/ChoicePanel";
 import { ConfirmPanel } from "@/components/ui/ConfirmPanel";
@@ -8,6 +9,7 @@ import { formatDay } from "@/domain/days";
 import { exampleAmount, formatAmount } from "@/domain/money/money";
 import { DECIMAL_CHOICES } from "@/domain/settings";
 import { useSettings } from "@/hooks/useLedger";
+import { hasClosedYears } from "@/services/ledger/closedYears";
 import {
 	changeDecimals,
 	type TotalChange,
@@ -36,23 +38,27 @@ export function DecimalsSetting() {
 			<SettingRow
 				label="Decimals"
 				value={String(settings.currencyDecimals)}
-				editor={(close) => (
-					<ChoicePanel
-						title="Decimals"
-						options={DECIMAL_CHOICES.map((value) => ({
-							value,
-							label: `${countOf(value, "decimal")} (${exampleAmount(value)})`,
-						}))}
-						value={settings.currencyDecimals}
-						onChoose={propose}
-						onClose={close}
-					/>
-				)}
+				editor={(close) =>
+					hasClosedYears(ledger) ? (
+						<LockedPanel what="The decimals" onClose={close} />
+					) : (
+						<ChoicePanel
+							title="Decimals"
+							options={DECIMAL_CHOICES.map((value) => ({
+								value,
+								label: `${countOf(value, "decimal")} (${exampleAmount(value)})`,
+							}))}
+							value={settings.currencyDecimals}
+							onChoose={propose}
+							onClose={close}
+						/>
+					)
+				}
 			/>
 			{proposal && (
 				<ConfirmPanel
 					title={`Change to ${countOf(proposal.decimals, "decimal")}?`}
-					message="Prices stay as they are, but depreciation is rounded anew, also for years that have closed."
+					message="Prices stay as they are, but depreciation is rounded anew, also for years that have ended."
 					confirmLabel="Change decimals"
 					tone="primary"
 					onConfirm={() =>

@@ -27,7 +27,8 @@ export function BudgetCard({
 	monthEnd,
 	currency,
 }: BudgetCardProps) {
-	const { ending, endingCost, pastLife, pastLifeCost, unpriced } = budget;
+	const { ending, endingCost, pastLife, pastLifeCost, unpriced, undated } =
+		budget;
 	const opens = useOpenList();
 	const money = moneyAmong([endingCost, pastLifeCost], currency);
 	const due = ending.length + pastLife.length;
@@ -38,7 +39,7 @@ export function BudgetCard({
 				value={money(endingCost + pastLifeCost)}
 				caption={`${countOf(due, "device")}, at purchase prices`}
 			/>
-			{due + unpriced.length > 0 && (
+			{due + unpriced.length + undated.length > 0 && (
 				<View>
 					<ValueLine
 						label="Past their life"
@@ -57,6 +58,14 @@ export function BudgetCard({
 							label={`${countOf(unpriced.length, "device")} due, with no price`}
 							color={colors.caution}
 							onPress={opens({ list: "unpriced", monthEnd }, unpriced.length)}
+						/>
+					)}
+					{undated.length > 0 && (
+						<ValueLine
+							label={`${countOf(undated.length, "device")} with no date or life`}
+							caption="They may be due too"
+							color={colors.caution}
+							onPress={opens({ list: "undated", monthEnd }, undated.length)}
 						/>
 					)}
 					<ExportBudget />

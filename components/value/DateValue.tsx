@@ -4,14 +4,19 @@ import { Card } from "@/components/ui/Card";
 import { Fact } from "@/components/ui/Fact";
 import { Headline } from "@/components/ui/Headline";
 import { BudgetCard } from "@/components/value/BudgetCard";
+import { ClosedMonthLine } from "@/components/value/DifferenceLine";
 import { KindsCard } from "@/components/value/KindsCard";
 import { LeftOutLine } from "@/components/value/LeftOutLine";
 import { useOpenList } from "@/components/value/useOpenList";
 import { ValueLine } from "@/components/value/ValueLine";
 import { type Day, formatDay, formatMonth } from "@/domain/days";
 import { moneyAmong } from "@/domain/money/money";
-import { isStillToClose } from "@/domain/value/financialYear";
-import { valuationDate, valuationOf } from "@/domain/value/valuation";
+import { hasEnded } from "@/domain/value/financialYear";
+import {
+	describeThrough,
+	valuationDate,
+	valuationOf,
+} from "@/domain/value/valuation";
 import { useDevicesInFront, useSettings } from "@/hooks/useLedger";
 import { monthEndIn, useValuePeriod } from "@/stores/valuePeriod";
 import { countOf, dotted } from "@/utils/text";
@@ -29,10 +34,8 @@ export function DateValue({ today }: { today: Day }) {
 	const settings = useSettings();
 	const opens = useOpenList();
 	const date = useMemo(() => valuationDate(today, monthEnd), [today, monthEnd]);
-	const { all, byKind, budget, leftOut, boughtLater, discarded } = useMemo(
-		() => valuationOf(devices, date),
-		[devices, date],
-	);
+	const { all, byKind, budget, leftOut, boughtLater, discarded, newDevices } =
+		useMemo(() => valuationOf(devices, date), [devices, date]);
 	const money = moneyAmong(
 		[all.cost, all.bookValue, all.monthExpense],
 		settings,
@@ -50,11 +53,11 @@ export function DateValue({ today }: { today: Day }) {
 					value={money(all.bookValue)}
 					caption={dotted(
 						countOf(all.devices, "device"),
-						`through ${formatMonth(date.throughMonth)}`,
+						describeThrough(date, newDevices),
 					)}
 					warning={
-						isStillToClose(date.throughMonth, today) &&
-						"Forecast: this month has not closed"
+						!hasEnded(date.throughMonth, today) &&
+						"Forecast: this month has not ended"
 					}
 				/>
 				<Fact label="Cost" value={money(all.cost)} />
@@ -63,6 +66,7 @@ export function DateValue({ today }: { today: Day }) {
 					label={`Expense for ${formatMonth(date.month)}`}
 					value={money(all.monthExpense)}
 				/>
+				{monthEnd !== undefined && <ClosedMonthLine monthEnd={monthEnd} />}
 				<LeftOutLine
 					line={{ list: "leftOut", monthEnd }}
 					count={leftOut.length}

@@ -3,14 +3,18 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ledger } from "@/config/ledger";
 import { colors } from "@/constants/theme";
-import type { Device } from "@/domain/device/device";
 import { KINDS } from "@/domain/device/kinds";
+import type { BookedDevice } from "@/domain/value/yearEnd";
 import { useSettings } from "@/hooks/useLedger";
 import { givingDefaultLife } from "@/services/ledger/valueBatches";
 import { countOf, dotted } from "@/utils/text";
 
 /** For devices that lack only a life. It names the lives, since they decide what finance is told. */
-export function DefaultLifeOffer({ devices }: { devices: readonly Device[] }) {
+export function DefaultLifeOffer({
+	devices,
+}: {
+	devices: readonly BookedDevice[];
+}) {
 	const { defaultLife } = useSettings();
 	const lives = KINDS.filter((kind) =>
 		devices.some(({ type }) => type === kind),

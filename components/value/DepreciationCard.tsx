@@ -2,6 +2,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Pencil from "lucide-react-native/icons/pencil";
 import { type ComponentProps, useState } from "react";
+import { DeviceFact } from "@/components/device/DeviceFact";
 import { DeviceFacts } from "@/components/device/DeviceFacts";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { AppText } from "@/components/ui/AppText";
@@ -13,7 +14,11 @@ import { ValueChart } from "@/components/value/ValueChart";
 import { colors } from "@/constants/theme";
 import { type Day, formatDay, formatMonth } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
-import { type FieldKey, missingPurchaseFields } from "@/domain/device/fields";
+import {
+	type FieldKey,
+	missingPurchaseFields,
+	showField,
+} from "@/domain/device/fields";
 import {
 	type Currency,
 	currencyAmong,
@@ -26,6 +31,7 @@ import {
 	isAtFloor,
 } from "@/domain/value/depreciation";
 import {
+	gainOn,
 	lacksDiscardDate,
 	type WriteOff,
 	writeOffOf,
@@ -65,13 +71,23 @@ export function DepreciationCard({
 		price = 0,
 	} = depreciation ?? {};
 	const currency = currencyAmong(
-		[bookValue, monthly, annual, price, writeOff?.amount ?? 0],
+		[
+			bookValue,
+			monthly,
+			annual,
+			price,
+			writeOff?.amount ?? 0,
+			device.salePrice ?? 0,
+		],
 		ledgerCurrency,
 	);
 	return (
 		<Card title="Purchase and depreciation">
 			{writeOff && (
 				<WrittenOff {...writeOff} today={today} currency={currency} />
+			)}
+			{device.status === "Discarded" && (
+				<Sale device={device} writeOff={writeOff} currency={currency} />
 			)}
 			{lacksDiscardDate(device) && (
 				<ActionRow
@@ -114,6 +130,31 @@ function WrittenOff({ day, amount, today, currency }: WrittenOffProps) {
 			value={formatAmount(amount, currency)}
 			caption="In no total from that day"
 		/>
+	);
+}
+
+type SaleProps = {
+	device: Device;
+	writeOff: WriteOff | undefined;
+	currency: Currency;
+};
+
+function Sale({ device, writeOff, currency }: SaleProps) {
+	const gain = writeOff && gainOn(device, writeOff.amount);
+	return (
+		<>
+			<DeviceFact
+				deviceId={device.id}
+				fieldKey="salePrice"
+				value={showField(device, "salePrice", currency)}
+			/>
+			{gain !== undefined && (
+				<Fact
+					label={gain < 0 ? "Loss on the sale" : "Gain on the sale"}
+					value={formatAmount(Math.abs(gain), currency)}
+				/>
+			)}
+		</>
 	);
 }
 

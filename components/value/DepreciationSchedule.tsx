@@ -1,82 +1,46 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { colors, space } from "@/constants/theme";
-import { type Day, formatDay } from "@/domain/days";
+import { FigureRow } from "@/components/value/FigureRow";
+import { space } from "@/constants/theme";
+import type { Day } from "@/domain/days";
 import { moneyAmong } from "@/domain/money/money";
 import type { Terms } from "@/domain/value/depreciation";
 import { formatYearShort } from "@/domain/value/financialYear";
-import { type ScheduleYear, scheduleOf } from "@/domain/value/yearEnd";
+import { scheduleOf } from "@/domain/value/schedule";
 import { useSettings } from "@/hooks/useLedger";
 
 type DepreciationScheduleProps = { terms: Terms; disposalDay?: Day };
 
-const COLUMNS = [
+const FIGURES = [
 	["Opening", "opening"],
-	["Expense", "expense"],
-	["Closing", "closing"],
+	["− Expense", "expense"],
+	["− Written off", "writtenOff"],
+	["= Closing", "closing"],
 ] as const;
 
-/** Laid out by column, so that each is as wide as its longest amount, and the table scrolls if it has to. */
+const WHILE_KEPT = FIGURES.filter(([, key]) => key !== "writtenOff");
+
+/** Each year as a sum. A table's four columns would not fit a phone. */
 export function DepreciationSchedule({
 	terms,
 	disposalDay,
 }: DepreciationScheduleProps) {
 	const settings = useSettings();
-	// A write-off stands under Closing, with a line of its own below: a fifth column would not fit a phone.
-	const years = scheduleOf(terms, settings.yearEndMonth, disposalDay).map(
-		(row) => ({ ...row, closing: row.closing + row.writtenOff }),
-	);
+	const years = scheduleOf(terms, settings.yearEndMonth, disposalDay);
 	const money = moneyAmong(
-		years.flatMap((row) => COLUMNS.map(([, key]) => row[key])),
+		years.flatMap((year) => FIGURES.map(([, key]) => year[key])),
 		settings,
 	);
-	const spoken = years.map((row) => {
-		const figures = COLUMNS.map(
-			([heading, key]) => `${heading.toLowerCase()} ${money(row[key])}`,
-		);
-		return `${formatYearShort(row.lastMonth)}: ${figures.join(", ")}.`;
-	});
-	const column = (heading: string, cell: (row: ScheduleYear) => string) => (
-		<View
-			key={heading}
-			style={heading === "Year" ? styles.years : styles.amounts}
-		>
-			<AppText variant="caption" color={colors.muted}>
-				{heading}
-			</AppText>
-			{years.map((row) => (
-				<AppText key={row.lastMonth} variant="note" tabular>
-					{cell(row)}
-				</AppText>
-			))}
-		</View>
-	);
-	return (
-		<>
-			<ScrollView
-				horizontal
-				accessible
-				focusable
-				role="figure"
-				aria-label={spoken.join(" ")}
-				contentContainerStyle={styles.table}
-			>
-				{column("Year", (row) => formatYearShort(row.lastMonth))}
-				{COLUMNS.map(([heading, key]) =>
-					column(heading, (row) => money(row[key])),
+	return years.map((year) => (
+		<View key={year.lastMonth} accessible style={styles.year}>
+			<AppText variant="label">{formatYearShort(year.lastMonth)}</AppText>
+			<FigureRow
+				figures={(year.writtenOff > 0 ? FIGURES : WHILE_KEPT).map(
+					([label, key]) => [label, money(year[key])],
 				)}
-			</ScrollView>
-			{disposalDay && (
-				<AppText variant="caption" color={colors.muted}>
-					The last value is written off on {formatDay(disposalDay)}.
-				</AppText>
-			)}
-		</>
-	);
+			/>
+		</View>
+	));
 }
 
-const styles = StyleSheet.create({
-	table: { flexGrow: 1, justifyContent: "space-between", gap: 12 },
-	years: { gap: space.small },
-	amounts: { gap: space.small, alignItems: "flex-end" },
-});
+const styles = StyleSheet.create({ year: { paddingBottom: space.hair } });

@@ -1,12 +1,13 @@
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
+import { FigureRow } from "@/components/value/FigureRow";
 import { KIND_LOOKS } from "@/constants/looks";
 import { colors, space } from "@/constants/theme";
-import { KINDS, type Kind, perKind } from "@/domain/device/kinds";
+import { type Kind, perKind } from "@/domain/device/kinds";
 import { type Currency, moneyAmong } from "@/domain/money/money";
+import { kindsWithFigures } from "@/domain/value/valuation";
 import { dotted, groupDigits } from "@/utils/text";
 
 type KindsCardProps<Key extends string> = {
@@ -37,7 +38,7 @@ export function KindsCard<Key extends string>({
 	showsCount,
 	currency,
 }: KindsCardProps<Key>) {
-	const kinds = KINDS.filter((kind) => byKind[kind].devices > 0);
+	const kinds = kindsWithFigures(byKind);
 	if (kinds.length === 0) return null;
 	const amountsOf = (key: Key) => kinds.map((kind) => byKind[kind][key]);
 	const money = moneyAmong(
@@ -74,39 +75,18 @@ export function KindsCard<Key extends string>({
 								/>
 							</View>
 						)}
-						<View style={styles.figures}>
-							{figures.map(([label, key]) => (
-								<Figure
-									key={key}
-									label={label}
-									amount={money(totals[key])}
-									isPaired={figures.length % 2 === 0}
-								/>
-							))}
-						</View>
+						<FigureRow
+							figures={figures.map(([label, key]) => [
+								label,
+								money(totals[key]),
+							])}
+						/>
 					</View>
 				);
 			})}
 		</Card>
 	);
 }
-
-type FigureProps = { label: string; amount: string; isPaired: boolean };
-
-const Figure = memo(function Figure({ label, amount, isPaired }: FigureProps) {
-	return (
-		<AppText
-			variant="caption"
-			color={colors.muted}
-			style={isPaired && styles.paired}
-		>
-			{`${label}\n`}
-			<AppText variant="caption" tabular>
-				{amount}
-			</AppText>
-		</AppText>
-	);
-});
 
 const styles = StyleSheet.create({
 	kind: {
@@ -118,15 +98,6 @@ const styles = StyleSheet.create({
 		paddingVertical: space.small,
 	},
 	name: { flexGrow: 1 },
-	figures: {
-		width: "100%",
-		flexDirection: "row",
-		flexWrap: "wrap",
-		justifyContent: "space-between",
-		columnGap: space.small,
-		rowGap: space.hair,
-	},
-	paired: { minWidth: "46%" },
 	bars: { width: "100%", height: 10 },
 	bar: {
 		position: "absolute",

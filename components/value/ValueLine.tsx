@@ -8,7 +8,7 @@ import { colors, space } from "@/constants/theme";
 type ValueLineProps = {
 	label: string;
 	/** Its place in a sum. */
-	sign?: "+" | "−" | "=";
+	sign?: "+" | "−" | "±" | "=";
 	caption?: string;
 	amount?: string;
 	color?: string;

@@ -1,44 +1,82 @@
 import { useMemo } from "react";
 import { View } from "react-native";
 import { YearEndSetting } from "@/components/settings/YearEndSetting";
+import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Headline } from "@/components/ui/Headline";
+import { DifferenceLine } from "@/components/value/DifferenceLine";
 import { KindsCard } from "@/components/value/KindsCard";
 import { LeftOutLine } from "@/components/value/LeftOutLine";
+import { ReopenYear } from "@/components/value/ReopenYear";
 import { useOpenList } from "@/components/value/useOpenList";
+import { useShownYear } from "@/components/value/useShownYear";
 import { ValueLine } from "@/components/value/ValueLine";
+import { ledger } from "@/config/ledger";
+import { colors } from "@/constants/theme";
 import { type Day, formatDay } from "@/domain/days";
-import { moneyAmong } from "@/domain/money/money";
-import { isStillToClose, yearEndingWith } from "@/domain/value/financialYear";
-import { yearEndFigures } from "@/domain/value/yearEnd";
-import { useDevicesInFront, useSettings } from "@/hooks/useLedger";
-import { useValuePeriod, yearEndIn } from "@/stores/valuePeriod";
-import { countOf } from "@/utils/text";
+import { moneyAmong, signed } from "@/domain/money/money";
+import { describeGain } from "@/domain/value/disposal";
+import { hasEnded } from "@/domain/value/financialYear";
+import { countDevices, isSold, yearEndFigures } from "@/domain/value/yearEnd";
+import { useTables } from "@/hooks/useLedger";
+import { hasClosedYears } from "@/services/ledger/closedYears";
+import {
+	BOOK_TABLES,
+	describeLost,
+	obstacleToClosing,
+	type YearBook,
+	yearBookOf,
+} from "@/services/ledger/yearBooks";
+import { countOf, dotted, groupDigits } from "@/utils/text";
 
 const FIGURES = [
 	["Opening", "opening"],
+	["± Corrections", "corrections"],
 	["+ Additions", "additions"],
 	["− Depreciation", "depreciation"],
 	["− Disposals", "disposals"],
 ] as const;
 
-/** A financial year's five figures, as a sum. */
+const UNCORRECTED = FIGURES.filter(([, key]) => key !== "corrections");
+
 export function YearValue({ today }: { today: Day }) {
-	const settings = useSettings();
-	const yearEnd = useValuePeriod((period) =>
-		yearEndIn(period, today, settings.yearEndMonth),
+	const yearEnd = useShownYear(today);
+	const book = useTables(BOOK_TABLES, () => yearBookOf(ledger, yearEnd), [
+		yearEnd,
+	]);
+	if (!("lost" in book)) return <YearSum book={book} today={today} />;
+	return (
+		<Card>
+			<AppText color={colors.caution}>{describeLost(book)}</AppText>
+			<ReopenYear lastMonth={book.lost.lastMonth} />
+		</Card>
 	);
-	const devices = useDevicesInFront();
+}
+
+function warningOn({ year: { lastMonth }, closed }: YearBook, today: Day) {
+	if (closed) return undefined;
+	return hasEnded(lastMonth, today)
+		? obstacleToClosing(ledger, lastMonth)
+		: "Forecast: this year has not ended";
+}
+
+/** A financial year's figures, as a sum. */
+function YearSum({ book, today }: { book: YearBook; today: Day }) {
+	const { year, closed, currency } = book;
+	const yearEnd = year.lastMonth;
 	const opens = useOpenList();
-	const year = useMemo(() => yearEndingWith(yearEnd), [yearEnd]);
-	const { all, byKind, additions, disposals, leftOut } = useMemo(
-		() => yearEndFigures(devices, year),
-		[devices, year],
-	);
+	const { all, byKind, additions, disposals, leftOut, corrected, soldLate } =
+		useMemo(() => yearEndFigures(book.rows, book.year), [book]);
 	const money = moneyAmong(
-		FIGURES.map(([, key]) => all[key]),
-		settings,
+		[
+			...FIGURES.map(([, key]) => all[key]),
+			all.proceeds,
+			all.gain,
+			all.lateProceeds,
+		],
+		currency,
 	);
+	const sold = disposals.filter(isSold).length;
 
 	return (
 		<>
@@ -46,14 +84,24 @@ export function YearValue({ today }: { today: Day }) {
 				<Headline
 					label={`Book value on ${formatDay(year.lastDay)}`}
 					value={money(all.closing)}
-					caption={countOf(all.devices - disposals.length, "device")}
-					warning={
-						isStillToClose(yearEnd, today) &&
-						"Forecast: this year has not closed"
-					}
+					caption={dotted(
+						countOf(all.devices, "device"),
+						closed && `closed on ${formatDay(closed.closedOn)}`,
+					)}
+					warning={warningOn(book, today)}
 				/>
 				<View>
+					{closed && <DifferenceLine book={book} />}
 					<ValueLine label="Opening" amount={money(all.opening)} />
+					{corrected.length > 0 && (
+						<ValueLine
+							sign="±"
+							label="Corrections"
+							caption={countOf(countDevices(corrected), "device")}
+							amount={signed(money, all.corrections)}
+							onPress={opens({ list: "corrected", yearEnd }, corrected.length)}
+						/>
+					)}
 					<ValueLine
 						sign="+"
 						label="Additions"
@@ -74,18 +122,41 @@ export function YearValue({ today }: { today: Day }) {
 						onPress={opens({ list: "disposals", yearEnd }, disposals.length)}
 					/>
 					<ValueLine sign="=" label="Closing" amount={money(all.closing)} />
+					{sold > 0 && (
+						<ValueLine
+							label="Proceeds"
+							caption={dotted(
+								`${groupDigits(sold)} sold`,
+								describeGain(money, all.gain),
+							)}
+							amount={money(all.proceeds)}
+							onPress={opens({ list: "disposals", yearEnd }, sold)}
+						/>
+					)}
+					{soldLate.length > 0 && (
+						<ValueLine
+							label="Late proceeds"
+							caption={`${countOf(soldLate.length, "device")} of closed years`}
+							amount={signed(money, all.lateProceeds)}
+							onPress={opens({ list: "soldLate", yearEnd }, soldLate.length)}
+						/>
+					)}
 					<LeftOutLine
 						line={{ list: "leftOut", yearEnd }}
 						count={leftOut.length}
 					/>
-					<YearEndSetting />
+					{hasClosedYears(ledger) ? (
+						<ReopenYear lastMonth={yearEnd} />
+					) : (
+						<YearEndSetting />
+					)}
 				</View>
 			</Card>
 			<KindsCard
 				byKind={byKind}
 				main="closing"
-				figures={FIGURES}
-				currency={settings}
+				figures={corrected.length > 0 ? FIGURES : UNCORRECTED}
+				currency={currency}
 			/>
 		</>
 	);

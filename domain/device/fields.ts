@@ -222,15 +222,15 @@ export function hasField(status: Status, key: FieldKey): boolean {
 }
 
 /** The three fields that a book value needs. */
-const VALUED_FROM: BuiltInKey[] = [
+const VALUED_FROM = [
 	"purchaseDate",
 	"purchasePrice",
 	"usefulLifeYears",
-];
+] as const;
 
 /** What a device still needs for a book value, in the form's order. */
 export function missingPurchaseFields(
-	device: Omit<DeviceInput, "own">,
+	device: Pick<DeviceFields, (typeof VALUED_FROM)[number]>,
 ): BuiltInKey[] {
 	return VALUED_FROM.filter((key) => device[key] === null);
 }

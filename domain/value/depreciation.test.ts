@@ -10,7 +10,7 @@ import {
 	termsOf,
 	valueAtEndOf,
 } from "@/domain/value/depreciation";
-import { scheduleOf } from "@/domain/value/yearEnd";
+import { scheduleOf } from "@/domain/value/schedule";
 import cases from "@/tests/cases/depreciation-cases.json";
 import yearEndCases from "@/tests/cases/year-end-cases.json";
 import { days, purchases } from "@/tests/support/purchases";

@@ -51,7 +51,7 @@ export function termsOf({
 	};
 }
 
-/** The calendar months that have closed, and at least the month of purchase. */
+/** The calendar months that have ended, and at least the month of purchase. */
 function monthsElapsedOn(terms: Terms, day: Day, month: Month): number {
 	return day < terms.purchaseDate ? 0 : Math.max(1, month - terms.firstMonth);
 }

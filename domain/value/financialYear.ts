@@ -1,3 +1,4 @@
+import memoize from "lodash/memoize";
 import {
 	type Day,
 	firstDayOf,
@@ -11,15 +12,13 @@ import {
 /** Twelve months, with their days worked out once for all devices. */
 export type FinancialYear = ReturnType<typeof yearEndingWith>;
 
-export function yearEndingWith(lastMonth: Month) {
-	return {
-		firstMonth: lastMonth - 11,
-		lastMonth,
-		firstDay: firstDayOf(lastMonth - 11),
-		lastDay: lastDayOf(lastMonth),
-		nextFirstDay: firstDayOf(lastMonth + 1),
-	};
-}
+export const yearEndingWith = memoize((lastMonth: Month) => ({
+	firstMonth: lastMonth - 11,
+	lastMonth,
+	firstDay: firstDayOf(lastMonth - 11),
+	lastDay: lastDayOf(lastMonth),
+	nextFirstDay: firstDayOf(lastMonth + 1),
+}));
 
 /** The last month of the financial year in which `month` lies. `yearEndMonth` counts from 1. */
 export function yearEndOf(month: Month, yearEndMonth: number): Month {
@@ -30,9 +29,9 @@ export function lastFinishedYearEnd(today: Day, yearEndMonth: number): Month {
 	return yearEndOf(monthOf(today), yearEndMonth) - 12;
 }
 
-/** A month or a year that has not closed yet is a forecast. */
-export function isStillToClose(lastMonth: Month, today: Day): boolean {
-	return lastMonth >= monthOf(today);
+/** The calendar ends a month or a year, which until then is a forecast. Only the user closes one. */
+export function hasEnded(lastMonth: Month, today: Day): boolean {
+	return lastMonth < monthOf(today);
 }
 
 const isCalendarYear = (lastMonth: Month) => lastMonth % 12 === 11;

@@ -86,6 +86,8 @@ test("the budget prices what is due or overdue, and counts what has no price", (
 			boughtOn("ends later", "2023-05-10"),
 			boughtOn("no price", "2020-01-01", { purchasePrice: null }),
 			boughtOn("no price, not due", "2026-01-01", { purchasePrice: null }),
+			boughtOn("no life", "2020-01-01", { usefulLifeYears: null }),
+			boughtOn("no date", null),
 			boughtOn("retired", "2019-01-01", { discardedOn: "2023-06-30" }),
 			boughtOn("undated", "2019-01-01", { status: "Discarded" }),
 		],
@@ -96,6 +98,7 @@ test("the budget prices what is due or overdue, and counts what has no price", (
 		["ends in April", "ends next March"],
 		["no price"],
 	]);
+	expect(names(budget.undated)).toEqual(["no life", "no date"]);
 	expect([budget.pastLifeCost, budget.endingCost]).toEqual([7, 240_000]);
 });
 

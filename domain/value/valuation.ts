@@ -1,12 +1,13 @@
 import {
 	type Day,
 	firstDayOf,
+	formatMonth,
 	lastDayOf,
 	type Month,
 	monthOf,
 } from "@/domain/days";
 import type { Device } from "@/domain/device/device";
-import { type Kind, perKind } from "@/domain/device/kinds";
+import { KINDS, type Kind, perKind } from "@/domain/device/kinds";
 import {
 	bookValueOn,
 	lastMonthOfLifeOf,
@@ -14,6 +15,7 @@ import {
 	termsOf,
 } from "@/domain/value/depreciation";
 import { disposalDayOf, lacksDiscardDate } from "@/domain/value/disposal";
+import { countOf } from "@/utils/text";
 
 /** The date of a valuation, worked out once for all devices. */
 export type ValuationDate = ReturnType<typeof valuationDate>;
@@ -30,7 +32,7 @@ export function valuationDate(today: Day, monthEnd?: Month) {
 		day: monthEnd === undefined ? today : lastDayOf(month),
 		valuedOn,
 		valuedInMonth: monthOf(valuedOn),
-		/** The last month that has been charged. */
+		/** The last month that has been charged, but for a device bought since. */
 		throughMonth: monthOf(valuedOn) - 1,
 		monthStart: firstDayOf(month),
 		nextMonthStart,
@@ -46,20 +48,44 @@ export type Figures = {
 
 export type Totals = Figures & { devices: number };
 
-export function figuresOf(terms: Terms, date: ValuationDate): Figures {
+/** A kind can have figures and no device left. */
+export const kindsWithFigures = (
+	byKind: Record<Kind, Record<string, number>>,
+) => KINDS.filter((kind) => Object.values(byKind[kind]).some(Boolean));
+
+/** For a device that was owned at some time in the date's month. */
+export function figuresOf(
+	terms: Terms,
+	disposalDay: Day | null,
+	date: ValuationDate,
+): Figures {
 	const { price, firstMonth } = terms;
-	const bookValue = bookValueOn(terms, date.valuedOn, date.valuedInMonth);
 	const opening =
 		firstMonth === date.month
 			? price
 			: bookValueOn(terms, date.monthStart, date.month);
-	const closing = bookValueOn(terms, date.nextMonthStart, date.month + 1);
+	const closing =
+		disposalDay !== null && disposalDay < date.nextMonthStart
+			? bookValueOn(terms, disposalDay)
+			: bookValueOn(terms, date.nextMonthStart, date.month + 1);
+	const monthExpense = opening - closing;
+	if (disposalDay !== null && disposalDay <= date.day)
+		return { cost: 0, depreciated: 0, bookValue: 0, monthExpense };
+	const bookValue = bookValueOn(terms, date.valuedOn, date.valuedInMonth);
 	return {
 		cost: price,
 		depreciated: price - bookValue,
 		bookValue,
-		monthExpense: opening - closing,
+		monthExpense,
 	};
+}
+
+/** Which months a total has been charged for. The month of purchase is charged at once. */
+export function describeThrough(date: ValuationDate, newDevices: number) {
+	const through = `through ${formatMonth(date.throughMonth)}`;
+	return newDevices === 0
+		? through
+		: `${through}, and ${formatMonth(date.month)} for ${countOf(newDevices, "new device")}`;
 }
 
 /** Devices in use that are due within twelve months, and what they once cost. */
@@ -70,6 +96,8 @@ export type Budget = {
 	pastLifeCost: number;
 	/** Due, but in neither sum. */
 	unpriced: Device[];
+	/** They lack a purchase date or a life, so they may be due too. */
+	undated: Device[];
 };
 
 type Valuation = {
@@ -82,6 +110,10 @@ type Valuation = {
 	leftOut: Device[];
 	boughtLater: Device[];
 	discarded: Device[];
+	/** Those discarded that were also bought in the month. They count in its expense alone. */
+	shortLived: Device[];
+	/** How many of the counted were bought after `throughMonth`, and are charged for that month too. */
+	newDevices: number;
 };
 
 const noTotals = (): Totals => ({
@@ -106,7 +138,10 @@ function addToBudget(
 	lastMonthOfLife: Month | undefined,
 	date: ValuationDate,
 ): void {
-	if (lastMonthOfLife === undefined) return;
+	if (lastMonthOfLife === undefined) {
+		budget.undated.push(device);
+		return;
+	}
 	const monthsLeft = lastMonthOfLife - date.valuedInMonth;
 	if (monthsLeft >= 12) return;
 	if (device.purchasePrice === null) budget.unpriced.push(device);
@@ -133,24 +168,38 @@ export function valuationOf(
 			pastLife: [],
 			pastLifeCost: 0,
 			unpriced: [],
+			undated: [],
 		},
 		counted: [],
 		leftOut: [],
 		boughtLater: [],
 		discarded: [],
+		shortLived: [],
+		newDevices: 0,
 	};
 	for (const device of devices) {
 		const { purchaseDate } = device;
 		const disposalDay = disposalDayOf(device);
 		if (purchaseDate !== null && purchaseDate > date.day)
 			result.boughtLater.push(device);
-		else if (disposalDay !== null && disposalDay <= date.day)
+		else if (disposalDay !== null && disposalDay <= date.day) {
 			result.discarded.push(device);
-		else if (lacksDiscardDate(device)) result.leftOut.push(device);
+			const terms = disposalDay >= date.monthStart && termsOf(device);
+			if (terms && terms.firstMonth === date.month) {
+				const figures = figuresOf(terms, disposalDay, date);
+				addTo(result.byKind[device.type], figures, 0);
+				result.shortLived.push(device);
+			}
+		} else if (lacksDiscardDate(device)) result.leftOut.push(device);
 		else {
 			const terms = termsOf(device);
 			if (terms) {
-				addTo(result.byKind[device.type], figuresOf(terms, date), 1);
+				addTo(
+					result.byKind[device.type],
+					figuresOf(terms, disposalDay, date),
+					1,
+				);
+				if (terms.firstMonth > date.throughMonth) result.newDevices++;
 				result.counted.push(device);
 			} else result.leftOut.push(device);
 			const lastMonth = terms?.lastMonthOfLife ?? lastMonthOfLifeOf(device);

@@ -1,6 +1,8 @@
 import fc from "fast-check";
 import mapValues from "lodash/mapValues";
+import range from "lodash/range";
 import sumBy from "lodash/sumBy";
+import zip from "lodash/zip";
 import { formatMonth, monthOf } from "@/domain/days";
 import { KINDS } from "@/domain/device/kinds";
 import { termsOf } from "@/domain/value/depreciation";
@@ -8,16 +10,25 @@ import { disposalDayOf, writeOffOf } from "@/domain/value/disposal";
 import {
 	formatYear,
 	formatYearShort,
-	isStillToClose,
+	hasEnded,
 	lastFinishedYearEnd,
 	yearEndingWith,
 } from "@/domain/value/financialYear";
+import { scheduleOf } from "@/domain/value/schedule";
 import { valuationDate, valuationOf } from "@/domain/value/valuation";
-import { scheduleOf, yearEndFigures } from "@/domain/value/yearEnd";
+import {
+	isCounted,
+	NO_MOVEMENTS,
+	rowsOfYear,
+	yearEndFigures,
+} from "@/domain/value/yearEnd";
 import { boughtOn, days, ownedDevices } from "@/tests/support/purchases";
 
 const yearTo = (devices, month) =>
-	yearEndFigures(devices, yearEndingWith(month));
+	yearEndFigures(
+		rowsOfYear(devices, yearEndingWith(month)),
+		yearEndingWith(month),
+	);
 const eachTotal = ({ all, byKind }) => [
 	all,
 	...KINDS.map((kind) => byKind[kind]),
@@ -74,16 +85,29 @@ test("a year closes at the Month end figure of its last month", () =>
 		).toEqual(eachTotal(monthEnd).map((it) => [it.bookValue, it.cost]));
 	}));
 
+test("twelve months' expenses add up to the year's depreciation", () =>
+	holds((devices, month) => {
+		const months = range(month - 11, month + 1).map((each) =>
+			eachTotal(valuationOf(devices, valuationDate("2027-01-06", each))),
+		);
+		expect(
+			eachTotal(yearTo(devices, month)).map((it) => it.depreciation),
+		).toEqual(zip(...months).map((totals) => sumBy(totals, "monthExpense")));
+	}));
+
 test("the devices behind a year sum to its additions, disposals and depreciation", () =>
 	holds((devices, month) => {
-		const { all, counted, additions, disposals } = yearTo(devices, month);
-		const expenseOf = (device) =>
+		const { all, additions, disposals } = yearTo(devices, month);
+		const counted = rowsOfYear(devices, yearEndingWith(month)).filter(
+			isCounted,
+		);
+		const expenseOf = ({ device }) =>
 			scheduleOf(termsOf(device), (month % 12) + 1, disposalDayOf(device)).find(
 				({ lastMonth }) => lastMonth === month,
 			)?.expense ?? 0;
 		expect(all).toMatchObject({
-			additions: sumBy(additions, "purchasePrice"),
-			disposals: sumBy(disposals, (device) => writeOffOf(device).amount),
+			additions: sumBy(additions, "device.purchasePrice"),
+			disposals: sumBy(disposals, ({ device }) => writeOffOf(device).amount),
 			depreciation: sumBy(counted, expenseOf),
 		});
 	}));
@@ -106,6 +130,22 @@ test("a schedule follows the financial year, and ends with the write-off", () =>
 	]);
 });
 
+test("a device that is written off years after its value stopped still closes at 0", () => {
+	const terms = termsOf(boughtOn("A", "2020-01-10", { usefulLifeYears: 1 }));
+	expect(
+		scheduleOf(terms, 12, "2026-06-15").map(
+			({ lastMonth, writtenOff, closing }) => [
+				formatYearShort(lastMonth),
+				writtenOff,
+				closing,
+			],
+		),
+	).toEqual([
+		["2020", 0, 1],
+		["2026", 1, 0],
+	]);
+});
+
 test("a year leaves out only what may have been owned in it", () => {
 	const noLife = { usefulLifeYears: null };
 	const { leftOut } = yearTo(
@@ -124,7 +164,7 @@ test("a year leaves out only what may have been owned in it", () => {
 		],
 		monthOf("2026-12-01"),
 	);
-	expect(leftOut.map(({ name }) => name)).toEqual([
+	expect(leftOut.map(({ device }) => device.name)).toEqual([
 		"no date",
 		"undated",
 		"gone in it",
@@ -140,9 +180,9 @@ test.each([
 	(today, month, end, name) => {
 		const last = lastFinishedYearEnd(today, month);
 		expect([formatMonth(last), formatYear(last)]).toEqual([end, name]);
-		expect([last, last + 12].map((it) => isStillToClose(it, today))).toEqual([
-			false,
+		expect([last, last + 12].map((it) => hasEnded(it, today))).toEqual([
 			true,
+			false,
 		]);
 	},
 );
@@ -158,7 +198,8 @@ test("the manual's worked year", () => {
 		}),
 	];
 	expect(yearTo(devices, monthOf("2026-03-01")).all).toEqual({
-		devices: 3,
+		...NO_MOVEMENTS,
+		devices: 2,
 		opening: 128_000,
 		additions: 30_000,
 		depreciation: 38_000,

@@ -45,6 +45,8 @@ export type CheckedBackup = DumpHeading & {
 	settings: Settings;
 	/** By photo ID. A photo that the archive lacks has none. */
 	photoEntries: ReadonlyMap<string, ZipEntry>;
+	/** The closed years whose rows it holds. */
+	closedYearIds: ReadonlySet<string>;
 };
 
 /** Reads and checks the whole archive, and changes nothing. */
@@ -67,11 +69,14 @@ async function checkArchive(
 	const heading = await pass.dump((table, rows, format) =>
 		check.take(table, rows(), format),
 	);
+	const closedYearIds = new Set<string>();
 	for (const part of heading.parts) {
 		const { table, rows } = await pass.part(part);
 		const checked = check.take(table, rows, heading.format);
 		if (!checked.every((row) => partOf(table, idOf(row)) === part))
 			throw damaged(`${fileNameOfPart(part)} in it holds another part's rows.`);
+		if (table === "closedRows")
+			for (const row of checked) closedYearIds.add(idOf(row));
 	}
 	const tables = await check.finish(pass.pause);
 	await pass.skimTheRest();
@@ -82,7 +87,7 @@ async function checkArchive(
 		if (entry) photoEntries.set(photo.id, entry);
 	}
 	const settings = tables.settings[0] as Settings;
-	return { ...heading, archive, tables, settings, photoEntries };
+	return { ...heading, archive, tables, settings, photoEntries, closedYearIds };
 }
 
 type Pass = ReturnType<typeof passOver>;

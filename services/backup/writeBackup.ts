@@ -1,4 +1,5 @@
 import chunk from "lodash/chunk";
+import countBy from "lodash/countBy";
 import sumBy from "lodash/sumBy";
 import type { Moment } from "@/domain/days";
 import {
@@ -41,6 +42,10 @@ export type WrittenBackup = {
 type PartToWrite = { table: Table; part: string; standIn: Row[] };
 
 function partsToWrite(store: LedgerStore, table: Table): PartToWrite[] {
+	if (table === "closedRows")
+		return store
+			.list("closedYears")
+			.map(({ id }) => ({ table, part: partOf(table, id), standIn: [] }));
 	if (table !== "roundResults")
 		return store.partsOf(table).map((part) => ({ table, part, standIn: [] }));
 	return store
@@ -62,7 +67,9 @@ function readPart(
 	try {
 		if (stored.length >= standIn.length) {
 			const rows = check.take(table, stored, FORMAT_VERSION);
-			return { rows, isWhole: !store.hasLostRows(table, part) };
+			// A closed year that was restored without its rows has no part to be damaged.
+			const isMissing = table === "closedRows" && rows.length === 0;
+			return { rows, isWhole: !isMissing && !store.hasLostRows(table, part) };
 		}
 	} catch (error) {
 		// Format 1 has no checksums, so its damage may show only here.
@@ -72,10 +79,14 @@ function readPart(
 }
 
 function describeLosses(lost: readonly PartToWrite[], photos: number) {
-	const rounds = lost.filter(({ table }) => table === "roundResults").length;
+	const { roundResults: rounds = 0, closedRows: years = 0 } = countBy(
+		lost,
+		"table",
+	);
 	const losses = [
 		rounds > 0 && `the results of ${countOf(rounds, "damaged round")}`,
-		lost.length > rounds && "some damaged history",
+		years > 0 && `the figures of ${countOf(years, "damaged closed year")}`,
+		lost.length > rounds + years && "some damaged history",
 		photos > 0 &&
 			countOf(
 				photos,

@@ -16,6 +16,7 @@ import {
 } from "@/services/import/rows/plan";
 import { planImport } from "@/services/import/rows/planImport";
 import { remember } from "@/services/import/rows/rememberedFiles";
+import { hasNoAmounts } from "@/services/ledger/closedYears";
 import { addNote } from "@/services/ledger/datedNotes";
 import {
 	addDevice,
@@ -90,7 +91,7 @@ async function withQrIds(
 
 function makeWayFor(ledger: Ledger, currency: Currency): void {
 	if (isMatch(ledger.settings(), currency)) return;
-	if (ledger.store.count("devices") > 0) throw new Refusal(OUTDATED);
+	if (!hasNoAmounts(ledger)) throw new Refusal(OUTDATED);
 	// An earlier Undo would bring back a price in the old currency.
 	endUndos(ledger);
 }

@@ -1,4 +1,5 @@
 import attempt from "lodash/attempt";
+import sortBy from "lodash/sortBy";
 import { z } from "zod";
 import { isActive, MAX_DEVICES } from "@/domain/device/device";
 import {
@@ -152,6 +153,30 @@ function checkFinishedRounds(
 	);
 }
 
+/** A year may lack its rows: they were damaged, and it says so. */
+function checkClosedYears(
+	{ closedYears, settings: [settings] }: Tables,
+	rowIds: ReadonlySet<string>,
+): void {
+	const months = sortBy(closedYears.map(({ lastMonth }) => lastMonth));
+	demand(
+		months.every((month, place) => month - place * 12 === months[0]),
+		"The closed years do not follow each other.",
+	);
+	demand(
+		closedYears.every(
+			({ lastMonth, currencyDecimals }) =>
+				(lastMonth % 12) + 1 === settings?.yearEndMonth &&
+				currencyDecimals === settings.currencyDecimals,
+		),
+		"A closed year has another last month, or other decimals, than the settings.",
+	);
+	demand(
+		closedYears.filter(({ id }) => rowIds.has(id)).length === rowIds.size,
+		"Some closed figures belong to no closed year.",
+	);
+}
+
 /**
  * Checks a ledger as its rows come: their shape, that IDs are unique and that references hold. Both calls throw
  * `BrokenLedger`. It keeps no notes, results or history, so their size costs no memory.
@@ -188,6 +213,7 @@ export function createLedgerCheck() {
 			checkOwnFields(tables);
 			checkOpenRound(tables);
 			checkFinishedRounds(tables, ids.roundResults);
+			checkClosedYears(tables, ids.closedRows);
 			return { ...tables, lastSeen: lastSeen.all() };
 		},
 	};

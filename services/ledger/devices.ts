@@ -124,6 +124,22 @@ export function addDevice(
 	});
 }
 
+/** The fields as an edit would leave them, with all that follows from it. It writes nothing. */
+export function afterEdit(
+	ledger: Ledger,
+	before: Device,
+	fields: FieldValues,
+	now: Date,
+): Device {
+	const regained = formerDiscard(ledger, before, fields);
+	const after = withValues(before, { ...fields, ...regained });
+	after.discardedOn = discardDateFor(after, isActive(before) && !regained, now);
+	after.salePrice = salePriceFor(after);
+	if (fields.dueBack === undefined && endsLoan(before, fields))
+		after.dueBack = null;
+	return after;
+}
+
 /** Writes only the fields given, and records them. If none differs, nothing is written and `updatedAt` stays. */
 export function editDevice(
 	ledger: Ledger,
@@ -133,12 +149,7 @@ export function editDevice(
 ): Device {
 	const before = requireDevice(ledger, id);
 	const now = ledger.now();
-	const regained = formerDiscard(ledger, before, fields);
-	const after = withValues(before, { ...fields, ...regained });
-	after.discardedOn = discardDateFor(after, isActive(before) && !regained, now);
-	after.salePrice = salePriceFor(after);
-	if (fields.dueBack === undefined && endsLoan(before, fields))
-		after.dueBack = null;
+	const after = afterEdit(ledger, before, fields, now);
 	const changes = changesBetween(before, after);
 	if (changes.length === 0) return before;
 	after.updatedAt = now.toISOString();

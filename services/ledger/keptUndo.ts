@@ -114,8 +114,9 @@ export function undoKeptAct(ledger: Ledger, name: string): Undone {
 			writes: step.writes.map((write) => unpackKept(ledger, write, format)),
 		})),
 	);
+	const undo = { era: ledger.undoEra, roundId, yearsAsOf: kept[0].at, steps };
 	return ledger.store.transaction(() => {
-		const undone = undoAct(ledger, { era: ledger.undoEra, roundId, steps });
+		const undone = undoAct(ledger, undo);
 		if (undone.undone > 0)
 			for (const { id } of kept) ledger.store.delete("keptUndos", id);
 		return undone;

@@ -89,5 +89,9 @@ export async function undoInTurns(
 		return undone;
 	}
 	const turns = await inTurns(ledger, undos, undoTurn, onProgress);
-	return { undone: sumBy(turns, "undone"), skipped: sumBy(turns, "skipped") };
+	return {
+		undone: sumBy(turns, "undone"),
+		skipped: sumBy(turns, "skipped"),
+		remark: turns.find(({ remark }) => remark)?.remark,
+	};
 }

@@ -1,7 +1,6 @@
 import { anotherLike } from "@/domain/device/anotherLike";
 import { readField } from "@/domain/device/fields";
 import { showChanges } from "@/domain/device/historyText";
-import { yearEndingWith } from "@/domain/value/financialYear";
 import { valuationDate } from "@/domain/value/valuation";
 import { checkLedger } from "@/services/ledger/checkLedger";
 import { deleteDevice, editDevice } from "@/services/ledger/devices";
@@ -16,6 +15,7 @@ import {
 import { finishRound, resultRows, startRound } from "@/services/ledger/rounds";
 import { changeDecimals } from "@/services/ledger/settings";
 import { deleteAllData, tablesOf } from "@/services/ledger/wholeLedger";
+import { bookToExport } from "@/services/ledger/yearBooks";
 import { bookValueReport } from "@/services/reports/bookValueReport";
 import { budgetReport } from "@/services/reports/budgetReport";
 import { roundSheets } from "@/services/reports/roundSheet";
@@ -271,27 +271,21 @@ test("finance's exports end with the ticked fields, for a device that is left ou
 		const [devices, own] = [ledger.list.sorted(), ledger.fields().inReports];
 		const reports = [
 			await bookValueReport(devices, valuationDate(today), DOLLARS, today, own),
-			await yearEndReport(
-				devices,
-				yearEndingWith(2026 * 12 + 11),
-				DOLLARS,
-				today,
-				own,
-			),
+			await yearEndReport(bookToExport(ledger, 2026 * 12 + 11), today),
 			budgetReport(devices, valuationDate(today), DOLLARS, today, own),
 		];
 		return reports.map(({ sheets }) => lastColumn(sheets[1]));
 	}
 	expect((await lastColumns()).map(([heading]) => heading)).toEqual([
 		"Note",
-		"Note",
+		"Noted on",
 		"Purchase price",
 	]);
 	changeOwnField(ledger, dept, { isInReports: true });
 	expect(await lastColumns()).toEqual([
 		["Dept", "Sales", "Sales"],
 		["Dept", "Sales", "Sales"],
-		["Dept", "Sales"],
+		["Dept", "Sales", "Sales"],
 	]);
 });
 

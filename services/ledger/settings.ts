@@ -7,6 +7,7 @@ import { formatAmount, MAX_PRICE } from "@/domain/money/money";
 import type { Settings } from "@/domain/settings";
 import { lastFinishedYearEnd } from "@/domain/value/financialYear";
 import { valuationDate, valuationOf } from "@/domain/value/valuation";
+import { refuseIfClosed } from "@/services/ledger/closedYears";
 import type { Ledger } from "@/services/ledger/ledger";
 import { endUndos } from "@/services/ledger/undo";
 import { Refusal } from "@/utils/failure";
@@ -17,7 +18,10 @@ export function updateSettings(
 	ledger: Ledger,
 	changes: Partial<Omit<Settings, "id" | "currencyDecimals">>,
 ): void {
-	ledger.store.put("settings", { ...ledger.settings(), ...changes });
+	const settings = { ...ledger.settings(), ...changes };
+	if (settings.yearEndMonth !== ledger.settings().yearEndMonth)
+		refuseIfClosed(ledger, "The year's last month");
+	ledger.store.put("settings", settings);
 }
 
 const PRICE_VERBS = { purchasePrice: "costs", salePrice: "was sold for" };
@@ -72,6 +76,7 @@ export function changeDecimals(ledger: Ledger, decimals: number): void {
 	const { store } = ledger;
 	const settings = ledger.settings();
 	if (decimals === settings.currencyDecimals) return;
+	refuseIfClosed(ledger, "The decimals");
 	store.transaction(() => {
 		for (const device of store.list("devices"))
 			store.put("devices", rescaled(device, settings, decimals));

@@ -2,10 +2,16 @@ import isMatch from "lodash/isMatch";
 import omit from "lodash/omit";
 import partition from "lodash/partition";
 import pick from "lodash/pick";
+import type { Moment } from "@/domain/days";
 import { type Device, MAX_DEVICES } from "@/domain/device/device";
 import { AMOUNT_KEYS } from "@/domain/device/fields";
 import { qrKey } from "@/domain/device/qrId";
 import type { Settings } from "@/domain/settings";
+import {
+	closedYearRemark,
+	hasClosedYears,
+	lastClosedAt,
+} from "@/services/ledger/closedYears";
 import {
 	deviceIn,
 	inverseOf,
@@ -37,6 +43,8 @@ export type Undo = {
 	era: number;
 	/** The round that was open after the act. */
 	roundId: string | null;
+	/** A year closed after this moment was closed with the act in it. */
+	yearsAsOf: Moment;
 	steps: readonly UndoStep[];
 };
 
@@ -45,7 +53,12 @@ export const NO_LONGER_UNDOABLE = "This can no longer be undone.";
 export const openRoundId = (ledger: Ledger) => openRound(ledger)?.id ?? null;
 
 /** In devices. An act that touched none counts as one. */
-export type Undone = { undone: number; skipped: number };
+export type Undone = {
+	undone: number;
+	skipped: number;
+	/** Where it moved a year that has been closed since the act. */
+	remark?: string;
+};
 
 /** What an act, or one turn of a long one, wrote. `undo` is undefined where it changed nothing. */
 export type Recorded = { changes: readonly Change[]; undo: Undo | undefined };
@@ -61,6 +74,7 @@ export function recordAct<Result>(
 	const undo: Undo = {
 		era: ledger.undoEra,
 		roundId: openRoundId(ledger),
+		yearsAsOf: lastClosedAt(ledger),
 		steps,
 	};
 	return { result, changes, undo };
@@ -94,15 +108,17 @@ function isBlocked(ledger: Ledger, step: UndoStep): boolean {
 
 const CURRENCY = ["currencySymbol", "currencyDecimals"] as const;
 
-/** A currency stays once a price is in it. When it does go, so do the Undos that could bring back such a price. */
+/** A currency stays once a price or a closed year is in it. When it does go, so do the Undos that could bring back such a price. */
 function restoreSettings(ledger: Ledger, earlier: Partial<Settings>): void {
 	const now = ledger.settings();
-	const hasPrices = ledger.store
-		.list("devices")
-		.some((device) => AMOUNT_KEYS.some((key) => device[key] !== null));
+	const isInUse =
+		hasClosedYears(ledger) ||
+		ledger.store
+			.list("devices")
+			.some((device) => AMOUNT_KEYS.some((key) => device[key] !== null));
 	const settings = {
 		...now,
-		...(hasPrices ? omit(earlier, CURRENCY) : earlier),
+		...(isInUse ? omit(earlier, CURRENCY) : earlier),
 	};
 	ledger.store.put("settings", settings);
 	if (!isMatch(settings, pick(now, CURRENCY))) endUndos(ledger);
@@ -118,6 +134,13 @@ function apply(ledger: Ledger, { table, id, row }: Write): void {
 /** Takes an act back in one transaction. A device that has changed since, or whose ID is now taken, is skipped. */
 export function undoAct(ledger: Ledger, undo: Undo): Undone {
 	if (!canUndo(ledger, undo)) throw new Refusal(NO_LONGER_UNDOABLE);
+	const { result, changes } = ledger.store.record(() => takeBack(ledger, undo));
+	return lastClosedAt(ledger) > undo.yearsAsOf
+		? { ...result, remark: closedYearRemark(ledger, changes) }
+		: result;
+}
+
+function takeBack(ledger: Ledger, undo: Undo): Undone {
 	const isRoundLater = openRoundId(ledger) !== undo.roundId;
 	const unchanged = new Set(
 		undo.steps.filter(

@@ -7,11 +7,19 @@ export function tablesOf({ store }: Pick<Ledger, "store">): Tables {
 	return perTable((table) => store.list(table)) as Tables;
 }
 
-/** "2 devices, 1 photo and 0 rounds" */
+/** "2 devices, 1 photo and 0 rounds", and the closed years if there are any. */
 export function describeContents(
-	count: (table: "devices" | "photos" | "rounds") => number,
+	count: (table: "devices" | "photos" | "rounds" | "closedYears") => number,
 ): string {
-	return `${countOf(count("devices"), "device")}, ${countOf(count("photos"), "photo")} and ${countOf(count("rounds"), "round")}`;
+	const counts = [
+		countOf(count("devices"), "device"),
+		countOf(count("photos"), "photo"),
+		countOf(count("rounds"), "round"),
+	];
+	if (count("closedYears") > 0)
+		counts.push(countOf(count("closedYears"), "closed year"));
+	const last = counts.pop();
+	return `${counts.join(", ")} and ${last}`;
 }
 
 /** The settings stay, and the QR counter with them: printed labels outlive records. */

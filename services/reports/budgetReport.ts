@@ -8,13 +8,14 @@ import { type ValuationDate, valuationOf } from "@/domain/value/valuation";
 import {
 	amountCell,
 	basisRows,
-	bold,
 	dayCell,
 	type FinanceReport,
 	type Row,
 	remarks,
+	summarySheet,
 } from "@/services/reports/financeReport";
 import { ownCells, ownHeadings } from "@/services/reports/ownColumns";
+import { tableHeadings } from "@/services/reports/summaryRows";
 
 const HEADINGS = [
 	"QR ID",
@@ -30,6 +31,8 @@ const HEADINGS = [
 	"Purchase price",
 ];
 
+type Group = [due: string, devices: Device[], cost?: number];
+
 /** The devices that are due for replacement, the longest overdue first. */
 export function budgetReport(
 	devices: readonly Device[],
@@ -39,12 +42,15 @@ export function budgetReport(
 	own: readonly OwnField[] = [],
 ): FinanceReport {
 	const { budget } = valuationOf(devices, date);
-	const groups: [due: string, devices: Device[], cost?: number][] = [
+	const priced: Group[] = [
 		["Already past their life", budget.pastLife, budget.pastLifeCost],
 		["In the next twelve months", budget.ending, budget.endingCost],
-		["Due, with no price", budget.unpriced],
 	];
-	const rows = groups.flatMap(([due, group]) =>
+	const unknown: Group[] = [
+		["Due, with no price", budget.unpriced],
+		["No purchase date or life", budget.undated],
+	];
+	const rows = [...priced, ...unknown].flatMap(([due, group]) =>
 		sortBy(group, lastMonthOfLifeOf).map((device): Row => {
 			const lastMonth = lastMonthOfLifeOf(device);
 			return [
@@ -58,34 +64,46 @@ export function budgetReport(
 				device.usefulLifeYears,
 				lastMonth === undefined ? null : { day: lastDayOf(lastMonth) },
 				due,
-				amountCell(device.purchasePrice, currency),
+				// So that the column sums to the total.
+				amountCell(
+					lastMonth === undefined ? null : device.purchasePrice,
+					currency,
+				),
 				...ownCells(own, device),
 			];
 		}),
 	);
 	const total = budget.pastLifeCost + budget.endingCost;
+	const groupRow = ([due, { length }, cost]: Group): Row => [
+		due,
+		length,
+		amountCell(cost, currency),
+	];
 	const summary = [
 		["Date", { day: date.day }],
 		...basisRows(currency, today),
 		[],
-		bold("Due", "Devices", "Purchase price"),
-		...groups.map(([due, { length }, cost]) => [
-			due,
-			length,
-			amountCell(cost, currency),
-		]),
-		[{ heading: "Total" }, rows.length, amountCell(total, currency)],
+		tableHeadings("Due", "Devices", "Purchase price"),
+		...priced.map(groupRow),
+		[
+			{ heading: "Total" },
+			budget.pastLife.length + budget.ending.length,
+			amountCell(total, currency),
+		],
+		[],
+		[{ heading: "Not in the total" }],
+		...unknown.map(groupRow),
 		...remarks(
 			"Basis",
 			"Devices in use at the date, at the prices that were paid for them.",
-			"A device with no purchase date or no life is never due.",
+			"Nobody can say when a device with no purchase date or no life is due.",
 		),
 	];
 	const title = `Replacement budget ${formatMonth(date.valuedInMonth)} to ${formatMonth(date.valuedInMonth + 11)}`;
 	return {
 		fileTitle: title,
 		sheets: [
-			{ name: "Summary", headings: [title], rows: summary },
+			summarySheet(title, summary),
 			{ name: "Devices", headings: [...HEADINGS, ...ownHeadings(own)], rows },
 		],
 	};

@@ -1,18 +1,16 @@
 import countBy from "lodash/countBy";
 import { type Day, formatMonth, type Month } from "@/domain/days";
-import type { Device } from "@/domain/device/device";
-import { KINDS, type Kind } from "@/domain/device/kinds";
-import type { OwnField } from "@/domain/device/ownFields";
+import type { Kind } from "@/domain/device/kinds";
 import type { Currency } from "@/domain/money/money";
-import { type Terms, termsOf } from "@/domain/value/depreciation";
-import { describeMissing } from "@/domain/value/disposal";
-import { isStillToClose } from "@/domain/value/financialYear";
-import { ownCells, ownHeadings } from "@/services/reports/ownColumns";
+import { describeMissing, type Valued } from "@/domain/value/disposal";
+import { hasEnded } from "@/domain/value/financialYear";
+import { kindsWithFigures } from "@/domain/value/valuation";
+import type { BookedDevice } from "@/domain/value/yearEnd";
+import { tableHeadings } from "@/services/reports/summaryRows";
 import type {
 	OutgoingCell,
 	OutgoingSheet,
 } from "@/services/xlsx/outgoingSheet";
-import { eachPaced } from "@/utils/progress";
 
 export type Row = OutgoingCell[];
 
@@ -47,7 +45,7 @@ export function amountCells<Figures>(
 	return columns.map(([, read]) => amountCell(read(figures), currency));
 }
 
-const DEVICE_HEADINGS = [
+export const DEVICE_HEADINGS = [
 	"QR ID",
 	"Name",
 	"Type",
@@ -57,7 +55,7 @@ const DEVICE_HEADINGS = [
 	"Useful life",
 ];
 
-const deviceCells = (device: Device): Row => [
+export const deviceCells = (device: BookedDevice): Row => [
 	device.qrId,
 	device.name,
 	device.type,
@@ -67,40 +65,14 @@ const deviceCells = (device: Device): Row => [
 	device.usefulLifeYears,
 ];
 
-/** A row for each device that counts or is left out, in the order of `devices`. One that is left out says why. */
-export async function devicesSheet(
-	devices: readonly Device[],
-	own: readonly OwnField[],
-	{ counted, leftOut }: { counted: Device[]; leftOut: Device[] },
-	headings: string[],
-	amountsOf: (terms: Terms, device: Device) => Row,
-): Promise<OutgoingSheet> {
-	const [isCounted, isLeftOut] = [new Set(counted), new Set(leftOut)];
-	const blanks = headings.map(() => null);
-	const rows: Row[] = [];
-	await eachPaced(devices, (device) => {
-		const terms = isCounted.has(device) && termsOf(device);
-		if (terms)
-			rows.push(
-				deviceCells(device).concat(
-					amountsOf(terms, device),
-					null,
-					ownCells(own, device),
-				),
-			);
-		else if (isLeftOut.has(device)) {
-			const note = `Left out. ${describeMissing(device)}`;
-			rows.push(
-				deviceCells(device).concat(blanks, note, ownCells(own, device)),
-			);
-		}
-	});
-	return {
-		name: "Devices",
-		headings: [...DEVICE_HEADINGS, ...headings, "Note", ...ownHeadings(own)],
-		rows,
-	};
-}
+export const leftOutNote = (device: Valued) =>
+	`Left out. ${describeMissing(device)}`;
+
+/** A Summary's labelled values all stand at the right, as its days and counts do. */
+export const textRow = (label: string, text: string): Row => [
+	label,
+	{ atRight: text },
+];
 
 /** What a reader needs to know before any figure. */
 export function basisRows(
@@ -109,23 +81,20 @@ export function basisRows(
 	lastMonth?: Month,
 ): Row[] {
 	const rows: Row[] = [
-		["Currency", currencySymbol],
+		textRow("Currency", currencySymbol),
 		["Made on", { day: today }],
 	];
-	if (lastMonth !== undefined && isStillToClose(lastMonth, today))
+	if (lastMonth !== undefined && !hasEnded(lastMonth, today))
 		rows.push([
 			{ heading: "Forecast" },
-			{ remark: `${formatMonth(lastMonth)} has not closed yet.` },
+			{ remark: `${formatMonth(lastMonth)} has not ended yet.` },
 		]);
 	return rows;
 }
 
-export const bold = (...texts: string[]): Row =>
-	texts.map((heading) => ({ heading }));
-
-/** A row for each kind that has devices, and their total. */
+/** A row for each kind that has a figure, and their total. */
 export function tableByKind<Totals extends { devices: number }>(
-	title: string,
+	[title, countHeading]: [string, string],
 	columns: AmountColumn<Totals>[],
 	{ all, byKind }: { all: Totals; byKind: Record<Kind, Totals> },
 	currency: Currency,
@@ -137,15 +106,13 @@ export function tableByKind<Totals extends { devices: number }>(
 	];
 	return [
 		[],
-		bold(title, "Devices", ...headingsOf(columns)),
-		...KINDS.filter((kind) => byKind[kind].devices > 0).map((kind) =>
-			row(kind, byKind[kind]),
-		),
+		tableHeadings(title, countHeading, ...headingsOf(columns)),
+		...kindsWithFigures(byKind).map((kind) => row(kind, byKind[kind])),
 		row({ heading: "Total" }, all),
 	];
 }
 
-export function leftOutTable(leftOut: readonly Device[]): Row[] {
+export function leftOutTable(leftOut: readonly Valued[]): Row[] {
 	return [
 		[],
 		[{ heading: "Left out" }, leftOut.length],
@@ -153,16 +120,24 @@ export function leftOutTable(leftOut: readonly Device[]): Row[] {
 	];
 }
 
+export const summarySheet = (title: string, rows: Row[]): OutgoingSheet => ({
+	name: "Summary",
+	headings: [title],
+	rows,
+	isSummary: true,
+});
+
 export const remarks = (title: string, ...sentences: string[]): Row[] => [
 	[],
-	bold(title),
+	[{ heading: title }],
 	...sentences.map((remark) => [{ remark }]),
 ];
 
 export const MONTH_RULE = remarks(
 	"Month rule",
-	"Straight line, by whole months: the price ÷ the months of its life, rounded to the smallest unit of the currency.",
-	"The month of purchase is always charged in full. Any other month is charged when it closes, except the month of disposal.",
+	"Straight line, by whole months: the price ÷ the months of its life, rounded to the smallest unit.",
+	"The month of purchase is always charged in full.",
+	"Any other month is charged when it ends, except the month of disposal.",
 	"A device leaves the books on its discard date, written off at its book value on that day.",
 	"A device that is kept stays at one smallest unit.",
 );

@@ -20,6 +20,7 @@ import {
 import { settings } from "@/services/storage/settingsTable";
 import type { TableSpec } from "@/services/storage/tableSpec";
 import { keptUndos } from "@/services/storage/undoTable";
+import { closedRows, closedYears } from "@/services/storage/yearTables";
 
 /** The one list of the tables. The store, the journal, backups and their checks all follow it. */
 const TABLES = {
@@ -35,6 +36,8 @@ const TABLES = {
 	history,
 	datedNotes,
 	lastSeen,
+	closedYears,
+	closedRows,
 	keptUndos,
 	importedFiles,
 };

@@ -11,10 +11,7 @@ const LAPTOP = {
 
 test.beforeEach(({ page }) => page.clock.setSystemTime("2027-01-06T09:00:00Z"));
 
-test("check 6: 120,000 over 4 years, bought 12 months ago", async ({
-	app,
-	page,
-}) => {
+test("check 6: 120,000 over 4 years, bought 12 months ago", async ({ app }) => {
 	await app.open();
 	await app.tap("Add");
 	await app.fill({ Name: "Sales-01", "Purchase price": "120,000" });
@@ -35,9 +32,11 @@ test("check 6: 120,000 over 4 years, bought 12 months ago", async ({
 		await expect(app.text(text).first()).toBeVisible();
 	}
 	await app.tap("Year by year");
-	await expect(page.getByRole("figure")).toHaveAccessibleName(
-		/2029: opening \$30,000.00, expense \$29,999.99, closing \$0.01/,
-	);
+	await expect(
+		app.text(
+			/^2029Opening\s\$30,000.00− Expense\s\$29,999.99= Closing\s\$0.01$/,
+		),
+	).toBeVisible();
 });
 
 test("a missing figure leads to its field, and a bad one is refused beside it", async ({
@@ -161,12 +160,12 @@ test.describe("in a German region", () => {
 		await app.tap("Enter price, date and life");
 		await app.fill({ "Purchase price": "1.299,5" });
 		await app.tap("Save");
-		await expect(app.text("$1.299,50")).toBeVisible();
+		await expect(app.text("1.299,50 $")).toBeVisible();
 		await app.tap("Edit");
 		await expect(app.field("Purchase price")).toHaveValue("1299,50");
 		await app.fill({ "Purchase price": "120.000" });
 		await app.tap("Save");
-		await expect(app.text("$90.000").first()).toBeVisible();
+		await expect(app.text("90.000 $").first()).toBeVisible();
 		const stored = await app.storedLedger();
 		expect(stored.store.list("devices")[0].purchasePrice).toBe(12_000_000);
 	});

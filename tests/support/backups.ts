@@ -8,6 +8,7 @@ import type { Ledger } from "@/services/ledger/ledger";
 import { addOwnField } from "@/services/ledger/ownFields";
 import type { PhotoFiles } from "@/services/ledger/photoFiles";
 import { addPhoto, setCaption } from "@/services/ledger/photos";
+import { closeYear } from "@/services/ledger/yearBooks";
 import { add, contentsOf } from "@/tests/support/ledgers";
 
 export function mapFiles(values = new Map<string, Uint8Array>()) {
@@ -100,6 +101,8 @@ export async function fillEveryTable(
 		const { id } = await addPhoto(ledger, files, owner.id, picture);
 		if (place === 1) setCaption(ledger, id, "Serial plate 銘板");
 	}
+
+	closeYear(ledger, 2025 * 12 + 11);
 
 	const at = ledger.now().toISOString();
 	const [past, open] = [ledger.newId(), ledger.newId()];

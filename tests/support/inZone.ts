@@ -7,7 +7,7 @@ import {
 	lastFinishedYearEnd,
 	yearEndingWith,
 } from "@/domain/value/financialYear";
-import { yearEndFigures } from "@/domain/value/yearEnd";
+import { rowsOfYear, yearEndFigures } from "@/domain/value/yearEnd";
 import { editDevice } from "@/services/ledger/devices";
 import { add, DOLLARS, memoryLedger } from "@/tests/support/ledgers";
 
@@ -41,13 +41,16 @@ for (const device of devices) {
 	add(owner, device.name, { ...device, status });
 }
 
-/** As Year opens a second after the year has closed. */
+/** As Year opens a second after the year has ended. */
 function yearThatEnds(yearEnds: string) {
 	const now = new Date(Date.parse(`${yearEnds}T23:59:59`) + 2000);
 	const year = yearEndingWith(
 		lastFinishedYearEnd(localDay(now), Number(yearEnds.slice(5, 7))),
 	);
-	const { all } = yearEndFigures(owner.store.list("devices"), year);
+	const { all } = yearEndFigures(
+		rowsOfYear(owner.store.list("devices"), year),
+		year,
+	);
 	return { yearEnds: year.lastDay, ...all };
 }
 

@@ -48,6 +48,7 @@ import {
 	wordKey,
 } from "@/services/import/words/knownWords";
 import { isPlaceholder } from "@/services/import/words/placeholders";
+import { hasNoAmounts } from "@/services/ledger/closedYears";
 import type { Ledger } from "@/services/ledger/ledger";
 import { type OnProgress, restIfDue } from "@/utils/progress";
 
@@ -133,7 +134,7 @@ export async function surveySheet(
 		if (input === "day") studies[key] = studyDays(table, orders.get(key));
 		else if (input === "years") studies[key] = await studyLives(subject);
 		else if (input === "amount") {
-			const isFree = ledger.store.count("devices") === 0;
+			const isFree = hasNoAmounts(ledger);
 			const study = await studyPrices(
 				subject,
 				{ ...ledger.settings(), isFree },
