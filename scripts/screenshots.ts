@@ -19,8 +19,8 @@ void inBrowser(async (newApp) => {
 	await app.radio("Location").click();
 	await photograph("list");
 
-	await app.search().fill("Sales-01");
-	await app.row("Sales-01").click();
+	await app.search().fill("Spare-01");
+	await app.row("Spare-01").click();
 	await photograph("detail");
 	await app.tap("Back");
 	await app.menu("Book value");
