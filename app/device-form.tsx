@@ -27,7 +27,7 @@ import { type FieldKey, missingPurchaseFields } from "@/domain/device/fields";
 import { formOrder } from "@/domain/device/formOrder";
 import { moneyAmong } from "@/domain/money/money";
 import { depreciationOn } from "@/domain/value/depreciation";
-import { writeOffOf } from "@/domain/value/disposal";
+import { writtenOffBy } from "@/domain/value/disposal";
 import { useFields } from "@/hooks/useFields";
 import { useLeaveOnceGone } from "@/hooks/useLeaveOnceGone";
 import { useDevice } from "@/hooks/useLedger";
@@ -187,16 +187,16 @@ function DepreciationPreview({ device }: { device: DeviceInput }) {
 	const depreciation = depreciationOn(device, today);
 	if (!depreciation) return null;
 	const { monthly, bookValue } = depreciation;
-	const writeOff = device.status === "Discarded" && writeOffOf(device);
-	const [label, amount] =
-		writeOff && writeOff.day <= today
-			? ["Written off", writeOff.amount]
-			: ["Book value today", bookValue];
+	const writtenOff = writtenOffBy(device, today);
+	const amount = writtenOff ?? bookValue;
 	const money = moneyAmong([monthly, amount], ledger.settings());
 	return (
 		<Card>
 			<Fact label="Monthly depreciation" value={money(monthly)} />
-			<Fact label={label} value={money(amount)} />
+			<Fact
+				label={writtenOff === undefined ? "Book value today" : "Written off"}
+				value={money(amount)}
+			/>
 		</Card>
 	);
 }

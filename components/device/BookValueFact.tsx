@@ -10,7 +10,7 @@ import {
 } from "@/domain/device/fields";
 import { type Currency, formatAmount } from "@/domain/money/money";
 import { depreciationOn } from "@/domain/value/depreciation";
-import { writeOffOf } from "@/domain/value/disposal";
+import { writtenOffBy } from "@/domain/value/disposal";
 
 type BookValueFactProps = {
 	device: Device;
@@ -28,11 +28,9 @@ export function BookValueFact({
 }: BookValueFactProps) {
 	const [isCopying, setCopying] = useState(false);
 	const missing = missingPurchaseFields(device);
-	const writeOff = writeOffOf(device);
-	const [label, amount] =
-		writeOff && writeOff.day <= today
-			? ["Written off", writeOff.amount]
-			: ["Book value", depreciationOn(device, today)?.bookValue];
+	const writtenOff = writtenOffBy(device, today);
+	const label = writtenOff === undefined ? "Book value" : "Written off";
+	const amount = writtenOff ?? depreciationOn(device, today)?.bookValue;
 	const value = amount === undefined ? null : formatAmount(amount, currency);
 	return (
 		<>

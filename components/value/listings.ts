@@ -43,7 +43,7 @@ export type Entry = {
 	say(money: Money): string;
 };
 
-export type Listing = {
+type Listing = {
 	title: string;
 	period: string;
 	entries: Entry[];

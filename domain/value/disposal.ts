@@ -39,6 +39,12 @@ export function writeOffOf(device: Valued): WriteOff | undefined {
 	return terms && day ? { day, amount: bookValueOn(terms, day) } : undefined;
 }
 
+/** What was written off, once the device has left the books. */
+export function writtenOffBy(device: Valued, today: Day): number | undefined {
+	const writeOff = device.status === "Discarded" && writeOffOf(device);
+	return writeOff && writeOff.day <= today ? writeOff.amount : undefined;
+}
+
 /** Below 0, a loss. Undefined without a sale price: blank is not 0. */
 export const gainOn = (
 	{ salePrice }: Valued,

@@ -36,7 +36,7 @@ export type YearBook = {
 };
 
 /** In place of a book that needs the rows of this closed year, which are damaged. */
-export type LostBook = { lost: ClosedYear };
+type LostBook = { lost: ClosedYear };
 
 export const describeLost = ({ lost }: LostBook) =>
 	`The figures with which ${formatYear(lost.lastMonth)} was closed are damaged. Restore a backup that has them, or reopen that year and close it again.`;

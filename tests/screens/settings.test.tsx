@@ -55,7 +55,9 @@ test("back up, delete all data and restore, through the phone's files", async ()
 	).toBeOnTheScreen();
 
 	await tap("Delete all data");
-	await screen.findByText(/^3 devices, 3 photos and 2 rounds are removed/);
+	await screen.findByText(
+		/^3 devices, 3 photos, 2 rounds and 1 closed year are removed/,
+	);
 	await tap("Delete everything");
 	await screen.findByText("No equipment yet");
 	await waitFor(async () => expect(await photoFiles.list()).toEqual([]));
