@@ -79,6 +79,7 @@ const withDeletedSeen = ({ lastSeen, ...rest }) => ({
 const RELEASED: [number, object][] = [
 	[1, upgraded(json(1, "contents.json"))],
 	[2, withMembers(withDeletedSeen(json(2, "contents.json")))],
+	[3, json(3, "contents.json")],
 ];
 
 test("every released format has fixtures, with rows in each of its tables", () => {
@@ -130,14 +131,17 @@ test("format 2's words become codes", () => {
 	expect(gone.id).toBe("Member:d");
 });
 
-test("an import that format 2 kept can still be undone", () => {
-	const { ledger } = launch(storageOf(2));
-	undoKeptAct(ledger, "import");
-	expect(ledger.index.byQrId("EQ-000001").user).toBe("Front desk");
-	expect(ledger.store.list("devices").map(({ name }) => name)).not.toContain(
-		"Tablet-01",
-	);
-});
+test.each([2, 3])(
+	"an import that format %i kept can still be undone",
+	(format) => {
+		const { ledger } = launch(storageOf(format));
+		undoKeptAct(ledger, "import");
+		expect(ledger.index.byQrId("EQ-000001").user).toBe("Front desk");
+		expect(ledger.store.list("devices").map(({ name }) => name)).not.toContain(
+			"Tablet-01",
+		);
+	},
+);
 
 describe.each(RELEASED)("format %i", (format, contents) => {
 	test("a stored ledger opens whole, journal included, and again once it has been rewritten", async () => {

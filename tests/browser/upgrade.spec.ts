@@ -6,8 +6,11 @@ import { FORMAT_VERSION } from "@/services/storage/upgrades";
 import { expect, test } from "@/tests/support/browserTest";
 import { seededDevices } from "@/tests/support/seededDevices";
 
-const FIXTURE = "tests/fixtures/format-1";
-const { keys } = JSON.parse(readFileSync(`${FIXTURE}/stored.json`, "utf8"));
+const fixture = (format: number, name: string) =>
+	`tests/fixtures/format-${format}/${name}`;
+const keysOf = (format: number) =>
+	JSON.parse(readFileSync(fixture(format, "stored.json"), "utf8")).keys;
+const keys = keysOf(1);
 
 async function openStored(app, stored: Record<string, string>) {
 	await app.open();
@@ -41,18 +44,22 @@ async function scanAndEdit(app, qrId: string) {
 	expect(await storedFormat(app)).toBe(FORMAT_VERSION);
 }
 
-test("the core job runs on a ledger that format 1 stored", async ({ app }) => {
-	await openStored(app, keys);
-	await scanAndEdit(app, "EQ-000001");
-});
+for (let format = 1; format <= FORMAT_VERSION; format++) {
+	test(`the core job runs on a ledger that format ${format} stored`, async ({
+		app,
+	}) => {
+		await openStored(app, keysOf(format));
+		await scanAndEdit(app, "EQ-000001");
+	});
 
-test("the core job runs on a backup of format 1", async ({ app }) => {
-	await app.open();
-	await app.menu("Settings");
-	await app.pickFile("Restore a backup", `${FIXTURE}/backup.zip`);
-	await app.tap("Replace all data");
-	await scanAndEdit(app, "EQ-000002");
-});
+	test(`the core job runs on a backup of format ${format}`, async ({ app }) => {
+		await app.open();
+		await app.menu("Settings");
+		await app.pickFile("Restore a backup", fixture(format, "backup.zip"));
+		await app.tap("Replace all data");
+		await scanAndEdit(app, "EQ-000002");
+	});
+}
 
 test("a full browser ledger of format 1, with 4,000 devices and five rounds, upgrades", async ({
 	app,
