@@ -221,7 +221,12 @@ test("a picture is stored upright, at 1,600 px and without its location", async 
 
 	await app.tap("Delete");
 	await app.dialog().getByRole("button", { name: "Delete" }).click();
-	await expect.poll(() => storedFiles(app)).toEqual({});
+	// The file stays for as long as the delete can be undone.
+	await expect(app.button("Undo")).toBeVisible();
+	const fileCount = async () => Object.keys(await storedFiles(app)).length;
+	expect(await fileCount()).toBe(1);
+	await page.reload();
+	await expect.poll(fileCount).toBe(0);
 });
 
 test("the viewer opens on the tapped photo, swipes, and keeps a caption", async ({
