@@ -77,8 +77,8 @@ export function createDeviceList(
 		const place = before ? placeOf(listed(before), order, sortKey) : -1;
 		const old = before && order[place];
 		if (old?.device.id !== before?.id) return false;
-		const fresh =
-			after && (isSearchable ? makeSearchable(listed(after)) : listed(after));
+		const fresh = after && (old ? relisted(old, after) : listed(after));
+		if (fresh && isSearchable) makeSearchable(fresh);
 		if (old && fresh && sortsTheSame(old, fresh, sortKey)) {
 			const matchesTheSame =
 				old.searchText === fresh.searchText &&

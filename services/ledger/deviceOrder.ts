@@ -1,10 +1,12 @@
-import orderBy from "lodash/orderBy";
 import type { Device } from "@/domain/device/device";
 import type { Searchable } from "@/domain/list/search";
 import { SORT_ORDERS, type SortKey, tieKeyOf } from "@/domain/list/sort";
+import { naturalKey } from "@/utils/text";
 
 /** A device's place in the list. It outlives edits, and keeps the keys that were built for it. */
 export type Listed = Searchable & {
+	/** The start of `tieKey`, and all of it that is needed unless two devices share a name. */
+	nameKey: string | undefined;
 	tieKey: string | undefined;
 	sortedBy: SortKey | undefined;
 	sortValue: string;
@@ -12,6 +14,7 @@ export type Listed = Searchable & {
 
 export const listed = (device: Device): Listed => ({
 	device,
+	nameKey: undefined,
 	tieKey: undefined,
 	sortedBy: undefined,
 	sortValue: "",
@@ -23,13 +26,12 @@ export const listed = (device: Device): Listed => ({
 export function relisted(old: Listed, device: Device): Listed {
 	if (old.device === device) return old;
 	const item = listed(device);
-	if (old.device.name === device.name && old.device.qrId === device.qrId)
-		item.tieKey = old.tieKey;
+	if (old.device.name === device.name) item.nameKey = old.nameKey;
 	return item;
 }
 
 function withKeys(item: Listed, sortKey: SortKey): Listed {
-	item.tieKey ??= tieKeyOf(item.device);
+	item.nameKey ??= naturalKey(item.device.name);
 	if (item.sortedBy !== sortKey) {
 		item.sortValue = SORT_ORDERS[sortKey].keyOf(item.device);
 		item.sortedBy = sortKey;
@@ -37,12 +39,26 @@ function withKeys(item: Listed, sortKey: SortKey): Listed {
 	return item;
 }
 
+function tieKeyIn(item: Listed): string {
+	item.tieKey ??= tieKeyOf(item.device);
+	return item.tieKey;
+}
+
+/** For items that have their keys. lodash's `orderBy` takes six times as long without a JIT. */
+function comparerOf(sortKey: SortKey) {
+	const lesser = SORT_ORDERS[sortKey].direction === "asc" ? -1 : 1;
+	return (first: Listed, second: Listed): number => {
+		if (first.sortValue !== second.sortValue)
+			return first.sortValue < second.sortValue ? lesser : -lesser;
+		if (first.nameKey !== second.nameKey)
+			return (first.nameKey as string) < (second.nameKey as string) ? -1 : 1;
+		if (first.device.qrId === second.device.qrId) return 0;
+		return tieKeyIn(first) < tieKeyIn(second) ? -1 : 1;
+	};
+}
+
 export function sorted(items: readonly Listed[], sortKey: SortKey): Listed[] {
-	return orderBy(
-		items.map((item) => withKeys(item, sortKey)),
-		[(item) => item.sortValue, (item) => item.tieKey],
-		[SORT_ORDERS[sortKey].direction, "asc"],
-	);
+	return items.map((item) => withKeys(item, sortKey)).sort(comparerOf(sortKey));
 }
 
 export function sortsTheSame(
@@ -50,31 +66,23 @@ export function sortsTheSame(
 	second: Listed,
 	sortKey: SortKey,
 ): boolean {
-	return (
-		withKeys(first, sortKey).sortValue ===
-			withKeys(second, sortKey).sortValue && first.tieKey === second.tieKey
-	);
+	const compare = comparerOf(sortKey);
+	return compare(withKeys(first, sortKey), withKeys(second, sortKey)) === 0;
 }
 
-function precedes(first: Listed, second: Listed, sortKey: SortKey): boolean {
-	const { sortValue, tieKey = "" } = withKeys(second, sortKey);
-	return withKeys(first, sortKey).sortValue === sortValue
-		? (first.tieKey as string) < tieKey
-		: first.sortValue < sortValue ===
-				(SORT_ORDERS[sortKey].direction === "asc");
-}
-
-/** Where `item` is, or belongs, in sorted `items`. Builds keys only for the few that it passes. */
+/** Where `item` is, or belongs, in sorted `items`. */
 export function placeOf(
 	item: Listed,
 	items: readonly Listed[],
 	sortKey: SortKey,
 ): number {
+	const compare = comparerOf(sortKey);
+	withKeys(item, sortKey);
 	let low = 0;
 	let high = items.length;
 	while (low < high) {
 		const middle = (low + high) >>> 1;
-		if (precedes(items[middle] as Listed, item, sortKey)) low = middle + 1;
+		if (compare(items[middle] as Listed, item) < 0) low = middle + 1;
 		else high = middle;
 	}
 	return low;
