@@ -1,4 +1,4 @@
-import { looseKey } from "@/utils/text";
+import { looseKeyWith } from "@/utils/text";
 
 // iOS types these for the straight ones. `looseKey` has already split an inch mark in two.
 const CURLY = /′′|[‘’‚‛′ʼ“”„‟‐-―−]/g;
@@ -9,11 +9,11 @@ function straight(mark: string): string {
 }
 
 /** Text without its case, accents or width, and with plain quotes and dashes. */
-export const searchKey = (text: string) =>
-	looseKey(text).replace(CURLY, straight);
+export const searchKey = looseKeyWith((run) => run.replace(CURLY, straight));
 
 /** The one rule for whether two spellings are one value, such as one room or one person. */
 export const valueKey = (value: string | null) => value && searchKey(value);
 
 export const isSameValue = (first: string | null, second: string | null) =>
-	first === second || valueKey(first) === valueKey(second);
+	first === second ||
+	(first !== null && second !== null && valueKey(first) === valueKey(second));

@@ -1,4 +1,5 @@
 import deburr from "lodash/deburr";
+import memoize from "lodash/memoize";
 import { region } from "@/utils/region";
 
 const NON_ASCII = /[^ -~]/;
@@ -15,14 +16,31 @@ export function visibleIn(text: string): string {
 	return NON_ASCII.test(text) ? text.replace(INVISIBLE, "") : text;
 }
 
-/** Text without its case, accents or width, for comparing. */
-export function looseKey(text: string): string {
-	if (!NON_ASCII.test(text)) return text.toLowerCase();
-	return deburr(text.normalize("NFKD"))
+/**
+ * All but ASCII and the common Chinese characters, which have no other width and no accents. Some words of another
+ * script make one run.
+ */
+const FOLDABLE =
+	/[\u0080-\u4dff\ua000-\uffff]+(?: [\u0080-\u4dff\ua000-\uffff]+){0,20}/g;
+
+const loosened = (run: string) =>
+	deburr(run.normalize("NFKD"))
 		.normalize("NFC")
 		.toLowerCase()
 		.replaceAll("ς", "σ");
+
+/** A `looseKey` that also has `finish` work on what is not ASCII. Only those runs take the slow way. */
+export function looseKeyWith(finish: (run: string) => string) {
+	const fold = (run: string) => finish(loosened(run));
+	// A lone accented letter is by far the commonest run, and there are few of them to remember.
+	const foldLetter = memoize(fold);
+	const foldRun = (run: string) =>
+		run.length === 1 ? foldLetter(run) : fold(run);
+	return (text: string) => text.replace(FOLDABLE, foldRun).toLowerCase();
 }
+
+/** Text without its case, accents or width, for comparing. */
+export const looseKey = looseKeyWith((run) => run);
 
 const DIGIT_RUN = /0*(\d+)/g;
 // A run's length goes before it, as "0" and one character, so that numbers still sort before letters.

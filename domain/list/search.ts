@@ -1,23 +1,30 @@
-import memoize from "lodash/memoize";
+import mapValues from "lodash/mapValues";
 import type { Device } from "@/domain/device/device";
-import type { FieldKey } from "@/domain/device/fields";
+import { type BuiltInKey, FIELDS, type FieldKey } from "@/domain/device/fields";
 import { ownEntriesIn, ownLinesIn } from "@/domain/device/ownValues";
 import { searchKey } from "@/utils/searchKey";
 
-/** Beside the own fields, and the MAC, which is searched without its separators. */
-const SEARCHED = [
-	"name",
-	"user",
-	"ip",
-	"location",
-	"qrId",
-	"manufacturer",
-	"model",
-	"serial",
-	"os",
-	"port",
-	"notes",
-] as const;
+/**
+ * Beside the own fields, and the MAC, which is searched without its separators. Reading them by name takes half as
+ * long as a loop over their keys.
+ */
+const searchedIn = <Value>(fields: Record<BuiltInKey, Value>) => [
+	fields.name,
+	fields.user,
+	fields.ip,
+	fields.location,
+	fields.qrId,
+	fields.manufacturer,
+	fields.model,
+	fields.serial,
+	fields.os,
+	fields.port,
+	fields.notes,
+];
+
+const SEARCHED = searchedIn(
+	mapValues(FIELDS, (_field, key) => key as BuiltInKey),
+);
 
 /** Nobody can type it, so a match never spans two fields. */
 const BETWEEN_FIELDS = "\u001f";
@@ -29,19 +36,10 @@ export type Searchable = {
 	macDigits: string;
 };
 
-const BEYOND_ASCII = /[\u0080-\uffff]+/g;
-
-// A lone accented letter is by far the commonest case, and there are few of them to remember.
-const keyOfLetter = memoize(searchKey);
-const keyOfRun = (run: string) =>
-	run.length === 1 ? keyOfLetter(run) : searchKey(run);
-
-/** The first search does this for every device, so only the letters that need it take the slow way. */
 export function searchTextOf(device: Device): string {
-	let text = "";
-	for (const key of SEARCHED) text += (device[key] ?? "") + BETWEEN_FIELDS;
-	text += ownLinesIn(device.own);
-	return text.replace(BEYOND_ASCII, keyOfRun).toLowerCase();
+	const values = searchedIn<unknown>(device);
+	values.push(ownLinesIn(device.own));
+	return searchKey(values.join(BETWEEN_FIELDS));
 }
 
 export function macDigitsOf({ mac }: Device): string {
@@ -109,7 +107,9 @@ export function fieldWith(
 ): FieldKey | undefined {
 	if (hasIpPart(device, ipPart)) return "ip";
 	return (
-		SEARCHED.find((key) => searchKey(device[key] ?? "").includes(text)) ??
+		SEARCHED.find((key) =>
+			searchKey(String(device[key] ?? "")).includes(text),
+		) ??
 		ownEntriesIn(device.own).find(([, value]) =>
 			searchKey(value).includes(text),
 		)?.[0] ??
