@@ -28,6 +28,8 @@ export function createUpkeep(
 	}
 
 	async function tend(pause?: () => unknown): Promise<void> {
+		// It starts in the frame in which a restore switches, which is long already.
+		if (pause) await pause();
 		let characters = 0;
 		let areAlike = true;
 		for (const key of keysInUse()) {

@@ -26,7 +26,9 @@ type Streamable = JSZip.JSZipObject & {
 };
 
 const altered = ({ name }: ZipEntry) => new ZipFault("altered", name);
-const CHUNK_BYTES = 262_144;
+const READ_BYTES = 262_144;
+/** A chunk's rows are parsed and checked with no rest, so it is far smaller than a read. */
+const CHUNK_BYTES = 32_768;
 
 const isStored = ({ record }: ZipEntry) =>
 	numbersIn(record).get16(RECORD.method) === STORE;
@@ -109,9 +111,16 @@ export async function streamEntry(
 	if (isStored(entry)) {
 		const start = entry.offset + (await cutOut(source, entry, 0)).length;
 		const end = start + entry.storedSize;
-		for (let at = start; at < end; at += CHUNK_BYTES) {
-			take(await readExactly(source, at, Math.min(CHUNK_BYTES, end - at)));
-			await pause();
+		for (let at = start; at < end; at += READ_BYTES) {
+			const read = await readExactly(
+				source,
+				at,
+				Math.min(READ_BYTES, end - at),
+			);
+			for (let from = 0; from < read.length; from += CHUNK_BYTES) {
+				take(read.subarray(from, from + CHUNK_BYTES));
+				await pause();
+			}
 		}
 	} else await inflate(entry, await cutOut(source, entry), take, pause);
 	if (
