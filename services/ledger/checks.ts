@@ -65,13 +65,13 @@ export function sightingOf(
 export function seeDevice(
 	ledger: Ledger,
 	deviceId: string,
-	sighting: Sighting,
+	{ method, reason, foundAt }: Sighting,
 ): { kind: Verdict; deviceId: string } {
 	const round = requireOpenRound(ledger);
 	const device = requireDevice(ledger, deviceId);
 	const at = ledger.now().toISOString();
 	return {
-		kind: storeSighting(ledger, round, device, { ...sighting, at }),
+		kind: storeSighting(ledger, round, device, { method, reason, foundAt, at }),
 		deviceId,
 	};
 }

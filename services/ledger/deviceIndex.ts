@@ -1,4 +1,3 @@
-import memoize from "lodash/memoize";
 import { isActive } from "@/domain/device/device";
 import { normaliseMac } from "@/domain/device/network";
 import { qrKey, spellingKey } from "@/domain/device/qrId";
@@ -8,6 +7,7 @@ import type { LedgerStore } from "@/services/storage/store";
 import {
 	deviceIdIn,
 	partOf,
+	perTable,
 	type Rows,
 	specOf,
 	type Table,
@@ -32,18 +32,14 @@ export function createDeviceIndex(store: LedgerStore): DeviceIndex {
 		({ serial }) => serial && qrKey(serial),
 	);
 	const withMac = keyedRows(store, "devices", ({ mac }) => mac);
-	const byDevice = memoize((table: Table) =>
-		keyedRows(store, table, deviceIdIn),
-	);
+	const byDevice = perTable((table) => keyedRows(store, table, deviceIdIn));
 	let active: number | undefined;
 
-	store.watch((changes) => {
-		if (changes === "replaced") active = undefined;
-		if (changes === "replaced" || active === undefined) return;
-		for (const { table, before, after } of changes) {
-			if (table === "devices")
-				active += Number(isActive(after)) - Number(isActive(before));
-		}
+	store.watch("devices", (change) => {
+		if (change === "replaced") active = undefined;
+		else if (active !== undefined)
+			active +=
+				Number(isActive(change.after)) - Number(isActive(change.before));
 	});
 
 	return {
@@ -66,7 +62,7 @@ export function createDeviceIndex(store: LedgerStore): DeviceIndex {
 				? store
 						.listPart(table, partOf(table, deviceId))
 						.filter((row) => deviceIdIn(row) === deviceId)
-				: byDevice(table)(deviceId);
+				: byDevice[table](deviceId);
 			return rows as readonly Rows[Name][];
 		},
 		activeCount() {

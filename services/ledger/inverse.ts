@@ -46,7 +46,6 @@ function deviceStamp(
 ): unknown[] {
 	const ifAny = <Item>(rows: readonly Item[]) =>
 		rows.length > 0 ? rows : undefined;
-	const rowsIn = (table: Table) => ifAny(index.rowsOf(table, deviceId));
 	// Only another Undo can have left these in a later round without a new revision.
 	const notes = index
 		.rowsOf("roundNotes", deviceId)
@@ -55,17 +54,16 @@ function deviceStamp(
 				!(isRoundLater && ["Member", "Removed"].includes(row.outcome)),
 		);
 	const device = store.get("devices", deviceId);
-	return [
+	const stamp: unknown[] = [
 		device?.revision,
 		store.get("checks", deviceId),
-		rowsIn("photos"),
+		ifAny(index.rowsOf("photos", deviceId)),
 		ifAny(notes),
-		...sortBy(
-			ALSO_STAMPED.flatMap((table) => rowsIn(table) ?? []),
-			idOf,
-		),
-		...(device?.noteRevision ? [device.noteRevision] : []),
 	];
+	const others = ALSO_STAMPED.flatMap((table) => index.rowsOf(table, deviceId));
+	if (others.length > 0) stamp.push(...sortBy(others, idOf));
+	if (device?.noteRevision) stamp.push(device.noteRevision);
+	return stamp;
 }
 
 function restStamp(ledger: Ledger, writes: readonly Write[]): unknown[] {

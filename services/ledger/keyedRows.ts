@@ -30,20 +30,14 @@ export function keyedRows<Name extends Table>(
 		else byKey?.delete(key);
 	}
 
-	store.watch((changes) => {
-		if (changes === "replaced") byKey = undefined;
-		if (changes === "replaced" || !byKey) return;
-		for (const change of changes) {
-			if (change.table !== table) continue;
-			const [before, after] = [change.before, change.after] as (
-				| Keyed
-				| undefined
-			)[];
-			const oldKey = before ? keyOf(before) : null;
-			const newKey = after ? keyOf(after) : null;
-			if (oldKey !== newKey) remove(oldKey, change.id);
-			if (after) put(newKey, after);
-		}
+	store.watch(table, (change) => {
+		if (change === "replaced") byKey = undefined;
+		if (change === "replaced" || !byKey) return;
+		const { id, before, after } = change;
+		const oldKey = before ? keyOf(before) : null;
+		const newKey = after ? keyOf(after) : null;
+		if (oldKey !== newKey) remove(oldKey, id);
+		if (after) put(newKey, after);
 	});
 
 	return (key) => {

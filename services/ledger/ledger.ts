@@ -47,7 +47,7 @@ export function createLedger({
 		newId,
 		undoEra: 0,
 	};
-	store.watch((changes) => {
+	store.subscribe((changes) => {
 		if (changes === "replaced") ledger.undoEra++;
 	});
 	return ledger;

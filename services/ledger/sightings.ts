@@ -35,13 +35,15 @@ function checkOf(
 ): Check {
 	const isUpgrade = earlier?.method === "Manual" && seen.method === "Scan";
 	const { method, reason } = earlier && !isUpgrade ? earlier : seen;
+	const { foundAt, moved } = placingOf(earlier ?? UNPLACED, seen, device);
 	return {
 		roundId: round.id,
 		deviceId: device.id,
 		checkedAt: earlier?.checkedAt ?? seen.at,
 		method,
 		reason,
-		...placingOf(earlier ?? UNPLACED, seen, device),
+		foundAt,
+		moved,
 	};
 }
 

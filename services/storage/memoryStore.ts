@@ -11,6 +11,7 @@ import type {
 	Listener,
 	LongTransaction,
 	Staging,
+	Watcher,
 } from "@/services/storage/store";
 import {
 	idOf,
@@ -95,7 +96,7 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 	let commits = 0;
 	const versions = perTable(() => 0);
 	const subscribers = new Set<Listener>();
-	const watchers: Listener[] = [];
+	const watchers = perTable<Watcher<Table>[]>(() => []);
 
 	function apply(
 		table: Table,
@@ -108,7 +109,7 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 		else maps[table].delete(id);
 		lists[table] = undefined;
 		versions[table]++;
-		for (const watcher of watchers) watcher([change]);
+		for (const watcher of watchers[table]) watcher(change);
 		return change;
 	}
 
@@ -213,7 +214,8 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 		maps = next;
 		lists = {};
 		for (const table of TABLE_NAMES) versions[table]++;
-		for (const listener of [...watchers, ...subscribers]) listener("replaced");
+		for (const listener of [...Object.values(watchers).flat(), ...subscribers])
+			listener("replaced");
 	}
 
 	return {
@@ -255,8 +257,8 @@ export function createStore(initial: RowMaps, keeper: Keeper): LedgerStore {
 			subscribers.add(listener);
 			return () => subscribers.delete(listener);
 		},
-		watch(listener) {
-			watchers.push(listener);
+		watch(table, watcher) {
+			watchers[table].push(watcher as Watcher<Table>);
 		},
 	};
 }

@@ -49,7 +49,7 @@ export function createSealer() {
 		/** Lets go of the runs. Undefined where there were no items. */
 		finish: (): string | undefined =>
 			texts.length > 0
-				? [startFor(crc), ...texts.splice(0), END].join("")
+				? [startFor(crc)].concat(texts.splice(0), END).join("")
 				: undefined,
 	};
 }

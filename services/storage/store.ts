@@ -1,17 +1,21 @@
 import type { Row, Rows, Table, Tables } from "@/services/storage/tables";
 
 /** A row before and after a write. Undefined is a row that is not there. */
-export type Change = {
-	[Name in Table]: {
-		table: Name;
-		id: string;
-		before: Rows[Name] | undefined;
-		after: Rows[Name] | undefined;
-	};
-}[Table];
+type ChangeIn<Name extends Table> = {
+	table: Name;
+	id: string;
+	before: Rows[Name] | undefined;
+	after: Rows[Name] | undefined;
+};
+
+export type Change = { [Name in Table]: ChangeIn<Name> }[Table];
 
 /** "replaced" follows `replaceAll`: nothing known before still holds. */
 export type Listener = (changes: readonly Change[] | "replaced") => void;
+
+export type Watcher<Name extends Table> = (
+	change: ChangeIn<Name> | "replaced",
+) => void;
 
 /** A replacement of the whole ledger, stored beside it a part at a time. */
 export type Staging<Switched = void> = {
@@ -76,6 +80,6 @@ export interface LedgerStore {
 	stage(): Staging;
 	/** Hears of each transaction once it is stored. */
 	subscribe(listener: Listener): () => void;
-	/** Hears of each write as it happens, and of its undoing: for indexes that a transaction reads. */
-	watch(listener: Listener): void;
+	/** Hears of each write to a table as it happens, and of its undoing: for indexes that a transaction reads. */
+	watch<Name extends Table>(table: Name, watcher: Watcher<Name>): void;
 }

@@ -1,5 +1,4 @@
 import attempt from "lodash/attempt";
-import chunk from "lodash/chunk";
 import type { Device } from "@/domain/device/device";
 import type { Settings } from "@/domain/settings";
 import {
@@ -158,8 +157,9 @@ export function openStoredLedger(
 		return {
 			add(changes) {
 				if (problem) throw new Refusal(problem);
-				for (const run of chunk(packChanges(changes), WRITES_PER_RUN))
-					sealer.add(run);
+				const writes = packChanges(changes);
+				for (let at = 0; at < writes.length; at += WRITES_PER_RUN)
+					sealer.add(writes.slice(at, at + WRITES_PER_RUN));
 				guard(
 					changes,
 					tableCharacters + keys.journal().characters + sealer.characters(),
