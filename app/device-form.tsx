@@ -1,5 +1,5 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { useMemo, useRef, useState } from "react";
+import { useDeferredValue, useMemo, useRef, useState } from "react";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { UnsavedId } from "@/components/camera/ScanFieldButton";
@@ -38,6 +38,9 @@ type Params = ScreenProps<"DeviceForm">["route"]["params"];
 
 /** The field to type in, and the one to bring to the top where that is another. */
 type Focus = { key?: FieldKey; top?: FieldKey };
+
+/** About a phone's screen of them. The rest mount once those are drawn. */
+const FIELDS_AT_FIRST = 7;
 
 function newDeviceFor(
 	{ kind = BLANK_INPUT.type, qrId, serial, seenInRound }: Params,
@@ -84,6 +87,7 @@ function DeviceForm({
 	const [showsAll, setShowsAll] = useState(
 		params.focus !== undefined && others.includes(params.focus),
 	);
+	const isWhole = useDeferredValue(true, params.focus !== undefined);
 	const isSaved = useRef(false);
 
 	/** Where it is not, this goes to the first field that needs mending. */
@@ -153,9 +157,11 @@ function DeviceForm({
 		>
 			<UnsavedId value={form.preview.qrId}>
 				<FormBody>
-					{leading.map(inputFor)}
-					<DepreciationPreview device={form.preview} />
-					{showsAll ? (
+					{leading
+						.slice(0, isWhole ? undefined : FIELDS_AT_FIRST)
+						.map(inputFor)}
+					{isWhole && <DepreciationPreview device={form.preview} />}
+					{!isWhole ? null : showsAll ? (
 						others.map(inputFor)
 					) : (
 						<ActionRow

@@ -17,7 +17,8 @@ type RowListProps<Item> = FlashListProps<Item> & {
 const NO_ANCHORING = { disabled: true };
 // A screenful in the first pass, and few rows beyond it: each one is redrawn by every search and sort.
 const FIRST_PASS = { initialDrawBatchSize: 10 };
-const DRAW_DISTANCE = 80;
+// At rest it only needs a row that ends out of view, for a screen reader to move on to.
+const DRAW_DISTANCE = { atRest: 2, scrolled: 80 };
 
 // FlashList lays out every row that it is given, at each change. So it gets more only as the user nears their end.
 const FIRST_ROWS = 60;
@@ -29,6 +30,8 @@ function List<Item>({ resetKey, data, ...props }: RowListProps<Item>) {
 	const [grown, setGrown] = useState({ resetKey, limit: FIRST_ROWS });
 	const limit = grown.resetKey === resetKey ? grown.limit : FIRST_ROWS;
 	const rows = useMemo(() => data?.slice(0, limit), [data, limit]);
+	const [hasScrolled, setScrolled] = useState(false);
+	const noteScroll = hasScrolled ? undefined : () => setScrolled(true);
 	function grow() {
 		if (data && data.length > limit)
 			setGrown({ resetKey, limit: limit * GROWTH });
@@ -46,7 +49,9 @@ function List<Item>({ resetKey, data, ...props }: RowListProps<Item>) {
 			onEndReachedThreshold={SCREENS_AHEAD}
 			maintainVisibleContentPosition={NO_ANCHORING}
 			overrideProps={FIRST_PASS}
-			drawDistance={DRAW_DISTANCE}
+			drawDistance={DRAW_DISTANCE[hasScrolled ? "scrolled" : "atRest"]}
+			onScrollBeginDrag={noteScroll}
+			onScroll={noteScroll}
 			keyboardShouldPersistTaps="handled"
 			ListFooterComponent={KeyboardSpacer}
 			contentContainerStyle={styles.content}

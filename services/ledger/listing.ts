@@ -1,4 +1,3 @@
-import memoize from "lodash/memoize";
 import sortBy from "lodash/sortBy";
 import { type Day, localDay } from "@/domain/days";
 import { type Kind, perKind } from "@/domain/device/kinds";
@@ -30,15 +29,27 @@ function readerOf(ledger: Ledger, facet: Facet) {
 	});
 }
 
+/** Thousands of devices share a few values. lodash's `memoize` costs more than the work that it would save here. */
+function oncePerValue<Result>(work: (value: FacetValue) => Result) {
+	const results = new Map<FacetValue, Result>();
+	return (value: FacetValue): Result => {
+		const known = results.get(value);
+		if (known !== undefined) return known;
+		const result = work(value);
+		results.set(value, result);
+		return result;
+	};
+}
+
 function fitting(
 	ledger: Ledger,
 	rows: readonly ListRow[],
 	filter: ListFilter,
 ): readonly ListRow[] {
-	const key = memoize(valueKey);
 	return facetsIn(filter, ledger.fields()).reduce((left, { facet, value }) => {
-		const [read, wanted] = [readerOf(ledger, facet), key(value)];
-		return left.filter(({ device }) => key(read(device)) === wanted);
+		const [read, wanted] = [readerOf(ledger, facet), valueKey(value)];
+		const fits = oncePerValue((held) => valueKey(held) === wanted);
+		return left.filter(({ device }) => fits(read(device)));
 	}, rows);
 }
 
@@ -88,7 +99,7 @@ export function facetCounts(
 ): Counted[] {
 	const facet = facetOf(facetKey, ledger.fields());
 	const { choices } = facet;
-	const [read, key] = [readerOf(ledger, facet), memoize(valueKey)];
+	const [read, key] = [readerOf(ledger, facet), oncePerValue(valueKey)];
 	const entry = (value: FacetValue, count: number) => ({
 		value,
 		label: facet.nameOf(value),

@@ -42,7 +42,7 @@ export function decodeRows(table: Table, value: string) {
 }
 
 export function packWrite({ table, id, row }: Write): PackedWrite {
-	return [table, id, row ? packRows(table, [row])[0] : null];
+	return [table, id, row ? (specOf(table).packing?.pack(row) ?? row) : null];
 }
 
 export function unpackWrite(
@@ -61,10 +61,19 @@ export function unpackWrite(
 /** The items of a journal entry. */
 export function packChanges(changes: readonly Change[]): PackedWrite[] {
 	// A row written twice, like the counter during an import, is stored once.
-	const writes = new Map<string, Write>();
-	for (const { table, id, after } of changes)
-		writes.set(table + id, { table, id, row: after });
-	return Array.from(writes.values(), packWrite);
+	const tables = new Map<Table, Map<string, Row | undefined>>();
+	for (const { table, id, after } of changes) {
+		const rows = tables.get(table);
+		if (rows) rows.set(id, after);
+		else tables.set(table, new Map([[id, after]]));
+	}
+	const writes: PackedWrite[] = [];
+	tables.forEach((rows, table) => {
+		rows.forEach((row, id) => {
+			writes.push(packWrite({ table, id, row }));
+		});
+	});
+	return writes;
 }
 
 export function decodeJournalEntry(value: string) {

@@ -72,11 +72,16 @@ export function asColumns<Row extends object>(
 
 const SHARDS = 256;
 
+// A row is read and then written, and each step asks for its part.
+let last = { rowId: "", shard: "0" };
+
 /** The part for a row whose ID starts with a device's. A part for each device would slow every launch. */
 export function shardOfDevice(rowId: string): string {
+	if (rowId === last.rowId) return last.shard;
 	const end = rowId.indexOf(":");
 	let hash = 0;
 	for (let at = (end < 0 ? rowId.length : end) - 1; at >= 0; at--)
 		hash = (hash * 31 + rowId.charCodeAt(at)) % 65_521;
-	return String(hash % SHARDS);
+	last = { rowId, shard: String(hash % SHARDS) };
+	return last.shard;
 }
