@@ -16,6 +16,8 @@ import {
 export type DeviceIndex = CodeIndex & {
 	/** Devices that are not Discarded. */
 	activeCount(): number;
+	/** Their IDs. It takes one pass, where asking for each device would make its key again. */
+	sharingASerial(): Set<string>;
 	/** A device's rows in a table that goes with it, or its notes in the open round. */
 	rowsOf<Name extends Table>(
 		table: Name,
@@ -25,13 +27,13 @@ export type DeviceIndex = CodeIndex & {
 
 /** Answers that must not cost more as the ledger grows. */
 export function createDeviceIndex(store: LedgerStore): DeviceIndex {
-	const withQrKey = keyedRows(store, "devices", ({ qrId }) => qrKey(qrId));
-	const withSerial = keyedRows(
+	const qrKeys = keyedRows(store, "devices", ({ qrId }) => qrKey(qrId));
+	const serials = keyedRows(
 		store,
 		"devices",
 		({ serial }) => serial && qrKey(serial),
 	);
-	const withMac = keyedRows(store, "devices", ({ mac }) => mac);
+	const macs = keyedRows(store, "devices", ({ mac }) => mac);
 	const byDevice = perTable((table) => keyedRows(store, table, deviceIdIn));
 	let active: number | undefined;
 
@@ -45,24 +47,25 @@ export function createDeviceIndex(store: LedgerStore): DeviceIndex {
 	return {
 		byQrId(qrId) {
 			// An older ledger can hold twins: two IDs that only today's key makes equal.
-			const holders = withQrKey(qrKey(qrId));
+			const holders = qrKeys.with(qrKey(qrId));
 			if (!holders[1]) return holders[0];
 			return (
 				holders.find((twin) => spellingKey(twin.qrId) === spellingKey(qrId)) ??
 				holders[0]
 			);
 		},
-		bySerial: (serial) => withSerial(qrKey(serial)),
+		bySerial: (serial) => serials.with(qrKey(serial)),
+		sharingASerial: serials.sharers,
 		byMac(text) {
 			const mac = normaliseMac(text.trim());
-			return mac ? withMac(mac) : [];
+			return mac ? macs.with(mac) : [];
 		},
 		rowsOf<Name extends Table>(table: Name, deviceId: string) {
 			const rows = specOf(table).partOf
 				? store
 						.listPart(table, partOf(table, deviceId))
 						.filter((row) => deviceIdIn(row) === deviceId)
-				: byDevice[table](deviceId);
+				: byDevice[table].with(deviceId);
 			return rows as readonly Rows[Name][];
 		},
 		activeCount() {

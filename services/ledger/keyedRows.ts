@@ -6,7 +6,7 @@ export function keyedRows<Name extends Table>(
 	store: LedgerStore,
 	table: Name,
 	keyOf: (row: Rows[Name]) => string | null,
-): (key: string) => readonly Rows[Name][] {
+) {
 	type Keyed = Rows[Name];
 	// Most keys have one row, which needs no map of its own.
 	let byKey: Map<string, Keyed | Map<string, Keyed>> | undefined;
@@ -40,13 +40,28 @@ export function keyedRows<Name extends Table>(
 		if (after) put(newKey, after);
 	});
 
-	return (key) => {
+	function built() {
 		if (!byKey) {
 			byKey = new Map();
 			for (const row of store.list(table)) put(keyOf(row), row);
 		}
-		const held = byKey.get(key);
-		if (held instanceof Map) return Array.from(held.values());
-		return held ? [held] : [];
+		return byKey;
+	}
+
+	return {
+		with(key: string): readonly Keyed[] {
+			const held = built().get(key);
+			if (held instanceof Map) return Array.from(held.values());
+			return held ? [held] : [];
+		},
+		/** The IDs of the rows whose key another has too. */
+		sharers(): Set<string> {
+			const ids = new Set<string>();
+			built().forEach((held) => {
+				if (held instanceof Map && held.size > 1)
+					for (const id of held.keys()) ids.add(id);
+			});
+			return ids;
+		},
 	};
 }

@@ -1,3 +1,4 @@
+import once from "lodash/once";
 import sortBy from "lodash/sortBy";
 import { type Day, localDay } from "@/domain/days";
 import { type Kind, perKind } from "@/domain/device/kinds";
@@ -21,11 +22,18 @@ export type Listing = {
 };
 
 function readerOf(ledger: Ledger, facet: Facet) {
+	// Both flags hold for few devices, so each is looked up from that side.
+	const sharers = once(ledger.index.sharingASerial);
+	const missed = once(() => {
+		const ids = new Set<string>();
+		for (const { deviceId, missingIn } of ledger.store.list("lastSeen"))
+			if (missingIn && roundThatMissed(ledger, deviceId)) ids.add(deviceId);
+		return ids;
+	});
 	return facet.reader({
 		today: localDay(ledger.now()),
-		isMissed: ({ id }) => roundThatMissed(ledger, id) !== undefined,
-		sharesSerial: ({ serial }) =>
-			serial !== null && ledger.index.bySerial(serial).length > 1,
+		isMissed: ({ id }) => missed().has(id),
+		sharesSerial: ({ id }) => sharers().has(id),
 	});
 }
 
@@ -99,22 +107,25 @@ export function facetCounts(
 ): Counted[] {
 	const facet = facetOf(facetKey, ledger.fields());
 	const { choices } = facet;
-	const [read, key] = [readerOf(ledger, facet), oncePerValue(valueKey)];
-	const entry = (value: FacetValue, count: number) => ({
+	const read = readerOf(ledger, facet);
+	const entry = (value: FacetValue) => ({
 		value,
 		label: facet.nameOf(value),
-		count,
+		count: 0,
 	});
 	const byKey = new Map(
-		(choices ?? [null]).map((value) => [key(value), entry(value, 0)]),
+		(choices ?? [null]).map((value) => [valueKey(value), entry(value)]),
 	);
+	const entryOf = oncePerValue((value) => {
+		const key = valueKey(value);
+		if (!choices && !byKey.has(key)) byKey.set(key, entry(value));
+		return byKey.get(key) ?? null;
+	});
 	const found = ledger.list.search(filter.query, filter.kind, filter.byWords);
 	const others = { ...filter, [facetKey]: undefined };
 	for (const { device } of fitting(ledger, found, others)) {
-		const value = read(device);
-		const seen = byKey.get(key(value));
+		const seen = entryOf(read(device));
 		if (seen) seen.count++;
-		else if (!choices) byKey.set(key(value), entry(value, 1));
 	}
 	const counted = Array.from(byKey.values());
 	return choices
