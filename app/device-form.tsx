@@ -88,6 +88,7 @@ function DeviceForm({
 		params.focus !== undefined && others.includes(params.focus),
 	);
 	const isWhole = useDeferredValue(true, params.focus !== undefined);
+	const shownFields = isWhole ? leading.length : FIELDS_AT_FIRST;
 	const isSaved = useRef(false);
 
 	/** Where it is not, this goes to the first field that needs mending. */
@@ -157,13 +158,10 @@ function DeviceForm({
 		>
 			<UnsavedId value={form.preview.qrId}>
 				<FormBody>
-					{leading
-						.slice(0, isWhole ? undefined : FIELDS_AT_FIRST)
-						.map(inputFor)}
+					{leading.slice(0, shownFields).map(inputFor)}
 					{isWhole && <DepreciationPreview device={form.preview} />}
-					{!isWhole ? null : showsAll ? (
-						others.map(inputFor)
-					) : (
+					{showsAll && others.map(inputFor)}
+					{isWhole && !showsAll && (
 						<ActionRow
 							label="More fields"
 							caption={others.map((key) => fields.of(key).label).join(", ")}
