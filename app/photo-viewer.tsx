@@ -32,6 +32,7 @@ export default function PhotoViewerScreen({
 	const [panel, setPanel] = useState<"caption" | "delete">();
 	const index = Math.min(place, photos.length - 1);
 	const photo = photos[index];
+	const hasOthers = photos.length > 1;
 
 	if (!photo) {
 		return (
@@ -65,21 +66,25 @@ export default function PhotoViewerScreen({
 			footer={
 				<>
 					<View style={styles.steps}>
-						<IconButton
-							label="Previous photo"
-							icon={ChevronLeft}
-							repeats
-							disabled={index === 0}
-							onPress={() => setPlace(index - 1)}
-						/>
+						{hasOthers && (
+							<IconButton
+								label="Previous photo"
+								icon={ChevronLeft}
+								repeats
+								disabled={index === 0}
+								onPress={() => setPlace(index - 1)}
+							/>
+						)}
 						<Caption photo={photo} />
-						<IconButton
-							label="Next photo"
-							icon={ChevronRight}
-							repeats
-							disabled={index === photos.length - 1}
-							onPress={() => setPlace(index + 1)}
-						/>
+						{hasOthers && (
+							<IconButton
+								label="Next photo"
+								icon={ChevronRight}
+								repeats
+								disabled={index === photos.length - 1}
+								onPress={() => setPlace(index + 1)}
+							/>
+						)}
 					</View>
 					<Button
 						tone="plain"

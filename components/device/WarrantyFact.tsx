@@ -16,6 +16,7 @@ export function WarrantyFact({ deviceId, ends, today }: WarrantyFactProps) {
 			<FactButton
 				value={describeWarranty(ends, today)}
 				invitation="Add warranty"
+				isQuiet
 				onPress={edit}
 				onCopy={copy}
 			/>

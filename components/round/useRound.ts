@@ -28,7 +28,8 @@ export const startWithUndo = (
 	start: () => Round,
 	options?: ActOptions,
 ): boolean =>
-	doWithUndo(start, ({ name }) => `Started ${name}`, options) !== undefined;
+	doWithUndo(start, ({ name }) => `Started the round “${name}”`, options) !==
+	undefined;
 
 const useStack = () => useNavigation<ScreenProps<"Tabs">["navigation"]>();
 

@@ -27,6 +27,8 @@ type FactButtonProps = {
 	invitation: string;
 	/** The card's heading says what it is. */
 	hidesLabel?: boolean;
+	/** The value is a sentence, set like a label. */
+	isQuiet?: boolean;
 	onPress: () => void;
 	onCopy?: () => void;
 };
@@ -42,10 +44,12 @@ export function FactButton({
 	value,
 	invitation,
 	hidesLabel,
+	isQuiet,
 	onPress,
 	onCopy,
 }: FactButtonProps) {
 	const shown = value ?? invitation;
+	const valueColor = isQuiet ? colors.muted : undefined;
 	return (
 		<Touchable
 			label={label ? `${label}, ${shown}` : shown}
@@ -60,7 +64,10 @@ export function FactButton({
 					{label}
 				</AppText>
 			)}
-			<AppText color={value === null ? colors.link : undefined}>
+			<AppText
+				variant={isQuiet ? "note" : undefined}
+				color={value === null ? colors.link : valueColor}
+			>
 				{shown}
 			</AppText>
 			{value !== null && (

@@ -104,6 +104,7 @@ test("the viewer captions and deletes the photo in view", async () => {
 	await tap("Delete photo");
 	await tap("Delete");
 	await screen.findByRole("heading", { name: "Photo 1 of 1" });
+	expect(screen.queryByRole("button", { name: "Next photo" })).toBeNull();
 	expect(photos()).toEqual([first]);
 	await tap("Delete photo");
 	await tap("Delete");
