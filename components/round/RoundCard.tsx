@@ -77,7 +77,7 @@ const LOOKS: Record<
 		verdict: "Discarded, not counted",
 		icon: Archive,
 		color: colors.onSelected,
-		fill: colors.selected,
+		fill: colors.panel,
 	},
 };
 
