@@ -95,11 +95,18 @@ function tabNames(names: readonly string[]): string[] {
 	});
 }
 
+/** Every printed page repeats the first column and the headings. */
+function printTitles(tab: string, index: number): string {
+	const sheet = `'${escapeText(tab.replaceAll("'", "''"))}'`;
+	return `<definedName name="_xlnm.Print_Titles" localSheetId="${index}">${sheet}!$A:$A,${sheet}!$1:$1</definedName>`;
+}
+
 /** The files of a workbook, other than its cells and their text. */
 export function fixedParts(
 	sheetNames: readonly string[],
 ): Record<string, string> {
-	const tabs = tabNames(sheetNames).map(
+	const names = tabNames(sheetNames);
+	const tabs = names.map(
 		(name, index) =>
 			`<sheet name="${escapeText(name)}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`,
 	);
@@ -115,7 +122,7 @@ export function fixedParts(
 			"</Types>",
 		].join(""),
 		"_rels/.rels": relationships([["officeDocument", "xl/workbook.xml"]]),
-		"xl/workbook.xml": `<workbook ${MAIN_NAMESPACE} xmlns:r="${RELATIONS}"><bookViews><workbookView/></bookViews><sheets>${tabs.join("")}</sheets></workbook>`,
+		"xl/workbook.xml": `<workbook ${MAIN_NAMESPACE} xmlns:r="${RELATIONS}"><bookViews><workbookView/></bookViews><sheets>${tabs.join("")}</sheets><definedNames>${names.map(printTitles).join("")}</definedNames></workbook>`,
 		"xl/_rels/workbook.xml.rels": relationships([
 			...tabs.map((_tab, index): [string, string] => [
 				"worksheet",

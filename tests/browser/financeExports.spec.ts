@@ -56,14 +56,12 @@ async function sumsLessSummary(bytes: Buffer): Promise<number[]> {
 	return lines.slice(99).map((line) => Number.parseFloat(line));
 }
 
-const firstPageOf = (bytes: Buffer) =>
-	execFileSync(
-		"pdftotext",
-		["-layout", "-l", "1", convert(bytes, "pdf"), "-"],
-		{
-			encoding: "utf8",
-		},
-	);
+const pagesOf = (bytes: Buffer) =>
+	execFileSync("pdftotext", ["-layout", convert(bytes, "pdf"), "-"], {
+		encoding: "utf8",
+	})
+		.split("\f")
+		.slice(0, -1);
 
 const SOLD = {
 	purchasePrice: 120_000,
@@ -110,6 +108,8 @@ for (const [segment, button, sums, widestRow] of [
 		await app.radio(segment).click();
 		const { bytes } = await app.download(button);
 		expect(await sumsLessSummary(bytes)).toEqual(Array(sums).fill(0));
-		expect(firstPageOf(bytes)).toMatch(widestRow);
+		const [summary, ...later] = pagesOf(bytes);
+		expect(summary).toMatch(widestRow);
+		expect(later.at(-1)).toMatch(/^QR ID/);
 	});
 }
