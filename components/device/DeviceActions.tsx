@@ -12,6 +12,7 @@ import { STATUS_LOOKS } from "@/constants/looks";
 import type { ScreenProps } from "@/constants/routes";
 import { colors } from "@/constants/theme";
 import { type Device, isActive } from "@/domain/device/device";
+import { hasClosedYears } from "@/services/ledger/closedYears";
 import { deleteDevice, requireDevice } from "@/services/ledger/devices";
 import { tryOrReport } from "@/stores/toast";
 
@@ -61,7 +62,7 @@ function DeletePanel({
 	return (
 		<ConfirmPanel
 			title={`Delete ${device.name}?`}
-			message="Its record, history, notes and photos are removed. It also leaves past book values, as if it had never been bought."
+			message={`Its record, history, notes and photos are removed. It also leaves past book values, as if it had never been bought.${hasClosedYears(ledger) ? " Closed years keep it." : ""}`}
 			confirmLabel="Delete"
 			onConfirm={remove}
 			onClose={onClose}

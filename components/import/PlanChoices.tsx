@@ -129,11 +129,11 @@ export function PlanChoices(props: PlanChoicesProps) {
 	return (
 		<>
 			<PlanQuestions {...props} />
+			<ClosedYears {...props} />
 			<Offers {...props} />
 			<FieldChanges {...props} />
 			<Ranges {...props} />
 			<CutNotes {...props} />
-			<ClosedYears {...props} />
 			<Remarks {...props} />
 		</>
 	);

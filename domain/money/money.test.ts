@@ -158,12 +158,12 @@ test("whole amounts show no cents, unless one beside them has some", () => {
 	expect(moneyAmong([100, 200], DOLLARS)(100)).toBe("$1");
 });
 
-test("a change has its sign before the symbol", () => {
+test("a change has its sign before the symbol, and on the same line", () => {
 	const money = moneyAmong([50], DOLLARS);
 	expect([-129_950, 0, 50].map((it) => signed(money, it))).toEqual([
-		"−$1,299.50",
+		"−\u2060$1,299.50",
 		"$0.00",
-		"+$0.50",
+		"+\u2060$0.50",
 	]);
 });
 

@@ -71,9 +71,9 @@ export function moneyAmong(
 	return (amount) => formatAmount(amount, shown);
 }
 
-/** A change: `+$12` or `−$12`. */
+/** A change: `+$12` or `−$12`. A word joiner stops a line from breaking between the sign and the symbol. */
 export const signed = (money: Money, amount: number) =>
-	`${amount > 0 ? "+" : ""}${money(amount)}`;
+	`${amount > 0 ? "+" : ""}${money(amount)}`.replace(/^[+−](?=\D)/, "$&\u2060");
 
 // The point of "Fr.12" ends a word, and that of "$.50" starts the number.
 const AMOUNT =

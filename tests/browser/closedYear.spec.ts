@@ -53,17 +53,19 @@ test("a closed year's file stays the same, and later slips go into the next year
 	await app.menu("Book value");
 	await app.radio("Month end").click();
 	await app.tap("Previous month");
-	await expect(app.button("Today's records differ by +$600")).toBeVisible();
+	await expect(
+		app.button("Today's records differ by +\u2060$600"),
+	).toBeVisible();
 	await app.radio("Year").click();
 	expect(await sheetsOf(await app.download("Export"))).toEqual(
 		await sheetsOf(closed),
 	);
-	await app.tap("Today's records differ by +$600");
+	await app.tap("Today's records differ by +\u2060$600");
 	await expect(app.text("Book value: closed $0, now $600")).toBeVisible();
 	await app.tap("Back");
 	await app.tap("Next year");
 	await expect(app.text("Opening$600")).toBeVisible();
-	await expect(app.button("Corrections, 1 device, +$600")).toBeVisible();
+	await expect(app.button("Corrections, 1 device, +\u2060$600")).toBeVisible();
 	await app.tap("Previous year");
 	await app.tap("Reopen");
 	await app.tap("Reopen the year");
@@ -121,7 +123,7 @@ test("an import's preview counts the rows that move a closed year", async ({
 	await app.tap("Preview");
 	await expect(
 		app.text(/^3 rows change the figures of a closed year/),
-	).toBeVisible();
+	).toBeInViewport();
 	for (const step of ["Confirm", "Done", "Book value"]) await app.tap(step);
 	await app.radio("Year").click();
 	await expect(

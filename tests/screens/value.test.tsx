@@ -83,11 +83,12 @@ test("a delete that moves a closed year says so, and the year still lists the de
 	await openWithClosedYear();
 	await tap(/^Laptop/);
 	await tap(/^Delete/);
+	screen.getByText(/Closed years keep it/);
 	await tap("Delete");
 	expect(screen.getByText(REMARK)).toBeOnTheScreen();
 	await tap("Book value");
 	await tap("Year", "radio");
-	await tap(/^Today's records differ by −\$600/);
+	await tap(/^Today's records differ by −\u2060\$600/);
 	expect(
 		await screen.findByText("Book value: closed $600, now $0"),
 	).toBeOnTheScreen();
