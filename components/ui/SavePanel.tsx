@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, use, useState } from "react";
 import { Button } from "@/components/ui/Button";
-import { Panel } from "@/components/ui/Panel";
+import { Panel, PanelHost } from "@/components/ui/Panel";
 
 type SavePanelProps = {
 	title: string;
@@ -19,6 +19,8 @@ export function SavePanel({
 	...panel
 }: SavePanelProps) {
 	const [isLeaving, setLeaving] = useState(false);
+	const { cancel } = use(PanelHost);
+	const discard = () => cancel(onClose);
 	if (isLeaving) {
 		return (
 			<Panel
@@ -27,7 +29,7 @@ export function SavePanel({
 				message="What you typed has not been saved."
 				closeLabel="Keep editing"
 				onClose={() => setLeaving(false)}
-				action={<Button tone="danger" label="Discard" onPress={onClose} />}
+				action={<Button tone="danger" label="Discard" onPress={discard} />}
 			/>
 		);
 	}

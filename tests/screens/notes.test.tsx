@@ -86,6 +86,22 @@ test("a note that fails to be stored keeps its text, for one device and for seve
 	});
 });
 
+test("a note that is typed and then discarded leaves the selection unspent", async () => {
+	await openApp((target) => {
+		add(target, "Laptop");
+		add(target, "Monitor");
+	});
+	const row = await screen.findByRole("button", { name: /^Laptop/ });
+	await act(async () => fireEvent(row, "longPress"));
+	await tap("More");
+	await tap("Add note");
+	await type("What happened", "Certificate 77");
+	await tap("Cancel");
+	await tap("Discard");
+	await tap(/^Monitor/);
+	await screen.findByText("2 selected");
+});
+
 test("Due back shows only with a user, and a new user's message says that it went", async () => {
 	await openDevice({ user: "Kim", dueBack: "2020-03-03" });
 	await screen.findByRole("button", { name: "Overdue: due 3 Mar 2020" });
