@@ -1,4 +1,4 @@
-import { doWithUndo, offerUndo } from "@/actions/undo";
+import { doWithUndo, offerUndo, saveWithUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
 import type { OwnField } from "@/domain/device/ownFields";
 import { MOST_AT_ONCE } from "@/services/ledger/longBatch";
@@ -9,27 +9,19 @@ import {
 	removeFieldInTurns,
 	removeOwnField,
 } from "@/services/ledger/ownFields";
-import { recordAct } from "@/services/ledger/undo";
 import { runReported, withProgress } from "@/stores/job";
 import { countOf } from "@/utils/text";
 
-/** It throws, so that a panel can show the failure beside the name that it keeps. */
-function saveField(write: () => OwnField, describe: (name: string) => string) {
-	const recorded = recordAct(ledger, write);
-	offerUndo(describe(recorded.result.name), [recorded]);
-	return recorded.result;
-}
-
 export const addField = (name: string) =>
-	saveField(
+	saveWithUndo(
 		() => addOwnField(ledger, name),
-		(added) => `Added the field ${added}`,
+		(added) => `Added the field ${added.name}`,
 	);
 
 export const renameField = (field: OwnField, name: string) =>
-	saveField(
+	saveWithUndo(
 		() => changeOwnField(ledger, field.id, { name }),
-		(renamed) => `Renamed ${field.name} to ${renamed}`,
+		(renamed) => `Renamed ${field.name} to ${renamed.name}`,
 	);
 
 export const tickForReports = ({ id, name }: OwnField, isInReports: boolean) =>

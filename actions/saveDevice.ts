@@ -1,4 +1,4 @@
-import { offerUndo } from "@/actions/undo";
+import { saveWithUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
 import type { Device, FieldValues } from "@/domain/device/device";
 import {
@@ -9,7 +9,6 @@ import {
 } from "@/domain/device/fields";
 import { editDevice, requireDevice } from "@/services/ledger/devices";
 import { describeRegained } from "@/services/ledger/formerDiscard";
-import { recordAct } from "@/services/ledger/undo";
 import { dotted } from "@/utils/text";
 
 function describeEdit(device: Device, keys: FieldKey[]): string {
@@ -19,16 +18,6 @@ function describeEdit(device: Device, keys: FieldKey[]): string {
 	const value = showField(device, key, ledger.settings());
 	if (key === "status") return `${device.name} is now ${value}`;
 	return `${device.name}: ${labelInSentence(ledger.fields().of(key))} ${value === null ? "cleared" : `is now ${value}`}`;
-}
-
-/** Unlike `doWithUndo`, it throws, so that a panel can show the failure beside the text that it keeps. */
-export function saveWithUndo(
-	write: () => Device,
-	describe: (device: Device) => string,
-): Device {
-	const recorded = recordAct(ledger, write);
-	offerUndo(describe(recorded.result), [recorded]);
-	return recorded.result;
 }
 
 export function saveEdit(deviceId: string, fields: FieldValues): Device {

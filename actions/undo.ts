@@ -93,16 +93,22 @@ export function offerUndo(
 	return changeId;
 }
 
-/** Does one act of the user's, and offers Undo if it changed anything. Gives nothing if it failed, which it reports. */
+/** Does one act of the user's, and offers Undo if it changed anything. It throws, so that a panel can show the failure beside the text that it keeps. */
+export function saveWithUndo<Result>(
+	act: () => Result,
+	describe: (result: Result) => string,
+	options?: ActOptions,
+): Result {
+	const recorded = recordAct(ledger, act);
+	if (recorded.undo) offerUndo(describe(recorded.result), [recorded], options);
+	return recorded.result;
+}
+
+/** `saveWithUndo` for a tap with no panel. Gives nothing if it failed, which it reports. */
 export function doWithUndo<Result>(
 	act: () => Result,
 	describe: (result: Result) => string,
 	options?: ActOptions,
 ): { result: Result } | undefined {
-	return tryOrReport(() => {
-		const recorded = recordAct(ledger, act);
-		if (recorded.undo)
-			offerUndo(describe(recorded.result), [recorded], options);
-		return recorded;
-	});
+	return tryOrReport(() => ({ result: saveWithUndo(act, describe, options) }));
 }

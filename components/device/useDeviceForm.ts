@@ -1,7 +1,8 @@
 import { useForm, useStore } from "@tanstack/react-form";
 import pickBy from "lodash/pickBy";
 import { useCallback, useMemo, useRef, useState } from "react";
-import { saveEdit, saveWithUndo } from "@/actions/saveDevice";
+import { saveEdit } from "@/actions/saveDevice";
+import { saveWithUndo } from "@/actions/undo";
 import { ledger } from "@/config/ledger";
 import type { Device, DeviceInput, FieldValues } from "@/domain/device/device";
 import { type Draft, draftOf } from "@/domain/device/draft";

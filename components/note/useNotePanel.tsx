@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { saveWithUndo } from "@/actions/saveDevice";
+import { saveWithUndo } from "@/actions/undo";
 import { NotePanel } from "@/components/note/NotePanel";
 import { ledger } from "@/config/ledger";
 import type { DatedNote, NoteInput } from "@/domain/device/datedNote";
@@ -13,11 +13,8 @@ export function useNotePanel(deviceId: string) {
 
 	const act = (deed: string, write: () => unknown) =>
 		saveWithUndo(
-			() => {
-				write();
-				return requireDevice(ledger, deviceId);
-			},
-			({ name }) => `${name}: note ${deed}`,
+			write,
+			() => `${requireDevice(ledger, deviceId).name}: note ${deed}`,
 		);
 	const save = (input: NoteInput) =>
 		note
