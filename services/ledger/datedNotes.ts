@@ -9,6 +9,7 @@ import { entryIdOf, type Way } from "@/domain/device/history";
 import { requireDevice } from "@/services/ledger/devices";
 import type { Ledger } from "@/services/ledger/ledger";
 import { Refusal } from "@/utils/failure";
+import { requireValue } from "@/utils/parsed";
 
 /** A device's notes, the latest first. For one that never had any, nothing is read. */
 export function notesOf({ store, index }: Ledger, deviceId: string) {
@@ -22,11 +23,7 @@ export const latestNote = (
 	deviceId: string,
 ): DatedNote | undefined => notesOf(ledger, deviceId)[0];
 
-function requireText(typed: string): string {
-	const { value, problem } = parseNoteText(typed);
-	if (value === undefined) throw new Refusal(problem);
-	return value;
-}
+const requireText = (typed: string) => requireValue(parseNoteText(typed));
 
 /** Every write to a device's notes raises its `noteRevision`, and nothing else in it. */
 function revise<Result>(

@@ -11,13 +11,8 @@ import { changeDevices, editing } from "@/services/ledger/batch";
 import type { Ledger } from "@/services/ledger/ledger";
 import { changeInTurns } from "@/services/ledger/longBatch";
 import { Refusal } from "@/utils/failure";
-import type { Parsed } from "@/utils/parsed";
+import { requireValue } from "@/utils/parsed";
 import type { OnProgress } from "@/utils/progress";
-
-function requireName({ value, problem }: Parsed<string>): string {
-	if (value === undefined) throw new Refusal(problem);
-	return value;
-}
 
 /** Fields with keys of their own, not yet checked or stored, so that an import can plan with them. */
 export function newOwnFields(
@@ -46,7 +41,7 @@ export function addOwnFields(ledger: Ledger, fields: readonly OwnField[]) {
 			const { own } = fieldTableOf(store.list("ownFields"));
 			store.put("ownFields", {
 				...field,
-				name: requireName(parseNewFieldName(field.name, own)),
+				name: requireValue(parseNewFieldName(field.name, own)),
 			});
 		}
 	});
@@ -75,7 +70,7 @@ export function changeOwnField(
 	const others = ledger.fields().own.filter((field) => field.id !== id);
 	const after = { ...before, ...changes };
 	if (changes.name !== undefined)
-		after.name = requireName(parseFieldName(after.name, others));
+		after.name = requireValue(parseFieldName(after.name, others));
 	if (after.name !== before.name || after.isInReports !== before.isInReports)
 		ledger.store.put("ownFields", after);
 	return after;
