@@ -2,6 +2,7 @@ import groupBy from "lodash/groupBy";
 import type { Device } from "@/domain/device/device";
 import { type FieldKey, type FieldValue, ruleOf } from "@/domain/device/fields";
 import { deviceIdOfEntry } from "@/domain/device/history";
+import { shifted } from "@/domain/money/decimals";
 import type { Ledger } from "@/services/ledger/ledger";
 import { partOf } from "@/services/storage/tables";
 import { eachPaced, type OnProgress } from "@/utils/progress";
@@ -29,7 +30,7 @@ export async function takenOutOf(
 				const value =
 					ruleOf(key).input === "amount"
 						? Math.round(
-								Number(from) * 10 ** (currencyDecimals - entry.decimals),
+								shifted(Number(from), currencyDecimals - entry.decimals),
 							)
 						: from;
 				list.push({ key, value, isCleared: to === null });
