@@ -8,6 +8,7 @@ import { facetsIn, type ListFilter } from "@/domain/list/listFilter";
 import { excerptOf, fieldWith, termsOf } from "@/domain/list/search";
 import { SORT_ORDERS, type SortKey } from "@/domain/list/sort";
 import type { Currency } from "@/domain/money/money";
+import { fileUnder } from "@/utils/fileUnder";
 import { dotted } from "@/utils/text";
 
 const ALWAYS_SHOWN: FieldKey[] = ["name", "user", "ip", "location"];
@@ -23,11 +24,7 @@ export function captionOf(
 /** Gives the test of whether another of `devices` has a row that reads the same. */
 export function lookalikesAmong(devices: readonly Device[]) {
 	const byName = new Map<string, Device[]>();
-	for (const device of devices) {
-		const namesakes = byName.get(device.name);
-		if (namesakes) namesakes.push(device);
-		else byName.set(device.name, [device]);
-	}
+	for (const device of devices) fileUnder(byName, device.name, device);
 	return ({ id, name, user, ip, location }: Device): boolean =>
 		(byName.get(name) ?? []).some(
 			(other) =>

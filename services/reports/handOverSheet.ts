@@ -3,6 +3,7 @@ import { type Day, formatDay } from "@/domain/days";
 import { type Device, makeAndModel } from "@/domain/device/device";
 import { textSortKey } from "@/domain/list/sort";
 import { type Column, type Report, signedBy } from "@/services/pdf/report";
+import { fileUnder } from "@/utils/fileUnder";
 import { valueKey } from "@/utils/searchKey";
 import { countOf } from "@/utils/text";
 
@@ -53,12 +54,8 @@ export function handOverSheets(
 	terms: string | null,
 ): Report[] {
 	const byUser = new Map<string | null, Device[]>();
-	for (const device of devices) {
-		const key = valueKey(device.user);
-		const held = byUser.get(key);
-		if (held) held.push(device);
-		else byUser.set(key, [device]);
-	}
+	for (const device of devices)
+		fileUnder(byUser, valueKey(device.user), device);
 	return sortBy(Array.from(byUser), ([user]) => user && textSortKey(user)).map(
 		([, held]) => sheetFor(held, today, terms),
 	);

@@ -8,6 +8,7 @@ import {
 import { isOwnKey } from "@/domain/device/ownValues";
 import { qrKey } from "@/domain/device/qrId";
 import type { Ledger } from "@/services/ledger/ledger";
+import { fileUnder } from "@/utils/fileUnder";
 import { eachPaced, type OnProgress } from "@/utils/progress";
 import { searchKey } from "@/utils/searchKey";
 
@@ -94,9 +95,7 @@ const printOf = (
 async function devicesBy(search: Search, keyOf: (device: Device) => string) {
 	const alike = new Map<string, Device[]>();
 	function file(device: Device) {
-		if (search.answered.has(device)) return;
-		const key = keyOf(device);
-		if (!alike.get(key)?.push(device)) alike.set(key, [device]);
+		if (!search.answered.has(device)) fileUnder(alike, keyOf(device), device);
 	}
 	await eachPaced(search.ledger.store.list("devices"), file, search.onProgress);
 	return alike;

@@ -7,6 +7,7 @@ import { isExported } from "@/services/import/sheet/ownExport";
 import { isPlaceholder } from "@/services/import/words/placeholders";
 import type { Ledger } from "@/services/ledger/ledger";
 import { isError, type SheetRow, textOf } from "@/services/xlsx/workbook";
+import { fileUnder } from "@/utils/fileUnder";
 import { eachPaced, type OnProgress } from "@/utils/progress";
 import { groupDigits } from "@/utils/text";
 
@@ -82,7 +83,7 @@ export function refuseSharedIds(rows: readonly Row[]): void {
 	const byId = new Map<Device | string, Row[]>();
 	for (const row of rows) {
 		const id = row.key && (row.device ?? row.key);
-		if (id && !byId.get(id)?.push(row)) byId.set(id, [row]);
+		if (id) fileUnder(byId, id, row);
 	}
 	for (const sharers of byId.values()) {
 		if (sharers.length === 1) continue;
