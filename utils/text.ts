@@ -52,6 +52,8 @@ export function naturalKey(text: string): string {
 	return looseKey(text).replace(DIGIT_RUN, withLength);
 }
 
+export const withLineFeeds = (text: string) => text.replace(/\r\n?/g, "\n");
+
 export function groupDigits(whole: number | string): string {
 	return String(whole).replace(/\B(?=(\d{3})+$)/g, region().groupMark);
 }

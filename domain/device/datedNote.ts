@@ -10,6 +10,7 @@ import {
 	type Way,
 } from "@/domain/device/history";
 import type { Parsed } from "@/utils/parsed";
+import { withLineFeeds } from "@/utils/text";
 
 /** What happened to a device, in the user's words. */
 export type DatedNote = {
@@ -30,7 +31,7 @@ const MAX_NOTE_LENGTH = 2000;
 
 /** Text from elsewhere as a note. What passes the limit is cut, so that it costs no row. */
 export const noteFrom = (text: string) =>
-	truncate(text.replace(/\r\n?/g, "\n"), {
+	truncate(withLineFeeds(text), {
 		length: MAX_NOTE_LENGTH,
 		omission: "…",
 	});

@@ -16,7 +16,7 @@ import { isEquipmentCode } from "@/domain/device/qrId";
 import { STATUSES } from "@/domain/device/statuses";
 import { type Currency, parseAmount, plainAmount } from "@/domain/money/money";
 import type { Parsed } from "@/utils/parsed";
-import { groupDigits, narrow, visibleIn } from "@/utils/text";
+import { groupDigits, narrow, visibleIn, withLineFeeds } from "@/utils/text";
 
 /** A device as text, the way that a form or a spreadsheet row holds it. A blank own field may be missing. */
 export type Draft = Record<FieldKey, string>;
@@ -44,7 +44,7 @@ export const oneLine = (text: string) =>
 
 const asLine = (text: string) => ({ value: oneLine(text) });
 
-const asLines = (text: string) => ({ value: text.replace(/\r\n?/g, "\n") });
+const asLines = (text: string) => ({ value: withLineFeeds(text) });
 
 const kind = z.enum(KINDS);
 const status = z.enum(STATUSES);

@@ -13,7 +13,7 @@ import {
 } from "@/services/xlsx/limits";
 import type { IncomingSheet, SheetRow } from "@/services/xlsx/workbook";
 import { type OnProgress, restIfDue } from "@/utils/progress";
-import { groupDigits } from "@/utils/text";
+import { groupDigits, withLineFeeds } from "@/utils/text";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const DATA = /[^\s,;|"]/;
@@ -71,8 +71,6 @@ function swallowsCells(texts: string[], delimiter: string, width: number) {
 			(text.includes("\n") || texts.length < width),
 	);
 }
-
-const withLineFeeds = (text: string) => text.replace(/\r\n?/g, "\n");
 
 /** A spreadsheet saves its formatted rows too, which can be a million rows of separators. */
 async function withoutEmptyEnd(text: string, onProgress: OnProgress) {
