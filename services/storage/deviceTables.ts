@@ -1,6 +1,5 @@
 import mapValues from "lodash/mapValues";
 import { z } from "zod";
-import { isDay } from "@/domain/days";
 import type { DatedNote } from "@/domain/device/datedNote";
 import type { Device } from "@/domain/device/device";
 import { FIELD_KEYS, FIELDS, type Field } from "@/domain/device/fields";
@@ -20,6 +19,7 @@ import {
 	asColumns,
 	blank,
 	count,
+	day,
 	id,
 	kind,
 	life,
@@ -39,7 +39,7 @@ const STORED_AS: Record<Field["input"], z.ZodType> = {
 	status: z.enum(STATUSES),
 	ip: blank(z.string().refine((ip) => normaliseIp(ip) !== undefined)),
 	mac: blank(z.mac()),
-	day: blank(z.string().refine(isDay)),
+	day: blank(day),
 	amount: blank(count.max(MAX_PRICE)),
 	years: blank(life),
 };
@@ -147,7 +147,7 @@ export const datedNotes: TableSpec<DatedNote> = {
 			id: entryId,
 			deviceId: id,
 			at: moment,
-			day: z.string().refine(isDay),
+			day,
 			way: z.enum(WAYS),
 			text: z.string(),
 		})

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { isDay } from "@/domain/days";
 import { MAX_LIFE_YEARS } from "@/domain/device/draft";
 import { KINDS } from "@/domain/device/kinds";
 import { ownEntriesIn, packOwnValues } from "@/domain/device/ownValues";
@@ -41,6 +42,7 @@ export const text = blank(z.string());
 export const count = z.int().min(0);
 export const kind = z.enum(KINDS);
 export const life = z.int().min(1).max(MAX_LIFE_YEARS);
+export const day = z.string().refine(isDay);
 export const moment = z.iso.datetime();
 export const ownValues = blank(
 	z

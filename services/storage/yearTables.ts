@@ -1,6 +1,6 @@
 import mapValues from "lodash/mapValues";
 import { z } from "zod";
-import { FIRST_YEAR, isDay, LAST_YEAR } from "@/domain/days";
+import { FIRST_YEAR, LAST_YEAR } from "@/domain/days";
 import { KINDS } from "@/domain/device/kinds";
 import { STATUSES } from "@/domain/device/statuses";
 import { DECIMAL_CHOICES } from "@/domain/settings";
@@ -20,6 +20,7 @@ import {
 	asColumns,
 	blank,
 	count,
+	day,
 	id,
 	kind,
 	life,
@@ -28,8 +29,6 @@ import {
 	type TableSpec,
 	text,
 } from "@/services/storage/tableSpec";
-
-const day = z.string().refine(isDay);
 
 export const closedYears: TableSpec<ClosedYear> = {
 	schema: z.object({

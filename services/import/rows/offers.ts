@@ -32,7 +32,7 @@ export function offersOf(
 		tally.newDevices > 0 &&
 			(tally.storedRows > 0 || options.withoutNewRows) && {
 				option: "withoutNewRows",
-				label: `Leave out ${countOf(tally.newDevices, "new device")}`,
+				label: "Leave out all new devices",
 			},
 		tally.badCells > 0 && {
 			option: "withBadCells",
