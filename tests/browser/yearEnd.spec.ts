@@ -91,7 +91,9 @@ test("a selection's discard date moves its devices out of the past", async ({
 	await app.tap("15 Jan 2026");
 	await app.tap("Change the other 2");
 	await expect(
-		app.text("2 devices: discard date is now 15 Jan 2026 · 1 unchanged"),
+		app.text(
+			"2 devices: discard date is now 15 Jan 2026 · 1 could not take it",
+		),
 	).toBeVisible();
 	await app.page.reload();
 	await app.menu("Book value");
